@@ -1,0 +1,12 @@
+import type { DistanceBand } from './vocabulary';
+
+export const HALF_MARATHON_KM = 21.0975;
+export const MARATHON_KM = 42.195;
+
+export function distanceBand(km: number): DistanceBand {
+  if (km < 10) return 'under_10k';
+  if (km < 20) return '10k';
+  if (km < 25) return 'half';
+  if (km < 42) return '30k';
+  return km < 43 ? 'full' : 'ultra';
+}

@@ -1,0 +1,12 @@
+/** What editions of one race have in common: its name without 第N回 and the year. */
+export function seriesOfName(name: string): string {
+  const series = name
+    .normalize('NFKC')
+    .replace(
+      /第\s*[\d一二三四五六七八九十百]+\s*回(記念)?|(?<!\d)(19|20)\d\d(?!\d)(年度?)?|令和[\d元]+年度?/g,
+      ' ',
+    )
+    .replace(/\s+/g, ' ')
+    .trim();
+  return series || name;
+}
