@@ -1,0 +1,47 @@
+import cors from '@fastify/cors';
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { refusalSchema } from '@domain/schemas/common';
+import { forGuests, type Routes } from '../http/routes';
+import { accountRoutes } from './account/routes';
+import { catalogueRoutes } from './catalogue/routes';
+import { entryRoutes } from './entries/routes';
+import { memberRoutes } from './member/routes';
+import { portalCallRoutes } from './portalCalls/routes';
+
+export const API_PREFIX = '/api/v1';
+
+export const apiRoutes: Routes = async (server, { site }) => {
+  // Bearer tokens are the only credential here, so any origin may call, such as Expo's web dev server.
+  await server.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    exposedHeaders: ['x-server-time', 'retry-after', 'etag'],
+    maxAge: 3600,
+  });
+
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Race Entry API', version: '1' },
+      servers: [{ url: API_PREFIX }],
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: ({ schema, route, ...rest }) => {
+      const security = route.config?.access === 'member' ? [{ bearer: [] }] : [];
+      const response = { ...(schema?.response as object), default: refusalSchema };
+      return jsonSchemaTransform({ ...rest, route, schema: { ...schema, security, response } });
+    },
+    transformObject: jsonSchemaTransformObject,
+  });
+
+  // The app keeps its offset from this; the Date header has whole seconds only.
+  server.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('x-server-time', site.clock.now());
+    done();
+  });
+
+  server.get('/openapi.json', { config: forGuests, schema: { hide: true } }, () => server.swagger());
+  for (const routes of [catalogueRoutes, entryRoutes, memberRoutes, accountRoutes, portalCallRoutes]) {
+    await server.register(routes, { site });
+  }
+};

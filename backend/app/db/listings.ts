@@ -1,0 +1,35 @@
+import { markChanged } from './catalogueChanges';
+import { inChunks, type Database } from './database';
+import { articles, courses, events, raceDistances, races, teams } from './tables/catalogue';
+
+export type NewRace = typeof races.$inferInsert & {
+  distances: Omit<typeof raceDistances.$inferInsert, 'raceId'>[];
+};
+
+export interface NewListings {
+  races?: NewRace[];
+  events?: (typeof events.$inferInsert)[];
+  courses?: (typeof courses.$inferInsert)[];
+  teams?: (typeof teams.$inferInsert)[];
+  articles?: (typeof articles.$inferInsert)[];
+}
+
+/** Adds listings that a program made, such as the demo's. What people supply goes through the importer. */
+export function insertListings(db: Database, listings: NewListings): Promise<void> {
+  const tables = { races, events, courses, teams, articles };
+  const distances = (listings.races ?? []).flatMap((race) =>
+    race.distances.map((distance, position) => ({ ...distance, position, raceId: race.id })),
+  );
+  return db.transaction(async (tx) => {
+    for (const kind of Object.keys(listings) as (keyof NewListings)[]) {
+      const rows: { id: string }[] = listings[kind] ?? [];
+      for (const chunk of inChunks(rows)) await tx.insert(tables[kind]).values(chunk as never);
+      await markChanged(
+        tx,
+        kind,
+        rows.map(({ id }) => id),
+      );
+    }
+    for (const chunk of inChunks(distances)) await tx.insert(raceDistances).values(chunk);
+  });
+}

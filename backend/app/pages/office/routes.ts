@@ -1,0 +1,3 @@
+import type { Routes } from '../../http/routes';
+
+export const officePages: Routes = async () => undefined;

@@ -1,0 +1,22 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyPluginAsync } from 'fastify';
+import { z } from 'zod';
+import { notFound } from '../core/refusal';
+import { forGuests } from '../http/routes';
+
+const SERVER_PATHS = /^(api|portal|office)(\/|$)/;
+const FILE_PATHS = /^(_expo|assets)\/|^favicon\.ico$/;
+const pathParams = z.object({ '*': z.string() });
+
+/** Serves the web build. Every address that is neither a file nor the server's own is one of the app's screens. */
+export const webAppPages: FastifyPluginAsync<{ root: string }> = async (server, { root }) => {
+  await server.register(fastifyStatic, { root, serve: false, preCompressed: true, suppressWarning: true });
+
+  server.get('/*', { config: forGuests }, (request, reply) => {
+    const path = pathParams.parse(request.params)['*'];
+    if (SERVER_PATHS.test(path)) throw notFound();
+    // Files carry a hash of their content in their names.
+    if (FILE_PATHS.test(path)) return reply.sendFile(path, { immutable: path.includes('/'), maxAge: '30d' });
+    return reply.sendFile('index.html', { maxAge: 0 });
+  });
+};

@@ -1,0 +1,23 @@
+import { systemClock, type Clock } from '../core/clock';
+import type { Settings } from '../core/settings';
+import { openRuntime, type Runtime } from '../db/runtime';
+import { createBuiltInPortal, type Portal } from '../portal/portal';
+import { createCatalogue, type Catalogue } from './catalogue/catalogue';
+import { createEntryDesk, type EntryDesk } from './entries/entryDesk';
+
+/** One running site: what services, routes and commands work on. */
+export interface Site extends Runtime {
+  portal: Portal;
+  catalogue: Catalogue;
+  entryDesk: EntryDesk;
+}
+
+export async function openSite(settings: Settings, clock: Clock = systemClock): Promise<Site> {
+  const runtime = await openRuntime(settings, clock);
+  return {
+    ...runtime,
+    portal: createBuiltInPortal(runtime),
+    catalogue: createCatalogue(runtime),
+    entryDesk: createEntryDesk(runtime),
+  };
+}

@@ -1,0 +1,221 @@
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT false NOT NULL,
+	"image" text,
+	"is_editor" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "articles" (
+	"id" text PRIMARY KEY NOT NULL,
+	"reading" text,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"kind" text DEFAULT 'magazine' NOT NULL,
+	"title" text NOT NULL,
+	"url" text,
+	"body" text,
+	"summary" text,
+	"image_url" text,
+	"source" text,
+	"tags" text[] DEFAULT '{}' NOT NULL,
+	"race_ids" text[] DEFAULT '{}' NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"published_until" timestamp (3) with time zone,
+	"comment" text,
+	"position" integer,
+	"target_kind" text,
+	"target_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "catalogue_changes" (
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"revision" bigint NOT NULL,
+	CONSTRAINT "catalogue_changes_kind_id_pk" PRIMARY KEY("kind","id")
+);
+--> statement-breakpoint
+CREATE TABLE "course_tracks" (
+	"course_id" text PRIMARY KEY NOT NULL,
+	"gpx" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" text PRIMARY KEY NOT NULL,
+	"reading" text,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"prefecture_code" smallint NOT NULL,
+	"town" text,
+	"nearest_station" text,
+	"distance_km" numeric(7, 4) NOT NULL,
+	"elevation_gain_m" integer,
+	"profile" jsonb,
+	"shape" text,
+	"surface" text,
+	"lighting" text,
+	"traffic_signals" smallint,
+	"toilets" boolean,
+	"water" boolean,
+	"lockers" boolean,
+	"showers" boolean,
+	"shower_hours" text,
+	"parking" boolean,
+	"distance_markers" boolean,
+	"route_text" text,
+	"route_text_en" text,
+	"directions" text[] DEFAULT '{}' NOT NULL,
+	"featured" boolean DEFAULT false NOT NULL,
+	"featured_order" integer,
+	"featured_reason" text,
+	"featured_reason_en" text,
+	"themes" text[] DEFAULT '{}' NOT NULL,
+	"sources" text[] DEFAULT '{}' NOT NULL,
+	"facts_date" date,
+	"image_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" text PRIMARY KEY NOT NULL,
+	"reading" text,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"title_en" text,
+	"type" text DEFAULT 'other' NOT NULL,
+	"series" text,
+	"start_date" date NOT NULL,
+	"start_time" text,
+	"end_date" date,
+	"end_time" text,
+	"application_deadline" timestamp (3) with time zone,
+	"meeting_point" text,
+	"organiser" text,
+	"level" text,
+	"fastest_pace_sec" smallint,
+	"slowest_pace_sec" smallint,
+	"distance_km" numeric(7, 4),
+	"changing_room" boolean,
+	"lockers" boolean,
+	"rain_policy" text,
+	"what_to_bring" text,
+	"fee_yen" integer,
+	"payment" text,
+	"capacity" integer,
+	"race_id" text,
+	"course_id" text,
+	"prefecture_code" smallint NOT NULL,
+	"town" text,
+	"venue" text,
+	"nearest_station" text,
+	"description" text,
+	"official_url" text,
+	"image_url" text,
+	"terms" text,
+	"disruption" text,
+	"notice" text
+);
+--> statement-breakpoint
+CREATE TABLE "race_distances" (
+	"id" text PRIMARY KEY NOT NULL,
+	"race_id" text NOT NULL,
+	"position" smallint DEFAULT 0 NOT NULL,
+	"label" text NOT NULL,
+	"distance_km" numeric(7, 4) NOT NULL,
+	"fee_yen" integer,
+	"time_limit_min" integer,
+	"start_time" text,
+	"capacity" integer,
+	"gates" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "races" (
+	"id" text PRIMARY KEY NOT NULL,
+	"reading" text,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"series" text,
+	"race_date" date NOT NULL,
+	"entry_opens_at" timestamp (3) with time zone,
+	"entry_closes_at" timestamp (3) with time zone,
+	"rating_avg" numeric(2, 1),
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"category" text DEFAULT 'road' NOT NULL,
+	"is_castle_marathon" boolean DEFAULT false NOT NULL,
+	"bib_pickup" text,
+	"entered_elsewhere" boolean DEFAULT false NOT NULL,
+	"asks_runner_details" boolean DEFAULT false NOT NULL,
+	"prefecture_code" smallint NOT NULL,
+	"town" text,
+	"venue" text,
+	"nearest_station" text,
+	"description" text,
+	"official_url" text,
+	"image_url" text,
+	"terms" text,
+	"disruption" text,
+	"notice" text
+);
+--> statement-breakpoint
+CREATE TABLE "teams" (
+	"id" text PRIMARY KEY NOT NULL,
+	"reading" text,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"prefecture_code" smallint NOT NULL,
+	"town" text,
+	"members_count" integer,
+	"practice_days" text,
+	"intro" text
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text,
+	"pool_id" text NOT NULL,
+	"race_id" text,
+	"distance_id" text,
+	"event_id" text,
+	"status" text NOT NULL,
+	"fee_yen" integer NOT NULL,
+	"payment_deadline" timestamp (3) with time zone,
+	"answers" jsonb NOT NULL,
+	"bib_number" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pools" (
+	"id" text PRIMARY KEY NOT NULL,
+	"held" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "site_values" (
+	"key" text PRIMARY KEY NOT NULL,
+	"value" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "course_tracks" ADD CONSTRAINT "course_tracks_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "race_distances" ADD CONSTRAINT "race_distances_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_distance_id_race_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."race_distances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "catalogue_changes_revision_index" ON "catalogue_changes" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "race_distances_race_id_index" ON "race_distances" USING btree ("race_id");--> statement-breakpoint
+CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entries_payment_deadline_index" ON "entries" USING btree ("payment_deadline") WHERE status = 'pending_payment';

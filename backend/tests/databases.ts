@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+/** Set by `npm run test:full`, which runs these tests again on PostgreSQL. */
+export const postgresUrl = process.env.TEST_DATABASE_URL;
+
+async function administer(statement: string) {
+  const client = new pg.Client(postgresUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function createScratchDatabase() {
+  const name = `scratch_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  const url = new URL(postgresUrl!);
+  url.pathname = name;
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}

@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { aRace, publish } from './listings';
+import { siteUnderTest, TEST_NOW } from './testSite';
+
+const context = siteUnderTest();
+
+test('the health check answers', async () => {
+  await publish(context, { races: [aRace()] });
+  const reply = await context.server.inject('/healthz');
+  expect(reply.json()).toEqual({ status: 'ok' });
+});
+
+test("the OpenAPI document is served with the server's time", async () => {
+  const { body, headers } = await context.api('GET /openapi.json');
+  expect(body.openapi).toBe('3.1.0');
+  expect(Number(headers['x-server-time'])).toBe(Date.parse(TEST_NOW));
+});
+
+test('an unknown route is refused in the language asked for', async () => {
+  const { status, body } = await context.api('GET /nothing', {
+    headers: { 'accept-language': 'ja-JP,en;q=0.5' },
+  });
+  expect({ status, body }).toEqual({
+    status: 404,
+    body: { code: 'not_found', message: '見つかりませんでした' },
+  });
+});
