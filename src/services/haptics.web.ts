@@ -1,0 +1,3 @@
+const none = () => undefined;
+
+export const haptics = { tap: none, success: none, failure: none };

@@ -1,0 +1,39 @@
+/**
+ * Why a call failed. `refusal` is any answer with an error status. `dropped` is a reply for a member who has
+ * signed out since; nobody is waiting for it, so it needs no message.
+ */
+export type ApiErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped';
+
+interface RefusalFacts {
+  status: number;
+  code: string;
+  /** Empty unless the backend wrote it, so a proxy's error page is never shown. */
+  message: string;
+  field: string;
+  retryAfterMs: number;
+}
+
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly kind: ApiErrorKind;
+  readonly status?: number;
+  readonly code?: string;
+  readonly field?: string;
+  readonly retryAfterMs?: number;
+
+  constructor(kind: ApiErrorKind, refusal: Partial<RefusalFacts> = {}) {
+    super(refusal.message ?? '');
+    this.kind = kind;
+    this.status = refusal.status;
+    this.code = refusal.code;
+    this.field = refusal.field;
+    this.retryAfterMs = refusal.retryAfterMs;
+  }
+}
+
+export const hasStatus = (error: unknown, ...statuses: number[]): error is ApiError =>
+  error instanceof ApiError && statuses.some((status) => status === error.status);
+
+/** The backend has decided: sending the same request again would get the same answer. */
+export const isDefiniteRefusal = (error: unknown): boolean =>
+  error instanceof ApiError && (error.status ?? 500) < 500 && !hasStatus(error, 401, 408, 429);
