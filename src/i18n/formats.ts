@@ -1,0 +1,77 @@
+import { prefectureOf } from '@domain/prefectures';
+import type { Language } from '@domain/vocabulary';
+import { groupedDigits, kmFigure, sixtieths, stopwatchTime } from '@/utils/figures';
+import { dateFormats } from './dateFormats';
+import { translator, useTexts } from './index';
+
+interface Located {
+  prefectureCode: number;
+  town?: string | null;
+}
+
+function buildFormats(language: Language) {
+  const t = translator.getFixedT(language);
+  const isJapanese = language === 'ja';
+  const unitGap = isJapanese ? '' : '\u00A0';
+  const range = (from: string, to: string) => (from === to ? from : t('common.rangeOf', { from, to }));
+
+  /** The English where there is one and the app is in English. */
+  const localised = <Text extends string | null>(japanese: Text, english: string | null | undefined) =>
+    !isJapanese && english ? english : japanese;
+
+  return {
+    ...dateFormats(language, t),
+    range,
+    localised,
+    name: (item: { name: string; nameEn?: string | null }) => localised(item.name, item.nameEn),
+    title: (item: { title: string; titleEn?: string | null }) => localised(item.title, item.titleEn),
+    prefecture: (code: number) => prefectureOf(code)[language],
+
+    /** 富山県 富山市〜高岡市. Sheets often begin the town with its prefecture, which is then not repeated. */
+    place({ prefectureCode, town }: Located): string {
+      const prefecture = prefectureOf(prefectureCode);
+      const rest = town?.startsWith(prefecture.ja) ? town.slice(prefecture.ja.length).trim() : town;
+      if (!rest) return prefecture[language];
+      return isJapanese ? `${prefecture.ja} ${rest}` : `${rest}, ${prefecture.en}`;
+    },
+
+    /** Parts of one line, without those that are missing. */
+    joined: (...parts: (string | null | undefined | false)[]) =>
+      parts.filter(Boolean).join(isJapanese ? '・' : ' · '),
+
+    number: groupedDigits,
+    /** ¥12,000; 無料 for 0; 未定 for unknown */
+    yen(amount: number | null): string {
+      if (amount === null) return t('common.undecided');
+      return amount === 0 ? t('common.free') : `¥${groupedDigits(amount)}`;
+    },
+    km: (km: number) => `${kmFigure(km)}${unitGap}km`,
+    metres: (metres: number) => `${groupedDigits(Math.round(metres))}${unitGap}m`,
+    /** 4:30 */
+    hoursMinutes: sixtieths,
+    /** 3:28:05 */
+    stopwatch: stopwatchTime,
+    /** 6時間30分, which cannot be taken for a time of day; 未定 for unknown */
+    duration(minutes: number | null): string {
+      if (minutes === null) return t('common.undecided');
+      const whole = Math.round(minutes);
+      const hours = whole >= 60 && `${Math.floor(whole / 60)}${unitGap}${t('common.hours')}`;
+      const rest = (whole % 60 > 0 || !hours) && `${whole % 60}${unitGap}${t('common.minutes')}`;
+      return [hours, rest].filter(Boolean).join(unitGap);
+    },
+    /** 7:30/km */
+    pace: (secondsPerKm: number) => `${sixtieths(secondsPerKm)}/km`,
+    /** 7:00〜8:00/km, open at an unknown end; null where both are unknown */
+    paceRange(fastest: number | null, slowest: number | null): string | null {
+      if (fastest === null && slowest === null) return null;
+      const end = (seconds: number | null) => (seconds === null ? '' : sixtieths(seconds));
+      return `${range(end(fastest), end(slowest))}/km`;
+    },
+  };
+}
+
+export type Formats = ReturnType<typeof buildFormats>;
+
+export const FORMATS: Record<Language, Formats> = { ja: buildFormats('ja'), en: buildFormats('en') };
+
+export const useFormats = (): Formats => FORMATS[useTexts().language];

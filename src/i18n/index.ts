@@ -1,0 +1,59 @@
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@domain/vocabulary';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { authTexts } from './texts/auth';
+import { commonTexts } from './texts/common';
+import { courseTexts } from './texts/course';
+import { entryTexts } from './texts/entry';
+import { eventTexts } from './texts/event';
+import { homeTexts } from './texts/home';
+import { myTexts } from './texts/my';
+import { raceTexts } from './texts/race';
+import { searchTexts } from './texts/search';
+import { teamTexts } from './texts/team';
+import { textsIn, type TextResource } from './textTree';
+
+const TEXTS = {
+  common: commonTexts,
+  auth: authTexts,
+  home: homeTexts,
+  search: searchTexts,
+  race: raceTexts,
+  entry: entryTexts,
+  event: eventTexts,
+  course: courseTexts,
+  team: teamTexts,
+  my: myTexts,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: TextResource<typeof TEXTS> };
+  }
+}
+
+const asLanguage = (code: string | null | undefined): Language => (code === 'ja' ? 'ja' : 'en');
+
+export const deviceLanguage = (): Language => asLanguage(getLocales()[0]?.languageCode);
+
+export const translator = createInstance();
+
+void translator.use(initReactI18next).init({
+  lng: deviceLanguage(),
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { translation: textsIn(language, TEXTS) }]),
+  ),
+  initAsync: false,
+  // React escapes what it draws, and a name that holds "$t(...)" must stay as it is.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+export const currentLanguage = (): Language => asLanguage(translator.language);
+
+/** The texts, and the language that they are in. The caller renders again when it changes. */
+export function useTexts() {
+  const { t } = useTranslation(undefined, { i18n: translator });
+  return { t, language: currentLanguage() };
+}

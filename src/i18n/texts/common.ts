@@ -1,0 +1,91 @@
+import { defineTexts } from '../textTree';
+import { vocabularyTexts } from './vocabulary';
+
+export const commonTexts = defineTexts({
+  ...vocabularyTexts,
+  appName: { ja: 'Race Entry', en: 'Race Entry' },
+  tabs: {
+    home: { ja: 'ホーム', en: 'Home' },
+    search: { ja: 'さがす', en: 'Search' },
+    my: { ja: 'マイページ', en: 'My' },
+  },
+
+  retry: { ja: '再試行', en: 'Retry' },
+  close: { ja: '閉じる', en: 'Close' },
+  back: { ja: '戻る', en: 'Back' },
+  cancel: { ja: 'キャンセル', en: 'Cancel' },
+  done: { ja: '完了', en: 'Done' },
+  save: { ja: '保存', en: 'Save' },
+  share: { ja: '共有', en: 'Share' },
+  addToCalendar: { ja: 'カレンダーに追加', en: 'Add to calendar' },
+  officialSite: { ja: '公式サイト', en: 'Official site' },
+  seeAll: { ja: 'すべて見る', en: 'See all' },
+  seeAllOf: { ja: '{{title}}をすべて見る', en: 'See all: {{title}}' },
+  remove: { ja: '{{name}}を解除', en: 'Remove {{name}}' },
+  clear: { ja: '{{name}}をクリア', en: 'Clear {{name}}' },
+  notSet: { ja: '指定なし', en: 'Any' },
+
+  loading: { ja: '読み込み中', en: 'Loading' },
+  offlineBar: { ja: 'オフラインです', en: "You're offline" },
+  lastUpdated: { ja: '最終更新 {{time}}', en: 'Last updated {{time}}' },
+  moreFailed: { ja: '続きを読み込めませんでした', en: "Couldn't load more" },
+  failure: {
+    offline: {
+      title: { ja: '接続できません', en: 'No connection' },
+      advice: {
+        ja: '通信環境を確認して、もう一度お試しください。',
+        en: 'Check your connection and try again.',
+      },
+    },
+    timeout: {
+      title: { ja: '応答がありません', en: 'This is taking too long' },
+      advice: {
+        ja: '混み合っている可能性があります。もう一度お試しください。',
+        en: 'The server may be busy. Please try again.',
+      },
+    },
+    other: {
+      title: { ja: '読み込めませんでした', en: "Couldn't load this" },
+      advice: { ja: 'しばらくしてから、もう一度お試しください。', en: 'Please try again in a moment.' },
+    },
+  },
+
+  sample: { ja: 'サンプル', en: 'Sample' },
+  sampleNotice: {
+    ja: 'これはサンプルデータです。実在の情報ではありません。',
+    en: 'This is sample data, not a real listing.',
+  },
+  undecided: { ja: '未定', en: 'TBA' },
+  unknown: { ja: '不明', en: 'Unknown' },
+  free: { ja: '無料', en: 'Free' },
+  feeUndecided: { ja: '参加料未定', en: 'Fee TBA' },
+  distancesUndecided: { ja: '種目未定', en: 'Distances TBA' },
+  timeUndecided: { ja: '時間未定', en: 'Time TBA' },
+  moreDistances: { ja: 'ほか{{count}}種目', en: '+{{count}} more' },
+  full: { ja: '満員', en: 'Full' },
+  fewLeft: { ja: '残りわずか', en: 'Few left' },
+  placesLeft: { ja: '残り{{count}}名', en: '{{count}} places left', enOne: '1 place left' },
+  featured: { ja: 'おすすめ', en: 'Featured' },
+  rating: {
+    ja: '評価 {{average}}（{{count}}件）',
+    en: 'Rated {{average}} in {{count}} reviews',
+    enOne: 'Rated {{average}} in 1 review',
+  },
+  gain: { ja: '累積標高 {{metres}}', en: 'Elevation gain {{metres}}' },
+
+  today: { ja: '本日', en: 'Today' },
+  tomorrow: { ja: '明日', en: 'Tomorrow' },
+  closesAt: { ja: '{{when}} 締切', en: 'Closes {{when}}' },
+  opensAt: { ja: '{{when}} 受付開始', en: 'Opens {{when}}' },
+  daysLeft: { ja: 'あと{{count}}日', en: '{{count}} days left', enOne: '1 day left' },
+  hoursLeft: { ja: 'あと{{count}}時間', en: '{{count}} hours left', enOne: '1 hour left' },
+  minutesLeft: { ja: 'あと{{count}}分', en: '{{count}} min left' },
+  daysUntil: { ja: 'あと{{count}}日', en: 'In {{count}} days', enOne: 'In 1 day' },
+  hoursUntil: { ja: 'あと{{count}}時間', en: 'In {{count}} hours', enOne: 'In 1 hour' },
+  minutesUntil: { ja: 'あと{{count}}分', en: 'In {{count}} min' },
+  rangeOf: { ja: '{{from}}〜{{to}}', en: '{{from}}–{{to}}' },
+  hours: { ja: '時間', en: 'h' },
+  minutes: { ja: '分', en: 'min' },
+  seconds: { ja: '秒', en: 'sec' },
+  partOf: { ja: '{{label}}（{{unit}}）', en: '{{label}} ({{unit}})' },
+});

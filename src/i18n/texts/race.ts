@@ -1,0 +1,3 @@
+import { defineTexts } from '../textTree';
+
+export const raceTexts = defineTexts({});

@@ -1,0 +1,4 @@
+export * from './themes';
+export * from './tokens';
+export * from './typography';
+export * from './useAppTheme';
