@@ -1,0 +1,172 @@
+import { z } from 'zod';
+import { CLIP_SOURCES, MEMBERSHIP_STAGES, TEAM_REQUEST_STATUSES } from '../activity';
+import { BADGE_KINDS } from '../badges';
+import { DEVICE_PLATFORMS, REMINDER_TARGETS } from '../reminders';
+import { RACE_CATEGORIES, TOPIC_KEYS } from '../vocabulary';
+import { dateSchema, idSchema, instantSchema, pageOf, prefectureCodeSchema, textUpTo } from './common';
+import { raceSchema } from './race';
+
+export const activitySummarySchema = z
+  .object({
+    userId: z.string(),
+    mileagePoints: z.int(),
+    rewardPoints: z.int(),
+    membershipStage: z.enum(MEMBERSHIP_STAGES),
+    month: z.string().describe("Tokyo's present month, as YYYY-MM"),
+    monthDistanceKm: z.number().nullable().describe('Null until this month has been reported'),
+    fetchedAt: instantSchema,
+  })
+  .meta({ id: 'ActivitySummary' });
+export type ActivitySummary = z.infer<typeof activitySummarySchema>;
+
+export const clipSchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    raceId: z.string(),
+    source: z.enum(CLIP_SOURCES),
+    hasDraft: z.boolean(),
+    createdAt: instantSchema,
+    race: raceSchema,
+  })
+  .meta({ id: 'Clip' });
+export type Clip = z.infer<typeof clipSchema>;
+
+export const clippedRaceSchema = z.object({ raceId: idSchema });
+export const clipWishSchema = clippedRaceSchema.extend({
+  hasDraft: z
+    .boolean()
+    .optional()
+    .describe('An entry is prepared on the device. Left out, it stays as it is'),
+});
+export type ClipWish = z.infer<typeof clipWishSchema>;
+
+export const reminderSchema = z
+  .object({
+    id: z.string(),
+    type: z.enum(TOPIC_KEYS),
+    fireAt: instantSchema,
+    isOverdue: z.boolean().describe('Its moment has come: deliver it at once'),
+    offsetMin: z.int().nullable().describe('Minutes before the deadline'),
+    deadline: instantSchema.nullable(),
+    title: z.string(),
+    body: z.string(),
+    opens: z.object({ kind: z.enum(REMINDER_TARGETS), id: z.string() }),
+    raceId: z.string().nullable(),
+    entryId: z.string().nullable(),
+  })
+  .meta({ id: 'Reminder' });
+export type Reminder = z.infer<typeof reminderSchema>;
+
+export const topicsSchema = z.record(z.enum(TOPIC_KEYS), z.boolean()).meta({ id: 'Topics' });
+export const topicChangesSchema = z.partialRecord(z.enum(TOPIC_KEYS), z.boolean());
+
+const deviceToken = textUpTo(500).min(1);
+export const deviceSchema = z.object({ token: deviceToken, platform: z.enum(DEVICE_PLATFORMS) });
+export type DeviceRegistration = z.infer<typeof deviceSchema>;
+
+/** An instant that the database can hold. */
+export const reportedInstant = instantSchema.refine(
+  (instant) => instant >= '2000' && instant < '3000',
+  'Must be in the years 2000 to 2999',
+);
+
+const reminderId = textUpTo(250);
+export const reminderReportSchema = z.object({
+  token: deviceToken,
+  scheduled: z
+    .array(z.object({ id: reminderId, fireAt: reportedInstant }))
+    .max(100)
+    .describe('All that the device will fire by itself. It replaces the last list'),
+  delivered: z.array(reminderId).max(1000).describe('What it has shown since its last report'),
+});
+export type ReminderReport = z.infer<typeof reminderReportSchema>;
+
+export const MAX_RESULT_SEC = 1000 * 3600;
+export const splitSchema = z.object({
+  km: z.number().positive().max(999),
+  timeSec: z.int().positive().max(MAX_RESULT_SEC).describe('From the start'),
+});
+export type Split = z.infer<typeof splitSchema>;
+
+export const raceRecordSchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    raceId: z.string(),
+    raceName: z.string(),
+    raceNameEn: z.string().nullable(),
+    raceDate: dateSchema,
+    prefectureCode: prefectureCodeSchema,
+    distanceId: z.string().nullable().describe('Null where the race lists no such distance'),
+    distanceLabel: z.string().nullable(),
+    distanceKm: z.number(),
+    netTimeSec: z.int().nullable(),
+    grossTimeSec: z.int().nullable(),
+    splits: z.array(splitSchema).nullable(),
+    finished: z.boolean(),
+  })
+  .meta({ id: 'RaceRecord' });
+export type RaceRecord = z.infer<typeof raceRecordSchema>;
+
+const badgeRuleSchema = z
+  .object({
+    minKm: z.number().positive().max(999),
+    category: z.enum(RACE_CATEGORIES),
+    stamps: z.int().min(1).max(1000),
+  })
+  .partial();
+
+const RULE_FIELDS = { distance: 'minKm', category: 'category', castle_title: 'stamps' } as const;
+
+export const badgeDefinitionSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(BADGE_KINDS),
+    rule: badgeRuleSchema,
+    title: textUpTo(100).min(1),
+    titleEn: textUpTo(100).nullable(),
+  })
+  .superRefine(({ kind, rule }, context) => {
+    if (kind === 'prefecture_all' || kind === 'castle_stamp' || rule[RULE_FIELDS[kind]] !== undefined) return;
+    context.addIssue({
+      code: 'custom',
+      path: ['rule', RULE_FIELDS[kind]],
+      message: `A ${kind} badge needs it`,
+    });
+  });
+export type BadgeDefinition = z.infer<typeof badgeDefinitionSchema>;
+
+export const badgeSchema = z
+  .object({
+    id: z.string(),
+    kind: z.enum(BADGE_KINDS),
+    rule: badgeRuleSchema,
+    title: z.string().describe("In the Accept-Language. A stamp's is the name of its series"),
+    earnedAt: instantSchema.nullable().describe('The day of the race that earned it; null while locked'),
+    raceRecordId: z.string().nullable(),
+    progress: z.object({ count: z.int(), target: z.int() }).nullable(),
+    castle: z
+      .object({ series: z.string(), prefectureCode: prefectureCodeSchema, raceId: z.string() })
+      .nullable()
+      .describe('Of a stamp, with the latest edition'),
+  })
+  .meta({ id: 'Badge' });
+export type Badge = z.infer<typeof badgeSchema>;
+
+export const badgeListSchema = pageOf(badgeSchema).extend({
+  prefectureCodes: z.array(prefectureCodeSchema).describe('Where the member has finished a race'),
+});
+export type BadgeList = z.infer<typeof badgeListSchema>;
+
+export const newTeamRequestSchema = z.object({ teamId: idSchema });
+export const teamRequestSchema = z
+  .object({
+    id: z.string(),
+    teamId: z.string(),
+    userId: z.string(),
+    status: z.enum(TEAM_REQUEST_STATUSES),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'TeamRequest' });
+export type TeamRequest = z.infer<typeof teamRequestSchema>;
