@@ -204,6 +204,76 @@ CREATE TABLE "pools" (
 	"held" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "activity_figures" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"mileage_points" integer,
+	"reward_points" integer,
+	"membership_stage" text
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"platform" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "month_distances" (
+	"user_id" text NOT NULL,
+	"month" text NOT NULL,
+	"distance_km" numeric(6, 1) NOT NULL,
+	CONSTRAINT "month_distances_user_id_month_pk" PRIMARY KEY("user_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" text PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" text NOT NULL,
+	"race_id" text NOT NULL,
+	"source" text NOT NULL,
+	"has_draft" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "portal_calls" (
+	"id" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "race_records" (
+	"id" text PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"user_id" text,
+	"race_id" text NOT NULL,
+	"distance_km" numeric(7, 4) NOT NULL,
+	"net_time_sec" integer,
+	"gross_time_sec" integer,
+	"splits" jsonb,
+	"finished" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reminder_deliveries" (
+	"user_id" text NOT NULL,
+	"reminder_id" text NOT NULL,
+	"device_token" text NOT NULL,
+	"shown_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reminder_deliveries_user_id_reminder_id_device_token_pk" PRIMARY KEY("user_id","reminder_id","device_token")
+);
+--> statement-breakpoint
+CREATE TABLE "team_requests" (
+	"id" text PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" text NOT NULL,
+	"team_id" text NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "topic_choices" (
+	"user_id" text NOT NULL,
+	"key" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "topic_choices_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "site_values" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" jsonb NOT NULL
@@ -215,7 +285,27 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "entries" ADD CONSTRAINT "entries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_distance_id_race_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."race_distances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_figures" ADD CONSTRAINT "activity_figures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "month_distances" ADD CONSTRAINT "month_distances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "race_records" ADD CONSTRAINT "race_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "race_records" ADD CONSTRAINT "race_records_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminder_deliveries" ADD CONSTRAINT "reminder_deliveries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_choices" ADD CONSTRAINT "topic_choices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "catalogue_changes_revision_index" ON "catalogue_changes" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "race_distances_race_id_index" ON "race_distances" USING btree ("race_id");--> statement-breakpoint
 CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "entries_payment_deadline_index" ON "entries" USING btree ("payment_deadline") WHERE status = 'pending_payment';
+CREATE INDEX "entries_payment_deadline_index" ON "entries" USING btree ("payment_deadline") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "plans_user_id_race_id_index" ON "plans" USING btree ("user_id","race_id");--> statement-breakpoint
+CREATE INDEX "plans_race_id_index" ON "plans" USING btree ("race_id");--> statement-breakpoint
+CREATE INDEX "portal_calls_expires_at_index" ON "portal_calls" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "race_records_email_race_id_index" ON "race_records" USING btree ("email","race_id");--> statement-breakpoint
+CREATE INDEX "race_records_user_id_index" ON "race_records" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "race_records_race_id_index" ON "race_records" USING btree ("race_id");--> statement-breakpoint
+CREATE INDEX "team_requests_user_id_index" ON "team_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "team_requests_one_standing" ON "team_requests" USING btree ("team_id","user_id") WHERE status <> 'declined';
