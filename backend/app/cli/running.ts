@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { freePort } from '../core/network';
+import { OperatorError, readSettings, type Settings } from '../core/settings';
+import { buildServer } from '../server';
+import type { Site } from '../services/site';
+import { startTasks } from '../tasks/schedule';
+import { openBackupHatch } from './backupHatch';
+
+export const SETTINGS_HELP = `
+Settings come from the environment:
+  PORT, HOST        where to listen (8787, 127.0.0.1)
+  DATA_DIR          the embedded database's folder (.data)
+  DATABASE_URL      PostgreSQL, in place of the embedded database
+  PUBLIC_URL        the address at which people reach the site
+  SMTP_URL          the mail server; MAIL_FROM is the sender
+  TRUST_PROXY       true behind one reverse proxy (false)
+  PORTAL_SECRET     turns on signed calls from an outside portal
+  ARTICLE_FEED_URL  the magazine's RSS or Atom feed, to poll
+  LOG_LEVEL         silent, error, warn, info or debug (info)`;
+
+export async function listeningSettings(environment: NodeJS.ProcessEnv): Promise<Settings> {
+  return readSettings(
+    environment.PORT === '0' ? { ...environment, PORT: `${await freePort()}` } : environment,
+  );
+}
+
+/** Serves until SIGINT or SIGTERM, then finishes the requests and tasks under way. */
+export async function serveUntilStopped(site: Site, announce: () => void): Promise<void> {
+  const { port, host, dataDir, databaseUrl } = site.settings;
+  await site.catalogue.refresh();
+  const server = await buildServer(site);
+  await server.listen({ port, host, backlog: 4096 }).catch((error) => {
+    throw error.code === 'EADDRINUSE'
+      ? new OperatorError(`Port ${port} is taken. Set PORT to another.`)
+      : error;
+  });
+  const closeHatch = dataDir && !databaseUrl ? await openBackupHatch(site, dataDir) : undefined;
+  const stopTasks = startTasks(site);
+
+  const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  announce();
+  await stopSignal;
+  site.log.info('stopping');
+  await Promise.all([server.close(), stopTasks(), closeHatch?.()]);
+}

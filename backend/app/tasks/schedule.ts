@@ -1,0 +1,30 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS } from '@domain/time';
+import { tidyEmbeddedDatabase } from '../db/maintenance';
+import type { Site } from '../services/site';
+
+interface PeriodicTask {
+  run(site: Site): Promise<unknown>;
+  everyMs: number;
+}
+
+/** Every process runs every task, so each must be safe to run twice at once. */
+const TASKS: PeriodicTask[] = [{ run: tidyEmbeddedDatabase, everyMs: HOUR_MS }];
+
+/** Returns the way to stop, which waits for the tasks that are running. */
+export function startTasks(site: Site): () => Promise<void> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  const loops = TASKS.map(async ({ run, everyMs }) => {
+    while (!signal.aborted) {
+      await run(site).catch((err: unknown) => site.log.error({ err, task: run.name }, 'task failed'));
+      await sleep(everyMs, undefined, { signal }).catch(() => undefined);
+    }
+  });
+
+  return async () => {
+    stopping.abort();
+    await Promise.all(loops);
+  };
+}
