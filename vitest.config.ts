@@ -2,15 +2,16 @@ import path from 'node:path';
 import { defineConfig } from 'vitest/config';
 
 const folder = (name: string) => path.resolve(import.meta.dirname, name);
-const hasPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-export default defineConfig({
+/** `npm test` runs the last of these; `npm run test:full` the other two. */
+function suite(mode: string) {
+  if (mode === 'release')
+    return { include: ['release/*.test.ts'], fileParallelism: false, testTimeout: 900_000 };
+  if (process.env.TEST_DATABASE_URL) return { include: ['backend/tests/**/*.test.ts'] };
+  return { include: ['{backend,domain,standin}/**/*.test.ts'], exclude: ['**/*.full.test.ts'] };
+}
+
+export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@backend': folder('backend/app'), '@domain': folder('domain') } },
-  test: {
-    include: [hasPostgres ? 'backend/tests/**/*.test.ts' : '{backend,domain,standin}/**/*.test.ts'],
-    // Files named *.full.test.ts need PostgreSQL.
-    exclude: hasPostgres ? [] : ['**/*.full.test.ts'],
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
-  },
-});
+  test: { testTimeout: 120_000, hookTimeout: 300_000, ...suite(mode) },
+}));
