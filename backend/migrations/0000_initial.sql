@@ -184,24 +184,61 @@ CREATE TABLE "teams" (
 	"intro" text
 );
 --> statement-breakpoint
+CREATE TABLE "agreed_terms" (
+	"id" text PRIMARY KEY NOT NULL,
+	"wording" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text,
+	"roster_id" text NOT NULL,
 	"pool_id" text NOT NULL,
 	"race_id" text,
 	"distance_id" text,
 	"event_id" text,
 	"status" text NOT NULL,
 	"fee_yen" integer NOT NULL,
+	"pays_at_venue" boolean NOT NULL,
+	"terms_id" text NOT NULL,
+	"payment_reference" text NOT NULL,
 	"payment_deadline" timestamp (3) with time zone,
 	"answers" jsonb NOT NULL,
+	"runner" jsonb,
 	"bib_number" text,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"confirmed_at" timestamp (3) with time zone,
+	"checked_in_at" timestamp (3) with time zone,
+	"idempotency_key" text,
+	"request_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "entries_paymentReference_unique" UNIQUE("payment_reference")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" text PRIMARY KEY NOT NULL,
+	"entry_id" text NOT NULL,
+	"external_id" text,
+	"amount_yen" integer NOT NULL,
+	"paid_at" timestamp (3) with time zone NOT NULL,
+	"refund_reason" text,
+	"refunded_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_externalId_unique" UNIQUE("external_id")
 );
 --> statement-breakpoint
 CREATE TABLE "pools" (
 	"id" text PRIMARY KEY NOT NULL,
 	"held" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rosters" (
+	"id" text PRIMARY KEY NOT NULL,
+	"last_bib" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "runner_profiles" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"tshirt_size" text,
+	"runner" jsonb
 );
 --> statement-breakpoint
 CREATE TABLE "activity_figures" (
@@ -285,6 +322,8 @@ ALTER TABLE "entries" ADD CONSTRAINT "entries_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "entries" ADD CONSTRAINT "entries_race_id_races_id_fk" FOREIGN KEY ("race_id") REFERENCES "public"."races"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_distance_id_race_distances_id_fk" FOREIGN KEY ("distance_id") REFERENCES "public"."race_distances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_entry_id_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."entries"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "runner_profiles" ADD CONSTRAINT "runner_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_figures" ADD CONSTRAINT "activity_figures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "month_distances" ADD CONSTRAINT "month_distances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -298,8 +337,10 @@ ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_team_id_teams_id_fk" F
 ALTER TABLE "topic_choices" ADD CONSTRAINT "topic_choices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "catalogue_changes_revision_index" ON "catalogue_changes" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "race_distances_race_id_index" ON "race_distances" USING btree ("race_id");--> statement-breakpoint
-CREATE INDEX "entries_user_id_index" ON "entries" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "entries_user_id_idempotency_key_index" ON "entries" USING btree ("user_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "entries_roster_id_created_at_index" ON "entries" USING btree ("roster_id","created_at");--> statement-breakpoint
 CREATE INDEX "entries_payment_deadline_index" ON "entries" USING btree ("payment_deadline") WHERE status = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "payments_entry_id_index" ON "payments" USING btree ("entry_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "plans_user_id_race_id_index" ON "plans" USING btree ("user_id","race_id");--> statement-breakpoint
 CREATE INDEX "plans_race_id_index" ON "plans" USING btree ("race_id");--> statement-breakpoint
