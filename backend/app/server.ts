@@ -63,6 +63,12 @@ export async function buildServer(site: Site, options: ServerOptions = {}): Prom
     throw notFound();
   });
 
+  if (site.log.isLevelEnabled('debug')) {
+    server.addHook('onResponse', async (req, { statusCode, elapsedTime }) =>
+      req.log.debug({ req, status: statusCode, ms: Math.round(elapsedTime) }, 'request'),
+    );
+  }
+
   options.extend?.(server);
   await server.register(helmet, securityHeaders(settings.publicUrl.startsWith('https:')));
   guardRoutes(server, site);

@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, RouteOptions } from 'fastify';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { readSettings, type Settings } from '@backend/core/settings';
 import { buildServer } from '@backend/server';
@@ -34,6 +34,8 @@ export function siteUnderTest(overrides: Partial<Settings> = {}) {
     clock,
     site: undefined as Site,
     server: undefined as FastifyInstance,
+    /** The server's route table. */
+    routes: [] as RouteOptions[],
     member: async () => (await context.site.portal.accounts.enrol(1))[0],
 
     /** Calls the API, as in `api('GET /races?q=x')`. */
@@ -54,7 +56,12 @@ export function siteUnderTest(overrides: Partial<Settings> = {}) {
     scratch = postgresUrl && (await createScratchDatabase());
     const settings = { ...readSettings({ LOG_LEVEL: 'error' }), dataDir: null, databaseUrl: scratch?.url };
     context.site = await openSite({ ...settings, ...overrides }, clock);
-    context.server = await buildServer(context.site, { extend: checkReplies });
+    context.server = await buildServer(context.site, {
+      extend(server) {
+        checkReplies(server);
+        server.addHook('onRoute', (route) => void context.routes.push(route));
+      },
+    });
   });
 
   afterAll(async () => {
