@@ -1,0 +1,84 @@
+import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
+import type { TeamRequestStatus } from '@domain/activity';
+import type { TeamRequest } from '@domain/schemas/member';
+import { isoInstant } from '@domain/time';
+import { orNotFound, Refusal } from '../core/refusal';
+import type { Database } from '../db/database';
+import type { Runtime } from '../db/runtime';
+import { users } from '../db/tables/accounts';
+import { teams } from '../db/tables/catalogue';
+import { teamRequests } from '../db/tables/member';
+
+const isStanding = ne(teamRequests.status, 'declined');
+const NEWEST_FIRST = [desc(teamRequests.createdAt), desc(isStanding), teamRequests.id];
+
+/** Asking again gives the standing request back. After a refusal the member may ask anew. */
+export async function requestToJoin({ db, clock }: Runtime, userId: string, teamId: string) {
+  const [team] = await db
+    .select({ id: teams.id })
+    .from(teams)
+    .where(and(eq(teams.id, teamId), eq(teams.withdrawn, false)));
+  orNotFound(team);
+
+  const [created] = await db
+    .insert(teamRequests)
+    .values({ userId, teamId, status: 'requested', createdAt: isoInstant(clock.now()) })
+    .onConflictDoNothing()
+    .returning();
+  if (created) return { request: created, isNew: true };
+
+  const [latest] = await db
+    .select()
+    .from(teamRequests)
+    .where(and(eq(teamRequests.userId, userId), eq(teamRequests.teamId, teamId)))
+    .orderBy(...NEWEST_FIRST);
+  return { request: orNotFound(latest), isNew: false };
+}
+
+export const teamRequestsOf = (db: Database, userId: string): Promise<TeamRequest[]> =>
+  db
+    .select()
+    .from(teamRequests)
+    .where(eq(teamRequests.userId, userId))
+    .orderBy(...NEWEST_FIRST);
+
+interface TeamRequestFilter {
+  status?: TeamRequestStatus;
+  teamId?: string;
+  limit: number;
+  offset: number;
+}
+
+export const listTeamRequests = (db: Database, { status, teamId, limit, offset }: TeamRequestFilter) =>
+  db
+    .select({
+      ...getTableColumns(teamRequests),
+      teamName: teams.name,
+      memberName: users.name,
+      memberEmail: users.email,
+    })
+    .from(teamRequests)
+    .innerJoin(teams, eq(teams.id, teamRequests.teamId))
+    .innerJoin(users, eq(users.id, teamRequests.userId))
+    .where(
+      and(status && eq(teamRequests.status, status), teamId ? eq(teamRequests.teamId, teamId) : undefined),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit)
+    .offset(offset);
+
+/** A decision stands: repeating it changes nothing, and the opposite one is refused. */
+export async function decideTeamRequest(db: Database, id: string, status: 'accepted' | 'declined') {
+  await db
+    .update(teamRequests)
+    .set({ status })
+    .where(and(eq(teamRequests.id, id), eq(teamRequests.status, 'requested')));
+  const [request] = await db.select().from(teamRequests).where(eq(teamRequests.id, id));
+  if (request && request.status !== status) {
+    throw new Refusal(409, 'already_decided', {
+      ja: 'この申請にはすでに回答しています',
+      en: 'This request has already been decided',
+    });
+  }
+  return orNotFound(request);
+}
