@@ -6,3 +6,4 @@ export const TAP_TARGET = 44;
 /** In a wide browser window the app is a centred column of this width. */
 export const COLUMN_WIDTH = 480;
 export const RAIL_CARD_WIDTH = 192;
+export const HERO_HEIGHT = 184;

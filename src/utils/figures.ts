@@ -26,3 +26,10 @@ export function typedWholeNumber(text: string): number | null {
   const digits = text.normalize('NFKC').replace(/[,\s]/g, '');
   return /^\d{1,9}$/.test(digits) ? Number(digits) : null;
 }
+
+/** Typed hours and minutes as minutes, or minutes and seconds as seconds. One part may be left blank. */
+export function typedSixtieths(parts: readonly string[]): number | null {
+  if (parts.join('').trim() === '') return null;
+  const [whole = null, rest = null] = parts.map((part) => typedWholeNumber(part.trim() || '0'));
+  return whole === null || rest === null || rest > 59 ? null : whole * 60 + rest;
+}

@@ -28,9 +28,14 @@ export const commonTexts = defineTexts({
   loading: { ja: '読み込み中', en: 'Loading' },
   offlineBar: { ja: 'オフラインです', en: "You're offline" },
   lastUpdated: { ja: '最終更新 {{time}}', en: 'Last updated {{time}}' },
+  showMore: { ja: 'さらに表示', en: 'Show more' },
   moreFailed: { ja: '続きを読み込めませんでした', en: "Couldn't load more" },
   failure: {
     offline: {
+      line: {
+        ja: '接続できませんでした。通信環境を確認して、もう一度お試しください。',
+        en: 'No connection. Check it and try again.',
+      },
       title: { ja: '接続できません', en: 'No connection' },
       advice: {
         ja: '通信環境を確認して、もう一度お試しください。',
@@ -38,6 +43,10 @@ export const commonTexts = defineTexts({
       },
     },
     timeout: {
+      line: {
+        ja: '応答がありませんでした。もう一度お試しください。',
+        en: 'The server did not answer in time. Please try again.',
+      },
       title: { ja: '応答がありません', en: 'This is taking too long' },
       advice: {
         ja: '混み合っている可能性があります。もう一度お試しください。',
@@ -45,6 +54,10 @@ export const commonTexts = defineTexts({
       },
     },
     other: {
+      line: {
+        ja: 'エラーが発生しました。しばらくしてから、もう一度お試しください。',
+        en: 'Something went wrong. Please try again in a moment.',
+      },
       title: { ja: '読み込めませんでした', en: "Couldn't load this" },
       advice: { ja: 'しばらくしてから、もう一度お試しください。', en: 'Please try again in a moment.' },
     },
@@ -87,5 +100,9 @@ export const commonTexts = defineTexts({
   hours: { ja: '時間', en: 'h' },
   minutes: { ja: '分', en: 'min' },
   seconds: { ja: '秒', en: 'sec' },
+  unreadableTime: {
+    ja: '数字で入力してください（{{unit}}は0〜59）',
+    en: 'Use digits only, with 0–59 for {{unit}}',
+  },
   partOf: { ja: '{{label}}（{{unit}}）', en: '{{label}} ({{unit}})' },
 });

@@ -1,0 +1,30 @@
+import { useTexts } from '@/i18n';
+import { describeFailure } from '@/i18n/failureTexts';
+import { EmptyNote } from './EmptyNote';
+
+const ICONS = {
+  offline: 'cloud-offline-outline',
+  timeout: 'hourglass-outline',
+  other: 'alert-circle-outline',
+} as const;
+
+interface FailureNoteProps {
+  error: unknown;
+  onRetry: () => void;
+  /** The screen's own words for being offline. */
+  offlineTitle?: string;
+}
+
+export function FailureNote({ error, onRetry, offlineTitle }: FailureNoteProps) {
+  const { t } = useTexts();
+  const { kind, title, advice } = describeFailure(error);
+  return (
+    <EmptyNote
+      icon={ICONS[kind]}
+      tone={kind === 'other' ? 'error' : 'neutral'}
+      title={kind === 'offline' ? (offlineTitle ?? title) : title}
+      message={advice}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTexts } from '@/i18n';
+import { GUTTER, SPACE } from '@/theme';
+import { RowsSkeleton } from '../skeleton/Skeletons';
+import { AppText } from './AppText';
+import { Column } from './Layout';
+import { NoticeBanner } from './NoticeBanner';
+import { PillButton } from './PillButton';
+import { AwaitedData, StaleNote, type QueryLike } from './QueryView';
+import { Spinner } from './Spinner';
+import { usePullToRefresh } from './usePullToRefresh';
+
+/** A react-query result, infinite or not. */
+interface PagedQuery extends QueryLike<unknown> {
+  hasNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+export type ListLine<Item> = { key: string; heading: string } | { key: string; item: Item };
+
+interface PagedListProps<Item> {
+  query: PagedQuery;
+  /** The items of all the pages so far. */
+  items: readonly Item[];
+  renderItem: (item: Item) => ReactElement;
+  /** The heading that an item stands under; a new one is drawn wherever it changes. */
+  groupOf?: (item: Item) => string;
+  /** Scrolls with the list, and stays while it loads or is empty. */
+  header?: ReactNode;
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  listRef?: Ref<FlashListRef<ListLine<Item>>>;
+}
+
+function linesOf<Item extends { id: string }>(items: readonly Item[], groupOf?: (item: Item) => string) {
+  const lines: ListLine<Item>[] = [];
+  let group: string | undefined;
+  // An item can come on two pages when the listings change between them.
+  for (const item of new Map(items.map((each) => [each.id, each])).values()) {
+    const heading = groupOf?.(item);
+    if (heading && heading !== group) lines.push({ key: `heading:${item.id}`, heading });
+    group = heading;
+    lines.push({ key: `item:${item.id}`, item });
+  }
+  return lines;
+}
+
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
+  const { query, items, renderItem, groupOf, header, empty, skeleton = <RowsSkeleton />, listRef } = props;
+  const refreshControl = usePullToRefresh(query.refetch);
+  const lines = useMemo(() => linesOf(items, groupOf), [items, groupOf]);
+
+  function loadMore() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={lines}
+      keyExtractor={({ key }) => key}
+      getItemType={(line) => ('item' in line ? 'item' : 'heading')}
+      renderItem={({ item: line }) => (
+        <View style={styles.line}>
+          {'item' in line ? (
+            renderItem(line.item)
+          ) : (
+            <AppText role="heading" aria-level={2} variant="heading" style={styles.heading}>
+              {line.heading}
+            </AppText>
+          )}
+        </View>
+      )}
+      ListHeaderComponent={
+        <Column style={styles.line}>
+          {header}
+          <StaleNote query={query} />
+        </Column>
+      }
+      ListEmptyComponent={
+        <View style={styles.line}>
+          {query.data === undefined ? <AwaitedData query={query} skeleton={skeleton} /> : empty}
+        </View>
+      }
+      ListFooterComponent={<View style={styles.line}>{query.hasNextPage && <NextPage query={query} />}</View>}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1.5}
+      refreshControl={refreshControl}
+      // Otherwise the list holds on to a row of the last search while new results arrive above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function NextPage({ query }: { query: PagedQuery }) {
+  const { t } = useTexts();
+  const onPress = () => query.fetchNextPage?.();
+  if (query.isFetching) return <Spinner />;
+  if (!query.isFetchNextPageError)
+    return <PillButton kind="quiet" label={t('common.showMore')} onPress={onPress} />;
+  return (
+    <NoticeBanner
+      tone="error"
+      message={t('common.moreFailed')}
+      action={{ label: t('common.retry'), onPress }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  heading: { paddingTop: SPACE.sm },
+});

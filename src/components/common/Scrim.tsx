@@ -1,0 +1,45 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { themedStyles } from '@/theme';
+
+interface ScrimProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  position: 'center' | 'flex-end';
+}
+
+/** Dims the screen behind a sheet or a dialog. A tap on it, Back and Escape all close. */
+export function Scrim({ visible, title, onClose, position, children }: PropsWithChildren<ScrimProps>) {
+  const styles = useStyles();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.stage, { justifyContent: position }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+}));
