@@ -1,3 +1,32 @@
-import type { Routes } from '../../http/routes';
+import { z } from 'zod';
+import { accountSchema } from '@domain/schemas/account';
+import { forMembers, type Routes } from '../../http/routes';
+import { closeAccount, describeAccount, resendVerification } from '../../services/account';
 
-export const accountRoutes: Routes = async () => undefined;
+const done = { 204: z.undefined() };
+
+export const accountRoutes: Routes = async (server, { site }) => {
+  server.get(
+    '/me',
+    { config: forMembers, schema: { summary: "The member's account", response: { 200: accountSchema } } },
+    (request) => describeAccount(site, request.userId),
+  );
+
+  server.delete(
+    '/me',
+    { config: forMembers, schema: { summary: 'Delete the account and free its places', response: done } },
+    async (request, reply) => {
+      await closeAccount(site, request.userId);
+      return reply.status(204).send();
+    },
+  );
+
+  server.post(
+    '/me/verification-mail',
+    { config: forMembers, schema: { summary: 'Send the verification mail again', response: done } },
+    async (request, reply) => {
+      await resendVerification(site, request.userId, request.language);
+      return reply.status(204).send();
+    },
+  );
+};

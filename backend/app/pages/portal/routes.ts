@@ -1,3 +1,13 @@
 import type { Routes } from '../../http/routes';
+import { servePages } from '../kit/servePages';
+import { accountPages } from './account';
+import { mailedLinkPages } from './mailedLinks';
+import { oauthRoutes } from './oauth';
+import { signInPages } from './signIn';
 
-export const portalPages: Routes = async () => undefined;
+const PAGES = [oauthRoutes, signInPages, mailedLinkPages, accountPages];
+
+export const portalPages: Routes = async (server, { site }) => {
+  await servePages(server, site);
+  for (const pages of PAGES) await server.register(pages, { site });
+};

@@ -1,31 +1,60 @@
-import { randomUUID } from 'node:crypto';
-import type { IncomingHttpHeaders } from 'node:http';
+import { eq, lt } from 'drizzle-orm';
+import { isoInstant } from '@domain/time';
+import type { Database } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
-import { users } from '../../db/tables/accounts';
+import * as tables from '../../db/tables/accounts';
+import { createAppSignIn, type AppSignIn } from './appSignIn';
+import { createAuth } from './auth';
+import { createAccountLinks, type AccountLinks } from './links';
+import {
+  addMember,
+  enrolMembers,
+  readMember,
+  type EnrolledMember,
+  type Member,
+  type NewMember,
+} from './members';
+import { createSessions, type PortalSessions } from './sessions';
+import { createTokenLookup } from './tokens';
 
-export interface PortalAccounts {
+export { ENROLLED_PASSWORD } from './members';
+
+export interface PortalAccounts extends PortalSessions, AppSignIn, AccountLinks {
   /** The id of the member who holds a bearer token. */
   memberOfToken(token: string): Promise<string | null>;
-  /** Who is signed in to the portal's own pages, by their cookie. */
-  visitorOf(headers: IncomingHttpHeaders): Promise<{ id: string; isEditor: boolean } | null>;
-  /** Makes verified members with long-lived tokens, for the stand-in, tests and benchmarks. */
-  enrol(count: number): Promise<{ id: string; email: string; token: string }[]>;
+  readAccount(id: string): Promise<Member>;
+  /** Returns the new member's id. */
+  createAccount(member: NewMember): Promise<string>;
+  /** Everything that belongs to the member alone goes with it. */
+  deleteAccount(tx: Database, id: string): Promise<void>;
+  /** Makes verified members with lasting tokens and ENROLLED_PASSWORD, for the stand-in, tests and benchmarks. */
+  enrol(count: number): Promise<EnrolledMember[]>;
+  /** Deletes the sessions, codes, tokens, links and counts whose time is over. */
+  discardExpired(): Promise<void>;
 }
 
-export function createAccounts({ db }: Runtime): PortalAccounts {
+async function discardExpired({ db, clock }: Runtime) {
+  const { portalSessions, authorizationCodes, accessTokens, refreshTokens, accountLinks, attempts } = tables;
+  for (const table of [portalSessions, authorizationCodes, accessTokens, refreshTokens]) {
+    await db.delete(table).where(lt(table.expiresAt, new Date()));
+  }
+  await db.delete(accountLinks).where(lt(accountLinks.expiresAt, isoInstant(clock.now())));
+  await db.delete(attempts).where(lt(attempts.resetsAt, isoInstant(clock.now())));
+}
+
+export function createAccounts(runtime: Runtime): PortalAccounts {
+  const auth = createAuth(runtime);
   return {
-    memberOfToken: async (token) => (token.startsWith('t-') ? token.slice(2) : null),
-    visitorOf: async () => null,
-    async enrol(count) {
-      const members = Array.from({ length: count }, () => randomUUID()).map((id) => ({
-        id,
-        email: `${id}@example.com`,
-        token: `t-${id}`,
-      }));
-      await db
-        .insert(users)
-        .values(members.map(({ id, email }) => ({ id, email, name: 'Runner', emailVerified: true })));
-      return members;
+    ...createSessions(runtime, auth),
+    ...createAppSignIn(runtime, auth),
+    ...createAccountLinks(runtime),
+    memberOfToken: createTokenLookup(runtime.db),
+    readAccount: (id) => readMember(runtime.db, id),
+    createAccount: (member) => addMember(runtime, member),
+    async deleteAccount(tx, id) {
+      await tx.delete(tables.users).where(eq(tables.users.id, id));
     },
+    enrol: (count) => enrolMembers(runtime, count),
+    discardExpired: () => discardExpired(runtime),
   };
 }

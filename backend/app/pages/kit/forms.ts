@@ -1,0 +1,55 @@
+import { attributes, html, type Content } from './html';
+
+export interface Field {
+  name: string;
+  label: string;
+  value?: string;
+  hint?: string;
+  error?: string;
+  /** Makes it a list to choose from. */
+  options?: readonly { value: string; label: string }[];
+  /** Makes it a text area. */
+  lines?: number;
+  /** Further attributes, such as `type`, `autocomplete` and `required`. */
+  input?: Record<string, string | number | boolean | undefined>;
+}
+
+function control({ name, value = '', hint, error, options, lines, input }: Field) {
+  const notes = [hint && `${name}-hint`, error && `${name}-error`].filter(Boolean).join(' ');
+  const common = attributes({
+    id: name,
+    name,
+    'aria-describedby': notes || undefined,
+    'aria-invalid': error ? 'true' : undefined,
+    ...input,
+  });
+  if (lines) return html`<textarea rows="${lines}" ${common}>${value}</textarea>`;
+  if (!options) return html`<input value="${value}" ${common} />`;
+  return html`<select ${common}>
+    ${options.map(
+      (option) =>
+        html`<option ${attributes({ value: option.value, selected: option.value === value })}>
+          ${option.label}
+        </option>`,
+    )}
+  </select>`;
+}
+
+export const field = (spec: Field) =>
+  html`<div class="field ${spec.lines ? 'long' : ''}">
+    <label for="${spec.name}">${spec.label}</label>
+    ${control(spec)} ${spec.error && html`<p class="fault" id="${spec.name}-error">${spec.error}</p>`}
+    ${spec.hint && html`<p class="muted" id="${spec.name}-hint">${spec.hint}</p>`}
+  </div>`;
+
+export const checkbox = (name: string, label: string, checked = false) =>
+  html`<label class="check"
+    ><input type="checkbox" value="true" ${attributes({ name, checked })} />${label}</label
+  >`;
+
+export const hidden = (name: string, value: string) =>
+  html`<input type="hidden" name="${name}" value="${value}" />`;
+
+/** An empty action posts back to the page's own address. The post needs no token: see forgery.ts. */
+export const postForm = (action: string, ...content: Content[]) =>
+  html`<form method="post" ${attributes({ action: action || undefined })}>${content}</form>`;

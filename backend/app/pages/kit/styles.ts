@@ -1,0 +1,90 @@
+import { raw } from 'hono/html';
+import { PALETTES, type Palette } from '@domain/palette';
+
+const variables = (palette: Palette) =>
+  Object.entries(palette)
+    .map(([name, colour]) => `--${name}: ${colour};`)
+    .join(' ');
+
+export const STYLES = raw(`
+:root { color-scheme: light dark; ${variables(PALETTES.light)} }
+@media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
+* { box-sizing: border-box; }
+body {
+  margin: 0; background: var(--background); color: var(--text); overflow-wrap: anywhere;
+  font: 0.9375rem/1.7 'Noto Sans JP', 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic', system-ui, sans-serif;
+  font-variant-numeric: tabular-nums;
+}
+.column { max-width: 30rem; margin: 0 auto; padding: 0 24px 40px; }
+.column.wide { max-width: 76rem; }
+.masthead { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 12px 0; }
+.masthead a { display: inline-flex; align-items: center; min-height: 44px; }
+.wordmark { font-size: 1.25rem; font-weight: 900; letter-spacing: -0.02em; }
+.wordmark span { color: var(--brandText); }
+
+h1 { margin: 12px 0 16px; font-size: 1.75rem; font-weight: 900; line-height: 1.3; }
+h2 { margin: 32px 0 12px; font-size: 1.0625rem; font-weight: 800; }
+p, ul { margin: 0 0 16px; }
+a { color: var(--brandText); text-underline-offset: 3px; }
+img { max-width: 100%; border-radius: 18px; }
+:focus-visible { outline: 2px solid var(--brandText); outline-offset: 2px; }
+.muted { color: var(--textSecond); font-size: 0.8125rem; }
+.figure { margin: 0; font-size: 2.125rem; font-weight: 900; line-height: 1.2; }
+.card { margin: 0 0 16px; padding: 20px; border: 1px solid var(--border); border-radius: 18px; background: var(--card); }
+.card > :first-child { margin-top: 0; }
+.card > :last-child { margin-bottom: 0; }
+.row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; margin: 0 0 16px; }
+.row > * { margin: 0; }
+.grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 16rem), 1fr)); gap: 0 20px; }
+.grid > .long { grid-column: 1 / -1; }
+.links { padding: 0; list-style: none; text-align: center; }
+.links a { display: inline-block; padding: 10px 0; font-weight: 700; }
+
+.notice { margin: 0 0 16px; padding: 12px 16px; border-radius: 14px; background: var(--card); border: 1px solid var(--border); }
+.notice.success { border-color: var(--success); color: var(--success); font-weight: 700; }
+.notice.error { border-color: var(--error); color: var(--error); font-weight: 700; }
+.tag { padding: 2px 10px; border: 1px solid; border-radius: 999px; color: var(--textSecond); font-size: 0.8125rem; font-weight: 700; white-space: nowrap; }
+.tag.success { color: var(--success); }
+.tag.error { color: var(--error); }
+.facts { margin: 0 0 16px; }
+.facts div { display: flex; justify-content: space-between; gap: 16px; padding: 10px 0; border-bottom: 1px solid var(--border); }
+.facts div:last-child { border: 0; }
+.facts dt { flex: none; max-width: 50%; color: var(--textSecond); }
+.facts dd { margin: 0; font-weight: 700; text-align: right; }
+
+fieldset { min-width: 0; }
+legend { padding: 0 8px; font-weight: 800; }
+.field { margin: 0 0 16px; }
+.field label { display: block; margin-bottom: 4px; font-size: 0.8125rem; font-weight: 700; }
+.field p { margin: 4px 0 0; }
+.field .fault { color: var(--error); font-size: 0.8125rem; font-weight: 700; }
+input, select, textarea {
+  width: 100%; min-height: 48px; padding: 10px 14px; border: 1px solid var(--textThird); border-radius: 14px;
+  background: var(--card); color: inherit; font: inherit; font-size: 1rem;
+}
+[aria-invalid] { border: 2px solid var(--error); }
+.check { display: flex; align-items: center; gap: 10px; min-height: 44px; margin: 0 0 8px; }
+.check input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--brand); }
+progress { width: 100%; height: 24px; accent-color: var(--brand); }
+
+.button {
+  display: inline-flex; align-items: center; justify-content: center; min-height: 48px; padding: 8px 24px;
+  border: 0; border-radius: 999px; background: var(--brand); color: var(--onBrand);
+  font: inherit; font-weight: 800; text-decoration: none; cursor: pointer;
+}
+.button:active { opacity: 0.7; }
+.button.quiet, .button.danger { min-height: 44px; padding: 6px 18px; border: 1px solid var(--textThird); background: none; color: var(--text); font-weight: 700; }
+.button.danger { border-color: var(--error); color: var(--error); }
+.column:not(.wide) .button.primary { width: 100%; min-height: 56px; margin-bottom: 12px; font-size: 1.0625rem; }
+
+.menu { display: flex; flex-wrap: wrap; gap: 0 4px; margin-bottom: 12px; padding-bottom: 8px; border-bottom: 1px solid var(--border); }
+.menu a { padding: 10px 12px; border-radius: 999px; color: var(--text); font-size: 0.875rem; font-weight: 700; text-decoration: none; }
+.menu a[aria-current] { background: var(--brand); color: var(--onBrand); }
+.table { overflow-x: auto; margin: 0 0 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--card); }
+table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
+th, td { padding: 10px 14px; text-align: left; word-break: keep-all; }
+th { color: var(--textSecond); font-size: 0.8125rem; white-space: nowrap; }
+td { border-top: 1px solid var(--border); }
+td .row { flex-wrap: nowrap; margin: 0; }
+td .button { white-space: nowrap; }
+`);

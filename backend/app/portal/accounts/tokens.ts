@@ -1,0 +1,55 @@
+// The sign-in library stamps sessions and tokens with the system's time, so they are judged by it and not by the
+// site's clock, which a test may set.
+import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { batched } from '../../core/batching';
+import type { Database } from '../../db/database';
+import { accessTokens, portalSessions, refreshTokens } from '../../db/tables/accounts';
+
+export const randomToken = () => randomBytes(24).toString('base64url');
+
+/** The form in which a token is stored. */
+export const digest = (token: string) => createHash('sha256').update(token).digest('base64url');
+
+/** One query for all the requests that arrive together. Nothing is cached, so a revocation holds at once. */
+export function createTokenLookup(db: Database): (token: string) => Promise<string | null> {
+  const query = db
+    .select({ token: accessTokens.token, userId: accessTokens.userId })
+    .from(accessTokens)
+    .where(
+      and(
+        sql`${accessTokens.token} = any(${sql.placeholder('digests')}::text[])`,
+        gt(accessTokens.expiresAt, sql`now()`),
+        isNull(accessTokens.revoked),
+      ),
+    )
+    .prepare('');
+
+  return batched(async (tokens: string[]) => {
+    const digests = tokens.map(digest);
+    const holders = new Map((await query.execute({ digests })).map(({ token, userId }) => [token, userId]));
+    return digests.map((token) => holders.get(token) ?? null);
+  });
+}
+
+/**
+ * Ends the one sign-in that a token of either kind belongs to. The library's own revocation is not used: repeated
+ * after a lost reply, it signs the member out of every device.
+ */
+export async function revokeSignIn(db: Database, token: string): Promise<void> {
+  const signInOf = (table: typeof accessTokens | typeof refreshTokens) =>
+    db
+      .select({ id: table.authorizationCodeId })
+      .from(table)
+      .where(eq(table.token, digest(token)));
+  const signIn = signInOf(accessTokens).union(signInOf(refreshTokens));
+  await db.delete(refreshTokens).where(inArray(refreshTokens.authorizationCodeId, signIn));
+  await db.delete(accessTokens).where(eq(accessTokens.token, digest(token)));
+}
+
+/** A code that is not yet exchanged dies with its session. */
+export async function signOutEverywhere(tx: Database, userId: string): Promise<void> {
+  for (const table of [portalSessions, refreshTokens, accessTokens]) {
+    await tx.delete(table).where(eq(table.userId, userId));
+  }
+}
