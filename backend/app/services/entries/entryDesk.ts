@@ -1,5 +1,47 @@
-import type { Runtime } from '../../db/runtime';
+import type { Entry } from '@domain/schemas/entry';
+import { batched } from '../../core/batching';
+import { notFound, Refusal } from '../../core/refusal';
+import { readOperatorTexts } from '../operatorTexts';
+import { storeAdmissions } from './admissions';
+import { lockDeskState, type Application } from './deskState';
+import { judgeBatch } from './judging';
+import { entriesById, toEntry, type Desk } from './readEntries';
+import { noTarget } from './refusals';
 
-export type EntryDesk = object;
+export interface EntryDesk {
+  /** Enters a race or applies for an event. It resolves once the entry is committed. */
+  enter(application: Application): Promise<Entry>;
+}
 
-export const createEntryDesk = (_runtime: Runtime): EntryDesk => ({});
+/** One transaction takes all the requests that are waiting, so a rush pays for one lock and one sync a batch. */
+async function enterTogether({ db, clock }: Desk, batch: Application[]): Promise<(Entry | Refusal)[]> {
+  const { terms } = await readOperatorTexts(db);
+  const { verdicts, now } = await db.transaction(async (tx) => {
+    const state = await lockDeskState(tx, batch, clock);
+    const verdicts = judgeBatch(batch, state, terms);
+    await storeAdmissions(
+      tx,
+      verdicts.filter((verdict) => 'stored' in verdict),
+    );
+    return { verdicts, now: state.now };
+  });
+
+  const replayedIds = verdicts.flatMap((verdict) => ('replays' in verdict ? verdict.replays : []));
+  const originals = await entriesById(db, replayedIds, now);
+  return verdicts.map((verdict) => {
+    if (verdict instanceof Refusal) return verdict;
+    return 'replays' in verdict ? (originals.get(verdict.replays) ?? notFound()) : toEntry(verdict, now);
+  });
+}
+
+export function createEntryDesk(desk: Desk): EntryDesk {
+  const enqueue = batched<Application, Entry>((batch) => enterTogether(desk, batch));
+  return {
+    async enter(application) {
+      const { raceId, distanceId, eventId } = application.request;
+      if (eventId && (raceId || distanceId)) throw noTarget('eventId');
+      if (!eventId && !(raceId && distanceId)) throw noTarget(raceId ? 'distanceId' : 'raceId');
+      return enqueue(application);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+// Every change to entries is made under the lock of their roster: the race, with all its distances, or the event.
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { isoInstant } from '@domain/time';
+import type { Database } from '../../db/database';
+import { entries } from '../../db/tables/entries';
+
+export const rosterOf = ({ raceId, eventId }: { raceId?: string | null; eventId?: string | null }): string =>
+  eventId ? `event:${eventId}` : `race:${raceId}`;
+
+/**
+ * Locks the rosters whose ids a query selects, making those that are new. They are taken in order, so that
+ * transactions cannot deadlock, and `where false` takes the lock without writing a new version of the row.
+ */
+export async function lockRosters(tx: Database, selectIds: SQL): Promise<void> {
+  await tx.execute(sql`
+    insert into rosters (id) select distinct id from (${selectIds}) as wanted (id) order by id
+    on conflict (id) do update set last_bib = rosters.last_bib where false`);
+}
+
+export const rostersOfEntries = (which: SQL | undefined) => sql`select roster_id from entries where ${which}`;
+
+/** Ends entries of locked rosters, and gives the places that they held back to their pools. */
+export async function endEntries(tx: Database, status: 'expired' | 'cancelled', which: SQL | undefined) {
+  await tx.execute(sql`
+    with ended as (
+      update entries set status = ${status}
+      from (select id, status from entries where ${which}) as former
+      where entries.id = former.id
+      returning pool_id, former.status in ('paid', 'pending_payment') as held_place
+    )
+    update pools set held = held - freed.places
+    from (select pool_id, count(*) as places from ended where held_place group by pool_id) as freed
+    where pools.id = freed.pool_id`);
+}
+
+export const isOverdue = (now: number) =>
+  and(eq(entries.status, 'pending_payment'), lt(entries.paymentDeadline, isoInstant(now)));
+
+/** Must come before a place is given away: a clock that is behind would else see its old holder as pending. */
+export const expireOverdue = (tx: Database, selectRosterIds: SQL, now: number) =>
+  endEntries(tx, 'expired', and(isOverdue(now), sql`roster_id in (${selectRosterIds})`));
