@@ -4,7 +4,7 @@ import { MEMBERSHIP_STAGES } from '../activity';
 import { idSchema, textUpTo } from './common';
 import { MAX_RESULT_SEC, reportedInstant, splitSchema } from './member';
 
-export const MAX_REPORTED_ITEMS = 1000;
+const MAX_REPORTED_ITEMS = 1000;
 
 const address = z.string().trim().toLowerCase().pipe(z.email().max(254));
 const seconds = z.int().positive().max(MAX_RESULT_SEC);
@@ -60,6 +60,12 @@ export type PlanReport = z.infer<typeof planReportSchema>;
 
 export const batchOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item).max(MAX_REPORTED_ITEMS) });
+
+export const paymentReceiptSchema = z.object({
+  outcome: z.enum(['paid', 'refund_due']),
+  isRepeat: z.boolean(),
+  entryId: z.string(),
+});
 
 export const resultsReceiptSchema = z.object({ created: z.int(), updated: z.int() });
 

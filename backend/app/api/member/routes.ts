@@ -1,3 +1,11 @@
 import type { Routes } from '../../http/routes';
+import { achievementRoutes } from './achievements';
+import { clipRoutes } from './clips';
+import { reminderRoutes } from './reminders';
+import { teamRequestRoutes } from './teamRequests';
 
-export const memberRoutes: Routes = async () => undefined;
+export const memberRoutes: Routes = async (server, { site }) => {
+  for (const routes of [clipRoutes, reminderRoutes, achievementRoutes, teamRequestRoutes]) {
+    await server.register(routes, { site });
+  }
+};

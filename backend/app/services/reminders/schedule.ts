@@ -1,0 +1,66 @@
+import { momentsOf, momentsOwed, type ReminderMoment } from '@domain/reminders';
+import type { Reminder, ReminderReport } from '@domain/schemas/member';
+import { epochMs, isoInstant } from '@domain/time';
+import type { Language } from '@domain/vocabulary';
+import type { Site } from '../site';
+import { deadlinesOf, type MemberDeadline } from './deadlines';
+import { deliveredIds, replaceDeliveries } from './deliveries';
+import { recentNews } from './news';
+import { topicsOf } from './topics';
+import { wordReminder } from './wording';
+
+/** So that a feed's import of fifty articles is not fifty notifications. */
+const MAX_NEWS_AT_ONCE = 3;
+
+const toReminder = (
+  deadline: MemberDeadline,
+  moment: ReminderMoment,
+  language: Language,
+  now: number,
+): Reminder => ({
+  id: moment.id,
+  type: deadline.type,
+  fireAt: isoInstant(moment.fireAt),
+  isOverdue: moment.fireAt <= now,
+  offsetMin: moment.offsetMin,
+  deadline: isoInstant(deadline.at),
+  ...wordReminder(deadline, moment.offsetMin, language),
+  opens: { kind: deadline.entryId ? 'entry' : 'race', id: deadline.subjectId },
+  raceId: deadline.raceId,
+  entryId: deadline.entryId,
+});
+
+/** What a member is still to be told, earliest first. It is worked out afresh on each call and stores nothing. */
+export async function scheduleOf(site: Site, userId: string, language: Language): Promise<Reminder[]> {
+  const now = site.clock.now();
+  const [topics, delivered, deadlines] = await Promise.all([
+    topicsOf(site.db, userId),
+    deliveredIds(site.db, userId, now),
+    deadlinesOf(site, userId, now),
+  ]);
+  const reminders = deadlines
+    .filter(({ type }) => topics[type])
+    .flatMap((deadline) =>
+      momentsOwed(deadline, delivered, now).map((moment) => toReminder(deadline, moment, language, now)),
+    );
+  const news = topics.news ? (await recentNews(site, language, now)).slice(0, MAX_NEWS_AT_ONCE) : [];
+  return [...reminders, ...news.filter(({ id }) => !delivered.has(id))].sort(
+    (a, b) => epochMs(a.fireAt) - epochMs(b.fireAt) || a.id.localeCompare(b.id),
+  );
+}
+
+/** Ids that are none of the member's reminders are dropped: the clip or entry may be gone since the device read them. */
+export async function acceptReport(
+  site: Site,
+  userId: string,
+  { token, scheduled, delivered }: ReminderReport,
+) {
+  const now = site.clock.now();
+  const [deadlines, news] = await Promise.all([deadlinesOf(site, userId, now), recentNews(site, 'en', now)]);
+  const ownIds = new Set([...deadlines.flatMap(momentsOf), ...news].map(({ id }) => id));
+  const shownAt = [
+    ...scheduled.map(({ id, fireAt }) => [id, epochMs(fireAt)] as const),
+    ...delivered.map((id) => [id, now] as const),
+  ].filter(([id]) => ownIds.has(id));
+  await site.db.transaction((tx) => replaceDeliveries(tx, { userId, token }, new Map(shownAt), now));
+}

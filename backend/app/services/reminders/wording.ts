@@ -1,0 +1,29 @@
+import { momentInWords } from '@domain/dateWording';
+import { DRAFT_OFFSET_MIN, type DeadlineTopic } from '@domain/reminders';
+import type { Language } from '@domain/vocabulary';
+import type { MemberDeadline } from './deadlines';
+
+// No text says "tomorrow" or "in 3 days": an overdue reminder is shown later than planned.
+const WORDINGS: Record<DeadlineTopic | 'draft', Record<Language, (when: string) => string>> = {
+  clip_entry_open: {
+    ja: (when) => `エントリーは${when}に始まります。`,
+    en: (when) => `Entry opens on ${when}.`,
+  },
+  draft: {
+    ja: (when) => `エントリーは${when}に始まります。下書きからすぐに申し込めます。`,
+    en: (when) => `Entry opens on ${when}. Your draft is waiting.`,
+  },
+  clip_entry_close: {
+    ja: (when) => `エントリーの締切は${when}です。`,
+    en: (when) => `Entry closes on ${when}.`,
+  },
+  payment_deadline: {
+    ja: (when) => `参加料のお支払い期限は${when}です。`,
+    en: (when) => `Pay by ${when} to keep your place.`,
+  },
+};
+
+export function wordReminder({ type, name, at }: MemberDeadline, offsetMin: number, language: Language) {
+  const wording = WORDINGS[offsetMin === DRAFT_OFFSET_MIN ? 'draft' : type];
+  return { title: name[language], body: wording[language](momentInWords(at)[language]) };
+}
