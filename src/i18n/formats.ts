@@ -19,6 +19,11 @@ function buildFormats(language: Language) {
   const localised = <Text extends string | null>(japanese: Text, english: string | null | undefined) =>
     !isJapanese && english ? english : japanese;
 
+  function yen(amount: number | null): string {
+    if (amount === null) return t('common.undecided');
+    return amount === 0 ? t('common.free') : `¥${groupedDigits(amount)}`;
+  }
+
   return {
     ...dateFormats(language, t),
     range,
@@ -41,10 +46,9 @@ function buildFormats(language: Language) {
 
     number: groupedDigits,
     /** ¥12,000; 無料 for 0; 未定 for unknown */
-    yen(amount: number | null): string {
-      if (amount === null) return t('common.undecided');
-      return amount === 0 ? t('common.free') : `¥${groupedDigits(amount)}`;
-    },
+    yen,
+    /** As `yen`, where no label says that it is the fee: 参加料未定 for unknown */
+    fee: (amount: number | null) => (amount === null ? t('common.feeUndecided') : yen(amount)),
     km: (km: number) => `${kmFigure(km)}${unitGap}km`,
     metres: (metres: number) => `${groupedDigits(Math.round(metres))}${unitGap}m`,
     /** 4:30 */

@@ -76,12 +76,13 @@ export function LinkRow({ label, detail, value, icon, tone, external, onPress }:
 }
 
 /** One short fact on a card, led by its icon. */
-export function IconLine({ icon, children }: { icon: IconName; children: string }) {
+export function IconLine({ icon, urgent, children }: { icon: IconName; urgent?: boolean; children: string }) {
+  const color = urgent ? 'brandText' : 'textSecond';
   return (
     <Inline gap="xs">
-      <Icon name={icon} size={13} color="textSecond" />
+      <Icon name={icon} size={13} color={color} />
       <Grow>
-        <AppText variant="small" color="textSecond" numberOfLines={1}>
+        <AppText variant={urgent ? 'smallBold' : 'small'} color={color} numberOfLines={2}>
           {children}
         </AppText>
       </Grow>

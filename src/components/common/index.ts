@@ -1,6 +1,8 @@
 export * from './AppText';
 export * from './Chips';
 export * from './ConfirmDialog';
+export * from './Cover';
+export * from './DateBlock';
 export * from './DurationField';
 export * from './EmptyNote';
 export * from './FailureNote';
@@ -9,6 +11,7 @@ export * from './FigureStrip';
 export * from './Icon';
 export * from './IconButton';
 export * from './Layout';
+export * from './ListingCards';
 export * from './NoticeBanner';
 export * from './OfflineBar';
 export * from './PagedList';

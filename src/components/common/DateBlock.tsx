@@ -1,0 +1,45 @@
+import { calendarDay, tokyoDate } from '@domain/time';
+import { View } from 'react-native';
+import { useClock } from '@/hooks/useClock';
+import { useFormats } from '@/i18n/formats';
+import { CORNER, SPACE, themedStyles } from '@/theme';
+import { AppText, type ColorName } from './AppText';
+
+/** As on a Japanese calendar: Sunday in red and Saturday in blue. */
+const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
+
+/** A tear-off calendar leaf. It names the year only where that is not the present one. */
+export function DateBlock({ date }: { date: string }) {
+  const styles = useStyles();
+  const format = useFormats();
+  const day = calendarDay(date);
+  const isThisYear = useClock((now) => tokyoDate(now).startsWith(String(day.year())));
+  return (
+    <View role="img" aria-label={format.date(date)} style={styles.leaf}>
+      {!isThisYear && (
+        <AppText variant="caption" color="textSecond">
+          {day.year()}
+        </AppText>
+      )}
+      <AppText variant="smallBold">{format.month(date)}</AppText>
+      <AppText variant="title" style={styles.numeral}>
+        {day.date()}
+      </AppText>
+      <AppText variant="captionBold" color={WEEKDAY_COLORS[day.day()] ?? 'textSecond'}>
+        {format.weekday(date)}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  leaf: {
+    minWidth: 56,
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER.thumb,
+    backgroundColor: colors.fill,
+  },
+  numeral: { marginTop: -SPACE.xs, marginBottom: -2 },
+}));

@@ -1,0 +1,114 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { CORNER, RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles } from '@/theme';
+import { AppText } from './AppText';
+import { cardSurface, Grow, Inline } from './Layout';
+import { Tappable } from './Tappable';
+
+export interface ListingCardProps {
+  onPress: () => void;
+  /** One icon button, in a corner. It lies over the card and not in it, so each is a control of its own. */
+  trailing?: ReactNode;
+}
+
+interface ListingRowProps extends ListingCardProps {
+  /** A date block or a thumbnail. */
+  leading: ReactNode;
+  tags?: ReactNode;
+  title: string;
+}
+
+/** The row that every list is made of. */
+export function ListingRow({
+  onPress,
+  trailing,
+  leading,
+  tags,
+  title,
+  children,
+}: PropsWithChildren<ListingRowProps>) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Tappable onPress={onPress} style={styles.row}>
+        {leading}
+        <Grow style={styles.lines}>
+          <View style={[styles.lines, !!trailing && styles.besideTrailing]}>
+            {!!tags && (
+              <Inline gap="xs" wrap>
+                {tags}
+              </Inline>
+            )}
+            <AppText variant="bodyBold" numberOfLines={3}>
+              {title}
+            </AppText>
+          </View>
+          {children}
+        </Grow>
+      </Tappable>
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+interface RailCardProps extends ListingCardProps {
+  /** A `Cover` of the shape `card`. */
+  cover: ReactNode;
+  /** What is urgent, above the title. */
+  lead?: string;
+  title: string;
+  /** At the foot, level with those of the cards beside it. */
+  tags?: ReactNode;
+}
+
+export function RailCard({
+  onPress,
+  trailing,
+  cover,
+  lead,
+  title,
+  tags,
+  children,
+}: PropsWithChildren<RailCardProps>) {
+  const styles = useStyles();
+  return (
+    <View>
+      <Tappable onPress={onPress} style={styles.card}>
+        {cover}
+        <View style={[styles.lines, styles.cardBody]}>
+          {!!lead && (
+            <AppText variant="smallBold" color="brandText">
+              {lead}
+            </AppText>
+          )}
+          <AppText variant="bodyBold" numberOfLines={2}>
+            {title}
+          </AppText>
+          {children}
+          <Inline gap="xs" wrap style={[styles.foot, !!trailing && styles.footBesideTrailing]}>
+            {tags}
+          </Inline>
+        </View>
+      </Tappable>
+      {!!trailing && <View style={styles.cardTrailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: { ...cardSurface(theme), flexDirection: 'row', alignItems: 'flex-start', gap: 14, padding: 14 },
+  lines: { gap: SPACE.xs },
+  besideTrailing: { paddingRight: TAP_TARGET - SPACE.lg },
+  trailing: { position: 'absolute', top: SPACE.xs, right: 2 },
+  card: {
+    ...cardSurface(theme),
+    flexGrow: 1,
+    width: RAIL_CARD_WIDTH,
+    borderRadius: CORNER.card,
+    overflow: 'hidden',
+  },
+  cardBody: { flexGrow: 1, padding: SPACE.md },
+  foot: { marginTop: 'auto', paddingTop: SPACE.xs },
+  footBesideTrailing: { minHeight: 26, paddingRight: TAP_TARGET - SPACE.md },
+  cardTrailing: { position: 'absolute', bottom: 2, right: 2 },
+}));

@@ -1,0 +1,33 @@
+import type { Race } from '@domain/schemas/race';
+import { useClock } from '@/hooks/useClock';
+import { useFormats } from '@/i18n/formats';
+import { AppText, IconLine, RailCard, type ListingCardProps } from '../common';
+import { RaceCover } from './RaceCover';
+import { RaceTags } from './RaceTags';
+import { useRaceDeadline } from './useRaceStatus';
+
+/** Leads with the time left until entry opens or closes, and otherwise with the race's day. */
+export function RaceRailCard({ race, ...card }: ListingCardProps & { race: Race }) {
+  const format = useFormats();
+  const deadline = useRaceDeadline(race);
+  const raceDay = useClock((now) => format.nearDate(race.raceDate, now));
+  const cover = (
+    <RaceCover race={race} shape="card">
+      <AppText variant="figure" color="onInk">
+        {deadline?.countdown ?? format.day(race.raceDate)}
+      </AppText>
+    </RaceCover>
+  );
+  return (
+    <RailCard
+      {...card}
+      cover={cover}
+      lead={deadline?.text}
+      title={format.name(race)}
+      tags={<RaceTags race={race} />}
+    >
+      <IconLine icon="calendar-clear-outline">{raceDay}</IconLine>
+      <IconLine icon="location-outline">{format.place(race)}</IconLine>
+    </RailCard>
+  );
+}

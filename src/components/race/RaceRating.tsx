@@ -1,0 +1,19 @@
+import type { Race } from '@domain/schemas/race';
+import { useTexts } from '@/i18n';
+import { groupedDigits } from '@/utils/figures';
+import { AppText, Icon, Inline } from '../common';
+
+export function RaceRating({ race: { ratingAvg, ratingCount } }: { race: Race }) {
+  const { t } = useTexts();
+  if (ratingAvg === null) return null;
+  const average = ratingAvg.toFixed(1);
+  return (
+    <Inline gap="xs" role="img" aria-label={t('common.rating', { average, count: ratingCount })}>
+      <Icon name="star" size={13} color="stars" />
+      <AppText variant="smallBold">
+        {average}
+        <AppText variant="caption" color="textSecond">{` (${groupedDigits(ratingCount)})`}</AppText>
+      </AppText>
+    </Inline>
+  );
+}

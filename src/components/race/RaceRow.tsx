@@ -1,0 +1,83 @@
+import type { Race, RaceDistance } from '@domain/schemas/race';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { SPACE } from '@/theme';
+import {
+  AppText,
+  DateBlock,
+  Grow,
+  IconLine,
+  Inline,
+  ListingRow,
+  Rule,
+  type ListingCardProps,
+} from '../common';
+import { RaceRating } from './RaceRating';
+import { RaceTags } from './RaceTags';
+import { useRaceDeadline } from './useRaceStatus';
+
+const DISTANCES_SHOWN = 3;
+
+/** Children are further lines at its foot. */
+export function RaceRow({ race, children, ...card }: PropsWithChildren<ListingCardProps & { race: Race }>) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const deadline = useRaceDeadline(race);
+  const hidden = race.distances.length - DISTANCES_SHOWN;
+  return (
+    <ListingRow
+      {...card}
+      leading={<DateBlock date={race.raceDate} />}
+      tags={<RaceTags race={race} />}
+      title={format.name(race)}
+    >
+      <Inline>
+        <Grow>
+          <IconLine icon="location-outline">{format.place(race)}</IconLine>
+        </Grow>
+        <RaceRating race={race} />
+      </Inline>
+      {deadline && (
+        <IconLine icon="time-outline" urgent={deadline.isUrgent}>
+          {deadline.text}
+        </IconLine>
+      )}
+      <View style={styles.rule}>
+        <Rule />
+      </View>
+      <View>
+        {race.distances.slice(0, DISTANCES_SHOWN).map((distance) => (
+          <DistanceLine key={distance.id} distance={distance} marksFull={!race.isFull} />
+        ))}
+        {(hidden > 0 || race.distances.length === 0) && (
+          <AppText variant="small" color="textSecond">
+            {hidden > 0 ? t('common.moreDistances', { count: hidden }) : t('common.distancesUndecided')}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </ListingRow>
+  );
+}
+
+function DistanceLine({ distance, marksFull }: { distance: RaceDistance; marksFull: boolean }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  return (
+    <Inline wrap>
+      <AppText variant="bodyBold">{format.km(distance.distanceKm)}</AppText>
+      {marksFull && distance.placesLeft === 0 && (
+        <AppText variant="captionBold" color="error">
+          {t('common.full')}
+        </AppText>
+      )}
+      <AppText variant="small" color={distance.feeYen === null ? 'textSecond' : 'text'} style={styles.fee}>
+        {format.fee(distance.feeYen)}
+      </AppText>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ rule: { paddingVertical: SPACE.xs }, fee: { marginLeft: 'auto' } });
