@@ -11,12 +11,14 @@ import { eventTexts } from './texts/event';
 import { homeTexts } from './texts/home';
 import { myTexts } from './texts/my';
 import { raceTexts } from './texts/race';
+import { screenTexts } from './texts/screens';
 import { searchTexts } from './texts/search';
 import { teamTexts } from './texts/team';
 import { textsIn, type TextResource } from './textTree';
 
 const TEXTS = {
   common: commonTexts,
+  screens: screenTexts,
   auth: authTexts,
   home: homeTexts,
   search: searchTexts,

@@ -1,0 +1,105 @@
+import { existsSync } from 'node:fs';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.raceentry';
+const BRAND = '#FF7A33';
+
+const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-services.json' };
+// The plugins fail without a platform's file. With one file of the two, that failure names the missing one.
+const hasFirebase = Object.values(FIREBASE_FILES).some(existsSync);
+const firebaseFiles = hasFirebase ? FIREBASE_FILES : undefined;
+
+const FIREBASE_PLUGINS: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
+const accessed = (category: string, reason: string) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: [reason],
+});
+
+const collected = (type: string) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+  NSPrivacyCollectedDataTypeLinked: true,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+});
+
+const COLLECTED = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'UserID',
+  'DeviceID',
+  'PurchaseHistory',
+  'Fitness',
+  'OtherDataTypes',
+];
+
+const config: ExpoConfig = {
+  name: 'Race Entry',
+  slug: 'race-entry',
+  version,
+  scheme: 'raceentry',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  extra: { hasFirebase },
+  ios: {
+    bundleIdentifier: APP_ID,
+    googleServicesFile: firebaseFiles?.ios,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [...COLLECTED, ...(hasFirebase ? ['CrashData'] : [])].map(collected),
+      NSPrivacyAccessedAPITypes: [
+        accessed('UserDefaults', 'CA92.1'),
+        accessed('FileTimestamp', 'C617.1'),
+        accessed('SystemBootTime', '35F9.1'),
+        accessed('DiskSpace', 'E174.1'),
+      ],
+    },
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: firebaseFiles?.android,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND,
+    },
+    // Added by the template and by libraries, for things that the app never does.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_SETTINGS',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FAFAFA',
+        dark: { backgroundColor: '#050505' },
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-background-task',
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+  ],
+};
+
+export default config;

@@ -1,0 +1,46 @@
+import { useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { PageOf } from '@domain/schemas/common';
+import type { ApiRoute } from '@/services/api';
+import { apiKey, fetchPage, keptAs, type ApiQuery } from '@/services/apiQueries';
+import { useSession } from '@/stores/session';
+
+/** Also re-renders when the member changes, which lets go of the last one's data. */
+function useMayAsk(queryKey: readonly unknown[]): boolean {
+  return Boolean(useSession(({ member }) => queryKey[0] !== 'member' || member?.id));
+}
+
+/** `useQuery` for the options of `apiQuery` or `wholeListQuery`. A member's route waits while a guest is in. */
+export function useApiQuery<Reply, Selected = Reply>(options: UseQueryOptions<Reply, Error, Selected>) {
+  const mayAsk = useMayAsk(options.queryKey);
+  return useQuery({ ...options, enabled: mayAsk && options.enabled });
+}
+
+interface PagedQuery extends ApiQuery {
+  enabled?: boolean;
+  /** Shows the last address's results until the new ones come, as while typing a keyword. */
+  holdPrevious?: boolean;
+}
+
+/** A list read a page at a time. `firstPage` has what only the first carries, such as `total`. */
+export function usePagedQuery<Page extends PageOf<unknown>>(route: ApiRoute, options: PagedQuery = {}) {
+  const { enabled = true, holdPrevious, keep, ...call } = options;
+  const queryKey = [...apiKey(route, call), 'paged'];
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage<Page>(route, call, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    enabled: useMayAsk(queryKey) && enabled,
+    placeholderData: (previous, previousQuery) =>
+      holdPrevious && previousQuery?.queryKey[1] === route ? previous : undefined,
+    ...keptAs(keep),
+  });
+
+  const pages = query.data?.pages;
+  const items: Page['items'] = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isPlaceholderData) void query.fetchNextPage({ cancelRefetch: false });
+  };
+  return { query, items, firstPage: pages?.[0], loadMore };
+}

@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/common';
+import type { TabName } from '@/config/screens';
+import { useTexts } from '@/i18n';
+import { haptics } from '@/services/haptics';
+import { TYPE_SCALE, useAppTheme } from '@/theme';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+
+const BAR_HEIGHT = 60;
+const TABS = [
+  { name: 'HomeTab', label: 'home', icon: 'home', idleIcon: 'home-outline' },
+  { name: 'SearchTab', label: 'search', icon: 'search', idleIcon: 'search-outline' },
+  { name: 'MyTab', label: 'my', icon: 'person', idleIcon: 'person-outline' },
+] as const;
+
+export function BottomTabs() {
+  const { t } = useTexts();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenListeners={{ tabPress: haptics.tap }}
+      screenOptions={{
+        headerShown: false,
+        lazy: true,
+        freezeOnBlur: true,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.textThird,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: TYPE_SCALE.captionBold,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, label, icon, idleIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={TabStack}
+          options={{
+            title: t(`common.tabs.${label}`),
+            tabBarAccessibilityLabel: t(`common.tabs.${label}`),
+            tabBarButtonTestID: name,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? icon : idleIcon} size={24} color={focused ? 'text' : 'textThird'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

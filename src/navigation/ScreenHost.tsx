@@ -1,0 +1,27 @@
+import { Suspense, type ComponentType } from 'react';
+import { SCREENS } from '@/config/screens';
+import { MembersOnly } from '@/screens/auth/MembersOnly';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import type { ScreenName, ScreenProps } from '@/types/navigation';
+import { useLaterScreens } from './useLaterScreens';
+
+type Props = ScreenProps<ScreenName>;
+type LaterName = Exclude<ScreenName, 'Home'>;
+
+function LaterScreen(props: Props) {
+  const screens: { [Name in LaterName]: ComponentType<ScreenProps<Name>> } = useLaterScreens();
+  const Screen = screens[props.route.name as LaterName] as ComponentType<Props>;
+  return <Screen {...props} />;
+}
+
+/** Draws whichever screen the route names, behind the sign-in prompt where it is for members. */
+export function ScreenHost(props: Props) {
+  const { name } = props.route;
+  const Screen = name === 'Home' ? (HomeScreen as ComponentType<Props>) : LaterScreen;
+  const screen = (
+    <Suspense>
+      <Screen {...props} />
+    </Suspense>
+  );
+  return SCREENS[name].forMembers ? <MembersOnly>{screen}</MembersOnly> : screen;
+}

@@ -1,0 +1,24 @@
+// Every screen but Home. On the web they are a second download.
+export { SignInScreen as SignIn } from '@/screens/auth/SignInScreen';
+export { CourseScreen as Course } from '@/screens/course/CourseScreen';
+export { FeaturedScreen as Featured } from '@/screens/course/FeaturedScreen';
+export { SavedCoursesScreen as SavedCourses } from '@/screens/course/SavedCoursesScreen';
+export { EntryFormScreen as EntryForm } from '@/screens/entry/EntryFormScreen';
+export { EntryScreen as Entry } from '@/screens/entry/EntryScreen';
+export { EventApplicationScreen as EventApplication } from '@/screens/entry/EventApplicationScreen';
+export { PassScreen as Pass } from '@/screens/entry/PassScreen';
+export { PayScreen as Pay } from '@/screens/entry/PayScreen';
+export { UpcomingScreen as Upcoming } from '@/screens/entry/UpcomingScreen';
+export { EventScreen as Event } from '@/screens/event/EventScreen';
+export { ArticleScreen as Article } from '@/screens/home/ArticleScreen';
+export { ArticlesScreen as Articles } from '@/screens/home/ArticlesScreen';
+export { FeedSectionScreen as FeedSection } from '@/screens/home/FeedSectionScreen';
+export { BadgesScreen as Badges } from '@/screens/my/BadgesScreen';
+export { ClipsScreen as Clips } from '@/screens/my/ClipsScreen';
+export { MyScreen as My } from '@/screens/my/MyScreen';
+export { RecordScreen as Record } from '@/screens/my/RecordScreen';
+export { RecordsScreen as Records } from '@/screens/my/RecordsScreen';
+export { SettingsScreen as Settings } from '@/screens/my/SettingsScreen';
+export { RaceScreen as Race } from '@/screens/race/RaceScreen';
+export { SearchScreen as Search } from '@/screens/search/SearchScreen';
+export { TeamScreen as Team } from '@/screens/team/TeamScreen';

@@ -1,0 +1,52 @@
+import { findFocusedRoute, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import { Linking, Platform } from 'react-native';
+import { SIGN_IN } from '@domain/signIn';
+import { isTabRoot, SCREENS, TAB_ROOTS, type TabName } from '@/config/screens';
+import { destinationOf, pathTo } from '@/services/links';
+import { openScreen } from '@/services/navigation';
+import { isPortalReturn } from '@/services/portalSignIn';
+import { finishSignIn } from '@/stores/signIn';
+import type { Destination } from '@/types/navigation';
+
+const SCHEME_PREFIX = `${SIGN_IN.appScheme}://`;
+
+/** The screen with its tab's first screen beneath it, so that there is always a way back. */
+function stateShowing([name, params]: Destination) {
+  const { tab, covers } = SCREENS[name];
+  const screen = { name, params };
+  const root = { name: TAB_ROOTS[tab] };
+  const stackOf = <Route>(...routes: Route[]) => ({ routes, index: routes.length - 1 });
+  const tabsWith = (...routes: { name: string }[]) => ({
+    name: 'Tabs',
+    state: stackOf({ name: tab, state: stackOf(...routes) }),
+  });
+  if (covers) return stackOf<{ name: string }>(tabsWith(root), screen);
+  return stackOf(isTabRoot(name) ? tabsWith(screen) : tabsWith(root, screen));
+}
+
+export const LINKING: LinkingOptions<ParamListBase> = {
+  prefixes: [SCHEME_PREFIX],
+  getStateFromPath: (path) => stateShowing(destinationOf(path)),
+  getPathFromState(state) {
+    const { name = 'Tabs', params } = findFocusedRoute(state) ?? {};
+    if (name in SCREENS) return pathTo(...([name, params] as Destination));
+    // A tab that has not been opened yet has no stack of its own.
+    return pathTo(TAB_ROOTS[name as TabName] ?? 'Home');
+  },
+  // The browser's Back and Forward replace the whole state.
+  getActionFromState: () => undefined,
+  // Links to a running app are for `followLinks`.
+  subscribe: () => undefined,
+};
+
+/** Opens links on top of what is showing, and finishes a sign-in whose answer comes as a link. */
+export function followLinks(): () => void {
+  void Linking.getInitialURL().then((url) => (url && isPortalReturn(url) ? finishSignIn(url) : undefined));
+  if (Platform.OS === 'web') return () => undefined;
+
+  const subscription = Linking.addEventListener('url', ({ url }) => {
+    if (isPortalReturn(url)) void finishSignIn(url);
+    else if (url.startsWith(SCHEME_PREFIX)) openScreen(...destinationOf(url.slice(SCHEME_PREFIX.length)));
+  });
+  return () => subscription.remove();
+}

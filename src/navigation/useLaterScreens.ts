@@ -1,0 +1,5 @@
+import * as laterScreens from './laterScreens';
+
+export const useLaterScreens = () => laterScreens;
+
+export const prefetchLaterScreens = (): void => undefined;

@@ -1,0 +1,94 @@
+import { API_PATH, BACKEND_ORIGIN } from '@/config/backend';
+import { currentLanguage } from '@/i18n';
+import { ApiError, hasStatus } from '@/types/apiError';
+import { reportFailedCall } from './crashReports';
+import { accessTokenOf, currentCredentials, renewCredentials, type Credentials } from './credentials';
+import { jsonOf, sendRequest } from './http';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
+
+/** A pattern such as `/races/{id}`. Values go in `params`, which keeps them out of crash reports. */
+export type ApiRoute = `/${string}`;
+
+export interface ApiAddress {
+  params?: Record<string, string>;
+  query?: Record<string, string | number | boolean | undefined>;
+}
+
+export interface ApiCall extends ApiAddress {
+  body?: unknown;
+  headers?: Record<string, string>;
+  /** For work that the runner did not ask for: a 401 then does not open Sign-in. */
+  quiet?: boolean;
+}
+
+// Anything not listed counts as a member's own, so a new route cannot outlive a sign-out by mistake.
+const PUBLIC_ROUTES = /^\/(races|events|courses|teams|feed|articles|picks|site)(\/|$)/;
+
+export const isMemberRoute = (route: ApiRoute): boolean => !PUBLIC_ROUTES.test(route);
+
+// Half of a surrogate pair, as left by cutting an emoji, makes encodeURIComponent throw.
+const encode = (value: unknown) => encodeURIComponent(String(value).replace(/[\uD800-\uDFFF]/gu, ''));
+
+export function apiPath(route: ApiRoute, { params = {}, query = {} }: ApiAddress = {}): string {
+  const path = route.replace(/\{(\w+)\}/g, (_match, name: string) => encode(params[name]));
+  const pairs = Object.entries(query)
+    .filter(([, value]) => value !== undefined && value !== '')
+    .map(([name, value]) => `${encode(name)}=${encode(value)}`);
+  return API_PATH + path + (pairs.length > 0 ? `?${pairs.join('&')}` : '');
+}
+
+/** The full address of a page or an image that the backend names by its path. */
+export const backendUrl = (address: string): string =>
+  address.startsWith('/') ? BACKEND_ORIGIN + address : address;
+
+type ExpiryListener = (call: { quiet: boolean; sentAt: number }) => void;
+let expiryListener: ExpiryListener | undefined;
+
+/** Called when the backend refuses the member's token and the portal will not renew it. */
+export function onSessionExpiry(listener: ExpiryListener): void {
+  expiryListener = listener;
+}
+
+async function sendAs(credentials: Credentials | undefined, method: Method, route: ApiRoute, call: ApiCall) {
+  const sendWith = (token: string | undefined) =>
+    sendRequest(apiPath(route, call), {
+      method,
+      body: call.body === undefined ? undefined : JSON.stringify(call.body),
+      headers: {
+        'Accept-Language': currentLanguage(),
+        ...(call.body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...call.headers,
+      },
+    });
+  if (!credentials) return sendWith(undefined);
+
+  const token = await accessTokenOf(credentials);
+  return sendWith(token).catch(async (error: unknown) => {
+    const mayRenew = hasStatus(error, 401) && credentials === currentCredentials();
+    if (!mayRenew || !(await renewCredentials(credentials, token))) throw error;
+    return sendWith(await accessTokenOf(credentials));
+  });
+}
+
+/** Calls the API and resolves to the reply's text. Rejects only with an ApiError. */
+export async function callApiForText(method: Method, route: ApiRoute, call: ApiCall = {}): Promise<string> {
+  const credentials = currentCredentials();
+  const sentAt = Date.now();
+  try {
+    return await sendAs(credentials, method, route, call).finally(() => {
+      if (isMemberRoute(route) && credentials !== currentCredentials()) throw new ApiError('dropped');
+    });
+  } catch (error) {
+    if (credentials && hasStatus(error, 401)) expiryListener?.({ quiet: call.quiet ?? false, sentAt });
+    if (error instanceof ApiError) reportFailedCall(`${method} ${route}`, error);
+    throw error;
+  }
+}
+
+export const callApi = async <Reply = void>(
+  method: Method,
+  route: ApiRoute,
+  call?: ApiCall,
+): Promise<Reply> => jsonOf<Reply>(await callApiForText(method, route, call));

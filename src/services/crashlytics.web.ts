@@ -1,0 +1,2 @@
+// Crashlytics has no SDK for the web.
+export const startCrashReporter = () => undefined;

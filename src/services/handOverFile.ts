@@ -1,0 +1,9 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export async function handOverFile(name: string, mimeType: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  await file.write(text);
+  await shareAsync(file.uri, { mimeType });
+}

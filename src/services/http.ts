@@ -1,0 +1,70 @@
+import { BACKEND_ORIGIN, REQUEST_TIMEOUT_MS } from '@/config/backend';
+import { ApiError } from '@/types/apiError';
+import { parseJson } from './deviceStorage';
+import { noteReachable } from './network';
+import { noteServerTime } from './serverClock';
+
+export interface HttpRequest {
+  method: string;
+  headers?: Record<string, string>;
+  body?: string;
+}
+
+function refusalOf(response: Response, text: string): ApiError {
+  const body: Record<string, unknown> = Object(parseJson(text));
+  const textOf = (value: unknown) => (typeof value === 'string' ? value : undefined);
+  const retryAfterSec = Number(response.headers.get('retry-after'));
+  return new ApiError('refusal', {
+    status: response.status,
+    code: textOf(body.code),
+    message: textOf(body.code) && textOf(body.message),
+    field: textOf(body.field),
+    retryAfterMs: retryAfterSec > 0 ? retryAfterSec * 1000 : undefined,
+  });
+}
+
+async function exchange(path: string, request: HttpRequest, signal: AbortSignal) {
+  const sentAt = Date.now();
+  // A reply taken from the HTTP cache unchecked would carry an old time.
+  const response = await fetch(BACKEND_ORIGIN + path, {
+    ...request,
+    signal,
+    cache: 'no-cache',
+    credentials: 'omit',
+  });
+  const stamp = Number(response.headers.get('x-server-time'));
+  if (stamp > 0) noteServerTime(stamp, sentAt, Date.now());
+  return { response, text: await response.text() };
+}
+
+/** One request to the backend. Resolves to the body of a successful reply; rejects only with an ApiError. */
+export async function sendRequest(path: string, request: HttpRequest): Promise<string> {
+  const abort = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Raced rather than left to the signal, because on a phone reading a body can hang past an abort.
+  const deadline = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new ApiError('timeout'));
+      abort.abort();
+    }, REQUEST_TIMEOUT_MS);
+  });
+
+  const { response, text } = await Promise.race([deadline, exchange(path, request, abort.signal)])
+    .catch((error: unknown) => {
+      if (error instanceof ApiError) throw error;
+      noteReachable(false);
+      throw new ApiError('offline');
+    })
+    .finally(() => clearTimeout(timer));
+
+  noteReachable(true);
+  if (!response.ok) throw refusalOf(response, text);
+  return text;
+}
+
+/** A success that is not JSON came from something in between, such as a hotel's sign-in page. */
+export function jsonOf<Reply>(text: string): Reply {
+  const reply = parseJson(text);
+  if (text !== '' && reply === undefined) throw new ApiError('offline');
+  return reply as Reply;
+}

@@ -1,0 +1,30 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { ApiError, hasStatus } from '@/types/apiError';
+import { onForeground } from './foreground';
+import { network } from './network';
+
+const MAX_RETRIES = 3;
+const MAX_RETRY_WAIT_MS = 10_000;
+
+/** Only a busy server that says when to come back is retried unasked. Anything else shows Retry at once. */
+const isWorthWaitingFor = (error: unknown) =>
+  hasStatus(error, 429, 503) && (error.retryAfterMs ?? Infinity) <= MAX_RETRY_WAIT_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: 'always',
+      refetchOnWindowFocus: 'always',
+      staleTime: 30_000,
+      retry: (failures, error) => failures < MAX_RETRIES && isWorthWaitingFor(error),
+      // Spread out, so that those turned away together do not come back together.
+      retryDelay: (_failures, error) =>
+        (error instanceof ApiError ? (error.retryAfterMs ?? 0) : 0) * (1 + Math.random() / 2),
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+focusManager.setEventListener((notify) => onForeground(() => notify()));
+onlineManager.setEventListener((setOnline) => network.subscribe(({ isOnline }) => setOnline(isOnline)));

@@ -1,0 +1,47 @@
+import type { Account } from '@domain/schemas/account';
+import { tagCrashReports } from '@/services/crashReports';
+import { discardCredentials, keepTokens, resumeCredentials } from '@/services/credentials';
+import type { Tokens } from '@/services/keychain';
+import { queryClient } from '@/services/queryCache';
+import { clearMemberStores, defineStore } from './defineStore';
+
+export type Identity = Pick<Account, 'id' | 'displayName' | 'email'>;
+
+interface Session {
+  /** Stored, so that a cold start offline still reaches the pass. */
+  member: Identity | null;
+  /** The tokens no longer work. The member's data stays until they sign out or somebody else signs in. */
+  isExpired: boolean;
+}
+
+export const useSession = defineStore<Session>({ member: null, isExpired: false }, 'member/session');
+
+export const useMember = (): Identity | null => useSession(({ member }) => member);
+
+export function resumeSession(): void {
+  const memberId = useSession.getState().member?.id;
+  resumeCredentials(memberId);
+  tagCrashReports(memberId);
+}
+
+function forgetMember(): void {
+  queryClient.removeQueries({ queryKey: ['member'] });
+  queryClient.getMutationCache().clear();
+  clearMemberStores();
+  tagCrashReports(undefined);
+}
+
+/** Takes effect at once, also offline; the portal is told when it can be reached. */
+export async function signOut(): Promise<void> {
+  const discarding = discardCredentials();
+  forgetMember();
+  await discarding;
+}
+
+export async function beginSession({ id, displayName, email }: Identity, tokens: Tokens): Promise<void> {
+  if (useSession.getState().member?.id !== id) await signOut();
+  await keepTokens(id, tokens);
+  useSession.setState({ member: { id, displayName, email }, isExpired: false });
+  tagCrashReports(id);
+  void queryClient.invalidateQueries({ queryKey: ['member'] });
+}

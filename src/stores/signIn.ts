@@ -1,0 +1,97 @@
+import type { Account } from '@domain/schemas/account';
+import { currentLanguage } from '@/i18n';
+import { apiPath, onSessionExpiry } from '@/services/api';
+import { jsonOf, sendRequest } from '@/services/http';
+import { closeSignIn, openScreen } from '@/services/navigation';
+import { redeemPortalReturn, visitPortal, type PortalForm } from '@/services/portalSignIn';
+import { hasStatus } from '@/types/apiError';
+import { defineStore } from './defineStore';
+import { beginSession, useSession } from './session';
+
+interface SignInProgress {
+  /** Those waiting to hear whether they may go on. */
+  waiting: ((mayGoOn: boolean) => void)[];
+  abandonedAt: number;
+  /** The portal's answer can come both from the browser and as a link; its code works only once. */
+  lastReturn: string | null;
+  isFinishing: boolean;
+  hasFailed: boolean;
+}
+
+export const useSignIn = defineStore<SignInProgress>({
+  waiting: [],
+  abandonedAt: 0,
+  lastReturn: null,
+  isFinishing: false,
+  hasFailed: false,
+});
+
+function release(mayGoOn: boolean): void {
+  const { waiting } = useSignIn.getState();
+  useSignIn.setState({ waiting: [], hasFailed: false });
+  waiting.forEach((resolve) => resolve(mayGoOn));
+}
+
+function askToSignIn(): Promise<boolean> {
+  openScreen('SignIn');
+  return new Promise((resolve) => useSignIn.setState(({ waiting }) => ({ waiting: [...waiting, resolve] })));
+}
+
+/** Runs `intent` at once for a member, and for a guest after they have signed in. Backing out drops it. */
+export function asMember(intent: () => void): void {
+  if (useSession.getState().member) intent();
+  else void askToSignIn().then((mayGoOn) => mayGoOn && intent());
+}
+
+/** Runs a request, and once more if it met a 401 and the same member has signed in again. */
+export async function repeatAfterSignIn<Reply>(request: () => Promise<Reply>): Promise<Reply> {
+  try {
+    return await request();
+  } catch (error) {
+    if (hasStatus(error, 401) && (await askToSignIn())) return request();
+    throw error;
+  }
+}
+
+/** Sign-in has left the screen. After a success nobody is waiting any more. */
+export function leaveSignIn(): void {
+  useSignIn.setState({ abandonedAt: Date.now() });
+  release(false);
+}
+
+export async function finishSignIn(returnUrl: string): Promise<void> {
+  if (useSignIn.getState().lastReturn === returnUrl) return;
+  useSignIn.setState({ lastReturn: returnUrl, isFinishing: true, hasFailed: false });
+  try {
+    const tokens = await redeemPortalReturn(returnUrl);
+    if (!tokens) return;
+    const headers = { Authorization: `Bearer ${tokens.accessToken}` };
+    const account = jsonOf<Account>(await sendRequest(apiPath('/me'), { method: 'GET', headers }));
+    const previous = useSession.getState().member;
+    await beginSession(account, tokens);
+    // What one member set out to do is never done in another's name.
+    release(!previous || previous.id === account.id);
+    closeSignIn();
+  } catch {
+    useSignIn.setState({ hasFailed: true });
+    openScreen('SignIn');
+  } finally {
+    useSignIn.setState({ isFinishing: false });
+  }
+}
+
+export async function signInAtPortal(form: PortalForm): Promise<void> {
+  useSignIn.setState({ hasFailed: false });
+  try {
+    const returnUrl = await visitPortal(form, currentLanguage());
+    if (returnUrl) await finishSignIn(returnUrl);
+  } catch {
+    useSignIn.setState({ hasFailed: true });
+  }
+}
+
+onSessionExpiry(({ quiet, sentAt }) => {
+  useSession.setState({ isExpired: true });
+  // A straggler from before Sign-in was closed does not bring it back.
+  if (!quiet && sentAt > useSignIn.getState().abandonedAt) openScreen('SignIn');
+});

@@ -1,0 +1,19 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { require: requireTypeScript } = require('tsx/cjs/api');
+const { spawnStandin } = require('./standinProcess.cjs');
+
+const { freePort } = requireTypeScript('../../../backend/app/core/network.ts', __filename);
+
+// One stand-in a worker, started by the first test that needs it.
+const port = freePort();
+let standin;
+
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const PORT = String(await port);
+    this.global.process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${PORT}`;
+    // jest-expo replaces fetch with a silent stub.
+    this.global.host = { fetch, startStandin: () => (standin ??= spawnStandin({ PORT })) };
+  }
+};
