@@ -398,6 +398,27 @@ CREATE TABLE "topic_choices" (
 	CONSTRAINT "topic_choices_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "editor_changes" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"made_at" timestamp (3) with time zone NOT NULL,
+	"editor_email" text NOT NULL,
+	"action" text NOT NULL,
+	"section" text NOT NULL,
+	"subject" text NOT NULL,
+	"detail" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" text PRIMARY KEY NOT NULL,
+	"editor_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"course_id" text,
+	"file_name" text NOT NULL,
+	"content" text,
+	"report" jsonb,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "site_values" (
 	"key" text PRIMARY KEY NOT NULL,
 	"value" jsonb NOT NULL
@@ -428,6 +449,7 @@ ALTER TABLE "reminder_deliveries" ADD CONSTRAINT "reminder_deliveries_user_id_us
 ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "team_requests" ADD CONSTRAINT "team_requests_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topic_choices" ADD CONSTRAINT "topic_choices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_user_id_index" ON "access_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "access_tokens_refresh_id_index" ON "access_tokens" USING btree ("refresh_id");--> statement-breakpoint
 CREATE INDEX "access_tokens_authorization_code_id_index" ON "access_tokens" USING btree ("authorization_code_id");--> statement-breakpoint
