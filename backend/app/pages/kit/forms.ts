@@ -1,4 +1,5 @@
 import { attributes, html, type Content } from './html';
+import { button, row } from './parts';
 
 export interface Field {
   name: string;
@@ -53,3 +54,9 @@ export const hidden = (name: string, value: string) =>
 /** An empty action posts back to the page's own address. The post needs no token: see forgery.ts. */
 export const postForm = (action: string, ...content: Content[]) =>
   html`<form method="post" ${attributes({ action: action || undefined })}>${content}</form>`;
+
+/** Asks for the same page again, with the field in its address. */
+export const searchForm = (spec: Field, buttonLabel: string) =>
+  html`<form role="search">
+    ${row(field({ ...spec, input: { type: 'search' } }), button(buttonLabel, 'quiet'))}
+  </form>`;

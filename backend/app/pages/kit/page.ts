@@ -1,5 +1,7 @@
+import { PassThrough } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { html, type Content } from './html';
+import { notice } from './parts';
 import { STYLES } from './styles';
 
 export interface Page {
@@ -12,6 +14,11 @@ export interface Page {
   head?: Content;
 }
 
+const BROKEN_OFF = {
+  ja: 'サーバーでエラーが発生し、処理を完了できませんでした。',
+  en: 'Something went wrong on our side, and this did not finish.',
+};
+
 function languageSwitch({ language, url }: FastifyRequest) {
   const [other, name] = language === 'ja' ? ['en', 'English'] : ['ja', '日本語'];
   const query = new URLSearchParams(url.split('?')[1]);
@@ -19,9 +26,9 @@ function languageSwitch({ language, url }: FastifyRequest) {
   return html`<a href="?${query.toString()}" lang="${other}" hreflang="${other}">${name}</a>`;
 }
 
-export async function sendPage(reply: FastifyReply, { title, body, menu, head }: Page): Promise<void> {
-  const document = await html`<!doctype html>
-    <html lang="${reply.request.language}">
+const layOut = (request: FastifyRequest, { title, body, menu, head }: Page) =>
+  html`<!doctype html>
+    <html lang="${request.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -35,7 +42,7 @@ export async function sendPage(reply: FastifyReply, { title, body, menu, head }:
         <div class="column ${menu ? 'wide' : ''}">
           <header class="masthead">
             <span class="wordmark" lang="en">RACE <span>ENTRY</span></span>
-            ${languageSwitch(reply.request)}
+            ${languageSwitch(request)}
           </header>
           ${menu}
           <main>
@@ -45,5 +52,36 @@ export async function sendPage(reply: FastifyReply, { title, body, menu, head }:
         </div>
       </body>
     </html>`;
-  await reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(String(document));
+
+const printed = (content: Content) => String(html`${content}`);
+
+const asPage = (reply: FastifyReply) =>
+  reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
+
+export async function sendPage(reply: FastifyReply, page: Page): Promise<void> {
+  await asPage(reply).send(printed(layOut(reply.request, page)));
+}
+
+/**
+ * Sends the top of a page at once, and its body piece by piece. This shows progress with no script and no polling.
+ * `fill` runs to its end even if the reader leaves.
+ */
+export async function streamPage(
+  reply: FastifyReply,
+  page: Omit<Page, 'body'>,
+  fill: (append: (content: Content) => void) => Promise<void>,
+): Promise<void> {
+  const gap = html`<!--body-->`;
+  const [top, bottom] = printed(layOut(reply.request, { ...page, body: gap })).split(String(gap));
+  const stream = new PassThrough();
+  stream.write(top);
+  void asPage(reply).send(stream);
+  try {
+    await fill((content) => stream.write(printed(content)));
+  } catch (err) {
+    reply.log.error({ err }, 'page failed');
+    stream.write(printed(notice(BROKEN_OFF[reply.request.language], 'error')));
+  }
+  stream.end(bottom);
+  await reply;
 }

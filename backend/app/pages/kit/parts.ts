@@ -12,6 +12,9 @@ export const card = (...content: Content[]) => html`<div class="card">${content}
 
 export const row = (...content: Content[]) => html`<div class="row">${content}</div>`;
 
+/** As many columns as fit. */
+export const grid = (...content: Content[]) => html`<div class="grid">${content}</div>`;
+
 export const link = (href: string, label: Content) => html`<a href="${href}">${label}</a>`;
 
 export const linkButton = (href: string, label: string, look: ButtonLook = 'primary') =>

@@ -34,7 +34,9 @@ img { max-width: 100%; border-radius: 18px; }
 .card > :first-child { margin-top: 0; }
 .card > :last-child { margin-bottom: 0; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; margin: 0 0 16px; }
-.row > * { margin: 0; }
+.row > *, .row > .field { margin: 0; }
+.row:has(> .field) { align-items: end; }
+.row > .field { flex: 0 1 26rem; }
 .grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 16rem), 1fr)); gap: 0 20px; }
 .grid > .long { grid-column: 1 / -1; }
 .links { padding: 0; list-style: none; text-align: center; }
@@ -65,6 +67,8 @@ input, select, textarea {
 [aria-invalid] { border: 2px solid var(--error); }
 .check { display: flex; align-items: center; gap: 10px; min-height: 44px; margin: 0 0 8px; }
 .check input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--brand); }
+/* A streamed page appends its progress, so only what came last is shown. */
+.progress:not(:last-child) { display: none; }
 progress { width: 100%; height: 24px; accent-color: var(--brand); }
 
 .button {

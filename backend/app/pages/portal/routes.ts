@@ -3,9 +3,10 @@ import { servePages } from '../kit/servePages';
 import { accountPages } from './account';
 import { mailedLinkPages } from './mailedLinks';
 import { oauthRoutes } from './oauth';
+import { payPages } from './pay';
 import { signInPages } from './signIn';
 
-const PAGES = [oauthRoutes, signInPages, mailedLinkPages, accountPages];
+const PAGES = [oauthRoutes, signInPages, mailedLinkPages, accountPages, payPages];
 
 export const portalPages: Routes = async (server, { site }) => {
   await servePages(server, site);

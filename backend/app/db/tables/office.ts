@@ -1,0 +1,46 @@
+import { bigserial, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { instant } from './columns';
+
+export const EDITOR_ACTIONS = [
+  'create',
+  'update',
+  'withdraw',
+  'restore',
+  'delete',
+  'import',
+  'export',
+  'confirm_payment',
+  'settle_refund',
+  'check_in',
+  'accepted',
+  'declined',
+] as const;
+
+/** Who did what in the back office. It names the editor by address, so that it outlives their account. */
+export const editorChanges = pgTable('editor_changes', {
+  id: bigserial({ mode: 'number' }).primaryKey(),
+  madeAt: instant().notNull(),
+  editorEmail: text().notNull(),
+  action: text({ enum: EDITOR_ACTIONS }).notNull(),
+  section: text().notNull(),
+  /** An id or a payment reference, and never a member's name. */
+  subject: text().notNull(),
+  detail: text().notNull().default(''),
+});
+
+/** A file between its preview and its import. It is kept here since another server process may get the next request. */
+export const uploads = pgTable('uploads', {
+  id: text().primaryKey(),
+  editorId: text()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  kind: text().notNull(),
+  courseId: text(),
+  fileName: text().notNull(),
+  /** Base64. Null from the moment that its import starts. */
+  content: text(),
+  /** Of the finished import. */
+  report: jsonb(),
+  uploadedAt: instant().notNull(),
+});
