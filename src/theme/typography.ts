@@ -34,6 +34,5 @@ export const TYPE_SCALE = StyleSheet.create({
   title: face('heavy', 28, 37),
   display: face('heavy', 34, 43),
   hero: face('heavy', 48, 58),
-  giant: face('heavy', 56, 68),
 });
 export type TypeVariant = keyof typeof TYPE_SCALE;
