@@ -1,0 +1,15 @@
+import { writeFile } from 'node:fs/promises';
+import { Argument, Command } from 'commander';
+import { exportSheet } from '../imports/exportSheet';
+import { SHEET_KINDS, type SheetKindName } from '../imports/kinds/kinds';
+import { withSite } from './withSite';
+
+export const exportCommand = new Command('export')
+  .description('write everything of one kind to a sheet that imports back unchanged')
+  .addArgument(new Argument('<kind>').choices(SHEET_KINDS))
+  .argument('<file>', 'a workbook if it ends in .xlsx, else CSV')
+  .action(async (kind: SheetKindName, file: string) => {
+    const format = /\.xlsx$/i.test(file) ? 'xlsx' : 'csv';
+    await writeFile(file, await withSite((site) => exportSheet(site, kind, format)));
+    console.log(`Wrote ${file}`);
+  });

@@ -1,0 +1,71 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { Argument, Command, Option } from 'commander';
+import { LANGUAGES, type Language } from '@domain/vocabulary';
+import { OperatorError } from '../core/settings';
+import { tooLarge } from '../imports/faults';
+import { IMPORT_KINDS, importFile, type ImportKind } from '../imports/importFile';
+import { MAX_FILE_BYTES } from '../imports/limits';
+import type { ImportError, ImportReport, Progress } from '../imports/report';
+import { withSite } from './withSite';
+
+interface Flags {
+  dryRun?: boolean;
+  skipInvalid?: boolean;
+  json?: boolean;
+  course?: string;
+  lang: Language;
+}
+
+const PROGRESS_EVERY = 5000;
+
+function showProgress({ stage, done, total }: Progress) {
+  if (done % PROGRESS_EVERY === 0) console.error(`${stage} ${done} of ${total}`);
+}
+
+function describeError({ row, column, message }: ImportError): string {
+  const place = [row && `row ${row}`, column].filter(Boolean).join(', ');
+  return place ? `${place}: ${message}` : message;
+}
+
+function printReport(report: ImportReport, { dryRun }: Flags) {
+  const { created, updated, unchanged, errors, unusedColumns } = report;
+  for (const error of errors) console.error(describeError(error));
+  if (unusedColumns.length > 0) console.log(`Unused columns: ${unusedColumns.join(', ')}`);
+  if (report.isRefused) return console.log('Nothing was imported.');
+  const counts = `${created} created, ${updated} updated, ${unchanged} unchanged`;
+  const skipped = errors.length > 0 ? `; what had errors was skipped` : '';
+  console.log(dryRun ? `Dry run, nothing written: ${counts}${skipped}.` : `${counts}${skipped}.`);
+}
+
+export const importCommand = new Command('import')
+  .description('import a sheet (CSV, TSV or xlsx), a GPX file or a feed of articles: all of it, or none')
+  .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
+  .argument('<file>')
+  .option('--dry-run', 'check the file and report, but write nothing')
+  .option('--skip-invalid', 'import the sound listings of a file that has errors')
+  .option('--course <id>', 'the course that a GPX file belongs to')
+  .option('--json', 'print the report as JSON')
+  .addOption(new Option('--lang <language>', 'of the error messages').choices(LANGUAGES).default('en'))
+  .action(async (kind: ImportKind, file: string, flags: Flags) => {
+    if ((await stat(file)).size > MAX_FILE_BYTES)
+      throw new OperatorError(tooLarge(MAX_FILE_BYTES).messages[flags.lang]);
+    const bytes = await readFile(file);
+    const report = await withSite((site) =>
+      importFile(
+        site,
+        kind,
+        { name: path.basename(file), bytes },
+        {
+          dryRun: flags.dryRun,
+          skipInvalid: flags.skipInvalid,
+          courseId: flags.course,
+          language: flags.lang,
+          onProgress: showProgress,
+        },
+      ),
+    );
+    if (flags.json) console.log(JSON.stringify(report, null, 2));
+    else printReport(report, flags);
+    if (report.isRefused) process.exitCode = 1;
+  });

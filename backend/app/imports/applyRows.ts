@@ -1,0 +1,82 @@
+import { lockCatalogue } from '../db/catalogueChanges';
+import type { Site } from '../services/site';
+import { FileFault } from './faults';
+import type { ImportPlan, ParsedRow, PlanContext, SheetKind, SheetRow } from './kinds/sheetKind';
+import { MAX_ERRORS } from './limits';
+import type { ImportOptions } from './options';
+import { parseRow } from './parseRow';
+import { MAX_LISTED_CHANGES, refusedReport, type ImportReport } from './report';
+import { inSlices } from './slices';
+
+const tooManyErrors = () =>
+  new FileFault({
+    ja: `エラーが${MAX_ERRORS.toLocaleString('en')}件を超えました。先頭の数行だけで試してください`,
+    en: `The file has more than ${MAX_ERRORS.toLocaleString('en')} errors. Try its first rows alone`,
+  });
+
+export async function parseRows(kind: SheetKind, rows: SheetRow[], { onProgress }: ImportOptions = {}) {
+  const parsed: ParsedRow[] = [];
+  let faultCount = 0;
+  await inSlices(
+    rows,
+    (slice) => {
+      for (const row of slice.flatMap((row) => parseRow(row, kind.columns) ?? [])) {
+        parsed.push(row);
+        faultCount += row.faults.length;
+      }
+      if (faultCount > MAX_ERRORS) throw tooManyErrors();
+    },
+    (done, total) => onProgress?.({ stage: 'checking', done, total }),
+  );
+  return parsed;
+}
+
+export type Outcome = Omit<ImportPlan, 'write'> & { isRefused: boolean };
+
+/** Plans and writes in one transaction, so that what was checked is what is stored. */
+export async function applyPlan(
+  site: Site,
+  plan: (context: PlanContext) => Promise<ImportPlan>,
+  { dryRun, skipInvalid, onProgress }: ImportOptions = {},
+): Promise<Outcome> {
+  const outcome = await site.db.transaction(async (tx) => {
+    await lockCatalogue(tx);
+    const { changes, faults, write } = await plan({ tx, now: site.clock.now() });
+    const isRefused = faults.length > 0 && !skipInvalid;
+    if (!isRefused && !dryRun) await write((done, total) => onProgress?.({ stage: 'saving', done, total }));
+    return { changes, faults: faults.sort((a, b) => a.row - b.row), isRefused };
+  });
+  if (!outcome.isRefused && !dryRun) await site.catalogue.refresh();
+  return outcome;
+}
+
+export function reportOf(
+  { changes, faults, isRefused }: Outcome,
+  headerOf: (key: string) => string,
+  { language = 'en' }: ImportOptions,
+): ImportReport {
+  const errors = faults.map(({ row, key, messages }) => ({
+    row,
+    column: key && headerOf(key),
+    message: messages[language],
+  }));
+  if (isRefused) return refusedReport(errors);
+  const made = changes.flatMap(({ action, ...change }) => (action === 'none' ? [] : { ...change, action }));
+  const created = made.filter(({ action }) => action === 'create').length;
+  return {
+    created,
+    updated: made.length - created,
+    unchanged: changes.length - made.length,
+    isRefused,
+    errors,
+    unusedColumns: [],
+    changes: made
+      .slice(0, MAX_LISTED_CHANGES)
+      .map(({ changedKeys, ...change }) => ({ ...change, columns: changedKeys.map(headerOf) })),
+  };
+}
+
+export const headersOf =
+  ({ columns }: SheetKind, { language = 'en' }: ImportOptions, inFile: Record<string, string> = {}) =>
+  (key: string): string =>
+    inFile[key] ?? columns.find((column) => column.key === key)?.[language] ?? key;

@@ -1,0 +1,43 @@
+import type { Bilingual } from '@domain/vocabulary';
+
+/** How one kind of value is typed into a sheet or a form. `parse(format(value))` gives the value back. */
+export interface CellType<Value = unknown> {
+  control: 'text' | 'textarea' | 'url' | 'date' | 'time' | 'select' | 'checkbox';
+  options?: { value: string; label: Bilingual }[];
+  hint?: Bilingual;
+  /** What an empty or unknown cell stands for. Null unless told. */
+  blank?: Value;
+  /** Takes trimmed text that is not empty, and throws a CellFault. */
+  parse(text: string): Value;
+  format(value: Value): string;
+}
+
+/** Why a cell cannot be read. Whoever catches it adds the row, the column and the cell's text. */
+export class CellFault extends Error {
+  constructor(readonly messages: Bilingual) {
+    super(messages.en);
+  }
+}
+
+export function unreadable(ja: string, en: string): never {
+  throw new CellFault({ ja, en });
+}
+
+/** For reading numbers, dates and choices: half-width, lower case, one kind of dash. Never for text that is stored. */
+export const plainSpelling = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[‐-―−]/g, '-')
+    .replace(/\s+/g, ' ');
+
+export const withoutSpaces = (text: string): string => plainSpelling(text).replaceAll(' ', '');
+
+const UNKNOWN = /^(未定|要確認|不明|調整中|未発表|tb[acd]|n\/a|[-ー])$/;
+
+export const meansUnknown = (text: string): boolean => text.length <= 3 && UNKNOWN.test(plainSpelling(text));
+
+export const orElse = <Value>(blank: NoInfer<Value>, cell: CellType<Value>): CellType<Value> => ({
+  ...cell,
+  blank,
+});

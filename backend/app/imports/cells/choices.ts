@@ -1,0 +1,69 @@
+import { PREFECTURES, prefectureOf } from '@domain/prefectures';
+import { unreadable, withoutSpaces, type CellType } from './cellType';
+
+const choiceKey = (text: string) => withoutSpaces(text).replace(/[-_]/g, '');
+
+/** The Japanese name, which is the one written out; the English name; then other spellings. */
+export type ChoiceNames = readonly [ja: string, en: string, ...others: string[]];
+
+function oneOf<Value>(choices: [Value, ChoiceNames][]): CellType<Value> {
+  const byName = new Map(
+    choices.flatMap(([value, names]) => [String(value), ...names].map((name) => [choiceKey(name), value])),
+  );
+  const labels = choices.map(([, [ja, en]]) => ({ ja, en }));
+  const japaneseNames = new Map(choices.map(([value, [ja]]) => [value, ja]));
+  return {
+    control: 'select',
+    options: labels.map((label) => ({ value: label.ja, label })),
+    parse: (text) =>
+      byName.get(choiceKey(text)) ??
+      unreadable(
+        `次のいずれかにしてください: ${labels.map(({ ja }) => ja).join('、')}`,
+        `Use one of: ${labels.map(({ ja, en }) => `${en} (${ja})`).join(', ')}`,
+      ),
+    format: (value) => japaneseNames.get(value) ?? String(value),
+  };
+}
+
+export const choice = <Code extends string>(names: Record<Code, ChoiceNames>): CellType<Code> =>
+  oneOf(Object.entries(names) as [Code, ChoiceNames][]);
+
+const YES = ['○', '〇', '◯', '●', '◎', '✓', '✔', '有', '有り', 'はい', '可', 'y', '1'];
+const NO = ['×', '✕', '✗', 'x', '無', '無し', 'いいえ', '不可', 'n', '0'];
+
+/** Yes, no, or unknown when blank. */
+export const yesOrNo = oneOf<boolean>([
+  [true, ['あり', 'Yes', ...YES]],
+  [false, ['なし', 'No', ...NO]],
+]);
+
+/** Yes, or no when blank. */
+export const tick: CellType<boolean> = {
+  control: 'checkbox',
+  blank: false,
+  parse: yesOrNo.parse,
+  format: (isTicked) => (isTicked ? '○' : ''),
+};
+
+export const finishedOrNot = oneOf<boolean>([
+  [true, ['完走', 'Finished', 'yes', ...YES]],
+  [false, ['未完走', 'Did not finish', 'no', 'DNF', 'DNS', 'DSQ', 'DQ', '棄権', '途中棄権', '失格', ...NO]],
+]);
+
+const PREFECTURE_CODES = new Map(
+  PREFECTURES.flatMap(({ code, ja, short, kana, en }) =>
+    [ja, short, kana, en, String(code), String(code).padStart(2, '0')].map((name) => [choiceKey(name), code]),
+  ),
+);
+
+export const prefecture: CellType<number> = {
+  control: 'select',
+  options: PREFECTURES.map(({ ja, en }) => ({ value: ja, label: { ja, en } })),
+  parse: (text) =>
+    PREFECTURE_CODES.get(choiceKey(text).replace(/prefecture$/, '')) ??
+    unreadable(
+      '都道府県を1つ書いてください（例: 東京都、東京、13）',
+      'Name one prefecture, such as 東京都, Tokyo or 13',
+    ),
+  format: (code) => prefectureOf(code).ja,
+};

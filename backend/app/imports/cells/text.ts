@@ -1,0 +1,84 @@
+import { unreadable, type CellType } from './cellType';
+
+export const line = (maxLength = 200): CellType<string> => ({
+  control: 'text',
+  parse: (text) =>
+    text.length <= maxLength
+      ? text
+      : unreadable(`${maxLength}文字以内にしてください`, `Use at most ${maxLength} characters`),
+  format: (text) => text,
+});
+
+/** Excel holds 32,767 characters in a cell. */
+export const paragraphs: CellType<string> = { ...line(30_000), control: 'textarea' };
+
+export const identifier: CellType<string> = {
+  ...line(),
+  parse(text) {
+    // A browser resolves . and .. away, so a listing with such an id could not be opened.
+    if (/[\n\t]|^\.\.?$/.test(text)) unreadable('IDには使えません', 'This cannot be an id');
+    if (/^\d(\.\d+)?E\+\d+$/.test(text)) {
+      unreadable(
+        'Excelで指数表記に変わっています。列を文字列にして入力し直してください',
+        'Excel has shortened this id. Format the column as text and type it again',
+      );
+    }
+    return line(100).parse(text);
+  },
+};
+
+export const isWebAddress = (text: string): boolean => /^https?:\/\/\S+$/i.test(text) && URL.canParse(text);
+
+export const webAddress: CellType<string> = {
+  ...line(),
+  control: 'url',
+  parse(text) {
+    const address = isWebAddress(text) ? text : text.normalize('NFKC');
+    if (isWebAddress(address)) return line(2000).parse(address);
+    unreadable(
+      'http:// または https:// で始まる、空白のないURLにしてください',
+      'Give an address that starts with http:// or https:// and has no spaces',
+    );
+  },
+};
+
+export const mailAddress: CellType<string> = {
+  ...line(),
+  parse(text) {
+    const address = text.normalize('NFKC').toLowerCase();
+    return /^[^\s@]{1,64}@[^\s@]{1,255}$/.test(address)
+      ? address
+      : unreadable('メールアドレスとして読めません', 'This is not a mail address');
+  },
+};
+
+const MAX_LIST_ITEMS = 500;
+
+export function splitList<Item>(text: string, separator: RegExp, parseItem: (text: string) => Item): Item[] {
+  const items = text.split(separator).flatMap((item) => item.trim() || []);
+  if (items.length > MAX_LIST_ITEMS) {
+    unreadable(`${MAX_LIST_ITEMS}件までにしてください`, `List at most ${MAX_LIST_ITEMS}`);
+  }
+  return items.map((item) => parseItem(item));
+}
+
+/** Short values side by side. */
+export const listOf = <Item>(item: CellType<Item>, separator = /[;；、,，\n]/): CellType<Item[]> => ({
+  control: 'text',
+  hint: {
+    ja: `複数あるときは ; で区切ります。${item.options?.map(({ label }) => label.ja).join('、') ?? ''}`,
+    en: `Separate several with ; ${item.options?.map(({ label }) => label.en).join(', ') ?? ''}`.trim(),
+  },
+  blank: [],
+  parse: (text) => [...new Set(splitList(text, separator, item.parse))],
+  format: (items) => items.map(item.format).join('; '),
+});
+
+/** Sentences or addresses, which may hold any punctuation. */
+export const lines: CellType<string[]> = {
+  control: 'textarea',
+  hint: { ja: '1行に1つ書きます', en: 'One on each line' },
+  blank: [],
+  parse: (text) => splitList(paragraphs.parse(text), /\n/, line(2000).parse),
+  format: (items) => items.join('\n'),
+};

@@ -1,0 +1,79 @@
+// What the back office's forms and lists call. A form is a sheet of one listing, and passes the same checks.
+import type { Language } from '@domain/vocabulary';
+import type { Site } from '../services/site';
+import { applyPlan, parseRows, reportOf } from './applyRows';
+import { withoutSpaces } from './cells/cellType';
+import type { Cells } from './kinds/column';
+import { listingOf, type ListingKindName } from './kinds/kinds';
+import { freshId } from './listings/overlay';
+import type { ImportError } from './report';
+
+export { deleteListing } from './deleteListing';
+
+/** A row a distance for a race, else one row. */
+export const listingCells = async (site: Site, kind: ListingKindName, id: string): Promise<Cells[] | null> =>
+  (await listingOf(kind).cellsById(site.db, [id])).get(id) ?? null;
+
+const ID_IN_USE = { ja: 'このIDはすでに使われています', en: 'This id is in use' };
+
+/** An error's row counts `rows` from 1, and its column is the column's key. */
+export async function saveCells(
+  site: Site,
+  kind: ListingKindName,
+  rows: Cells[],
+  { language, isNew }: { language: Language; isNew?: boolean },
+): Promise<{ id: string | null; errors: ImportError[] }> {
+  const listing = listingOf(kind);
+  // With an id on every row, a form never changes a namesake and its rows stay one listing.
+  const id = rows[0]?.id?.trim() || freshId();
+  const parsed = await parseRows(
+    listing,
+    rows.map((cells, index) => ({ number: index + 1, cells: { ...cells, id } })),
+  );
+  const outcome = await applyPlan(site, async (context) => {
+    const plan = await listing.plan(parsed, context);
+    if (isNew && plan.changes.some(({ action }) => action !== 'create')) {
+      plan.faults.push({ row: 1, key: 'id', messages: ID_IN_USE });
+    }
+    return plan;
+  });
+  return { id: outcome.isRefused ? null : id, errors: reportOf(outcome, (key) => key, { language }).errors };
+}
+
+const PAGE_SIZE = 50;
+const SEARCHED_KEYS = ['id', 'nameEn', 'titleEn', 'reading', 'town', 'raceDate', 'startDate'];
+
+interface ListingQuery {
+  q?: string;
+  page?: number;
+  /** Only featured courses, in the collection's order. */
+  featured?: boolean;
+}
+
+/** Searches what is stored, withdrawn listings included. Every word must occur. */
+export async function findListings(
+  site: Site,
+  kind: ListingKindName,
+  { q = '', page = 1, featured }: ListingQuery,
+) {
+  const { store, nameKey, cellsById } = listingOf(kind);
+  const words = q.split(/\s+/).map(withoutSpaces).filter(Boolean);
+  const keys = words.length > 0 ? [nameKey, ...SEARCHED_KEYS] : [];
+  const outline = await store.outline(site.db, [...keys, 'featured', 'featuredOrder']);
+
+  const found = outline.filter((listing) => {
+    const text = withoutSpaces(keys.map((key) => listing[key]).join('|'));
+    return (!featured || listing.featured) && words.every((word) => text.includes(word));
+  });
+  const orderOf = (listing: (typeof found)[number]) =>
+    Number(listing.featuredOrder ?? Number.MAX_SAFE_INTEGER);
+  if (featured) found.sort((a, b) => orderOf(a) - orderOf(b));
+
+  const ids = found.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map(({ id }) => id);
+  const items = [...(await cellsById(site.db, ids))].map(([id, [cells = {}]]) => ({
+    id,
+    name: cells[nameKey] ?? id,
+    cells,
+  }));
+  return { items, total: found.length, pageCount: Math.ceil(found.length / PAGE_SIZE) };
+}

@@ -1,0 +1,42 @@
+import type { Site } from '../services/site';
+import { applyPlan, headersOf, parseRows, reportOf } from './applyRows';
+import { FileFault, tooLarge } from './faults';
+import { SHEET_KINDS, sheetOf } from './kinds/kinds';
+import type { SheetKind } from './kinds/sheetKind';
+import { MAX_FILE_BYTES } from './limits';
+import type { ImportOptions } from './options';
+import { refusedReport, type ImportReport } from './report';
+import { readSheet } from './sheets/readSheet';
+
+export const IMPORT_KINDS = [...SHEET_KINDS, 'gpx'] as const;
+export type ImportKind = (typeof IMPORT_KINDS)[number];
+
+export interface ImportedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+async function importSheet(site: Site, kind: SheetKind, bytes: Uint8Array, options: ImportOptions) {
+  const { rows, headers, unusedColumns } = await readSheet(bytes, kind);
+  const parsed = await parseRows(kind, rows, options);
+  const outcome = await applyPlan(site, (context) => kind.plan(parsed, context), options);
+  return { ...reportOf(outcome, headersOf(kind, options, headers), options), unusedColumns };
+}
+
+/** Imports all of a file or none of it. Whatever is wrong with the file is in the report, never thrown. */
+export async function importFile(
+  site: Site,
+  kind: ImportKind,
+  { bytes }: ImportedFile,
+  options: ImportOptions = {},
+): Promise<ImportReport> {
+  try {
+    if (bytes.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
+    return await importSheet(site, sheetOf(kind as 'races'), bytes, options);
+  } catch (error) {
+    if (!(error instanceof FileFault)) throw error;
+    return refusedReport([
+      { row: error.row, column: null, message: error.messages[options.language ?? 'en'] },
+    ]);
+  }
+}

@@ -1,0 +1,14 @@
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 32 * MEGABYTE;
+/** A GPX file or a feed. */
+export const MAX_XML_BYTES = 8 * MEGABYTE;
+export const MAX_UNPACKED_XLSX_BYTES = 128 * MEGABYTE;
+export const MAX_ROWS = 100_000;
+export const MAX_COLUMNS = 256;
+export const MAX_ERRORS = 20_000;
+export const MAX_DISTANCES_A_RACE = 100;
+export const MAX_FEED_ITEMS = 2000;
+export const MAX_XML_DEPTH = 64;
+
+export const inMegabytes = (bytes: number) => `${bytes / MEGABYTE} MB`;

@@ -1,0 +1,13 @@
+import type { Language } from '@domain/vocabulary';
+import type { Progress } from './report';
+
+export interface ImportOptions {
+  dryRun?: boolean;
+  /** Imports the sound listings of a file that has errors. */
+  skipInvalid?: boolean;
+  /** The course that a GPX file belongs to. */
+  courseId?: string;
+  /** Of the report's messages. English unless told. */
+  language?: Language;
+  onProgress?(progress: Progress): void;
+}
