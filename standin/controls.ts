@@ -2,12 +2,16 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { insertListings, type NewListings } from '@backend/db/listings';
 import { CATALOGUE_KINDS } from '@backend/db/tables/catalogue';
+import { accessTokens, refreshTokens } from '@backend/db/tables/accounts';
 import { forGuests } from '@backend/http/routes';
+import { ENROLLED_PASSWORD } from '@backend/portal/accounts/accounts';
+import { recordPayment } from '@backend/services/entries/payments';
 import type { Site } from '@backend/services/site';
-import { instantSchema } from '@domain/schemas/common';
+import { idSchema, instantSchema } from '@domain/schemas/common';
 import { isoInstant } from '@domain/time';
 import { faultSchema, type Faults } from './faults';
 import { loadFixtures } from './fixtures/loadFixtures';
+import { importControl } from './importControl';
 import type { SettableClock } from './settableClock';
 
 interface ControlOptions {
@@ -46,9 +50,22 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
     return time();
   });
 
-  control('members', z.object({ count: z.int().min(1).max(100_000).default(1) }), async ({ count }) => ({
-    members: await site.portal.accounts.enrol(count),
-  }));
+  control('members', z.object({ count: z.int().min(1).max(100_000).default(1) }), async ({ count }) => {
+    const members = await site.portal.accounts.enrol(count);
+    return { members: members.map((member) => ({ ...member, password: ENROLLED_PASSWORD })) };
+  });
+
+  control('expire-tokens', z.object({ refresh: z.boolean().default(true) }), async ({ refresh }) => {
+    for (const table of refresh ? [accessTokens, refreshTokens] : [accessTokens]) {
+      await site.db.update(table).set({ expiresAt: new Date(0) });
+    }
+  });
+
+  control('pay', z.object({ entryId: idSchema, paidAt: instantSchema.optional() }), (report) =>
+    recordPayment(site, report),
+  );
+
+  await server.register(importControl, { site });
 
   control('faults', faultSchema, faults.add);
   control('clear-faults', z.object({}), faults.clear);

@@ -41,6 +41,8 @@ export async function startStandin(options: { port: number; webRoot?: string }) 
   return {
     url: settings.publicUrl,
     async close() {
+      // A delayed request would otherwise hold the server open.
+      server.server.closeAllConnections();
       await server.close();
       await site.close();
     },
