@@ -50,6 +50,8 @@ function buildFormats(language: Language) {
     /** As `yen`, where no label says that it is the fee: 参加料未定 for unknown */
     fee: (amount: number | null) => (amount === null ? t('common.feeUndecided') : yen(amount)),
     km: (km: number) => `${kmFigure(km)}${unitGap}km`,
+    /** 5〜42.195km */
+    kmRange: (from: number, to: number) => `${range(kmFigure(from), kmFigure(to))}${unitGap}km`,
     metres: (metres: number) => `${groupedDigits(Math.round(metres))}${unitGap}m`,
     /** 4:30 */
     hoursMinutes: sixtieths,

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
-import { CORNER, RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles } from '@/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles } from '@/theme';
 import { AppText } from './AppText';
 import { cardSurface, Grow, Inline } from './Layout';
 import { Tappable } from './Tappable';
@@ -28,21 +28,20 @@ export function ListingRow({
   children,
 }: PropsWithChildren<ListingRowProps>) {
   const styles = useStyles();
+  const clearOfTrailing = !!trailing && styles.besideTrailing;
   return (
     <View>
       <Tappable onPress={onPress} style={styles.row}>
         {leading}
         <Grow style={styles.lines}>
-          <View style={[styles.lines, !!trailing && styles.besideTrailing]}>
-            {!!tags && (
-              <Inline gap="xs" wrap>
-                {tags}
-              </Inline>
-            )}
-            <AppText variant="bodyBold" numberOfLines={3}>
-              {title}
-            </AppText>
-          </View>
+          {!!tags && (
+            <Inline gap="xs" wrap style={clearOfTrailing}>
+              {tags}
+            </Inline>
+          )}
+          <AppText variant="bodyBold" numberOfLines={3} style={!tags && clearOfTrailing}>
+            {title}
+          </AppText>
           {children}
         </Grow>
       </Tappable>
@@ -71,9 +70,10 @@ export function RailCard({
   children,
 }: PropsWithChildren<RailCardProps>) {
   const styles = useStyles();
+  const width = RAIL_CARD_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 1.4);
   return (
     <View>
-      <Tappable onPress={onPress} style={styles.card}>
+      <Tappable onPress={onPress} style={[styles.card, { width }]}>
         {cover}
         <View style={[styles.lines, styles.cardBody]}>
           {!!lead && (
@@ -103,8 +103,6 @@ const useStyles = themedStyles((theme) => ({
   card: {
     ...cardSurface(theme),
     flexGrow: 1,
-    width: RAIL_CARD_WIDTH,
-    borderRadius: CORNER.card,
     overflow: 'hidden',
   },
   cardBody: { flexGrow: 1, padding: SPACE.md },

@@ -12,7 +12,7 @@ export function OfflineBar({ visible }: { visible: boolean }) {
   const { top } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <View role="status" aria-live="polite" style={[styles.bar, { top: top + 2 }]}>
+    <View role="status" aria-live="polite" style={[styles.bar, { top }]}>
       <Icon name="cloud-offline" size={13} color="brand" />
       <AppText variant="captionBold" color="onInk">
         {t('common.offlineBar')}
@@ -29,7 +29,6 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.md,
-    paddingVertical: 2,
     borderRadius: CORNER.pill,
     backgroundColor: colors.ink,
     pointerEvents: 'none',

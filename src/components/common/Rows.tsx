@@ -82,7 +82,7 @@ export function IconLine({ icon, urgent, children }: { icon: IconName; urgent?: 
     <Inline gap="xs">
       <Icon name={icon} size={13} color={color} />
       <Grow>
-        <AppText variant={urgent ? 'smallBold' : 'small'} color={color} numberOfLines={2}>
+        <AppText variant={urgent ? 'smallBold' : 'small'} color={color}>
           {children}
         </AppText>
       </Grow>

@@ -30,6 +30,8 @@ export function Scrim({ visible, title, onClose, position, children }: PropsWith
       />
       <KeyboardAvoidingView
         behavior="padding"
+        // On the web this takes the first focus, which would otherwise land on a button such as Delete.
+        tabIndex={-1}
         onAccessibilityEscape={onClose}
         style={[styles.stage, { justifyContent: position }]}
       >
@@ -41,5 +43,5 @@ export function Scrim({ visible, title, onClose, position, children }: PropsWith
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  stage: { flex: 1, alignItems: 'center', pointerEvents: 'box-none', outlineStyle: 'solid', outlineWidth: 0 },
 }));

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { CORNER, SPACE, themedStyles } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, IconDisc, type IconName } from './Icon';
-import { Grow } from './Layout';
+import { Grow, Inline } from './Layout';
 import { Tappable } from './Tappable';
 
 interface CaptionProps {
@@ -97,8 +97,12 @@ export function RadioOption({ checked, onPress, disabled, trailing, ...caption }
         size={24}
         color={checked ? 'brandText' : 'outline'}
       />
-      <RowCaption {...caption} bold />
-      {trailing}
+      <Inline wrap style={styles.optionBody}>
+        <View style={styles.optionCaption}>
+          <RowCaption {...caption} bold />
+        </View>
+        {trailing}
+      </Inline>
     </Tappable>
   );
 }
@@ -126,5 +130,8 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  optionBody: { flex: 1 },
+  // With large text the trailing part moves below, rather than squeeze this.
+  optionCaption: { flexDirection: 'row', flexGrow: 1, flexBasis: '55%' },
   optionOn: { borderColor: colors.brand, backgroundColor: tones.brand.tint },
 }));

@@ -11,6 +11,8 @@ export function RaceRailCard({ race, ...card }: ListingCardProps & { race: Race 
   const format = useFormats();
   const deadline = useRaceDeadline(race);
   const raceDay = useClock((now) => format.nearDate(race.raceDate, now));
+  const kms = race.distances.map(({ distanceKm }) => distanceKm);
+  const distances = kms.length > 0 && format.kmRange(Math.min(...kms), Math.max(...kms));
   const cover = (
     <RaceCover race={race} shape="card">
       <AppText variant="figure" color="onInk">
@@ -27,6 +29,7 @@ export function RaceRailCard({ race, ...card }: ListingCardProps & { race: Race 
       tags={<RaceTags race={race} />}
     >
       <IconLine icon="calendar-clear-outline">{raceDay}</IconLine>
+      {!!distances && <IconLine icon="flag-outline">{distances}</IconLine>}
       <IconLine icon="location-outline">{format.place(race)}</IconLine>
     </RailCard>
   );

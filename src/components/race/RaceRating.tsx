@@ -3,7 +3,8 @@ import { useTexts } from '@/i18n';
 import { groupedDigits } from '@/utils/figures';
 import { AppText, Icon, Inline } from '../common';
 
-export function RaceRating({ race: { ratingAvg, ratingCount } }: { race: Race }) {
+/** `compact` leaves the number of reviews to the screen reader. */
+export function RaceRating({ race: { ratingAvg, ratingCount }, compact }: { race: Race; compact?: boolean }) {
   const { t } = useTexts();
   if (ratingAvg === null) return null;
   const average = ratingAvg.toFixed(1);
@@ -12,7 +13,9 @@ export function RaceRating({ race: { ratingAvg, ratingCount } }: { race: Race })
       <Icon name="star" size={13} color="stars" />
       <AppText variant="smallBold">
         {average}
-        <AppText variant="caption" color="textSecond">{` (${groupedDigits(ratingCount)})`}</AppText>
+        {!compact && (
+          <AppText variant="caption" color="textSecond">{` (${groupedDigits(ratingCount)})`}</AppText>
+        )}
       </AppText>
     </Inline>
   );

@@ -7,7 +7,7 @@ import { SPACE } from '@/theme';
 import {
   AppText,
   DateBlock,
-  Grow,
+  Column,
   IconLine,
   Inline,
   ListingRow,
@@ -29,16 +29,16 @@ export function RaceRow({ race, children, ...card }: PropsWithChildren<ListingCa
   return (
     <ListingRow
       {...card}
-      leading={<DateBlock date={race.raceDate} />}
+      leading={
+        <Column gap="sm" style={styles.leading}>
+          <DateBlock date={race.raceDate} />
+          <RaceRating race={race} compact />
+        </Column>
+      }
       tags={<RaceTags race={race} />}
       title={format.name(race)}
     >
-      <Inline>
-        <Grow>
-          <IconLine icon="location-outline">{format.place(race)}</IconLine>
-        </Grow>
-        <RaceRating race={race} />
-      </Inline>
+      <IconLine icon="location-outline">{format.place(race)}</IconLine>
       {deadline && (
         <IconLine icon="time-outline" urgent={deadline.isUrgent}>
           {deadline.text}
@@ -80,4 +80,8 @@ function DistanceLine({ distance, marksFull }: { distance: RaceDistance; marksFu
   );
 }
 
-const styles = StyleSheet.create({ rule: { paddingVertical: SPACE.xs }, fee: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({
+  leading: { alignItems: 'center' },
+  rule: { paddingVertical: SPACE.xs },
+  fee: { marginLeft: 'auto' },
+});

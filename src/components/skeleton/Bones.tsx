@@ -11,7 +11,7 @@ interface BoneProps {
 
 export function Bone({ width = '100%', height = 14, corner = 'tag' }: BoneProps) {
   const { colors } = useAppTheme();
-  return <View style={{ width, height, borderRadius: CORNER[corner], backgroundColor: colors.raised }} />;
+  return <View style={{ width, height, borderRadius: CORNER[corner], backgroundColor: colors.border }} />;
 }
 
 /** Pulses the bones in it together, and is read out once as "Loading". */

@@ -93,8 +93,8 @@ export const vocabularyTexts = defineTexts({
     mixed: { ja: '混在', en: 'Mixed' },
   },
   courseLighting: {
-    all: { ja: '全区間に照明', en: 'Fully lit' },
-    part: { ja: '一部に照明', en: 'Partly lit' },
+    all: { ja: '照明あり', en: 'Fully lit' },
+    part: { ja: '一部照明', en: 'Partly lit' },
     none: { ja: '照明なし', en: 'Unlit' },
   },
   courseTerrain: {
