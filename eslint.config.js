@@ -31,7 +31,7 @@ const ladderZones = (root, ladder) =>
     message: 'A layer imports only from the layers below it.',
   }));
 
-const TESTS = ['**/tests/**', '**/*.test.{ts,tsx}', 'e2e/**'];
+const TESTS = ['**/tests/**', '**/*.test.{ts,tsx}', 'e2e/**', 'release/**'];
 const restrictImports = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
 });

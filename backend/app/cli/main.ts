@@ -6,15 +6,26 @@ import { OperatorError } from '../core/settings';
 import { isDatabaseDown } from '../db/outage';
 import { backupCommand, restoreCommand } from './backup';
 import { demoCommand } from './demo';
+import { editorCommand } from './editor';
+import { exportCommand } from './export';
+import { importCommand } from './import';
 import { SETTINGS_HELP } from './running';
 import { serveCommand } from './serve';
+
+const COMMANDS = [
+  demoCommand,
+  serveCommand,
+  importCommand,
+  exportCommand,
+  editorCommand,
+  backupCommand,
+  restoreCommand,
+];
 
 const { description, version } = JSON.parse(readFileSync(packageFile('package.json'), 'utf8'));
 
 const program = new Command('race-entry').description(description).version(version);
-for (const command of [demoCommand, serveCommand, backupCommand, restoreCommand]) {
-  program.addCommand(command.showHelpAfterError());
-}
+for (const command of COMMANDS) program.addCommand(command.showHelpAfterError());
 program.addHelpText('after', SETTINGS_HELP);
 
 /** The message for a fault that the operator can mend. Any other keeps its stack. */

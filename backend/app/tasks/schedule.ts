@@ -1,15 +1,22 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS } from '@domain/time';
+import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { tidyEmbeddedDatabase } from '../db/maintenance';
 import type { Site } from '../services/site';
+import { sweepEntries } from './sweepEntries';
 
 interface PeriodicTask {
   run(site: Site): Promise<unknown>;
   everyMs: number;
 }
 
+const discardExpiredSignIns = (site: Site) => site.portal.accounts.discardExpired();
+
 /** Every process runs every task, so each must be safe to run twice at once. */
-const TASKS: PeriodicTask[] = [{ run: tidyEmbeddedDatabase, everyMs: HOUR_MS }];
+const TASKS: PeriodicTask[] = [
+  { run: sweepEntries, everyMs: MINUTE_MS },
+  { run: discardExpiredSignIns, everyMs: HOUR_MS },
+  { run: tidyEmbeddedDatabase, everyMs: HOUR_MS },
+];
 
 /** Returns the way to stop, which waits for the tasks that are running. */
 export function startTasks(site: Site): () => Promise<void> {
