@@ -1,7 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { AppText, DateField, DurationField, PagedList, QueryView, SearchField } from '@/components/common';
+import { AppText, DateField, DurationField, QueryView, SearchField } from '@/components/common';
+import { PagedList } from '@/components/common/PagedList';
 import { translator } from '@/i18n';
 import { ApiError } from '@/types/apiError';
 

@@ -2,7 +2,7 @@ import { useTexts } from '@/i18n';
 import { describeFailure } from '@/i18n/failureTexts';
 import { EmptyNote } from './EmptyNote';
 
-const ICONS = {
+const FAILURE_ICONS = {
   offline: 'cloud-offline-outline',
   timeout: 'hourglass-outline',
   other: 'alert-circle-outline',
@@ -20,7 +20,7 @@ export function FailureNote({ error, onRetry, offlineTitle }: FailureNoteProps) 
   const { kind, title, advice } = describeFailure(error);
   return (
     <EmptyNote
-      icon={ICONS[kind]}
+      icon={FAILURE_ICONS[kind]}
       tone={kind === 'other' ? 'error' : 'neutral'}
       title={kind === 'offline' ? (offlineTitle ?? title) : title}
       message={advice}

@@ -15,7 +15,7 @@ const LOOKS: Record<ButtonKind | 'disabled', { text: ColorName; fill: (theme: Ap
   disabled: { text: 'textSecond', fill: ({ colors }) => colors.raised },
 };
 
-const SIZES = {
+const PILL_SIZES = {
   small: { variant: 'smallBold', minHeight: 36, paddingHorizontal: SPACE.lg },
   medium: { variant: 'bodyBold', minHeight: 48, paddingHorizontal: SPACE.xl },
   large: { variant: 'heading', minHeight: 56, paddingHorizontal: SPACE.xl },
@@ -28,7 +28,7 @@ export interface LabelledAction {
 
 interface PillButtonProps extends LabelledAction {
   kind?: ButtonKind;
-  size?: keyof typeof SIZES;
+  size?: keyof typeof PILL_SIZES;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -52,7 +52,7 @@ export function PillButton(props: PillButtonProps) {
   } = props;
   const theme = useAppTheme();
   const look = LOOKS[disabled && kind !== 'pending' ? 'disabled' : kind];
-  const { variant, ...box } = SIZES[size];
+  const { variant, ...box } = PILL_SIZES[size];
   return (
     <Tappable
       aria-label={spokenLabel ?? label}

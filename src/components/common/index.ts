@@ -1,3 +1,4 @@
+// PagedList is imported from its own file, which keeps FlashList out of the code that loads before Home.
 export * from './AppText';
 export * from './Chips';
 export * from './ConfirmDialog';
@@ -14,7 +15,6 @@ export * from './Layout';
 export * from './ListingCards';
 export * from './NoticeBanner';
 export * from './OfflineBar';
-export * from './PagedList';
 export * from './PickerFields';
 export * from './PillButton';
 export * from './QueryView';
