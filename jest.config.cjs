@@ -18,4 +18,9 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 90_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 90_000,
+  // The query cache's five-minute clean-up timers would hold the process open.
+  forceExit: true,
+};

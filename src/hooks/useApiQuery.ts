@@ -39,8 +39,5 @@ export function usePagedQuery<Page extends PageOf<unknown>>(route: ApiRoute, opt
 
   const pages = query.data?.pages;
   const items: Page['items'] = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isPlaceholderData) void query.fetchNextPage({ cancelRefetch: false });
-  };
-  return { query, items, firstPage: pages?.[0], loadMore };
+  return { query, items, firstPage: pages?.[0] };
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common';
 import type { TabName } from '@/config/screens';
@@ -22,6 +23,8 @@ export function BottomTabs() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      // A browser's Back retraces every step; Android's leads to Home.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenListeners={{ tabPress: haptics.tap }}
       screenOptions={{
         headerShown: false,

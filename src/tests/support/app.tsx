@@ -9,6 +9,7 @@ import { App } from '../../../App';
 import { device, deviceEvents } from './device';
 import { submitPortalForm } from './portalForms';
 import { standinControls, type TestMember } from './standinControls';
+import { storedSession } from './storedSession';
 
 export { device };
 export { TEST_START, type TestMember } from './standinControls';
@@ -20,13 +21,14 @@ const STORAGE_WRITE_MS = 400;
 
 export const pause = (ms: number) => act(() => new Promise<void>((resolve) => setTimeout(resolve, ms)));
 
-let isRunning = false;
+let running: { unmount(): void } | undefined;
 
 async function quitApp(): Promise<void> {
-  if (!isRunning) return;
-  isRunning = false;
+  if (!running) return;
+  jest.useRealTimers();
   await pause(STORAGE_WRITE_MS);
-  screen.unmount();
+  running.unmount();
+  running = undefined;
   await pause(0);
   queryClient.clear();
 }
@@ -35,10 +37,10 @@ beforeAll(() => host.startStandin());
 beforeEach(() => standin.reset());
 afterEach(quitApp);
 
-function installSession({ id, email, token }: TestMember): void {
-  device.storage.set('v1/device/hasRun', 'true');
-  device.storage.set('v1/member/session', JSON.stringify({ member: { id, email, displayName: email } }));
-  device.keychain.set('v1.session', JSON.stringify({ memberId: id, accessToken: token }));
+function installSession(member: TestMember): void {
+  const { storage, keychain } = storedSession(member);
+  for (const [key, text] of Object.entries(storage)) device.storage.set(key, text);
+  for (const [key, text] of Object.entries(keychain)) device.keychain.set(key, text);
 }
 
 interface Launch {
@@ -57,8 +59,7 @@ export async function launchApp({ language, link, signedInAs }: Launch = {}): Pr
   if (language) device.language = language;
   if (signedInAs) installSession(signedInAs);
   device.launchLink = link ? asLink(link) : null;
-  render(<App />);
-  isRunning = true;
+  running = render(<App />);
   await waitFor(() => expect(currentScreen()).toBeDefined());
 }
 

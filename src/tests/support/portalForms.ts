@@ -29,8 +29,7 @@ export async function submitPortalForm(startUrl: string, typed: Record<string, s
     for (const cookie of response.headers.getSetCookie())
       cookies.set(cookie.split('=')[0]!, cookie.split(';')[0]!);
     const html = await response.text();
-    // Node's fetch always calls itself a script, which the portal's library answers in JSON.
-    const next = response.headers.get('location') ?? (html.startsWith('{') && JSON.parse(html).url);
+    const next = response.headers.get('location');
     return next ? visit(next) : { url, html };
   }
 

@@ -1,0 +1,75 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { standinControls, type TestMember } from '../../src/tests/support/standinControls';
+import { spawnStandin } from '../../src/tests/support/standinProcess.cjs';
+import { storedSession } from '../../src/tests/support/storedSession';
+
+export { expect };
+
+export const test = base.extend<{ standin: ReturnType<typeof standinControls> }, { origin: string }>({
+  origin: [
+    async ({}, provide) => provide(await spawnStandin({ PORT: '0' })),
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: ({ origin }, provide) => provide(origin),
+  standin: [
+    async ({ origin }, provide) => {
+      const standin = standinControls(origin, fetch);
+      await standin.reset();
+      await provide(standin);
+    },
+    { auto: true },
+  ],
+  // Whatever a test is about, the app must not throw; and nothing leaves for a host other than the stand-in.
+  async page({ page, origin }, provide) {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    await page.context().route(
+      (url) => url.origin !== origin,
+      (route) => route.abort(),
+    );
+    await provide(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+async function goThroughPortal(page: Page, button: RegExp, typed: Record<string, string>): Promise<void> {
+  await expect(page).toHaveURL(/\/sign-in$/);
+  const opening = page.waitForEvent('popup');
+  await page.getByRole('button', { name: button }).click();
+  const portal = await opening;
+  for (const [name, value] of Object.entries(typed))
+    await portal.locator(`input[name="${name}"]`).fill(value);
+  await portal.locator('form button').first().click({ noWaitAfter: true });
+  await expect(page).not.toHaveURL(/\/sign-in$/);
+}
+
+/** From the Sign-in screen, through the portal's pop-up, and back. */
+export const signIn = (page: Page, { email, password }: Pick<TestMember, 'email' | 'password'>) =>
+  goThroughPortal(page, /^(Sign in|ログイン)$/, { email, password });
+
+export const signUp = (
+  page: Page,
+  account = { name: 'Aoi Runner', email: 'aoi@example.com', password: 'a long enough password' },
+) => goThroughPortal(page, /^(Create a free account|無料でアカウントを作成)$/, account);
+
+/** Opens a screen as a member who signed in on an earlier visit. */
+export async function openAs(page: Page, member: TestMember, path: string): Promise<void> {
+  await page.goto('/healthz');
+  const { storage, keychain } = storedSession(member);
+  await page.evaluate((rows) => Object.assign(localStorage, rows) && undefined, { ...storage, ...keychain });
+  await page.goto(path);
+}
+
+/** Checks what is on screen with axe, in both themes. */
+export async function expectAccessible(page: Page): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .analyze();
+    expect(
+      violations.map(({ id, nodes }) => ({ colorScheme, id, at: nodes.map(({ html }) => html) })),
+    ).toEqual([]);
+  }
+}

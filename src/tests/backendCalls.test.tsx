@@ -1,0 +1,123 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { callApi } from '@/services/api';
+import { apiQuery } from '@/services/apiQueries';
+import { queryClient } from '@/services/queryCache';
+import { serverNow } from '@/services/serverClock';
+import { setPreferences, usePreferences } from '@/stores/preferences';
+import { currentPath, device, goOffline, launchApp, pause, standin, TEST_START } from './support/app';
+import { deviceEvents } from './support/device';
+
+const RACE = { params: { id: 'race-open' } };
+const getRace = () => callApi('GET', '/races/{id}', RACE);
+const keptRace = () => apiQuery<{ id: string }>('/races/{id}', { ...RACE, keep: 'recent' });
+
+test("a refusal carries the backend's code and its message in the chosen language", async () => {
+  await launchApp();
+  await act(async () => setPreferences({ language: 'ja' }));
+  await expect(callApi('GET', '/races/{id}', { params: { id: 'none/?' } })).rejects.toMatchObject({
+    kind: 'refusal',
+    status: 404,
+    code: 'not_found',
+    message: '見つかりませんでした',
+  });
+});
+
+test('a call times out after 15 seconds, also while reading the body', async () => {
+  await launchApp();
+  const neverEnding = { ok: true, headers: new Headers(), text: () => new Promise(() => undefined) };
+  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(neverEnding);
+  jest.useFakeTimers();
+  let kind;
+  getRace().catch((error) => (kind = error.kind));
+  await jest.advanceTimersByTimeAsync(14_999);
+  expect(kind).toBeUndefined();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(kind).toBe('timeout');
+});
+
+test('a request goes out although NetInfo says offline', async () => {
+  await launchApp();
+  await act(async () => deviceEvents.connection.emit({ isConnected: false }));
+  expect(await queryClient.fetchQuery(keptRace())).toMatchObject({ id: 'race-open' });
+});
+
+test('a query turned away with Retry-After comes back by itself', async () => {
+  await launchApp();
+  await standin.fault({ route: 'GET /races/{id}', status: 429, retryAfterSec: 1 });
+  expect(await queryClient.fetchQuery(keptRace())).toMatchObject({ id: 'race-open' });
+});
+
+test("kept replies and the server's time outlast a failed refresh and an offline restart", async () => {
+  await launchApp();
+  const unkept = apiQuery('/races/{id}', { params: { id: 'race-cheap' } });
+  await Promise.all([queryClient.fetchQuery(keptRace()), queryClient.fetchQuery(unkept)]);
+  await goOffline();
+  await expect(queryClient.fetchQuery({ ...keptRace(), staleTime: 0 })).rejects.toMatchObject({
+    kind: 'offline',
+  });
+
+  await launchApp();
+  expect(queryClient.getQueryData(keptRace().queryKey)).toMatchObject({ id: 'race-open' });
+  expect(queryClient.getQueryData(unkept.queryKey)).toBeUndefined();
+  expect(new Date(serverNow()).toISOString().slice(0, 13)).toBe(TEST_START.slice(0, 13));
+});
+
+test('the stored cache is bounded, and gives up recent replies before those always kept', async () => {
+  await launchApp();
+  const keep = (id: string, keeping: 'always' | 'recent') =>
+    queryClient.fetchQuery({
+      ...apiQuery('/races/{id}', { params: { id }, keep: keeping }),
+      queryFn: () => id.padEnd(100_000, '.'),
+    });
+  await keep('first', 'always');
+  for (let index = 0; index < 20; index++) await keep(`later-${index}`, 'recent');
+  await pause(400);
+  await waitFor(() => expect(device.storage.get('v1/device/queries')?.includes('later-19')).toBe(true));
+  expect(device.storage.get('v1/device/queries')!.includes('first.')).toBe(true);
+  expect(device.storage.get('v1/device/queries')!.length).toBeLessThan(610_000);
+});
+
+test.each([
+  '{"half',
+  'null',
+  '[1]',
+  '{"timestamp":1,"buster":"","clientState":{"queries":[7]},"homeRegions":3}',
+])('the app starts with %s in every stored row', async (damage) => {
+  jest
+    .spyOn(console, 'error')
+    .mockImplementationOnce(() => undefined)
+    .mockImplementationOnce(() => undefined);
+  const rows = [
+    'device/queries',
+    'member/queries',
+    'device/preferences',
+    'member/session',
+    'device/clockOffset',
+  ];
+  for (const row of rows) device.storage.set(`v1/${row}`, damage);
+  await launchApp();
+  expect(currentPath()).toBe('/');
+  expect(usePreferences.getState().homeRegions).toEqual([]);
+  expect(await getRace()).toMatchObject({ id: 'race-open' });
+});
+
+test('the app works with its storage full', async () => {
+  device.isStorageFull = true;
+  await launchApp();
+  await act(async () => setPreferences({ paceSecPerKm: 450 }));
+  expect(await queryClient.fetchQuery(keptRace())).toMatchObject({ id: 'race-open' });
+  expect(usePreferences.getState().paceSecPerKm).toBe(450);
+});
+
+test('a failed call is reported by its pattern, status and user id alone, and only with Firebase set up', async () => {
+  const member = await standin.newMember();
+  await standin.fault({ route: 'GET /races/{id}', status: 500, count: 'always' });
+  await launchApp({ signedInAs: member });
+  await getRace().catch(() => undefined);
+  expect(device.crashReports).toEqual([]);
+
+  device.hasFirebase = true;
+  await launchApp();
+  await getRace().catch(() => undefined);
+  expect(device.crashReports).toContainEqual({ message: 'GET /races/{id} 500', userId: member.id });
+});
