@@ -196,3 +196,11 @@ export const catalogueChanges = pgTable(
   },
   (table) => [primaryKey({ columns: [table.kind, table.id] }), index().on(table.revision)],
 );
+
+/** What the magazine's feed last said of each article. It outlives the article, so a deleted one stays deleted. */
+export const feedItems = pgTable('feed_items', {
+  /** The article's. */
+  id: text().primaryKey(),
+  url: text().notNull(),
+  cells: jsonb().$type<Record<string, string>>().notNull(),
+});
