@@ -212,6 +212,12 @@ CREATE TABLE "events" (
 	"notice" text
 );
 --> statement-breakpoint
+CREATE TABLE "feed_items" (
+	"id" text PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"cells" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "race_distances" (
 	"id" text PRIMARY KEY NOT NULL,
 	"race_id" text NOT NULL,
@@ -405,7 +411,7 @@ CREATE TABLE "editor_changes" (
 	"action" text NOT NULL,
 	"section" text NOT NULL,
 	"subject" text NOT NULL,
-	"detail" text DEFAULT '' NOT NULL
+	"detail" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "uploads" (
