@@ -4,7 +4,7 @@ import { inventCourses } from '@backend/demo/inventCourses';
 import { inventEvents } from '@backend/demo/inventEvents';
 import { inventRaces } from '@backend/demo/inventRaces';
 import { inventTeams } from '@backend/demo/inventTeams';
-import { stagedRaces } from '@backend/demo/stagedRaces';
+import { stagedRaces } from '@backend/demo/staged/races';
 import { windowStatus } from '@domain/entryWindow';
 import { addDays, calendarDay, DAY_MS, minutesOfDay, tokyoDate } from '@domain/time';
 

@@ -30,16 +30,14 @@ async function signedIn(role: string) {
   const { email } = signIns.find((signIn) => signIn.role === role);
   const user = (await context.site.db.select().from(users)).find((row) => row.email === email);
   const token = crypto.randomUUID();
-  await context.site.db
-    .insert(accessTokens)
-    .values({
-      id: token,
-      token: digest(token),
-      userId: user.id,
-      clientId: 'test',
-      scopes: [],
-      expiresAt: new Date('9999-01-01'),
-    });
+  await context.site.db.insert(accessTokens).values({
+    id: token,
+    token: digest(token),
+    userId: user.id,
+    clientId: 'test',
+    scopes: [],
+    expiresAt: new Date('9999-01-01'),
+  });
   return { token };
 }
 
