@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins.js';
 import { version } from './package.json';
 
 const APP_ID = 'app.raceentry';
@@ -102,4 +103,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications asks for remote push, and ours are all local. A change registered first is applied last.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});
