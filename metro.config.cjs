@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const config = getDefaultConfig(module.path);
 config.resolver.assetExts.push('woff2');
 
 // The toast uses one file of each of these packages. Their indexes would add 170 KB of react-aria.

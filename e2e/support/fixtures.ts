@@ -8,6 +8,7 @@ export { expect };
 
 export const test = base.extend<{ standin: ReturnType<typeof standinControls> }, { origin: string }>({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, provide) => provide(await spawnStandin({ PORT: '0' })),
     { scope: 'worker', timeout: 120_000 },
   ],

@@ -1,9 +1,9 @@
-import { ApiError } from '@/types/apiError';
+import { CallError } from '@/types/callError';
 import { translator } from './index';
 
 /** What went wrong and what to do about it, in the backend's words where it gave any. */
 export function describeFailure(error: unknown) {
-  const known = error instanceof ApiError ? error : undefined;
+  const known = error instanceof CallError ? error : undefined;
   const kind = known?.kind === 'offline' || known?.kind === 'timeout' ? known.kind : 'other';
   const advice = known?.message || translator.t(`common.failure.${kind}.advice`);
   return { kind, title: translator.t(`common.failure.${kind}.title`), advice } as const;
@@ -11,6 +11,6 @@ export function describeFailure(error: unknown) {
 
 /** One line for a toast or a form, after an action failed. */
 export function failureLine(error: unknown): string {
-  if (error instanceof ApiError && error.message) return error.message;
+  if (error instanceof CallError && error.message) return error.message;
   return translator.t(`common.failure.${describeFailure(error).kind}.line`);
 }

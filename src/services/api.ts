@@ -1,9 +1,9 @@
 import { API_PATH, BACKEND_ORIGIN } from '@/config/backend';
 import { currentLanguage } from '@/i18n';
-import { ApiError, hasStatus } from '@/types/apiError';
+import { CallError, hasStatus } from '@/types/callError';
 import { reportFailedCall } from './crashReports';
 import { accessTokenOf, currentCredentials, renewCredentials, type Credentials } from './credentials';
-import { jsonOf, sendRequest } from './http';
+import { jsonOf, askBackend } from './http';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
@@ -52,7 +52,7 @@ export function onSessionExpiry(listener: ExpiryListener): void {
 
 async function sendAs(credentials: Credentials | undefined, method: Method, route: ApiRoute, call: ApiCall) {
   const sendWith = (token: string | undefined) =>
-    sendRequest(apiPath(route, call), {
+    askBackend(apiPath(route, call), {
       method,
       body: call.body === undefined ? undefined : JSON.stringify(call.body),
       headers: {
@@ -72,17 +72,17 @@ async function sendAs(credentials: Credentials | undefined, method: Method, rout
   });
 }
 
-/** Calls the API and resolves to the reply's text. Rejects only with an ApiError. */
+/** Calls the API and resolves to the reply's text. Rejects only with a CallError. */
 export async function callApiForText(method: Method, route: ApiRoute, call: ApiCall = {}): Promise<string> {
   const credentials = currentCredentials();
   const sentAt = Date.now();
   try {
     return await sendAs(credentials, method, route, call).finally(() => {
-      if (isMemberRoute(route) && credentials !== currentCredentials()) throw new ApiError('dropped');
+      if (isMemberRoute(route) && credentials !== currentCredentials()) throw new CallError('dropped');
     });
   } catch (error) {
     if (credentials && hasStatus(error, 401)) expiryListener?.({ quiet: call.quiet ?? false, sentAt });
-    if (error instanceof ApiError) reportFailedCall(`${method} ${route}`, error);
+    if (error instanceof CallError) reportFailedCall(`${method} ${route}`, error);
     throw error;
   }
 }

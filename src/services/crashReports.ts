@@ -1,4 +1,4 @@
-import type { ApiError } from '@/types/apiError';
+import type { CallError } from '@/types/callError';
 import { startCrashReporter, type CrashReporter } from './crashlytics';
 
 let reporter: CrashReporter | undefined;
@@ -19,6 +19,6 @@ export const tagCrashReports = (userId: string | undefined) =>
 export const reportCrash = (error: Error) => void silently(() => reporter?.record(error));
 
 /** Sends the route's pattern and the status alone: no address, body or token. Being offline is no failure. */
-export function reportFailedCall(pattern: string, { kind, status }: ApiError): void {
+export function reportFailedCall(pattern: string, { kind, status }: CallError): void {
   if (kind === 'refusal' || kind === 'timeout') reportCrash(new Error(`${pattern} ${status ?? kind}`));
 }

@@ -1,4 +1,4 @@
-import { ApiError, hasStatus, isDefiniteRefusal } from '@/types/apiError';
+import { CallError, hasStatus, isDefiniteRefusal } from '@/types/callError';
 import { keychain, type Tokens } from './keychain';
 import { requestTokens, revokeTokens } from './portalTokens';
 
@@ -48,7 +48,7 @@ export async function discardCredentials(): Promise<void> {
 
 async function renew(credentials: Credentials): Promise<boolean> {
   const stored = await storedTokens(credentials).catch(() => {
-    if (!credentials.tokens) throw new ApiError('offline');
+    if (!credentials.tokens) throw new CallError('offline');
     return undefined;
   });
   // Another browser tab may have renewed since, and a refresh token works only once.

@@ -1,5 +1,5 @@
 import { BACKEND_ORIGIN, REQUEST_TIMEOUT_MS } from '@/config/backend';
-import { ApiError } from '@/types/apiError';
+import { CallError } from '@/types/callError';
 import { parseJson } from './deviceStorage';
 import { noteReachable } from './network';
 import { noteServerTime } from './serverClock';
@@ -10,11 +10,11 @@ export interface HttpRequest {
   body?: string;
 }
 
-function refusalOf(response: Response, text: string): ApiError {
+function refusalOf(response: Response, text: string): CallError {
   const body: Record<string, unknown> = Object(parseJson(text));
   const textOf = (value: unknown) => (typeof value === 'string' ? value : undefined);
   const retryAfterSec = Number(response.headers.get('retry-after'));
-  return new ApiError('refusal', {
+  return new CallError('refusal', {
     status: response.status,
     code: textOf(body.code),
     message: textOf(body.code) && textOf(body.message),
@@ -37,23 +37,23 @@ async function exchange(path: string, request: HttpRequest, signal: AbortSignal)
   return { response, text: await response.text() };
 }
 
-/** One request to the backend. Resolves to the body of a successful reply; rejects only with an ApiError. */
-export async function sendRequest(path: string, request: HttpRequest): Promise<string> {
+/** One request to the backend. Resolves to the body of a successful reply; rejects only with a CallError. */
+export async function askBackend(path: string, request: HttpRequest): Promise<string> {
   const abort = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   // Raced rather than left to the signal, because on a phone reading a body can hang past an abort.
   const deadline = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(() => {
-      reject(new ApiError('timeout'));
+      reject(new CallError('timeout'));
       abort.abort();
     }, REQUEST_TIMEOUT_MS);
   });
 
   const { response, text } = await Promise.race([deadline, exchange(path, request, abort.signal)])
     .catch((error: unknown) => {
-      if (error instanceof ApiError) throw error;
+      if (error instanceof CallError) throw error;
       noteReachable(false);
-      throw new ApiError('offline');
+      throw new CallError('offline');
     })
     .finally(() => clearTimeout(timer));
 
@@ -65,6 +65,6 @@ export async function sendRequest(path: string, request: HttpRequest): Promise<s
 /** A success that is not JSON came from something in between, such as a hotel's sign-in page. */
 export function jsonOf<Reply>(text: string): Reply {
   const reply = parseJson(text);
-  if (text !== '' && reply === undefined) throw new ApiError('offline');
+  if (text !== '' && reply === undefined) throw new CallError('offline');
   return reply as Reply;
 }

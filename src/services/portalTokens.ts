@@ -1,10 +1,10 @@
 import { SIGN_IN } from '@domain/signIn';
-import { isDefiniteRefusal } from '@/types/apiError';
-import { jsonOf, sendRequest } from './http';
+import { isDefiniteRefusal } from '@/types/callError';
+import { jsonOf, askBackend } from './http';
 import { keychain, type Tokens } from './keychain';
 
 const postForm = (path: string, fields: Record<string, string>) =>
-  sendRequest(path, {
+  askBackend(path, {
     method: 'POST',
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
     body: new URLSearchParams({ client_id: SIGN_IN.clientId, ...fields }).toString(),

@@ -1,5 +1,5 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { ApiError, hasStatus } from '@/types/apiError';
+import { CallError, hasStatus } from '@/types/callError';
 import { onForeground } from './foreground';
 import { network } from './network';
 
@@ -20,7 +20,7 @@ export const queryClient = new QueryClient({
       retry: (failures, error) => failures < MAX_RETRIES && isWorthWaitingFor(error),
       // Spread out, so that those turned away together do not come back together.
       retryDelay: (_failures, error) =>
-        (error instanceof ApiError ? (error.retryAfterMs ?? 0) : 0) * (1 + Math.random() / 2),
+        (error instanceof CallError ? (error.retryAfterMs ?? 0) : 0) * (1 + Math.random() / 2),
     },
     mutations: { networkMode: 'always' },
   },

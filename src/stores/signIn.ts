@@ -1,10 +1,10 @@
 import type { Account } from '@domain/schemas/account';
 import { currentLanguage } from '@/i18n';
 import { apiPath, onSessionExpiry } from '@/services/api';
-import { jsonOf, sendRequest } from '@/services/http';
+import { jsonOf, askBackend } from '@/services/http';
 import { closeSignIn, openScreen } from '@/services/navigation';
 import { redeemPortalReturn, visitPortal, type PortalForm } from '@/services/portalSignIn';
-import { hasStatus } from '@/types/apiError';
+import { hasStatus } from '@/types/callError';
 import { defineStore } from './defineStore';
 import { beginSession, useSession } from './session';
 
@@ -66,7 +66,7 @@ export async function finishSignIn(returnUrl: string): Promise<void> {
     const tokens = await redeemPortalReturn(returnUrl);
     if (!tokens) return;
     const headers = { Authorization: `Bearer ${tokens.accessToken}` };
-    const account = jsonOf<Account>(await sendRequest(apiPath('/me'), { method: 'GET', headers }));
+    const account = jsonOf<Account>(await askBackend(apiPath('/me'), { method: 'GET', headers }));
     const previous = useSession.getState().member;
     await beginSession(account, tokens);
     // What one member set out to do is never done in another's name.

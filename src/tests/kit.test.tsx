@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { AppText, DateField, DurationField, QueryView, SearchField } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { translator } from '@/i18n';
-import { ApiError } from '@/types/apiError';
+import { CallError } from '@/types/callError';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -32,7 +32,7 @@ describe('QueryView', () => {
     );
 
   it('offers Retry after a time-out', () => {
-    const query = queryWith({ error: new ApiError('timeout') });
+    const query = queryWith({ error: new CallError('timeout') });
     show(query);
     expect(screen.getByText('This is taking too long')).toBeTruthy();
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
@@ -40,7 +40,7 @@ describe('QueryView', () => {
   });
 
   it('keeps cached data over an error, and says how old it is', () => {
-    show(queryWith({ data: ['Toyama'], error: new ApiError('offline') }));
+    show(queryWith({ data: ['Toyama'], error: new CallError('offline') }));
     expect(screen.getByText('Toyama')).toBeTruthy();
     expect(screen.getByText(/^Last updated .*2020/)).toBeTruthy();
   });
@@ -56,7 +56,7 @@ it('groups a paged list, shows a repeated item once and retries a failed page', 
   const items = ['a1', 'a2', 'a2', 'b1'].map((id) => ({ id }));
   const query = queryWith({
     data: items,
-    error: new ApiError('offline'),
+    error: new CallError('offline'),
     hasNextPage: true,
     isFetchNextPageError: true,
     fetchNextPage: jest.fn(),

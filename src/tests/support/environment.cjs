@@ -2,7 +2,7 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 const { require: requireTypeScript } = require('tsx/cjs/api');
 const { spawnStandin } = require('./standinProcess.cjs');
 
-const { freePort } = requireTypeScript('../../../backend/app/core/network.ts', __filename);
+const { freePort } = requireTypeScript('../../../backend/app/core/network.ts', module.filename);
 
 // One stand-in a worker, started by the first test that needs it.
 const port = freePort();

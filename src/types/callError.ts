@@ -2,7 +2,7 @@
  * Why a call failed. `refusal` is any answer with an error status. `dropped` is a reply for a member who has
  * signed out since; nobody is waiting for it, so it needs no message.
  */
-export type ApiErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped';
+export type CallErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped';
 
 interface RefusalFacts {
   status: number;
@@ -13,15 +13,15 @@ interface RefusalFacts {
   retryAfterMs: number;
 }
 
-export class ApiError extends Error {
-  override readonly name = 'ApiError';
-  readonly kind: ApiErrorKind;
+export class CallError extends Error {
+  override readonly name = 'CallError';
+  readonly kind: CallErrorKind;
   readonly status?: number;
   readonly code?: string;
   readonly field?: string;
   readonly retryAfterMs?: number;
 
-  constructor(kind: ApiErrorKind, refusal: Partial<RefusalFacts> = {}) {
+  constructor(kind: CallErrorKind, refusal: Partial<RefusalFacts> = {}) {
     super(refusal.message ?? '');
     this.kind = kind;
     this.status = refusal.status;
@@ -31,9 +31,9 @@ export class ApiError extends Error {
   }
 }
 
-export const hasStatus = (error: unknown, ...statuses: number[]): error is ApiError =>
-  error instanceof ApiError && statuses.some((status) => status === error.status);
+export const hasStatus = (error: unknown, ...statuses: number[]): error is CallError =>
+  error instanceof CallError && statuses.some((status) => status === error.status);
 
 /** The backend has decided: sending the same request again would get the same answer. */
 export const isDefiniteRefusal = (error: unknown): boolean =>
-  error instanceof ApiError && (error.status ?? 500) < 500 && !hasStatus(error, 401, 408, 429);
+  error instanceof CallError && (error.status ?? 500) < 500 && !hasStatus(error, 401, 408, 429);
