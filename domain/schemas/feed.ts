@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ARTICLE_KINDS } from '../vocabulary';
-import { instantSchema, pageOf, textUpTo } from './common';
+import { instantSchema, pageOf, pagingQuery, textUpTo } from './common';
 import { courseSchema } from './course';
 import { eventSchema } from './event';
 import { raceSchema } from './race';
@@ -57,5 +57,8 @@ export const articlePageSchema = searchPageOf(articleSchema).extend({
   tags: z.array(z.string()).optional().describe('On the first page: the most used tags'),
 });
 export type ArticlePage = z.infer<typeof articlePageSchema>;
+
+export const pickQuerySchema = pagingQuery(20).extend(feedQuerySchema.shape);
+export type PickQuery = z.infer<typeof pickQuerySchema>;
 
 export const pickPageSchema = pageOf(editorsPickSchema);

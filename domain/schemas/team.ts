@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { prefectureCodeSchema } from './common';
+import type { placeQuery } from './search';
 
 export const teamSchema = z
   .object({
@@ -15,3 +16,5 @@ export const teamSchema = z
   })
   .meta({ id: 'Team' });
 export type Team = z.infer<typeof teamSchema>;
+
+export type TeamQuery = z.infer<typeof placeQuery>;

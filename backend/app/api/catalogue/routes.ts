@@ -1,3 +1,8 @@
 import type { Routes } from '../../http/routes';
+import { downloadRoutes } from './downloads';
+import { listingRoutes } from './listings';
+import { newsRoutes } from './news';
 
-export const catalogueRoutes: Routes = async () => undefined;
+export const catalogueRoutes: Routes = async (server, { site }) => {
+  for (const routes of [listingRoutes, newsRoutes, downloadRoutes]) await server.register(routes, { site });
+};

@@ -1,0 +1,50 @@
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { idParams } from '@domain/schemas/common';
+import { LANGUAGES } from '@domain/vocabulary';
+import { forGuests, type Routes } from '../../http/routes';
+import { eventCalendar, raceCalendar } from '../../services/catalogue/calendars';
+import { courseTrack } from '../../services/catalogue/details';
+
+const MEDIA_TYPES = { ics: 'text/calendar; charset=utf-8', gpx: 'application/gpx+xml; charset=utf-8' };
+
+const calendarQuery = z.object({
+  lang: z.enum(LANGUAGES).optional().describe('Takes the place of Accept-Language, which a link cannot set'),
+});
+
+function sendFile(reply: FastifyReply, name: string, extension: keyof typeof MEDIA_TYPES, text: string) {
+  const fileName = encodeURIComponent(`${name.replace(/[^\p{L}\p{N}]+/gu, '-')}.${extension}`);
+  return reply
+    .type(MEDIA_TYPES[extension])
+    .header(
+      'content-disposition',
+      `attachment; filename="race-entry.${extension}"; filename*=UTF-8''${fileName}`,
+    )
+    .send(text);
+}
+
+export const downloadRoutes: Routes = async (server, { site }) => {
+  for (const [kind, calendarOf] of [
+    ['races', raceCalendar],
+    ['events', eventCalendar],
+  ] as const) {
+    const schema = {
+      summary: 'It and its deadlines, as iCalendar',
+      params: idParams,
+      querystring: calendarQuery,
+    };
+    server.get(`/${kind}/:id/calendar.ics`, { config: forGuests, schema }, async (request, reply) => {
+      const { name, ics } = await calendarOf(site, request.params.id, request.query.lang ?? request.language);
+      return sendFile(reply, name, 'ics', ics);
+    });
+  }
+
+  server.get(
+    '/courses/:id/track.gpx',
+    { config: forGuests, schema: { summary: "A course's track, for a watch", params: idParams } },
+    async ({ params }, reply) => {
+      const { name, gpx } = await courseTrack(site, params.id);
+      return sendFile(reply, name, 'gpx', gpx);
+    },
+  );
+};

@@ -1,0 +1,42 @@
+import {
+  articlePageSchema,
+  articleQuerySchema,
+  articleSchema,
+  feedQuerySchema,
+  feedSchema,
+  pickPageSchema,
+  pickQuerySchema,
+} from '@domain/schemas/feed';
+import type { Routes } from '../../http/routes';
+import { articleDetail } from '../../services/catalogue/details';
+import { createFeedReader } from '../../services/catalogue/feed';
+import { listPicks, searchArticles } from '../../services/catalogue/searches';
+import { itemRoute, listRoute } from './guestRoute';
+
+export const newsRoutes: Routes = async (server, { site }) => {
+  const readFeed = createFeedReader(site);
+
+  server.get(
+    '/feed',
+    listRoute("Home's four sections; 304 where If-None-Match holds its ETag", feedQuerySchema, feedSchema),
+    async ({ query, headers }, reply) => {
+      const { json, etag } = await readFeed(query.prefecture);
+      reply.headers({ etag, 'cache-control': 'no-cache' });
+      // A proxy that compresses the reply weakens the tag, or adds to it before the closing quote.
+      const isUnchanged = headers['if-none-match']?.includes(etag.slice(0, -1));
+      // The body is sent as it was encoded, which the route's type cannot express.
+      if (isUnchanged) return reply.status(304 as never).send(undefined as never);
+      return reply.type('application/json; charset=utf-8').send(json as never);
+    },
+  );
+
+  server.get('/picks', listRoute("The editors' picks", pickQuerySchema, pickPageSchema), ({ query }) =>
+    listPicks(site, query),
+  );
+  server.get('/articles', listRoute('Search articles', articleQuerySchema, articlePageSchema), ({ query }) =>
+    searchArticles(site, query),
+  );
+  server.get('/articles/:id', itemRoute('An article or a pick', articleSchema), ({ params }) =>
+    articleDetail(site, params.id),
+  );
+};

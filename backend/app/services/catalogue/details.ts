@@ -1,0 +1,142 @@
+import { eq } from 'drizzle-orm';
+import { distanceBand } from '@domain/distance';
+import { raceBarrier } from '@domain/entryBarrier';
+import { regionOf } from '@domain/prefectures';
+import type { CourseInDetail, EventInDetail, RaceInDetail } from '@domain/schemas/details';
+import type { Article } from '@domain/schemas/feed';
+import type { Race } from '@domain/schemas/race';
+import type { Team } from '@domain/schemas/team';
+import type { Language } from '@domain/vocabulary';
+import { orNotFound } from '../../core/refusal';
+import { courseTracks } from '../../db/tables/catalogue';
+import { readOperatorTexts } from '../operatorTexts';
+import { setFilters } from '../search/columns';
+import { firstRows } from '../search/search';
+import type { Site } from '../site';
+import { articleFilters, newestFirst, publishedArticle } from './kinds/articles';
+import { linkedEvents } from './kinds/events';
+import { dayNumber } from './kinds/listing';
+import { distanceTests, isNotFull, raceFilters } from './kinds/races';
+import { showCourse, showTeam } from './presenting';
+import type { ArticleRow, CourseRow } from './rows';
+import type { Scene } from './shelves';
+
+const RELATED_COUNT = 10;
+const ALTERNATIVE_COUNT = 5;
+/** In choosing alternatives, another prefecture of the region weighs as much as these many days, and so on. */
+const DAYS_FOR_PLACE = { sameRegion: 30, elsewhere: 120 };
+
+const termsOf = async ({ db }: Site, own: string | null, language: Language): Promise<string> =>
+  own ?? (await readOperatorTexts(db)).terms[language];
+
+/** Open races with room at one of its distances, the nearest in place and date first. */
+const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
+  catalogue.read(
+    (scene, show) => {
+      const { races } = scene;
+      const bands = race.distances.map(({ distanceKm }) => distanceBand(distanceKm));
+      const sameDistance = distanceTests(scene, { distance: bands.length > 0 ? bands : undefined });
+      const [day, prefecture] = [races.columns.reader('day'), races.columns.reader('prefecture')];
+      const [raceDay, region] = [dayNumber(race.raceDate), regionOf(race.prefectureCode).prefectureCodes];
+      const placeCost = (code: number) => {
+        if (code === race.prefectureCode) return 0;
+        return region.includes(code) ? DAYS_FOR_PLACE.sameRegion : DAYS_FOR_PLACE.elsewhere;
+      };
+      const ownSlot = races.slotOf(race.id);
+      return firstRows(races, {
+        filters: [
+          ...raceFilters(scene, { status: ['open'] }),
+          races.somePart(setFilters([...sameDistance, isNotFull(scene)])),
+          (slot) => slot !== ownSlot,
+        ],
+        order: [(slot) => Math.abs(day(slot) - raceDay) + placeCost(prefecture(slot)), day],
+        count: ALTERNATIVE_COUNT,
+      }).map((alternative) => show.race(alternative));
+    },
+    { fullPools: true },
+  );
+
+export async function raceDetail(site: Site, id: string, language: Language): Promise<RaceInDetail> {
+  const { race, ownTerms, isShut, ...related } = await site.catalogue.read((scene, show) => {
+    const row = orNotFound(scene.races.listedRow(id));
+    const articles = firstRows(scene.articles, {
+      slots: scene.articles.linkedSlots(id),
+      filters: articleFilters(scene),
+      order: [newestFirst(scene), () => 0],
+      count: RELATED_COUNT,
+    });
+    return {
+      race: show.race(row),
+      ownTerms: row.terms,
+      isShut:
+        row.disruption !== null || raceBarrier({ ...row, enteredElsewhere: false }, scene.now) === 'closed',
+      events: linkedEvents(scene, 'race', id, RELATED_COUNT).map((event) => show.event(event)),
+      articles: articles.map((article) => show.article(article)),
+    };
+  });
+  const [terms, alternatives] = await Promise.all([
+    termsOf(site, ownTerms, language),
+    isShut || race.isFull ? alternativesTo(site, race) : [],
+  ]);
+  return { ...race, ...related, terms, alternatives };
+}
+
+export async function eventDetail(site: Site, id: string, language: Language): Promise<EventInDetail> {
+  const { event, ownTerms, ...related } = await site.catalogue.read((scene, show) => {
+    const row = orNotFound(scene.events.listedRow(id));
+    const [race, course] = [scene.races.listedRow(row.raceId), scene.courses.listedRow(row.courseId)];
+    const series = row.series === null ? [] : linkedEvents(scene, 'series', row.series, RELATED_COUNT + 1);
+    const otherDates = series.filter((session) => session !== row).slice(0, RELATED_COUNT);
+    return {
+      event: show.event(row),
+      ownTerms: row.terms,
+      otherDates: otherDates.map((session) => show.event(session)),
+      race: race ? show.race(race) : null,
+      course: course ? showCourse(course) : null,
+    };
+  });
+  return { ...event, ...related, terms: await termsOf(site, ownTerms, language) };
+}
+
+/** The other courses of its prefecture, those of its town first. */
+const coursesNear = ({ courses }: Scene, course: CourseRow): CourseRow[] =>
+  firstRows(courses, {
+    filters: [
+      courses.columns.oneOf('prefecture', [course.prefectureCode]),
+      (slot) => courses.rowAt(slot) !== course,
+    ],
+    order: [
+      (slot) => Number(course.town === null || courses.rowAt(slot).town !== course.town),
+      courses.columns.reader('featuredOrder'),
+    ],
+    count: RELATED_COUNT,
+  });
+
+export const courseDetail = ({ catalogue }: Site, id: string): Promise<CourseInDetail> =>
+  catalogue.read((scene, show) => {
+    const course = orNotFound(scene.courses.listedRow(id));
+    return {
+      ...showCourse(course),
+      events: linkedEvents(scene, 'course', id, RELATED_COUNT).map((event) => show.event(event)),
+      nearby: coursesNear(scene, course).map(showCourse),
+    };
+  });
+
+export async function courseTrack(
+  { catalogue, db }: Site,
+  id: string,
+): Promise<{ name: string; gpx: string }> {
+  const { name } = await catalogue.read(({ courses }) => orNotFound(courses.listedRow(id)));
+  const [track] = await db.select().from(courseTracks).where(eq(courseTracks.courseId, id));
+  return { name, gpx: orNotFound(track).gpx };
+}
+
+export const teamDetail = ({ catalogue }: Site, id: string): Promise<Team> =>
+  catalogue.read(({ teams }) => showTeam(orNotFound(teams.listedRow(id))));
+
+export const articleDetail = ({ catalogue }: Site, id: string): Promise<Article> =>
+  catalogue.read((scene, show) => show.article(orNotFound(publishedArticle(scene, id))));
+
+/** An article with its text, for its page. */
+export const articleInFull = ({ catalogue }: Site, id: string): Promise<ArticleRow> =>
+  catalogue.read((scene) => orNotFound(publishedArticle(scene, id)));

@@ -1,0 +1,114 @@
+// Keeps this process's copy of the catalogue in step with the database, whichever process changed it.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { gt } from 'drizzle-orm';
+import { batched } from '../../core/batching';
+import { catalogueRevision } from '../../db/catalogueChanges';
+import { inChunks, type Database } from '../../db/database';
+import type { Runtime } from '../../db/runtime';
+import { CATALOGUE_KINDS, catalogueChanges, type CatalogueKind } from '../../db/tables/catalogue';
+import { readRows, ROWS_AT_A_TIME, type RowOfKind } from './rows';
+import { emptyShelves, type Shelves } from './shelves';
+
+/** Requests wait while up to this many changed listings are read. Beyond it a new copy is built behind their backs. */
+export const MAX_CHANGES_AWAITED = 20_000;
+
+interface Copy {
+  revision: number;
+  shelves: Shelves;
+}
+
+type ShelfOfKind = { [Kind in CatalogueKind]: { put(row: RowOfKind[Kind]): void } };
+
+function shelve<Kind extends CatalogueKind>(shelves: ShelfOfKind, kind: Kind, rows: RowOfKind[Kind][]): void {
+  for (const row of rows) shelves[kind].put(row);
+}
+
+async function readCopy(db: Database): Promise<Copy> {
+  // Read first: whatever is committed while the rows are read has a later revision, and is read again.
+  const revision = await catalogueRevision(db);
+  const shelves = emptyShelves();
+  for (const kind of CATALOGUE_KINDS) {
+    let afterId: string | undefined = '';
+    while (afterId !== undefined) {
+      const rows: RowOfKind[CatalogueKind][] = await readRows(db, kind, { afterId });
+      shelve(shelves, kind, rows);
+      afterId = rows[ROWS_AT_A_TIME - 1]?.id;
+      await letOthersRun();
+    }
+    shelves[kind].settle();
+  }
+  return { revision, shelves };
+}
+
+async function applyChanges(db: Database, shelves: Shelves, changes: { kind: CatalogueKind; id: string }[]) {
+  for (const kind of CATALOGUE_KINDS) {
+    const changedIds = changes.filter((change) => change.kind === kind).map(({ id }) => id);
+    for (const ids of inChunks(changedIds, ROWS_AT_A_TIME)) {
+      const rows = await readRows(db, kind, { ids });
+      for (const id of ids) shelves[kind].remove(id);
+      shelve(shelves, kind, rows);
+      await letOthersRun();
+    }
+  }
+}
+
+const isMostlyEmptySlots = (shelves: Shelves): boolean =>
+  CATALOGUE_KINDS.some(
+    (kind) =>
+      shelves[kind].emptySlotCount > Math.max(MAX_CHANGES_AWAITED, shelves[kind].listedSlots().length),
+  );
+
+export function followCatalogue({ db, log }: Runtime) {
+  let copy: Copy | undefined;
+  let nextCopy: Copy | undefined;
+  let building: Promise<void> | undefined;
+  let isFarBehind = false;
+
+  function buildNextCopy(): void {
+    if (building) return;
+    building = readCopy(db)
+      .then((built) => void (nextCopy = built))
+      .finally(() => {
+        building = undefined;
+        isFarBehind = false;
+      });
+    building.catch((err: unknown) => log.warn({ err }, 'the catalogue could not be read again'));
+  }
+
+  async function catchUp(): Promise<Shelves> {
+    copy = nextCopy ?? copy ?? (await readCopy(db));
+    nextCopy = undefined;
+    if (isFarBehind) return copy.shelves;
+    const revision = await catalogueRevision(db);
+    if (revision === copy.revision) return copy.shelves;
+
+    const changes = await db
+      .select({ kind: catalogueChanges.kind, id: catalogueChanges.id })
+      .from(catalogueChanges)
+      .where(gt(catalogueChanges.revision, copy.revision))
+      .limit(MAX_CHANGES_AWAITED + 1);
+    // A revision that went back means that the database was restored.
+    if (revision < copy.revision) copy = await readCopy(db);
+    else if (changes.length > MAX_CHANGES_AWAITED) isFarBehind = true;
+    else {
+      await applyChanges(db, copy.shelves, changes);
+      copy.revision = revision;
+    }
+    if (isFarBehind || isMostlyEmptySlots(copy.shelves)) buildNextCopy();
+    return copy.shelves;
+  }
+
+  // A request joins only a check that has not begun, so it sees all that was committed before it arrived.
+  const check = batched<void, Shelves>(async (waiting) => {
+    const shelves = await catchUp();
+    return waiting.map(() => shelves);
+  });
+
+  return {
+    currentShelves: (): Promise<Shelves> => check(),
+
+    async refresh(): Promise<void> {
+      for (await check(); isFarBehind; await check()) await building;
+    },
+  };
+}

@@ -1,0 +1,43 @@
+// What the kinds' descriptions share.
+import { JAPAN_REGIONS, PREFECTURES, regionOf } from '@domain/prefectures';
+import { DAY_MS, epochMs } from '@domain/time';
+
+/** A date as a count of days, for a column. */
+export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
+
+export const dateOfDay = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const instantMeasure = (instant: string | null): number | null =>
+  instant === null ? null : epochMs(instant);
+
+export const ifGiven = <Value, Result>(value: Value | undefined | null, convert: (value: Value) => Result) =>
+  value === undefined || value === null ? undefined : convert(value);
+
+/** What has not yet taken place, unless the dates ask for the past. */
+export function daysAskedFor({ dateFrom, dateTo }: { dateFrom?: string; dateTo?: string }, today: number) {
+  const last = ifGiven(dateTo, dayNumber);
+  return {
+    first: ifGiven(dateFrom, dayNumber) ?? (last !== undefined && last < today ? undefined : today),
+    last,
+  };
+}
+
+/** A region that joins two names, such as 九州・沖縄, would find each for the other. */
+const PLAIN_REGIONS = JAPAN_REGIONS.filter(({ ja }) => !ja.includes('・'));
+
+const PREFECTURE_TEXTS = PREFECTURES.map(({ code, ja, kana, en }) => {
+  const region = regionOf(code);
+  return [ja, kana, en, ...(PLAIN_REGIONS.includes(region) ? [region.ja, region.en] : [])].join(' ');
+});
+
+interface Located {
+  prefectureCode: number;
+  town: string | null;
+  nearestStation?: string | null;
+}
+
+export const placeTexts = ({ prefectureCode, town, nearestStation = null }: Located): (string | null)[] => [
+  PREFECTURE_TEXTS[prefectureCode - 1] ?? null,
+  town,
+  nearestStation && !nearestStation.includes('駅') ? `${nearestStation}駅` : nearestStation,
+];

@@ -1,0 +1,88 @@
+import { asc, gt, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import {
+  articles,
+  courses,
+  courseTracks,
+  events,
+  raceDistances,
+  races,
+  teams,
+  type CatalogueKind,
+} from '../../db/tables/catalogue';
+
+export type DistanceRow = typeof raceDistances.$inferSelect;
+export type RaceRow = typeof races.$inferSelect & { distances: DistanceRow[] };
+export type EventRow = typeof events.$inferSelect;
+export type CourseRow = typeof courses.$inferSelect & { hasGpx: boolean };
+export type TeamRow = typeof teams.$inferSelect;
+export type ArticleRow = typeof articles.$inferSelect;
+
+export interface RowOfKind {
+  races: RaceRow;
+  events: EventRow;
+  courses: CourseRow;
+  teams: TeamRow;
+  articles: ArticleRow;
+}
+
+const TABLES = { races, events, courses, teams, articles };
+
+/** Small enough that indexing them holds up other requests for only a moment. */
+export const ROWS_AT_A_TIME = 500;
+
+const isAmong = (column: unknown, ids: readonly string[]): SQL =>
+  sql`${column} = any(${sql.param(ids)}::text[])`;
+
+async function withDistances(tx: Database, rows: { id: string }[]) {
+  const byId = new Map(rows.map((row) => [row.id, { ...row, distances: [] as DistanceRow[] }]));
+  const distances = await tx
+    .select()
+    .from(raceDistances)
+    .where(isAmong(raceDistances.raceId, [...byId.keys()]))
+    .orderBy(asc(raceDistances.position), asc(raceDistances.id));
+  for (const distance of distances) byId.get(distance.raceId)?.distances.push(distance);
+  return [...byId.values()];
+}
+
+async function withTrackFlags(tx: Database, rows: { id: string }[]) {
+  const tracks = await tx
+    .select({ id: courseTracks.courseId })
+    .from(courseTracks)
+    .where(
+      isAmong(
+        courseTracks.courseId,
+        rows.map(({ id }) => id),
+      ),
+    );
+  const tracked = new Set(tracks.map(({ id }) => id));
+  return rows.map((row) => ({ ...row, hasGpx: tracked.has(row.id) }));
+}
+
+const COMPLETIONS: Partial<Record<CatalogueKind, typeof withTrackFlags | typeof withDistances>> = {
+  races: withDistances,
+  courses: withTrackFlags,
+};
+
+/** The listings with these ids, or the next ones in the order of their ids. */
+export function readRows<Kind extends CatalogueKind>(
+  db: Database,
+  kind: Kind,
+  which: { ids: readonly string[] } | { afterId: string },
+): Promise<RowOfKind[Kind][]> {
+  const table: (typeof TABLES)[CatalogueKind] = TABLES[kind];
+  const condition = 'ids' in which ? isAmong(table.id, which.ids) : gt(table.id, which.afterId);
+  // One snapshot, so that a race and its distances are of the same commit.
+  return db.transaction(
+    async (tx) => {
+      const rows = await tx
+        .select()
+        .from(table)
+        .where(condition)
+        .orderBy(asc(table.id))
+        .limit(ROWS_AT_A_TIME);
+      return ((await COMPLETIONS[kind]?.(tx, rows)) ?? rows) as RowOfKind[Kind][];
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+}

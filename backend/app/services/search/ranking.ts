@@ -1,0 +1,50 @@
+/** Lower comes first, and NaN last. */
+export type SortKey = (slot: number) => number;
+
+/** Listings that tie on both keys go by their ids, so every process gives the same order. */
+export type Order = [first: SortKey, second: SortKey];
+
+/** Where a listing stands in an order. It outlives the listing, so a page can follow one that has since gone. */
+export type Standing = [first: number, second: number, id: string];
+
+interface Ranked {
+  slot: number;
+  standing: Standing;
+}
+
+const LAST = Number.MAX_VALUE;
+
+const orLast = (key: number): number => (Number.isNaN(key) ? LAST : key);
+
+const comesBefore = (a: Standing, b: Standing): boolean =>
+  a[0] !== b[0] ? a[0] < b[0] : a[1] !== b[1] ? a[1] < b[1] : a[2] < b[2];
+
+/** The first `count` slots after a standing, in one pass that costs the same wherever the page lies. */
+export function firstRanked(
+  slots: Int32Array,
+  [firstKey, secondKey]: Order,
+  idAt: (slot: number) => string,
+  { count, after }: { count: number; after?: Standing },
+): Ranked[] {
+  const best: Ranked[] = [];
+  const [fromFirst, fromSecond] = after ?? [-Infinity, -Infinity];
+  let [worstFirst, worstSecond] = [Infinity, Infinity];
+
+  for (let index = 0; index < slots.length; index += 1) {
+    const slot = slots[index] ?? 0;
+    const first = orLast(firstKey(slot));
+    if (first > worstFirst || first < fromFirst) continue;
+    const second = orLast(secondKey(slot));
+    if ((first === worstFirst && second > worstSecond) || (first === fromFirst && second < fromSecond))
+      continue;
+    const standing: Standing = [first, second, idAt(slot)];
+    if (after && !comesBefore(after, standing)) continue;
+
+    const place = best.findLastIndex((ranked) => comesBefore(ranked.standing, standing)) + 1;
+    if (place === count) continue;
+    best.splice(place, 0, { slot, standing });
+    if (best.length > count) best.pop();
+    if (best.length === count) [worstFirst = Infinity, worstSecond = Infinity] = best.at(-1)?.standing ?? [];
+  }
+  return best;
+}

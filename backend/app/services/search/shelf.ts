@@ -1,0 +1,170 @@
+import { Columns, type Measures, type Test } from './columns';
+import { KeywordIndex, NO_MATCH, type ListingTexts } from './keywords/keywordIndex';
+
+export interface Listed {
+  id: string;
+  withdrawn: boolean;
+}
+
+/** How one kind of listing is indexed. */
+export interface Shelving<Row, Measure extends string, PartMeasure extends string = never> {
+  texts(row: Row): ListingTexts;
+  measures(row: Row): Measures<Measure>;
+  /** The measures of each of its parts: a race's distances. */
+  parts?(row: Row): Measures<PartMeasure>[];
+  /** Labels under which it can be looked up, such as the race that an event prepares for. */
+  links?(row: Row): string[];
+}
+
+export interface KeywordMatch {
+  slots: Int32Array;
+  scores: Float32Array;
+  isApproximate: boolean;
+}
+
+const ZERO_SLOTS = new Int32Array();
+
+/**
+ * The listings of one kind, indexed for search. Each has a numbered slot in the columns and the keyword index. A
+ * changed listing takes a new slot and leaves its old one empty; a withdrawn one has none.
+ */
+export class Shelf<Row extends Listed, Measure extends string, PartMeasure extends string = never> {
+  readonly columns = new Columns<Measure>();
+  readonly parts = new Columns<PartMeasure>();
+  private readonly keywords = new KeywordIndex();
+  private readonly stored = new Map<string, { row: Row; slot?: number }>();
+  private readonly rows: (Row | undefined)[] = [];
+  /** The parts of slot N are those from partStarts[N] up to partStarts[N + 1]. */
+  private readonly partStarts = [0];
+  private readonly links = new Map<string, number[]>();
+  private listed: Int32Array | undefined;
+
+  constructor(private readonly shelving: Shelving<Row, Measure, PartMeasure>) {}
+
+  get emptySlotCount(): number {
+    return this.rows.length - this.listedSlots().length;
+  }
+
+  put(row: Row): void {
+    this.remove(row.id);
+    const slot = row.withdrawn ? undefined : this.rows.length;
+    this.stored.set(row.id, { row, slot });
+    if (slot === undefined) return;
+    this.rows.push(row);
+    this.columns.append(this.shelving.measures(row));
+    for (const part of this.shelving.parts?.(row) ?? []) this.parts.append(part);
+    this.partStarts.push(this.parts.size);
+    this.keywords.add(this.shelving.texts(row));
+    for (const link of new Set(this.shelving.links?.(row))) {
+      if (!this.links.get(link)?.push(slot)) this.links.set(link, [slot]);
+    }
+  }
+
+  remove(id: string): void {
+    const slot = this.slotOf(id);
+    if (slot !== undefined) this.rows[slot] = undefined;
+    this.stored.delete(id);
+    this.listed = undefined;
+  }
+
+  /** Does now what the first search after a change would have to do. */
+  settle(): void {
+    this.keywords.settle();
+    this.listedSlots();
+  }
+
+  /** Finds withdrawn listings too. */
+  storedRow(id: string): Row | undefined {
+    return this.stored.get(id)?.row;
+  }
+
+  listedRow(id: string | null): Row | undefined {
+    const row = id === null ? undefined : this.storedRow(id);
+    return row?.withdrawn ? undefined : row;
+  }
+
+  slotOf(id: string): number | undefined {
+    return this.stored.get(id)?.slot;
+  }
+
+  rowAt(slot: number): Row {
+    const row = this.rows[slot];
+    if (!row) throw new RangeError(`Slot ${slot} is empty`);
+    return row;
+  }
+
+  listedSlots(): Int32Array {
+    return (this.listed ??= Int32Array.from(this.rows.keys()).filter((slot) => this.rows[slot]));
+  }
+
+  linkedSlots(link: string): Int32Array {
+    return Int32Array.from(this.links.get(link) ?? []).filter((slot) => this.rows[slot]);
+  }
+
+  /** The exact matches, or where there is none the near spellings. */
+  matching(keyword: string): KeywordMatch {
+    const exact = this.scored(keyword, false);
+    return exact.slots.length > 0 ? exact : this.scored(keyword, true);
+  }
+
+  scored(keyword: string, allowsSlips: boolean): KeywordMatch {
+    const scores = this.keywords.scores(keyword, { allowsSlips });
+    if (!scores) return { slots: ZERO_SLOTS, scores: new Float32Array(), isApproximate: false };
+    const slots = narrowed(this.listedSlots(), [(slot) => (scores[slot] ?? 0) > NO_MATCH]);
+    return { slots, scores, isApproximate: allowsSlips };
+  }
+
+  /** The number of a listing's first part. */
+  firstPartOf(slot: number): number {
+    return this.partStarts[slot] ?? 0;
+  }
+
+  /** Met by a listing where one and the same of its parts meets every test. */
+  somePart(tests: PartTest[]): Test | undefined {
+    if (tests.length === 0) return undefined;
+    return (slot) => {
+      for (let part = this.firstPartOf(slot); part < this.firstPartOf(slot + 1); part += 1) {
+        if (meetsAll(tests, part, slot)) return true;
+      }
+      return false;
+    };
+  }
+
+  /** Reads the lowest of a measure among the parts that meet the tests; NaN where none has it. */
+  leastOfParts(name: PartMeasure, tests: PartTest[]): (slot: number) => number {
+    const values = this.parts.values(name);
+    return (slot) => {
+      let least = NaN;
+      for (let part = this.firstPartOf(slot); part < this.firstPartOf(slot + 1); part += 1) {
+        const value = values[part] ?? NaN;
+        if ((value < least || Number.isNaN(least)) && meetsAll(tests, part, slot)) least = value;
+      }
+      return least;
+    };
+  }
+}
+
+export type PartTest = (part: number, slot: number) => boolean;
+
+export function meetsAll(tests: PartTest[], part: number, slot: number): boolean {
+  for (const test of tests) if (!test(part, slot)) return false;
+  return true;
+}
+
+/** The slots that meet every test. */
+export function narrowed(slots: Int32Array, tests: Test[]): Int32Array {
+  if (tests.length === 0) return slots;
+  const kept = new Int32Array(slots.length);
+  let source = slots;
+  let count = slots.length;
+  for (const test of tests) {
+    const sourceCount = count;
+    count = 0;
+    for (let index = 0; index < sourceCount; index += 1) {
+      const slot = source[index] ?? 0;
+      if (test(slot)) kept[count++] = slot;
+    }
+    source = kept;
+  }
+  return kept.subarray(0, count);
+}
