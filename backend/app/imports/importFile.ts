@@ -1,12 +1,15 @@
 import type { Site } from '../services/site';
 import { applyPlan, headersOf, parseRows, reportOf } from './applyRows';
 import { FileFault, tooLarge } from './faults';
+import { importFeed } from './feeds/importFeed';
+import { importGpx } from './gpx/importGpx';
 import { SHEET_KINDS, sheetOf } from './kinds/kinds';
 import type { SheetKind } from './kinds/sheetKind';
 import { MAX_FILE_BYTES } from './limits';
 import type { ImportOptions } from './options';
 import { refusedReport, type ImportReport } from './report';
 import { readSheet } from './sheets/readSheet';
+import { looksLikeXml } from './xmlGuard';
 
 export const IMPORT_KINDS = [...SHEET_KINDS, 'gpx'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -15,6 +18,14 @@ export interface ImportedFile {
   name: string;
   bytes: Uint8Array;
 }
+
+const ARCHIVE = /\.(zip|gz|7z|lzh)$/i;
+
+const stillPacked = () =>
+  new FileFault({
+    ja: '圧縮ファイルです。展開してから取り込んでください',
+    en: 'This is an archive. Unpack it first',
+  });
 
 async function importSheet(site: Site, kind: SheetKind, bytes: Uint8Array, options: ImportOptions) {
   const { rows, headers, unusedColumns } = await readSheet(bytes, kind);
@@ -27,12 +38,15 @@ async function importSheet(site: Site, kind: SheetKind, bytes: Uint8Array, optio
 export async function importFile(
   site: Site,
   kind: ImportKind,
-  { bytes }: ImportedFile,
+  { name, bytes }: ImportedFile,
   options: ImportOptions = {},
 ): Promise<ImportReport> {
   try {
     if (bytes.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
-    return await importSheet(site, sheetOf(kind as 'races'), bytes, options);
+    if (ARCHIVE.test(name)) throw stillPacked();
+    if (kind === 'gpx') return await importGpx(site, bytes, options);
+    if (kind === 'articles' && looksLikeXml(bytes)) return await importFeed(site, bytes, options);
+    return await importSheet(site, sheetOf(kind), bytes, options);
   } catch (error) {
     if (!(error instanceof FileFault)) throw error;
     return refusedReport([

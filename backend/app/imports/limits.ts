@@ -6,6 +6,8 @@ export const MAX_XML_BYTES = 8 * MEGABYTE;
 export const MAX_UNPACKED_XLSX_BYTES = 128 * MEGABYTE;
 export const MAX_ROWS = 100_000;
 export const MAX_COLUMNS = 256;
+/** Of all worksheets together, the empty cells between filled ones included. */
+export const MAX_WORKBOOK_CELLS = 10_000_000;
 export const MAX_ERRORS = 20_000;
 export const MAX_DISTANCES_A_RACE = 100;
 export const MAX_FEED_ITEMS = 2000;

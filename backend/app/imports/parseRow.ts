@@ -4,6 +4,7 @@ import { blankOf, type Column, type Values } from './kinds/column';
 import type { ParsedRow, SheetRow } from './kinds/sheetKind';
 
 const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\uFFFD-\uFFFF]/;
+const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{3,})$/;
 const MAX_CELL_LENGTH = 32_767;
 const QUOTED_LENGTH = 40;
 
@@ -12,6 +13,8 @@ function parseCell(column: Column, text: string): unknown {
   if (CONTROL_CHARACTERS.test(text) || !text.isWellFormed()) {
     unreadable('文字化け、または使えない文字があります', 'This holds garbled or control characters');
   }
+  if (FORMULA_ERROR.test(text))
+    unreadable('数式のエラーが残っています', "This is a formula's error, not a value");
   return meansUnknown(text) ? blankOf(column) : column.cell.parse(text);
 }
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -43,24 +44,32 @@ const enterableColumns = () => ({
   notice: text(),
 });
 
-export const races = pgTable('races', {
-  ...listingColumns(),
-  name: text().notNull(),
-  nameEn: text(),
-  /** Null takes the name without its edition and year. */
-  series: text(),
-  raceDate: day().notNull(),
-  entryOpensAt: instant(),
-  entryClosesAt: instant(),
-  ratingAvg: numeric({ precision: 2, scale: 1, mode: 'number' }),
-  ratingCount: integer().notNull().default(0),
-  category: text({ enum: RACE_CATEGORIES }).notNull().default('road'),
-  isCastleMarathon: boolean().notNull().default(false),
-  bibPickup: text({ enum: BIB_PICKUPS }),
-  enteredElsewhere: boolean().notNull().default(false),
-  asksRunnerDetails: boolean().notNull().default(false),
-  ...enterableColumns(),
-});
+export const races = pgTable(
+  'races',
+  {
+    ...listingColumns(),
+    name: text().notNull(),
+    nameEn: text(),
+    /** Null takes the name without its edition and year. */
+    series: text(),
+    raceDate: day().notNull(),
+    entryOpensAt: instant(),
+    entryClosesAt: instant(),
+    ratingAvg: numeric({ precision: 2, scale: 1, mode: 'number' }),
+    ratingCount: integer().notNull().default(0),
+    category: text({ enum: RACE_CATEGORIES }).notNull().default('road'),
+    isCastleMarathon: boolean().notNull().default(false),
+    bibPickup: text({ enum: BIB_PICKUPS }),
+    enteredElsewhere: boolean().notNull().default(false),
+    asksRunnerDetails: boolean().notNull().default(false),
+    ...enterableColumns(),
+  },
+  (table) => [
+    index('races_castles')
+      .on(table.raceDate)
+      .where(sql`is_castle_marathon or category = 'castle'`),
+  ],
+);
 
 export const raceDistances = pgTable(
   'race_distances',

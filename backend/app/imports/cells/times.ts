@@ -40,6 +40,9 @@ export function readClock(text: string): number {
 const clockText = (seconds: number) =>
   `${twoDigits(Math.floor(seconds / 3600))}:${twoDigits(Math.floor(seconds / 60) % 60)}`;
 
+export const durationText = (seconds: number): string =>
+  `${clockText(seconds).replace(/^0/, '')}:${twoDigits(seconds % 60)}`;
+
 export const timeOfDay: CellType<string> = {
   control: 'time',
   parse(text) {
@@ -101,7 +104,7 @@ export const finishTime: CellType<number> = {
     if (seconds > 0 && seconds <= MAX_DURATION_SECONDS) return seconds;
     unreadable('時:分:秒 で書いてください（例: 3:45:12）', 'Give h:mm:ss, such as 3:45:12');
   },
-  format: (seconds) => `${clockText(seconds).replace(/^0/, '')}:${twoDigits(seconds % 60)}`,
+  format: durationText,
 };
 
 export const pace: CellType<number> = {

@@ -1,16 +1,15 @@
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { decodeText } from '../decodeText';
 import { FileFault } from '../faults';
 import type { Column } from '../kinds/column';
 import { MAX_COLUMNS } from '../limits';
+import { inPieces, PIECE_BYTES } from '../slices';
 import { checkPosition } from './gridLimits';
 import { findHeader, HEADER_SEARCH_ROWS } from './headers';
 
 const DELIMITERS = [',', '\t', ';', '|'];
-const PIECE_BYTES = 32 * 1024;
 
 const LENIENT: Options = {
   relax_column_count: true,
@@ -27,13 +26,6 @@ function delimiterOf(start: Buffer, columns: readonly Column[]): string | undefi
     return findHeader(parseAtOnce(start, options), columns).score;
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
-}
-
-async function* inPieces(text: Buffer) {
-  for (let start = 0; start < text.length; start += PIECE_BYTES) {
-    yield text.subarray(start, start + PIECE_BYTES);
-    await setImmediate();
-  }
 }
 
 /** Reads CSV or TSV. Blank lines are kept, so that a row's index gives its number in a spreadsheet. */

@@ -1,9 +1,50 @@
 import readXlsxFile from 'read-excel-file/node';
+import { durationText } from '../cells/times';
+import { FileFault } from '../faults';
+import { inSlices } from '../slices';
+import { vetWorkbook } from './vetWorkbook';
 
+/** A ZIP archive, or the container of .xls files and of workbooks with a password. */
 export const isWorkbook = (bytes: Uint8Array): boolean =>
-  bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] === 3;
+  ['504b0304', 'd0cf11e0'].includes(Buffer.from(bytes.subarray(0, 4)).toString('hex'));
 
+const unreadableWorkbook = () =>
+  new FileFault({
+    ja: 'xlsxとして読めません。パスワードを外し、Excelブック（.xlsx）かCSVで保存し直してください',
+    en: 'This cannot be read as xlsx. Save it again as an Excel workbook (.xlsx) or as CSV, without a password',
+  });
+
+/** A time of day or a duration arrives as that long after the first day of Excel's calendar, of which there are two. */
+const FIRST_DAYS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
+const FIRST_REAL_DATE = Date.UTC(1905, 0, 1);
+
+function dateCellText(date: Date): string {
+  const ms = Math.round(date.getTime() / 1000) * 1000;
+  const firstDay = ms < FIRST_REAL_DATE && FIRST_DAYS.find((day) => ms >= day);
+  if (firstDay) return durationText((ms - firstDay) / 1000);
+  return new Date(ms)
+    .toISOString()
+    .replace(/(T00:00:00)?\.000Z$/, '')
+    .replace('T', ' ');
+}
+
+function cellText(value: unknown): string {
+  if (value instanceof Date) return dateCellText(value);
+  // Excel shows 15 digits, and keeps the noise of binary fractions beyond them.
+  return String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
+}
+
+/** Every worksheet, with each cell as the text that somebody would have typed for it. */
 export async function readWorkbook(bytes: Uint8Array): Promise<string[][][]> {
-  const sheets = await readXlsxFile(Buffer.from(bytes));
-  return sheets.map(({ data }) => data.map((row) => row.map((value) => String(value ?? ''))));
+  try {
+    const grids: string[][][] = [];
+    for (const { data } of await readXlsxFile(await vetWorkbook(bytes))) {
+      const grid: string[][] = [];
+      await inSlices(data, (rows) => grid.push(...rows.map((row) => row.map(cellText))));
+      grids.push(grid);
+    }
+    return grids;
+  } catch (error) {
+    throw error instanceof FileFault ? error : unreadableWorkbook();
+  }
 }

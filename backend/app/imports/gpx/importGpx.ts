@@ -1,0 +1,71 @@
+import { eq } from 'drizzle-orm';
+import { markChanged } from '../../db/catalogueChanges';
+import { courseTracks } from '../../db/tables/catalogue';
+import type { Site } from '../../services/site';
+import { applyPlan, headersOf, parseRows, reportOf } from '../applyRows';
+import { FileFault } from '../faults';
+import { cellsOf } from '../kinds/column';
+import { courseKind } from '../kinds/courses';
+import type { ImportPlan, PlanContext } from '../kinds/sheetKind';
+import type { ImportOptions } from '../options';
+import type { ImportReport } from '../report';
+import { measure } from './measure';
+import { readGpx } from './readGpx';
+
+const noTrack = () =>
+  new FileFault({
+    ja: 'このGPXにはトラックもルートもありません',
+    en: 'This GPX file holds no track or route',
+  });
+
+const noCourse = (id = '') =>
+  new FileFault(
+    id
+      ? { ja: `コースID「${id}」は登録されていません`, en: `No course has the id "${id}"` }
+      : {
+          ja: '取り込み先のコースIDを指定してください',
+          en: 'Name the course that the file belongs to (--course ID)',
+        },
+  );
+
+/** Gives a course the file's distance, gain and profile, and keeps the file for download. */
+export async function importGpx(
+  site: Site,
+  bytes: Uint8Array,
+  options: ImportOptions,
+): Promise<ImportReport> {
+  const id = options.courseId;
+  if (!id) throw noCourse();
+  const { segments, xml } = readGpx(bytes);
+  const values = { id, ...measure(segments) };
+  if (values.distanceKm === 0) throw noTrack();
+  const cells = cellsOf(
+    courseKind.columns.filter(({ key }) => key in values),
+    values,
+  );
+  const rows = await parseRows(courseKind, [{ number: 1, cells }]);
+
+  const planWithTrack = async (context: PlanContext): Promise<ImportPlan> => {
+    const { tx } = context;
+    if (!rows[0]?.values.id || (await courseKind.store.load(tx, [id])).length === 0) throw noCourse(id);
+    const plan = await courseKind.plan(rows, context);
+    const [stored] = await tx.select().from(courseTracks).where(eq(courseTracks.courseId, id));
+    const [change] = plan.changes;
+    if (!change || stored?.gpx === xml) return plan;
+    return {
+      changes: [{ ...change, action: 'update', changedKeys: [...change.changedKeys, 'GPX'] }],
+      faults: [],
+      async write(onDone) {
+        await plan.write(onDone);
+        await tx
+          .insert(courseTracks)
+          .values({ courseId: id, gpx: xml })
+          .onConflictDoUpdate({ target: courseTracks.courseId, set: { gpx: xml } });
+        await markChanged(tx, 'courses', [id]);
+      },
+    };
+  };
+
+  const outcome = await applyPlan(site, planWithTrack, { ...options, skipInvalid: false });
+  return reportOf(outcome, headersOf(courseKind, options), options);
+}

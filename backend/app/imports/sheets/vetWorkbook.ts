@@ -1,0 +1,79 @@
+import { Unzip, UnzipInflate, Zip, ZipPassThrough } from 'fflate';
+import { FileFault } from '../faults';
+import { inMegabytes, MAX_UNPACKED_XLSX_BYTES, MAX_WORKBOOK_CELLS } from '../limits';
+import { inPieces } from '../slices';
+import { xmlGuard } from '../xmlGuard';
+import { checkPosition } from './gridLimits';
+
+const unpacksTooLarge = () =>
+  new FileFault({
+    ja: `展開後のサイズが大きすぎます（上限は${inMegabytes(MAX_UNPACKED_XLSX_BYTES)}）`,
+    en: `The workbook unpacks to more than the limit of ${inMegabytes(MAX_UNPACKED_XLSX_BYTES)}`,
+  });
+
+const tooManyCells = () =>
+  new FileFault({
+    ja: `セルが多すぎます（上限は${MAX_WORKBOOK_CELLS.toLocaleString('en')}個）。不要なシートを削除してください`,
+    en: `The workbook spans more than ${MAX_WORKBOOK_CELLS.toLocaleString('en')} cells. Remove the worksheets that are not needed`,
+  });
+
+const columnNumber = (letters: string) =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** The reader fills the whole rectangle up to the farthest cell, so that is what is counted. */
+function extentWatcher(onGrowth: (cells: number) => void) {
+  let [rows, columns, address] = [0, 1, ''];
+  return (qualifiedName: string, { r = '' }: Record<string, string>) => {
+    const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+    const before = rows * columns;
+    if (name === 'c') address = r;
+    else if (name === 'row') rows = Math.max(rows + 1, Number(r) || 0);
+    else if (name === 'v' || name === 'is') {
+      const [, letters = '', row] = /^([A-Z]*)(\d*)/.exec(address) ?? [];
+      checkPosition(Math.max(rows, Number(row)), columnNumber(letters));
+      columns = Math.max(columns, columnNumber(letters));
+    }
+    onGrowth(rows * columns - before);
+  };
+}
+
+/** The reader gives #REF! and its like as empty, which would clear a stored value. As text they are refused. */
+const errorsAsText = (xml: string) => xml.replaceAll(' t="e"', ' t="str"');
+
+/**
+ * Unpacks a workbook's XML within the limits, by its real size and not the one that it declares. The reader gets a
+ * copy of just what was checked.
+ */
+export async function vetWorkbook(bytes: Uint8Array): Promise<Buffer> {
+  const copy: Uint8Array[] = [];
+  const zip = new Zip((_error, piece) => copy.push(piece));
+  let [unpackedBytes, cells] = [0, 0];
+
+  const unzip = new Unzip((file) => {
+    const part = /\.(xml|rels)$/.test(file.name) ? new ZipPassThrough(file.name) : null;
+    if (!part) return;
+    zip.add(part);
+    const guard = xmlGuard(
+      extentWatcher((added) => {
+        if ((cells += added) > MAX_WORKBOOK_CELLS) throw tooManyCells();
+      }),
+    );
+    let unfinishedTag = '';
+    file.ondata = (error, piece, isLast) => {
+      if (error) throw error;
+      if ((unpackedBytes += piece.length) > MAX_UNPACKED_XLSX_BYTES) throw unpacksTooLarge();
+      const xml = unfinishedTag + Buffer.from(piece).toString('latin1');
+      const tagStart = xml.lastIndexOf('<');
+      const end = isLast || tagStart <= 0 ? xml.length : tagStart;
+      unfinishedTag = xml.slice(end);
+      guard.write(xml.slice(0, end));
+      part.push(Buffer.from(errorsAsText(xml.slice(0, end)), 'latin1'), isLast);
+    };
+    file.start();
+  });
+  unzip.register(UnzipInflate);
+  for await (const piece of inPieces(bytes)) unzip.push(piece);
+  unzip.push(new Uint8Array(), true);
+  zip.end();
+  return Buffer.concat(copy);
+}
