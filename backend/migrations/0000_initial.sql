@@ -466,6 +466,7 @@ CREATE INDEX "refresh_tokens_user_id_index" ON "refresh_tokens" USING btree ("us
 CREATE INDEX "refresh_tokens_authorization_code_id_index" ON "refresh_tokens" USING btree ("authorization_code_id");--> statement-breakpoint
 CREATE INDEX "catalogue_changes_revision_index" ON "catalogue_changes" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "race_distances_race_id_index" ON "race_distances" USING btree ("race_id");--> statement-breakpoint
+CREATE INDEX "races_castles" ON "races" USING btree ("race_date") WHERE is_castle_marathon or category = 'castle';--> statement-breakpoint
 CREATE UNIQUE INDEX "entries_user_id_idempotency_key_index" ON "entries" USING btree ("user_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "entries_roster_id_created_at_index" ON "entries" USING btree ("roster_id","created_at");--> statement-breakpoint
 CREATE INDEX "entries_payment_deadline_index" ON "entries" USING btree ("payment_deadline") WHERE status = 'pending_payment';--> statement-breakpoint
