@@ -232,9 +232,10 @@ describe('topics', () => {
 
     const race = await publishRace(context);
     const pick = dated('09', { kind: 'editors_pick', targetKind: 'race', targetId: race.id });
+    const pickOfNothing = dated('09', { kind: 'editors_pick', targetKind: 'race', targetId: 'gone' });
     const [older, ...newer] = [dated('06'), dated('07'), dated('08')];
     await publish(context, {
-      articles: [older, ...newer, pick, dated('09', { withdrawn: true }), dated('11')],
+      articles: [older, ...newer, pick, pickOfNothing, dated('09', { withdrawn: true }), dated('11')],
     });
     await setTopics({ news: true });
     const news = await schedule();

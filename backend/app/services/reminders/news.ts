@@ -1,9 +1,10 @@
-import { and, between, desc, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Reminder } from '@domain/schemas/member';
-import { DAY_MS, isoInstant } from '@domain/time';
+import { DAY_MS, epochMs } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
-import type { Runtime } from '../../db/runtime';
-import { articles } from '../../db/tables/catalogue';
+import { articleFilters, pickFilters } from '../catalogue/kinds/articles';
+import { setFilters } from '../search/columns';
+import { narrowed } from '../search/shelf';
+import type { Site } from '../site';
 
 const NEWS_LIFETIME_MS = 7 * DAY_MS;
 
@@ -12,20 +13,16 @@ const HEADINGS = {
   editors_pick: { ja: '編集部のおすすめ', en: "New editors' pick" },
 };
 
-/** An announcement of each article and pick of the last week, the newest first. */
-export async function recentNews({ db }: Runtime, language: Language, now: number): Promise<Reminder[]> {
-  const { id, kind, title, publishedAt, publishedUntil, targetKind, targetId } = articles;
-  const published = await db
-    .select({ id, kind, title, publishedAt, targetKind, targetId })
-    .from(articles)
-    .where(
-      and(
-        eq(articles.withdrawn, false),
-        between(publishedAt, isoInstant(now - NEWS_LIFETIME_MS), isoInstant(now)),
-        or(isNull(publishedUntil), gte(publishedUntil, isoInstant(now))),
-      ),
-    )
-    .orderBy(desc(publishedAt), id);
+/** An announcement of each article and pick of the last week that the feed shows, the newest first. */
+export async function recentNews({ catalogue }: Site, language: Language): Promise<Reminder[]> {
+  const published = await catalogue.read((scene) => {
+    const { articles, now } = scene;
+    const isRecent = articles.columns.between('from', now - NEWS_LIFETIME_MS);
+    return [articleFilters(scene), pickFilters(scene)]
+      .flatMap((filters) => [...narrowed(articles.listedSlots(), setFilters([isRecent, ...filters]))])
+      .map((slot) => articles.rowAt(slot));
+  });
+  published.sort((a, b) => epochMs(b.publishedAt) - epochMs(a.publishedAt) || a.id.localeCompare(b.id));
 
   return published.map((article) => ({
     id: `news:${article.id}`,

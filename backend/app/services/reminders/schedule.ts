@@ -43,7 +43,7 @@ export async function scheduleOf(site: Site, userId: string, language: Language)
     .flatMap((deadline) =>
       momentsOwed(deadline, delivered, now).map((moment) => toReminder(deadline, moment, language, now)),
     );
-  const news = topics.news ? (await recentNews(site, language, now)).slice(0, MAX_NEWS_AT_ONCE) : [];
+  const news = topics.news ? (await recentNews(site, language)).slice(0, MAX_NEWS_AT_ONCE) : [];
   return [...reminders, ...news.filter(({ id }) => !delivered.has(id))].sort(
     (a, b) => epochMs(a.fireAt) - epochMs(b.fireAt) || a.id.localeCompare(b.id),
   );
@@ -56,7 +56,7 @@ export async function acceptReport(
   { token, scheduled, delivered }: ReminderReport,
 ) {
   const now = site.clock.now();
-  const [deadlines, news] = await Promise.all([deadlinesOf(site, userId, now), recentNews(site, 'en', now)]);
+  const [deadlines, news] = await Promise.all([deadlinesOf(site, userId, now), recentNews(site, 'en')]);
   const ownIds = new Set([...deadlines.flatMap(momentsOf), ...news].map(({ id }) => id));
   const shownAt = [
     ...scheduled.map(({ id, fireAt }) => [id, epochMs(fireAt)] as const),

@@ -21,7 +21,7 @@ export async function chooseTopics(site: Site, userId: string, changes: Partial<
     const enabled = changes[key];
     return enabled === undefined ? [] : [{ userId, key, enabled }];
   });
-  const oldNews = changes.news ? await recentNews(site, 'en', now) : [];
+  const oldNews = changes.news ? await recentNews(site, 'en') : [];
 
   return site.db.transaction(async (tx) => {
     const before = await topicsOf(tx, userId);
