@@ -1,4 +1,5 @@
 import { bigserial, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { Bilingual } from '@domain/vocabulary';
 import { users } from './accounts';
 import { instant } from './columns';
 
@@ -26,7 +27,7 @@ export const editorChanges = pgTable('editor_changes', {
   section: text().notNull(),
   /** An id or a payment reference, and never a member's name. */
   subject: text().notNull(),
-  detail: text().notNull().default(''),
+  detail: jsonb().$type<Bilingual>().notNull(),
 });
 
 /** A file between its preview and its import. It is kept here since another server process may get the next request. */

@@ -36,17 +36,29 @@ function control({ name, value = '', hint, error, options, lines, input }: Field
   </select>`;
 }
 
+const notesOf = ({ name, error, hint }: Field) => [
+  error && html`<p class="fault" id="${name}-error">${error}</p>`,
+  hint && html`<p class="muted" id="${name}-hint">${hint}</p>`,
+];
+
 export const field = (spec: Field) =>
   html`<div class="field ${spec.lines ? 'long' : ''}">
     <label for="${spec.name}">${spec.label}</label>
-    ${control(spec)} ${spec.error && html`<p class="fault" id="${spec.name}-error">${spec.error}</p>`}
-    ${spec.hint && html`<p class="muted" id="${spec.name}-hint">${spec.hint}</p>`}
+    ${control(spec)} ${notesOf(spec)}
   </div>`;
 
-export const checkbox = (name: string, label: string, checked = false) =>
-  html`<label class="check"
-    ><input type="checkbox" value="true" ${attributes({ name, checked })} />${label}</label
-  >`;
+/** Ticked where its value is the one that it sends. */
+export function checkbox(spec: Field, sends: string) {
+  const box = control({
+    ...spec,
+    value: sends,
+    input: { ...spec.input, type: 'checkbox', checked: spec.value === sends },
+  });
+  return html`<div class="field"><label class="check">${box}${spec.label}</label>${notesOf(spec)}</div>`;
+}
+
+export const uploadForm = (action: string, ...content: Content[]) =>
+  html`<form method="post" enctype="multipart/form-data" action="${action}">${content}</form>`;
 
 export const hidden = (name: string, value: string) =>
   html`<input type="hidden" name="${name}" value="${value}" />`;

@@ -65,7 +65,8 @@ input, select, textarea {
   background: var(--card); color: inherit; font: inherit; font-size: 1rem;
 }
 [aria-invalid] { border: 2px solid var(--error); }
-.check { display: flex; align-items: center; gap: 10px; min-height: 44px; margin: 0 0 8px; }
+.field .check { display: flex; align-items: center; gap: 10px; min-height: 48px; margin: 0; font-size: inherit; }
+.grid .field .check { margin-top: 1.625rem; }
 .check input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--brand); }
 /* A streamed page appends its progress, so only what came last is shown. */
 .progress:not(:last-child) { display: none; }

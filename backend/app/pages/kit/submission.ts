@@ -1,4 +1,4 @@
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Bilingual } from '@domain/vocabulary';
 import { Refusal } from '../../core/refusal';
@@ -15,8 +15,10 @@ export interface FormState {
 
 export const EMPTY_FORM: FormState = { values: {}, errors: {} };
 
-/** The body of any form, before its own rules are applied. */
-const formBody = z.record(z.string(), z.string());
+const formBody = z.record(z.string(), z.string().catch('')).catch({});
+
+/** What was posted, before any rule is applied. */
+export const typedValues = ({ body }: FastifyRequest) => formBody.parse(body);
 
 /** The part of a `Field` that comes from the form's state. */
 export const stateOf = ({ values, errors }: FormState, name: string) => ({
@@ -37,8 +39,8 @@ interface Submission<Input> {
 
 /** Acts on a posted form. A refused one is shown again with its input, and each error by its field. */
 export async function submit<Input>(reply: FastifyReply, { schema, faults, act, show }: Submission<Input>) {
-  const { body, language } = reply.request;
-  const values = formBody.catch({}).parse(body);
+  const { language } = reply.request;
+  const values = typedValues(reply.request);
   const parsed = schema.safeParse(values);
   if (!parsed.success) {
     const names = parsed.error.issues.map(({ path }) => path[0] as keyof Input);

@@ -1,18 +1,26 @@
 import { desc, lt } from 'drizzle-orm';
 import { isoInstant } from '@domain/time';
+import type { Bilingual } from '@domain/vocabulary';
 import { editorChanges } from '../../db/tables/office';
 import type { Site } from '../site';
 
 export type LoggedChange = typeof editorChanges.$inferSelect;
-export type Change = Pick<LoggedChange, 'action' | 'section' | 'subject'> & { detail?: string };
+export type Change = Pick<LoggedChange, 'action' | 'section' | 'subject'> & { detail?: Bilingual | string };
 
 export async function logChange(
   { db, clock, portal }: Site,
   editorId: string,
-  change: Change,
+  { detail = '', ...change }: Change,
 ): Promise<void> {
   const { email } = await portal.accounts.readAccount(editorId);
-  await db.insert(editorChanges).values({ ...change, editorEmail: email, madeAt: isoInstant(clock.now()) });
+  await db
+    .insert(editorChanges)
+    .values({
+      ...change,
+      detail: typeof detail === 'string' ? { ja: detail, en: detail } : detail,
+      editorEmail: email,
+      madeAt: isoInstant(clock.now()),
+    });
 }
 
 /** The newest first. */

@@ -1,0 +1,95 @@
+import { textUpTo } from '@domain/schemas/common';
+import type { Routes } from '../../http/routes';
+import { findListings } from '../../imports/editing';
+import type { Cells, Column } from '../../imports/kinds/column';
+import { LISTING_KINDS, listingOf, type ListingKindName } from '../../imports/kinds/kinds';
+import { grouped } from '../kit/format';
+import { searchForm } from '../kit/forms';
+import { html } from '../kit/html';
+import { sayIn, type Say } from '../kit/language';
+import { link, linkButton, notice, row, table, tag } from '../kit/parts';
+import { forEditors } from '../kit/servePages';
+import { ENTRANTS } from './entrants';
+import { nextPageLink, officePath, pageQuery, sectionName, sendOfficePage } from './frame';
+import { ACTIONS, takesEntries, WITHDRAWN } from './listingActions';
+import { IMPORT_AND_EXPORT } from './sheets';
+
+/** A list shows those of these that its kind has. */
+const LISTED_KEYS = [
+  'raceDate',
+  'startDate',
+  'prefectureCode',
+  'kind',
+  'targetKind',
+  'position',
+  'publishedAt',
+  'entryClosesAt',
+  'featured',
+  'disruption',
+  'id',
+];
+
+const WORDS = {
+  keyword: { ja: '名前・IDで検索', en: 'Name or ID' },
+  search: { ja: '検索', en: 'Search' },
+  nothingYet: {
+    ja: 'まだ登録がありません。新規作成するか、ファイルを取り込んでください。',
+    en: 'Nothing is here yet. Make a new one, or upload a file.',
+  },
+  noMatch: { ja: '見つかりませんでした。', en: 'No matches.' },
+};
+
+function cellText(say: Say, { key, cell }: Column, cells: Cells) {
+  const chosen = cell.options?.find(({ value }) => value === cells[key]);
+  return chosen ? say(chosen.label) : cells[key];
+}
+
+type Found = Awaited<ReturnType<typeof findListings>>;
+
+function listingTable(say: Say, kind: ListingKindName, { items }: Found) {
+  const { columns, nameKey } = listingOf(kind);
+  const [nameColumn, ...others] = [nameKey, ...LISTED_KEYS].flatMap((listed) =>
+    columns.filter(({ key }) => key === listed),
+  );
+  const headings = [nameColumn, ...others, takesEntries(kind) && ENTRANTS].flatMap((words) =>
+    words ? say(words) : [],
+  );
+  const rows = items.map(({ id, name, cells }) => [
+    html`${link(officePath(`${kind}/edit`, { id }), name)} ${cells.withdrawn && tag(say(WITHDRAWN), 'error')}`,
+    ...others.map((column) => cellText(say, column, cells)),
+    ...(takesEntries(kind) ? [link(officePath(`${kind}/entrants`, { id }), say(ENTRANTS))] : []),
+  ]);
+  return table(sectionName(say, kind), headings, rows);
+}
+
+export const listPages: Routes = async (server, { site }) => {
+  const querystring = pageQuery.extend({ q: textUpTo(200).default('') });
+
+  for (const kind of LISTING_KINDS) {
+    server.get(
+      `/${kind}`,
+      { config: forEditors, schema: { querystring } },
+      async ({ query, language }, reply) => {
+        const say = sayIn(language);
+        const { q, page } = query;
+        const found = await findListings(site, kind, query);
+        const total = grouped(found.total);
+        const count = say({
+          ja: `${total}件（${page} / ${found.pageCount}ページ）`,
+          en: `${total} in all (page ${page} of ${found.pageCount})`,
+        });
+        return sendOfficePage(reply, kind, [
+          row(
+            linkButton(officePath(`${kind}/new`), say(ACTIONS.create)),
+            linkButton(officePath(`${kind}/sheets`), say(IMPORT_AND_EXPORT), 'quiet'),
+          ),
+          searchForm({ name: 'q', label: say(WORDS.keyword), value: q }, say(WORDS.search)),
+          found.items.length > 0
+            ? [html`<p class="muted">${count}</p>`, listingTable(say, kind, found)]
+            : notice(say(q || page > 1 ? WORDS.noMatch : WORDS.nothingYet)),
+          page < found.pageCount && nextPageLink(say, officePath(kind, { q, page: page + 1 })),
+        ]);
+      },
+    );
+  }
+};
