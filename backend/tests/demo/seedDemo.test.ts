@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { accessTokens, users } from '@backend/db/tables/accounts';
+import { races as raceTable } from '@backend/db/tables/catalogue';
 import { seedDemo } from '@backend/demo/seedDemo';
 import { digest } from '@backend/portal/accounts/tokens';
 import { MINUTE_MS } from '@domain/time';
@@ -46,8 +47,7 @@ beforeAll(async () => {
   const { site } = context;
   await site.db.insert(users).values({ id: 'in-the-way', name: 'x', email: 'editor@example.com' });
   const failure = await seedDemo(site).catch((error) => error.code);
-  await site.catalogue.refresh();
-  afterInterruption = { failure, races: (await get('/races')).items };
+  afterInterruption = { failure, races: await site.db.select().from(raceTable) };
   await site.db.delete(users);
   signIns = await seedDemo(site);
 });
@@ -123,13 +123,17 @@ describe('the catalogue', () => {
       '/courses?q=豊洲駅&lit=true&shape=loop&facility=showers&distanceMin=4&distanceMax=6',
     );
     expect(items[0]).toMatchObject({ id: 'sample-canal-loop', hasGpx: true, isSample: true });
+    expect(await get('/courses/sample-canal-loop/track.gpx')).toContain('<trkpt');
   });
 
   test('fills every section of the feed, with a pick of each kind', async () => {
     const { openingSoon, closingSoon, picks } = await get('/feed');
     expect(Math.min(openingSoon.length, closingSoon.length)).toBeGreaterThanOrEqual(5);
     for (const kind of vocabulary.PICK_TARGETS) expect(picks.some((pick) => pick[kind])).toBe(true);
-    expect(await everything('/articles')).toHaveLength(12);
+    const articles = await everything('/articles');
+    expect(articles).toHaveLength(12);
+    const page = await context.server.inject(new URL(articles[0].url).pathname);
+    expect(page.body).toContain('要項で確かめること');
   });
 
   test('has a team in every prefecture', async () => {
