@@ -2,16 +2,17 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { parse, serialize } from 'hono/utils/cookie';
 import { LANGUAGES, type Bilingual, type Language } from '@domain/vocabulary';
 import { preferredLanguage } from '../../http/language';
+import { sentQuery } from './address';
 
 const COOKIE = 'language';
 const A_YEAR_SEC = 365 * 24 * 3600;
 
-const asLanguage = (tag: unknown) => LANGUAGES.find((language) => String(tag).startsWith(language));
+const asLanguage = (tag?: string | null) => LANGUAGES.find((language) => tag?.startsWith(language));
 
 /** `lang` comes from the switch and the app's links, `ui_locales` from the app's sign-in request. */
-function languageInAddress({ query }: FastifyRequest): Language | undefined {
-  const { lang, ui_locales } = query as Record<string, unknown>;
-  return asLanguage(lang) ?? asLanguage(ui_locales);
+function languageInAddress(request: FastifyRequest): Language | undefined {
+  const query = sentQuery(request);
+  return asLanguage(query.get('lang')) ?? asLanguage(query.get('ui_locales'));
 }
 
 /** Makes `request.language` follow the address, then the last choice, then the browser. */

@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { sentQuery } from './address';
 import { html, type Content } from './html';
 import { notice } from './parts';
 import { STYLES } from './styles';
@@ -19,9 +20,9 @@ const BROKEN_OFF = {
   en: 'Something went wrong on our side, and this did not finish.',
 };
 
-function languageSwitch({ language, url }: FastifyRequest) {
-  const [other, name] = language === 'ja' ? ['en', 'English'] : ['ja', '日本語'];
-  const query = new URLSearchParams(url.split('?')[1]);
+function languageSwitch(request: FastifyRequest) {
+  const [other, name] = request.language === 'ja' ? ['en', 'English'] : ['ja', '日本語'];
+  const query = sentQuery(request);
   query.set('lang', other);
   return html`<a href="?${query.toString()}" lang="${other}" hreflang="${other}">${name}</a>`;
 }

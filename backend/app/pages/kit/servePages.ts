@@ -1,16 +1,42 @@
 import formBody from '@fastify/formbody';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { notFound } from '../../core/refusal';
 import { refuse } from '../../http/refusals';
+import { forGuests } from '../../http/routes';
 import type { Site } from '../../services/site';
 import { refuseForgedPosts } from './forgery';
 import { followLanguageChoice, sayIn } from './language';
 import { sendPage } from './page';
-import { notice } from './parts';
+import { linkButton, notice } from './parts';
 
 export const SIGN_IN_PAGE = '/portal/sign-in';
+export const SIGN_IN_LABEL = { ja: 'ログイン', en: 'Sign in' };
 
 export const forVisitors = { access: 'visitor' } as const;
 export const forEditors = { access: 'editor' } as const;
+
+const signInThen = (next: string) => `${SIGN_IN_PAGE}?${new URLSearchParams({ next })}`;
+
+function showRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, messages } = refuse(error, request, reply);
+  const isPost = request.method === 'POST';
+  if (status === 401 && !isPost) return reply.redirect(signInThen(request.url), 303);
+
+  const say = sayIn(request.language);
+  const cameFrom = request.headers.referer?.match(/^https?:\/\/[^/]+(\/(?:portal|office)\/.*)/)?.[1];
+  const wayOut =
+    status === 401
+      ? linkButton(signInThen(cameFrom ?? ''), say(SIGN_IN_LABEL))
+      : cameFrom && linkButton(cameFrom, say({ ja: '戻る', en: 'Back' }));
+  return sendPage(reply, {
+    title: say(
+      isPost
+        ? { ja: '完了できませんでした', en: 'That did not work' }
+        : { ja: 'ページを表示できません', en: 'This page cannot be shown' },
+    ),
+    body: [notice(say(messages), 'error'), wayOut],
+  });
+}
 
 /** Sets up a group of pages: form posts, the choice of language, and refusals shown as pages. */
 export async function servePages(server: FastifyInstance, { settings }: Site): Promise<void> {
@@ -18,15 +44,8 @@ export async function servePages(server: FastifyInstance, { settings }: Site): P
   followLanguageChoice(server);
   refuseForgedPosts(server, settings.publicUrl);
 
-  server.setErrorHandler((error: FastifyError, request, reply) => {
-    const { status, messages } = refuse(error, request, reply);
-    if (status === 401 && request.method === 'GET') {
-      return reply.redirect(`${SIGN_IN_PAGE}?${new URLSearchParams({ next: request.url })}`, 303);
-    }
-    const say = sayIn(request.language);
-    return sendPage(reply, {
-      title: say({ ja: 'ページを表示できません', en: 'This page cannot be shown' }),
-      body: notice(say(messages), 'error'),
-    });
+  server.setErrorHandler(showRefusal);
+  server.get('/*', { config: forGuests }, () => {
+    throw notFound();
   });
 }

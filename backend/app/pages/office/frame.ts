@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Bilingual } from '@domain/vocabulary';
 import { SHEET_KINDS, sheetOf } from '../../imports/kinds/kinds';
 import { SHEET_MEDIA_TYPES, type SheetFormat } from '../../imports/sheets/writeSheet';
+import { sentQuery } from '../kit/address';
 import { attributes, html, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { sendPage } from '../kit/page';
@@ -54,21 +55,19 @@ export function frameOf(say: Say, section: Section, title?: string) {
 export const sectionName = (say: Say, section: string) =>
   say(SECTIONS[section] ?? { ja: section, en: section });
 
-const DONE = {
-  saved: { ja: '保存しました。', en: 'Saved.' },
-  deleted: { ja: '削除しました。', en: 'Deleted.' },
-};
-
 /** A redirect after a change adds `done`, and the page that it leads to says so. */
-const doneQuery = z.object({ done: z.enum(['saved', 'deleted']) });
+const DONE = new Map([
+  ['saved', { ja: '保存しました。', en: 'Saved.' }],
+  ['deleted', { ja: '削除しました。', en: 'Deleted.' }],
+]);
 
 export function sendOfficePage(reply: FastifyReply, section: Section, body: Content, title?: string) {
-  const { language, query, method } = reply.request;
+  const { language, method } = reply.request;
   const say = sayIn(language);
-  const done = method === 'GET' && doneQuery.safeParse(query).data?.done;
+  const done = method === 'GET' && DONE.get(sentQuery(reply.request).get('done') ?? '');
   return sendPage(reply, {
     ...frameOf(say, section, title),
-    body: [done && notice(say(DONE[done]), 'success'), body],
+    body: [done && notice(say(done), 'success'), body],
   });
 }
 

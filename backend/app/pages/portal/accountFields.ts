@@ -8,8 +8,6 @@ import { stateOf, type FormState } from '../kit/submission';
 /** Stops a flood from one network address. It is far above what a mobile carrier's members send together. */
 export const forCrowds = { access: 'guest', rateLimit: { max: 600 } } as const;
 
-export const SIGN_IN_LABEL = { ja: 'ログイン', en: 'Sign in' };
-
 export const FAULTS = {
   name: {
     ja: `お名前を${MAX_NAME_LENGTH}文字以内で入力してください`,

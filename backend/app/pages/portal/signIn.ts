@@ -7,17 +7,9 @@ import { html } from '../kit/html';
 import { sayIn } from '../kit/language';
 import { sendPage } from '../kit/page';
 import { button } from '../kit/parts';
-import { SIGN_IN_PAGE } from '../kit/servePages';
+import { SIGN_IN_LABEL, SIGN_IN_PAGE } from '../kit/servePages';
 import { EMPTY_FORM, refusalNotice, submit, type FormState } from '../kit/submission';
-import {
-  emailField,
-  FAULTS,
-  forCrowds,
-  linkList,
-  nameField,
-  passwordField,
-  SIGN_IN_LABEL,
-} from './accountFields';
+import { emailField, FAULTS, forCrowds, linkList, nameField, passwordField } from './accountFields';
 import { ACCOUNT_PAGE, destinationOf, sameWayTo } from './destination';
 
 const signInSchema = z.object({ email: accountEmailSchema, password: passwordSchema });

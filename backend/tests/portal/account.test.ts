@@ -1,0 +1,149 @@
+import { afterEach, describe, expect, test } from 'vitest';
+import { saveResults } from '@backend/portal/results';
+import { aDistance, aRace, publish } from '../listings';
+import { enter } from '../office/editor';
+import { siteUnderTest, TEST_NOW } from '../testSite';
+import { aNewcomer, theApp } from './app';
+import { newBrowser, signedInBrowser } from './browser';
+import { inbox } from './inbox';
+
+const context = siteUnderTest();
+const app = theApp(context);
+const { linkFor, mailsTo } = inbox();
+afterEach(() => context.clock.freeze(TEST_NOW));
+
+const accountOf = async (as) => (await context.api('GET /me', { as })).body;
+const canSignIn = async (member) =>
+  (await newBrowser(context).post('/portal/sign-in', member)).status === 303;
+
+describe('verifying an address', () => {
+  test("the link's button verifies it, once, and brings in the results that were waiting", async () => {
+    const [member, race] = [aNewcomer(), aRace({ raceDate: '2026-03-01' })];
+    await publish(context, { races: [race] });
+    const as = await app.signUp(member);
+    await saveResults(context.site.db, [
+      { email: member.email, raceId: race.id, distanceKm: 42.195, finished: true },
+    ]);
+    const records = async () => (await context.api('GET /me/records', { as })).body.items;
+
+    const [link, browser] = [await linkFor(member.email, 'verify'), newBrowser(context)];
+    await browser.get(link);
+    expect((await accountOf(as)).emailVerified).toBe(false);
+    expect(await records()).toEqual([]);
+
+    expect((await browser.post(link)).text).toContain('Your address is verified.');
+    expect((await accountOf(as)).emailVerified).toBe(true);
+    expect(await records()).toHaveLength(1);
+    expect((await browser.get(link)).status).toBe(410);
+  });
+
+  test('the mail is sent again in the language asked for, five times an hour at most', async () => {
+    const member = aNewcomer();
+    const as = await app.signUp(member);
+    await linkFor(member.email, 'verify');
+    const resend = () =>
+      context.api('POST /me/verification-mail', { as, headers: { 'accept-language': 'ja' } });
+    for (let sent = 1; sent < 5; sent += 1) expect((await resend()).status).toBe(204);
+    expect(mailsTo(member.email).at(-1)).toContain('メールアドレスの確認');
+
+    expect(await resend()).toMatchObject({ status: 429, headers: { 'retry-after': '3600' } });
+    context.clock.freeze('2026-05-01T11:00:00+09:00');
+    expect((await resend()).status).toBe(204);
+  });
+});
+
+describe('resetting a password', () => {
+  async function resetLink(email: string) {
+    await newBrowser(context).post('/portal/forgot-password', { email });
+    return linkFor(email, 'set-password');
+  }
+
+  test('it ends every session, token, code and link from before', async () => {
+    const member = aNewcomer();
+    const tokens = await app.signUp(member);
+    const [oldBrowser, unusedCode] = [
+      await signedInBrowser(context, member),
+      await app.returnAddress(member),
+    ];
+    const [earlierLink, link] = [await resetLink(member.email), await resetLink(member.email)];
+
+    const browser = newBrowser(context);
+    expect((await browser.post(link, { password: 'short' })).status).toBe(400);
+    const { location } = await browser.post(link, { password: 'a new password' });
+    expect((await browser.get(location)).text).toContain('Your password is set.');
+
+    expect(await app.isSignedIn(tokens)).toBe(false);
+    expect((await app.refresh(tokens)).error).toBe('invalid_grant');
+    expect((await app.exchange(unusedCode)).status).toBe(400);
+    expect((await oldBrowser.get('/portal/account')).status).toBe(303);
+    for (const spent of [earlierLink, link]) {
+      expect((await browser.post(spent, { password: 'yet another one' })).status).toBe(410);
+    }
+    expect(await canSignIn(member)).toBe(false);
+    expect(await canSignIn({ ...member, password: 'a new password' })).toBe(true);
+  });
+
+  test('its link lasts an hour, and a verification link does not do its job', async () => {
+    const member = aNewcomer();
+    await app.signUp(member);
+    const misused = (await linkFor(member.email, 'verify')).replace('verify', 'set-password');
+    expect((await newBrowser(context).post(misused, { password: 'a new password' })).status).toBe(410);
+
+    const link = await resetLink(member.email);
+    context.clock.freeze('2026-05-01T11:00:00+09:00');
+    expect((await newBrowser(context).get(link)).status).toBe(410);
+  });
+
+  test('an unknown address gets the same page and no mail', async () => {
+    const ask = async (email: string) =>
+      (await newBrowser(context).post('/portal/forgot-password', { email })).html;
+    expect(await ask('nobody@example.com')).toBe(await ask((await context.member()).email));
+    expect(mailsTo('nobody@example.com')).toEqual([]);
+  });
+});
+
+describe('appointing an editor', () => {
+  test('whoever signed up with the address unverified loses every way in', async () => {
+    const squatter = aNewcomer();
+    const tokens = await app.signUp(squatter);
+    const theirBrowser = await signedInBrowser(context, squatter);
+    const link = await context.site.portal.accounts.appointEditor(squatter.email);
+
+    expect(await canSignIn(squatter)).toBe(false);
+    expect(await app.isSignedIn(tokens)).toBe(false);
+    expect((await app.refresh(tokens)).error).toBe('invalid_grant');
+
+    const editor = newBrowser(context);
+    expect((await editor.post(link, { password: 'the real editor' })).location).toBe('/office');
+    expect((await editor.get('/office/races')).status).toBe(200);
+    expect((await theirBrowser.get('/office/races')).status).toBe(303);
+  });
+
+  test('a verified member keeps their password', async () => {
+    const member = await context.member();
+    await context.site.portal.accounts.appointEditor(member.email);
+    expect((await (await signedInBrowser(context, member)).get('/office/races')).status).toBe(200);
+  });
+
+  test('signing up cannot ask for the role', async () => {
+    const browser = newBrowser(context);
+    await browser.post('/portal/sign-up', { ...aNewcomer(), isEditor: 'true', emailVerified: 'true' });
+    expect((await browser.get('/office/races')).status).toBe(403);
+    expect((await browser.get('/portal/account')).text).toContain('not verified yet');
+  });
+});
+
+test('deleting an account frees its place and its address, and ends its tokens', async () => {
+  const [member, race] = [aNewcomer(), aRace({ distances: [aDistance({ capacity: 1 })] })];
+  await publish(context, { races: [race] });
+  const as = await app.signUp(member);
+  await enter(context, race, as);
+  await context.api('PUT /me/clips', { as, body: { raceId: race.id } });
+  expect((await enter(context, race)).entry.code).toBe('full');
+
+  expect((await context.api('DELETE /me', { as })).status).toBe(204);
+  expect(await app.isSignedIn(as)).toBe(false);
+  expect((await app.refresh(as)).error).toBe('invalid_grant');
+  expect((await enter(context, race)).entry.status).toBe('pending_payment');
+  expect((await context.api('GET /me/entries', { as: await app.signUp(member) })).body.items).toEqual([]);
+});
