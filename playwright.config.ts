@@ -3,7 +3,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 function chromiumPath(): string {
-  const candidates = (process.env.PATH ?? '')
+  const candidates = String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => path.join(folder, name)));
   const found = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));

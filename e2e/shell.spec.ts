@@ -50,3 +50,14 @@ test('says when the browser is offline', async ({ page, context }) => {
   await context.setOffline(false);
   await expect(page.getByText("You're offline")).toBeHidden();
 });
+
+test('a second tab follows the first when the member changes', async ({ page, context, standin }) => {
+  const second = await context.newPage();
+  await second.goto('/my/entries');
+  await expect(second.getByRole('button', PROMPT)).toBeVisible();
+
+  await page.goto('/sign-in');
+  await signIn(page, await standin.newMember());
+  await expect(second.getByRole('button', PROMPT)).toHaveCount(0);
+  await expect(second.getByRole('heading', { name: 'Upcoming entries' })).toBeVisible();
+});

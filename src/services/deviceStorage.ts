@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 /** Raise this when stored data changes shape, and convert the older keys in `load`. */
 const FORMAT_PREFIX = 'v1/';
@@ -67,4 +68,13 @@ export const writeStored = (key: StorageKey, value: unknown) =>
 
 export function eraseMemberStorage(): void {
   for (const key of [...rows.keys()]) if (key.startsWith('member/')) void deviceStorage.removeItem(key);
+}
+
+/** Calls back with what another tab of the browser has stored under a key. Returns the way to stop. */
+export function onStoredByOtherTab(key: StorageKey, listener: (value: unknown) => void): () => void {
+  if (Platform.OS !== 'web') return () => undefined;
+  const handle = (event: StorageEvent) =>
+    event.key === FORMAT_PREFIX + key && listener(parseJson(event.newValue));
+  addEventListener('storage', handle);
+  return () => removeEventListener('storage', handle);
 }

@@ -51,13 +51,11 @@ export async function askBackend(path: string, request: HttpRequest): Promise<st
 
   const { response, text } = await Promise.race([deadline, exchange(path, request, abort.signal)])
     .catch((error: unknown) => {
-      if (error instanceof CallError) throw error;
-      noteReachable(false);
-      throw new CallError('offline');
+      throw error instanceof CallError ? error : new CallError('offline');
     })
     .finally(() => clearTimeout(timer));
 
-  noteReachable(true);
+  noteReachable();
   if (!response.ok) throw refusalOf(response, text);
   return text;
 }

@@ -5,16 +5,17 @@ import { BACKEND_ORIGIN } from '@/config/backend';
 /** A hint for the offline bar and for retrying. It can be wrong, so no request waits for it. */
 export const network = createStore(() => ({ isOnline: true }));
 
-/** What a request has just found out outranks the last hint. */
-export function noteReachable(isOnline: boolean): void {
+function setOnline(isOnline: boolean): void {
   if (network.getState().isOnline !== isOnline) network.setState({ isOnline });
 }
+
+/** A reply proves the hint wrong. A failure proves nothing, and heeding it would make each retry a "reconnect". */
+export const noteReachable = () => setOnline(true);
 
 export const onReconnect = (listener: () => void): (() => void) =>
   network.subscribe(({ isOnline }) => isOnline && listener());
 
 export function watchNetwork(): () => void {
-  noteReachable(true);
   // Left alone, NetInfo probes a host of Google's.
   NetInfo.configure({
     reachabilityUrl: `${BACKEND_ORIGIN}/healthz`,
@@ -22,6 +23,6 @@ export function watchNetwork(): () => void {
     shouldFetchWiFiSSID: false,
   });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    noteReachable(isConnected !== false && isInternetReachable !== false),
+    setOnline(isConnected !== false && isInternetReachable !== false),
   );
 }

@@ -1,6 +1,7 @@
 import type { Account } from '@domain/schemas/account';
 import { tagCrashReports } from '@/services/crashReports';
 import { discardCredentials, keepTokens, resumeCredentials } from '@/services/credentials';
+import { onStoredByOtherTab } from '@/services/deviceStorage';
 import type { Tokens } from '@/services/keychain';
 import { queryClient } from '@/services/queryCache';
 import { clearMemberStores, defineStore } from './defineStore';
@@ -14,7 +15,9 @@ interface Session {
   isExpired: boolean;
 }
 
-export const useSession = defineStore<Session>({ member: null, isExpired: false }, 'member/session');
+const SESSION_KEY = 'member/session';
+
+export const useSession = defineStore<Session>({ member: null, isExpired: false }, SESSION_KEY);
 
 export const useMember = (): Identity | null => useSession(({ member }) => member);
 
@@ -23,6 +26,12 @@ export function resumeSession(): void {
   resumeCredentials(memberId);
   tagCrashReports(memberId);
 }
+
+/** A tab left open would otherwise go on showing, and storing, the data of a member who has signed out. */
+export const followOtherTabs = () =>
+  onStoredByOtherTab(SESSION_KEY, (stored) => {
+    if ((stored as Session | undefined)?.member?.id !== useSession.getState().member?.id) location.reload();
+  });
 
 function forgetMember(): void {
   queryClient.removeQueries({ queryKey: ['member'] });

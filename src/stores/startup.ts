@@ -10,7 +10,7 @@ import { restoreClockOffset } from '@/services/serverClock';
 import { restoreQueries } from '@/services/storedQueries';
 import { restoreStores } from './defineStore';
 import { preferredLanguage, usePreferences } from './preferences';
-import { resumeSession } from './session';
+import { followOtherTabs, resumeSession } from './session';
 
 type Stop = () => void;
 
@@ -36,6 +36,7 @@ async function start(): Promise<Stop[]> {
   return [
     stopStoringQueries,
     followLanguage(),
+    followOtherTabs(),
     watchNetwork(),
     onReconnect(sendRevocations),
     onForeground(sendRevocations),

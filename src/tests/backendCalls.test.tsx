@@ -2,6 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { callApi } from '@/services/api';
 import { apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
+import { saveFile } from '@/services/saveFile';
 import { serverNow } from '@/services/serverClock';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { currentPath, device, goOffline, launchApp, pause, standin, TEST_START } from './support/app';
@@ -26,12 +27,13 @@ test('a call times out after 15 seconds, also while reading the body', async () 
   await launchApp();
   const neverEnding = { ok: true, headers: new Headers(), text: () => new Promise(() => undefined) };
   jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(neverEnding);
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   let kind;
   getRace().catch((error) => (kind = error.kind));
   await jest.advanceTimersByTimeAsync(14_999);
   expect(kind).toBeUndefined();
   await jest.advanceTimersByTimeAsync(1);
+  jest.useRealTimers();
   expect(kind).toBe('timeout');
 });
 
@@ -83,10 +85,9 @@ test.each([
   '[1]',
   '{"timestamp":1,"buster":"","clientState":{"queries":[7]},"homeRegions":3}',
 ])('the app starts with %s in every stored row', async (damage) => {
-  jest
-    .spyOn(console, 'error')
-    .mockImplementationOnce(() => undefined)
-    .mockImplementationOnce(() => undefined);
+  const silenced = (['error', 'warn'] as const).map((level) =>
+    jest.spyOn(console, level).mockImplementation(),
+  );
   const rows = [
     'device/queries',
     'member/queries',
@@ -97,6 +98,7 @@ test.each([
   for (const row of rows) device.storage.set(`v1/${row}`, damage);
   await launchApp();
   expect(currentPath()).toBe('/');
+  silenced.forEach((spy) => spy.mockRestore());
   expect(usePreferences.getState().homeRegions).toEqual([]);
   expect(await getRace()).toMatchObject({ id: 'race-open' });
 });
@@ -120,4 +122,12 @@ test('a failed call is reported by its pattern, status and user id alone, and on
   await launchApp();
   await getRace().catch(() => undefined);
   expect(device.crashReports).toContainEqual({ message: 'GET /races/{id} 500', userId: member.id });
+});
+
+test('a file from the backend is offered under a safe name', async () => {
+  await launchApp();
+  await saveFile('/races/{id}/calendar.ics', RACE, { title: '../みなと 10/K', type: 'ics' });
+  expect(device.sharedFiles).toEqual([
+    { name: '-みなと-10-K.ics', text: expect.stringContaining('BEGIN:VCALENDAR') },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { callApi } from '@/services/api';
 import { apiKey, apiQuery } from '@/services/apiQueries';
-import { openScreen } from '@/services/navigation';
+import { goBack, openScreen } from '@/services/navigation';
 import { queryClient } from '@/services/queryCache';
 import { defineStore } from '@/stores/defineStore';
 import { signOut, useSession } from '@/stores/session';
@@ -162,4 +162,13 @@ test('a new install does not inherit the keychain of the last', async () => {
   await launchApp();
   expect(memberId()).toBeUndefined();
   expect(device.keychain.size).toBe(0);
+});
+
+test('an intent may open a screen, which then leads back to where the guest was', async () => {
+  await launchApp({ link: '/races/race-open' });
+  await act(async () => asMember(() => openScreen('EntryForm', { raceId: 'race-open' })));
+  await signIn(await standin.newMember());
+  await expectPath('/races/race-open/enter');
+  await act(async () => goBack());
+  expect(currentPath()).toBe('/races/race-open');
 });
