@@ -8,14 +8,14 @@ import { setPreferences, usePreferences } from '@/stores/preferences';
 import { currentPath, device, goOffline, launchApp, pause, standin, TEST_START } from './support/app';
 import { deviceEvents } from './support/device';
 
-const RACE = { params: { id: 'race-open' } };
-const getRace = () => callApi('GET', '/races/{id}', RACE);
-const keptRace = () => apiQuery<{ id: string }>('/races/{id}', { ...RACE, keep: 'recent' });
+const TEAM = { params: { id: 'team-tokyo' } };
+const getTeam = () => callApi('GET', '/teams/{id}', TEAM);
+const keptTeam = () => apiQuery<{ id: string }>('/teams/{id}', { ...TEAM, keep: 'recent' });
 
 test("a refusal carries the backend's code and its message in the chosen language", async () => {
   await launchApp();
   await act(async () => setPreferences({ language: 'ja' }));
-  await expect(callApi('GET', '/races/{id}', { params: { id: 'none/?' } })).rejects.toMatchObject({
+  await expect(callApi('GET', '/teams/{id}', { params: { id: 'none/?' } })).rejects.toMatchObject({
     kind: 'refusal',
     status: 404,
     code: 'not_found',
@@ -26,40 +26,41 @@ test("a refusal carries the backend's code and its message in the chosen languag
 test('a call times out after 15 seconds, also while reading the body', async () => {
   await launchApp();
   const neverEnding = { ok: true, headers: new Headers(), text: () => new Promise(() => undefined) };
-  jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(neverEnding);
+  const stalled = jest.spyOn(globalThis, 'fetch').mockResolvedValue(neverEnding);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
   let kind;
-  getRace().catch((error) => (kind = error.kind));
+  getTeam().catch((error) => (kind = error.kind));
   await jest.advanceTimersByTimeAsync(14_999);
   expect(kind).toBeUndefined();
   await jest.advanceTimersByTimeAsync(1);
   jest.useRealTimers();
+  stalled.mockRestore();
   expect(kind).toBe('timeout');
 });
 
 test('a request goes out although NetInfo says offline', async () => {
   await launchApp();
   await act(async () => deviceEvents.connection.emit({ isConnected: false }));
-  expect(await queryClient.fetchQuery(keptRace())).toMatchObject({ id: 'race-open' });
+  expect(await queryClient.fetchQuery(keptTeam())).toMatchObject({ id: 'team-tokyo' });
 });
 
 test('a query turned away with Retry-After comes back by itself', async () => {
   await launchApp();
-  await standin.fault({ route: 'GET /races/{id}', status: 429, retryAfterSec: 1 });
-  expect(await queryClient.fetchQuery(keptRace())).toMatchObject({ id: 'race-open' });
+  await standin.fault({ route: 'GET /teams/{id}', status: 429, retryAfterSec: 1 });
+  expect(await queryClient.fetchQuery(keptTeam())).toMatchObject({ id: 'team-tokyo' });
 });
 
 test("kept replies and the server's time outlast a failed refresh and an offline restart", async () => {
   await launchApp();
-  const unkept = apiQuery('/races/{id}', { params: { id: 'race-cheap' } });
-  await Promise.all([queryClient.fetchQuery(keptRace()), queryClient.fetchQuery(unkept)]);
+  const unkept = apiQuery('/teams/{id}', { params: { id: 'team-osaka' } });
+  await Promise.all([queryClient.fetchQuery(keptTeam()), queryClient.fetchQuery(unkept)]);
   await goOffline();
-  await expect(queryClient.fetchQuery({ ...keptRace(), staleTime: 0 })).rejects.toMatchObject({
+  await expect(queryClient.fetchQuery({ ...keptTeam(), staleTime: 0 })).rejects.toMatchObject({
     kind: 'offline',
   });
 
   await launchApp();
-  expect(queryClient.getQueryData(keptRace().queryKey)).toMatchObject({ id: 'race-open' });
+  expect(queryClient.getQueryData(keptTeam().queryKey)).toMatchObject({ id: 'team-tokyo' });
   expect(queryClient.getQueryData(unkept.queryKey)).toBeUndefined();
   expect(new Date(serverNow()).toISOString().slice(0, 13)).toBe(TEST_START.slice(0, 13));
 });
@@ -68,11 +69,11 @@ test('the stored cache is bounded, and gives up recent replies before those alwa
   await launchApp();
   const keep = (id: string, keeping: 'always' | 'recent') =>
     queryClient.fetchQuery({
-      ...apiQuery('/races/{id}', { params: { id }, keep: keeping }),
+      ...apiQuery('/teams/{id}', { params: { id }, keep: keeping }),
       queryFn: () => id.padEnd(100_000, '.'),
     });
   await keep('first', 'always');
-  for (let index = 0; index < 20; index++) await keep(`later-${index}`, 'recent');
+  for (let index = 0; index < 20; index++) await keep(`later-${index}`, 'recent').then(() => pause(2));
   await pause(400);
   await waitFor(() => expect(device.storage.get('v1/device/queries')?.includes('later-19')).toBe(true));
   expect(device.storage.get('v1/device/queries')!.includes('first.')).toBe(true);
@@ -100,33 +101,37 @@ test.each([
   expect(currentPath()).toBe('/');
   silenced.forEach((spy) => spy.mockRestore());
   expect(usePreferences.getState().homeRegions).toEqual([]);
-  expect(await getRace()).toMatchObject({ id: 'race-open' });
+  expect(await getTeam()).toMatchObject({ id: 'team-tokyo' });
 });
 
 test('the app works with its storage full', async () => {
   device.isStorageFull = true;
   await launchApp();
   await act(async () => setPreferences({ paceSecPerKm: 450 }));
-  expect(await queryClient.fetchQuery(keptRace())).toMatchObject({ id: 'race-open' });
+  expect(await queryClient.fetchQuery(keptTeam())).toMatchObject({ id: 'team-tokyo' });
   expect(usePreferences.getState().paceSecPerKm).toBe(450);
 });
 
 test('a failed call is reported by its pattern, status and user id alone, and only with Firebase set up', async () => {
   const member = await standin.newMember();
-  await standin.fault({ route: 'GET /races/{id}', status: 500, count: 'always' });
+  await standin.fault({ route: 'GET /teams/{id}', status: 500, count: 'always' });
   await launchApp({ signedInAs: member });
-  await getRace().catch(() => undefined);
+  await getTeam().catch(() => undefined);
   expect(device.crashReports).toEqual([]);
 
   device.hasFirebase = true;
   await launchApp();
-  await getRace().catch(() => undefined);
-  expect(device.crashReports).toContainEqual({ message: 'GET /races/{id} 500', userId: member.id });
+  await getTeam().catch(() => undefined);
+  expect(device.crashReports).toContainEqual({ message: 'GET /teams/{id} 500', userId: member.id });
 });
 
 test('a file from the backend is offered under a safe name', async () => {
   await launchApp();
-  await saveFile('/races/{id}/calendar.ics', RACE, { title: '../みなと 10/K', type: 'ics' });
+  await saveFile(
+    '/races/{id}/calendar.ics',
+    { params: { id: 'race-open' } },
+    { title: '../みなと 10/K', type: 'ics' },
+  );
   expect(device.sharedFiles).toEqual([
     { name: '-みなと-10-K.ics', text: expect.stringContaining('BEGIN:VCALENDAR') },
   ]);

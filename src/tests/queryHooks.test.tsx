@@ -33,8 +33,8 @@ test('a whole list follows its cursors to the end', async () => {
 
 test('a query is fetched again in the foreground, on reconnecting and in a new language', async () => {
   await launchApp();
-  const race = renderInApp(() => useApiQuery(apiQuery('/races/{id}', { params: { id: 'race-cheap' } })));
-  const asked = () => device.requests.filter(({ line }) => line.endsWith('/race-cheap'));
+  const team = renderInApp(() => useApiQuery(apiQuery('/teams/{id}', { params: { id: 'team-osaka' } })));
+  const asked = () => device.requests.filter(({ line }) => line.endsWith('/team-osaka'));
   const expectFetches = (count: number) =>
     waitFor(() => expect([asked().length, queryClient.isFetching()]).toEqual([count, 0]));
 
@@ -47,7 +47,7 @@ test('a query is fetched again in the foreground, on reconnecting and in a new l
   await act(async () => setPreferences({ language: 'ja' }));
   await expectFetches(4);
   expect(asked().at(-1)!.headers['Accept-Language']).toBe('ja');
-  expect(race.current.data).toMatchObject({ id: 'race-cheap' });
+  expect(team.current.data).toMatchObject({ id: 'team-osaka' });
 });
 
 test("a member's query lets go of its data at sign-out, and asks nothing for a guest", async () => {
