@@ -5,7 +5,7 @@ import type { RunnerDetails } from '@domain/runnerDetails';
 import type { EntryAnswers } from '@domain/schemas/entry';
 import { ENTRY_STATUSES } from '@domain/vocabulary';
 import { users } from './accounts';
-import { events, raceDistances, races } from './catalogue';
+import { events, raceDistances } from './catalogue';
 import { instant } from './columns';
 
 /** The entries of one race or one event. Its row is the lock that every change to them takes. */
@@ -35,7 +35,8 @@ export const entries = pgTable(
     userId: text().references(() => users.id, { onDelete: 'set null' }),
     rosterId: text().notNull(),
     poolId: text().notNull(),
-    raceId: text().references(() => races.id),
+    /** The distance's key keeps the race from being deleted; a second one would be checked for each entry. */
+    raceId: text(),
     distanceId: text().references(() => raceDistances.id),
     eventId: text().references(() => events.id),
     /** Still pending for a while after its deadline: read it through `entryStatusAt`. */

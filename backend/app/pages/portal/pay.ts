@@ -1,13 +1,14 @@
 import { z } from 'zod';
+import { momentInWords } from '@domain/dateWording';
 import { textUpTo } from '@domain/schemas/common';
 import type { Entry } from '@domain/schemas/entry';
-import { tokyoWallClock } from '@domain/time';
 import type { Bilingual, EntryStatus } from '@domain/vocabulary';
 import { Refusal } from '../../core/refusal';
 import { forGuests, type Routes } from '../../http/routes';
 import { recordPayment } from '../../services/entries/payments';
 import { findEntry } from '../../services/entries/readEntries';
 import { readOperatorTexts } from '../../services/operatorTexts';
+import { yen } from '../kit/format';
 import { postForm } from '../kit/forms';
 import { html, textLines, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
@@ -39,16 +40,6 @@ const ENDINGS: Record<Exclude<EntryStatus, 'pending_payment'> | 'called_off', Bi
   },
 };
 
-const yen = (amount: number) => `¥${amount.toLocaleString('en')}`;
-
-function deadlineText(deadline: string): Bilingual {
-  const clock = tokyoWallClock(deadline);
-  return {
-    ja: clock.format(`YYYY年M月D日(${'日月火水木金土'[clock.day()]}) H:mm`),
-    en: clock.format('ddd D MMM YYYY, HH:mm [(Japan time)]'),
-  };
-}
-
 /** Why nothing is to be paid; null while the payment is awaited. */
 function endingOf({ status, listing }: Entry) {
   if (status !== 'pending_payment') return status;
@@ -59,7 +50,7 @@ function summary({ listing, feeYen, paymentDeadline, paymentReference, refundDue
   const name = say({ ja: listing.name, en: listing.nameEn ?? listing.name });
   const rows: [Bilingual, Content][] = [
     [{ ja: '種目', en: 'Distance' }, listing.distanceLabel],
-    [{ ja: '支払期限', en: 'Pay by' }, paymentDeadline && say(deadlineText(paymentDeadline))],
+    [{ ja: '支払期限', en: 'Pay by' }, paymentDeadline && say(momentInWords(paymentDeadline))],
     [{ ja: '支払番号', en: 'Payment reference' }, paymentReference],
     [{ ja: '返金予定額', en: 'Refund due' }, refundDueYen > 0 && yen(refundDueYen)],
   ];

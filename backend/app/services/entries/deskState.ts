@@ -1,13 +1,15 @@
-// What a batch of requests is judged by, locked and read in as few round trips as it takes.
+// What a batch of requests is judged by, locked and read in one round trip.
 import { sql } from 'drizzle-orm';
 import type { EntryWindow } from '@domain/entryWindow';
 import type { RaceQuestions } from '@domain/entryForm';
 import type { EntryListing, EntryRequest } from '@domain/schemas/entry';
-import type { EntryStatus, Language } from '@domain/vocabulary';
-import type { Clock } from '../../core/clock';
+import { isoInstant } from '@domain/time';
+import type { Bilingual, EntryStatus, Language } from '@domain/vocabulary';
 import type { Database } from '../../db/database';
+import { prepared, send } from '../../db/pipelined';
+import { readOperatorTexts } from '../operatorTexts';
 import { EVENT_LISTING, RACE_LISTING } from './entryListings';
-import { expireOverdue, isOverdue, lockRosters } from './rosters';
+import { expireOverdue, rosterLocking, rostersOfListings } from './rosters';
 
 export interface Application {
   userId: string;
@@ -46,71 +48,91 @@ export interface EarlierEntry {
 
 export interface DeskState {
   /** Those whose accounts still exist. */
-  memberIds: Set<string>;
+  memberIds: string[];
   offers: Offer[];
   earlier: EarlierEntry[];
-  /** Read once the locks are held, so that waiting for them cannot let a request in after closing. */
-  now: number;
+  operatorTerms: Bilingual;
 }
 
-const textArray = (values: (string | undefined)[]) =>
-  sql`${sql.param([...new Set(values)].filter((value) => value !== undefined))}::text[]`;
+const USER_IDS = sql.placeholder('userIds');
+const DISTANCE_IDS = sql.placeholder('distanceIds');
+const EVENT_IDS = sql.placeholder('eventIds');
 
-export async function lockDeskState(tx: Database, batch: Application[], clock: Clock): Promise<DeskState> {
-  const userIds = textArray(batch.map(({ userId }) => userId));
-  const distanceIds = textArray(batch.map(({ request }) => request.distanceId));
-  const eventIds = textArray(batch.map(({ request }) => request.eventId));
-  const rosterIds = sql`
-    select 'race:' || race_id from race_distances where id = any(${distanceIds})
-    union all select 'event:' || id from events where id = any(${eventIds})`;
+// A member's row keeps one key from being used for two races at once, and the account from going meanwhile.
+const LOCK_MEMBERS = prepared(
+  'lock_members',
+  sql`select id from users where id = any(${USER_IDS}::text[]) order by id for no key update`,
+);
 
-  // A member's row keeps one key from being used for two races at once, and the account from going meanwhile.
-  const members = await tx.execute<{ id: string }>(
-    sql`select id from users where id = any(${userIds}) order by id for no key update`,
-  );
-  await lockRosters(tx, rosterIds);
-  const now = clock.now();
+const LOCK_ROSTERS = prepared('lock_rosters', rosterLocking(rostersOfListings(DISTANCE_IDS, EVENT_IDS)));
 
-  const read = async () => {
-    const { rows } = await tx.execute<{ offers: Offer[]; earlier: EarlierEntry[]; hasOverdue: boolean }>(sql`
-      with offer as (
+const READ_OFFERS = prepared(
+  'read_offers',
+  sql`
+    select row_to_json(counted) as offer, exists (
+      select from (
+        select roster_id from entries
+        where status = 'pending_payment' and payment_deadline < ${sql.placeholder('now')} offset 0
+      ) as overdue where roster_id = "rosterId"
+    ) as "hasOverdue"
+    from (
+      select *,
+        coalesce((select held from pools where id = "poolId"), 0) as held,
+        (select last_bib from rosters where id = "rosterId") as "lastBib"
+      from (
         select 'race:' || races.id as "rosterId", 'distance:' || race_distances.id as "poolId",
           ${RACE_LISTING} as listing, fee_yen as "feeYen", false as "paysAtVenue", capacity, terms, withdrawn,
-          entered_elsewhere as "enteredElsewhere", entry_opens_at as "entryOpensAt", entry_closes_at as "entryClosesAt",
+          entered_elsewhere as "enteredElsewhere",
+          entry_opens_at as "entryOpensAt", entry_closes_at as "entryClosesAt",
           json_build_object('timeLimitMin', time_limit_min, 'asksRunnerDetails', asks_runner_details) as asked
-        from race_distances join races on races.id = race_id where race_distances.id = any(${distanceIds})
+        from race_distances join races on races.id = race_id
+        where race_distances.id = any(${DISTANCE_IDS}::text[])
         union all
         select 'event:' || id, 'event:' || id,
           ${EVENT_LISTING}, fee_yen, payment is not distinct from 'at_venue', capacity, terms, withdrawn,
           false, null, application_deadline, null
-        from events where id = any(${eventIds})
-      )
-      select
-        (select coalesce(json_agg(counted), '[]') from (
-          select offer.*, coalesce((select held from pools where id = "poolId"), 0) as held, last_bib as "lastBib"
-          from offer join rosters on id = "rosterId"
-        ) as counted) as offers,
-        (select coalesce(json_agg(own), '[]') from unnest(${userIds}) as member, lateral (
-          select id, user_id as "userId", roster_id as "rosterId", status,
-            idempotency_key as "idempotencyKey", request_hash as "requestHash"
-          from entries where user_id = member offset 0
-        ) as own) as earlier,
-        exists (
-          select from (select roster_id from entries where ${isOverdue(now)} offset 0) as overdue
-          where roster_id in (select "rosterId" from offer)
-        ) as "hasOverdue"`);
-    return rows[0] as (typeof rows)[number];
-  };
+        from events where id = any(${EVENT_IDS}::text[])
+      ) as listed
+    ) as counted`,
+);
 
-  let state = await read();
-  if (state.hasOverdue) {
-    await expireOverdue(tx, rosterIds, now);
-    state = await read();
+const READ_EARLIER = prepared(
+  'read_earlier_entries',
+  sql`
+    select id, user_id as "userId", roster_id as "rosterId", status,
+      idempotency_key as "idempotencyKey", request_hash as "requestHash"
+    from entries where user_id = any(${USER_IDS}::text[])`,
+);
+
+const distinct = (ids: (string | undefined)[]) => [...new Set(ids)].filter((id) => id !== undefined);
+
+export async function lockDeskState(tx: Database, batch: Application[], now: number): Promise<DeskState> {
+  const values = {
+    userIds: distinct(batch.map(({ userId }) => userId)),
+    distanceIds: distinct(batch.map(({ request }) => request.distanceId)),
+    eventIds: distinct(batch.map(({ request }) => request.eventId)),
+    now: isoInstant(now),
+  };
+  const [members, , offered, earlier, { terms }] = await Promise.all([
+    send<{ id: string }>(tx, LOCK_MEMBERS, values),
+    send(tx, LOCK_ROSTERS, values),
+    send<{ offer: Offer; hasOverdue: boolean }>(tx, READ_OFFERS, values),
+    send<EarlierEntry>(tx, READ_EARLIER, values),
+    readOperatorTexts(tx),
+  ]);
+
+  if (offered.some(({ hasOverdue }) => hasOverdue)) {
+    await expireOverdue(
+      tx,
+      rostersOfListings(sql.param(values.distanceIds), sql.param(values.eventIds)),
+      now,
+    );
+    return lockDeskState(tx, batch, now);
   }
   return {
-    memberIds: new Set(members.rows.map(({ id }) => id)),
-    offers: state.offers,
-    earlier: state.earlier,
-    now,
+    memberIds: members.map(({ id }) => id),
+    offers: offered.map(({ offer }) => offer),
+    earlier,
+    operatorTerms: terms,
   };
 }

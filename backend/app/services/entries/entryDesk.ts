@@ -1,8 +1,8 @@
 import type { Entry } from '@domain/schemas/entry';
 import { batched } from '../../core/batching';
 import { notFound, Refusal } from '../../core/refusal';
-import { readOperatorTexts } from '../operatorTexts';
-import { storeAdmissions } from './admissions';
+import { pipelinedTransaction } from '../../db/pipelined';
+import { storingOf } from './admissions';
 import { lockDeskState, type Application } from './deskState';
 import { judgeBatch } from './judging';
 import { entriesById, toEntry, type Desk } from './readEntries';
@@ -15,15 +15,10 @@ export interface EntryDesk {
 
 /** One transaction takes all the requests that are waiting, so a rush pays for one lock and one sync a batch. */
 async function enterTogether({ db, clock }: Desk, batch: Application[]): Promise<(Entry | Refusal)[]> {
-  const { terms } = await readOperatorTexts(db);
-  const { verdicts, now } = await db.transaction(async (tx) => {
-    const state = await lockDeskState(tx, batch, clock);
-    const verdicts = judgeBatch(batch, state, terms);
-    await storeAdmissions(
-      tx,
-      verdicts.filter((verdict) => 'stored' in verdict),
-    );
-    return { verdicts, now: state.now };
+  const now = clock.now();
+  const verdicts = await pipelinedTransaction(db, async (tx) => {
+    const result = judgeBatch(batch, await lockDeskState(tx, batch, now), now);
+    return { result, lastWrite: storingOf(result.filter((verdict) => 'stored' in verdict)) };
   });
 
   const replayedIds = verdicts.flatMap((verdict) => ('replays' in verdict ? verdict.replays : []));

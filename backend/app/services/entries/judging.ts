@@ -6,7 +6,6 @@ import { changesEndAt, paymentDeadlineFor } from '@domain/entryRules';
 import { cleanRunnerDetails } from '@domain/runnerDetails';
 import type { EntryRequest } from '@domain/schemas/entry';
 import { isoInstant } from '@domain/time';
-import type { Bilingual } from '@domain/vocabulary';
 import { notFound, signInNeeded, type Refusal } from '../../core/refusal';
 import type { Application, DeskState, EarlierEntry, Offer } from './deskState';
 import { distancePool, eventPool } from './places';
@@ -25,9 +24,7 @@ export type Verdict = Admission | { replays: string } | Refusal;
 const requestHashOf = ({ raceId, distanceId, eventId, answers, runner }: EntryRequest) =>
   hash('sha256', JSON.stringify([raceId, distanceId, eventId, answers, runner]), 'base64url');
 
-const isPaidInAdvance = ({ feeYen, paysAtVenue }: Offer) => feeYen !== 0 && !paysAtVenue;
-
-function whyNotOpen(offer: Offer, now: number): NotOpenCause | null {
+function whyNotOpen(offer: Offer, mustPay: boolean, now: number): NotOpenCause | null {
   if (offer.withdrawn) return 'withdrawn';
   const { kind, date, startTime, disruption } = offer.listing;
   const { feeYen, entryClosesAt: applicationDeadline } = offer;
@@ -36,15 +33,21 @@ function whyNotOpen(offer: Offer, now: number): NotOpenCause | null {
       ? distanceBarrier({ ...offer, raceDate: date, disruption }, offer, now)
       : eventBarrier({ startDate: date, startTime, applicationDeadline, feeYen, disruption }, now);
   // A window that runs into race day would give an entry that has expired as it is made.
-  return barrier ?? (isPaidInAdvance(offer) && now > changesEndAt(offer.listing) ? 'closed' : null);
+  return barrier ?? (mustPay && now > changesEndAt(offer.listing) ? 'closed' : null);
 }
 
-export function judgeBatch(batch: Application[], state: DeskState, operatorTerms: Bilingual): Verdict[] {
-  const { now } = state;
+/** An offer with what is the same for everybody who enters it at `now`. */
+function offerAt(offer: Offer, now: number) {
+  const mustPay = offer.feeYen !== 0 && !offer.paysAtVenue;
+  const paymentDeadline = mustPay ? isoInstant(paymentDeadlineFor(offer.listing, now)) : null;
+  return { ...offer, paymentDeadline, closedBy: whyNotOpen(offer, mustPay, now) };
+}
+
+export function judgeBatch(batch: Application[], state: DeskState, now: number): Verdict[] {
   const createdAt = isoInstant(now);
-  const offers = new Map(state.offers.map((offer) => [offer.poolId, { ...offer }]));
+  const offers = new Map(state.offers.map((offer) => [offer.poolId, offerAt(offer, now)]));
   const lastBibs = new Map(state.offers.map(({ rosterId, lastBib }) => [rosterId, lastBib]));
-  const entriesOf = new Map([...state.memberIds].map((id) => [id, [] as EarlierEntry[]]));
+  const entriesOf = new Map(state.memberIds.map((id) => [id, [] as EarlierEntry[]]));
   for (const entry of state.earlier) entriesOf.get(entry.userId)?.push(entry);
   const termsIds = new Map<string, string>();
 
@@ -54,11 +57,15 @@ export function judgeBatch(batch: Application[], state: DeskState, operatorTerms
     return String(bib);
   }
 
-  function admit({ userId, request, language, idempotencyKey }: Application, offer: Offer, feeYen: number) {
-    const terms = offer.terms ?? operatorTerms[language];
+  function admit(
+    { userId, request, language, idempotencyKey }: Application,
+    offer: ReturnType<typeof offerAt>,
+    feeYen: number,
+  ) {
+    const terms = offer.terms ?? state.operatorTerms[language];
     const termsId = termsIds.get(terms) ?? hash('sha256', terms, 'base64url');
     termsIds.set(terms, termsId);
-    const mustPay = isPaidInAdvance(offer);
+    const mustPay = offer.paymentDeadline !== null;
     offer.held += 1;
     const stored = {
       id: randomUUID(),
@@ -73,7 +80,7 @@ export function judgeBatch(batch: Application[], state: DeskState, operatorTerms
       paysAtVenue: offer.paysAtVenue && feeYen > 0,
       termsId,
       paymentReference: newReference(),
-      paymentDeadline: mustPay ? isoInstant(paymentDeadlineFor(offer.listing, now)) : null,
+      paymentDeadline: offer.paymentDeadline,
       answers: (offer.asked && request.answers) ?? {},
       runner: offer.asked?.asksRunnerDetails ? cleanRunnerDetails(request.runner) : null,
       bibNumber: offer.asked && !mustPay ? nextBib(offer.rosterId) : null,
@@ -106,8 +113,7 @@ export function judgeBatch(batch: Application[], state: DeskState, operatorTerms
     if (standing && standing.status !== 'expired') return conflict('already_entered');
     if (standing && !request.enterAgain) return conflict('entry_expired');
 
-    const cause = whyNotOpen(offer, now);
-    if (cause || offer.feeYen === null) return notOpen(cause ?? 'no_fee');
+    if (offer.closedBy || offer.feeYen === null) return notOpen(offer.closedBy ?? 'no_fee');
     const [problem] = entryFormProblems(request, offer.asked, now);
     if (problem) return formRefusal(problem);
     if (offer.held >= (offer.capacity ?? Infinity)) return conflict('full');

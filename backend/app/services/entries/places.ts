@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { expireOverdue, isOverdue, lockRosters } from './rosters';
+import { expireOverdue, isOverdue, lockRosters, rostersOfListings } from './rosters';
 
 export const distancePool = (distanceId: string) => `distance:${distanceId}`;
 export const eventPool = (eventId: string) => `event:${eventId}`;
@@ -40,9 +40,7 @@ export async function lockHeldPlaces(
   { distanceIds, eventIds }: { distanceIds: readonly string[]; eventIds: readonly string[] },
   now: number,
 ) {
-  const rosterIds = sql`
-    select 'race:' || race_id as id from race_distances where id = any(${sql.param(distanceIds)}::text[])
-    union select 'event:' || id from events where id = any(${sql.param(eventIds)}::text[])`;
+  const rosterIds = rostersOfListings(sql.param(distanceIds), sql.param(eventIds));
   await lockRosters(tx, rosterIds);
   await expireOverdue(tx, rosterIds, now);
   return heldPlaces(tx, [...distanceIds.map(distancePool), ...eventIds.map(eventPool)], now);

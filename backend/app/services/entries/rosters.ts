@@ -1,5 +1,5 @@
 // Every change to entries is made under the lock of their roster: the race, with all its distances, or the event.
-import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type Param, type Placeholder, type SQL } from 'drizzle-orm';
 import { isoInstant } from '@domain/time';
 import type { Database } from '../../db/database';
 import { entries } from '../../db/tables/entries';
@@ -11,11 +11,17 @@ export const rosterOf = ({ raceId, eventId }: { raceId?: string | null; eventId?
  * Locks the rosters whose ids a query selects, making those that are new. They are taken in order, so that
  * transactions cannot deadlock, and `where false` takes the lock without writing a new version of the row.
  */
-export async function lockRosters(tx: Database, selectIds: SQL): Promise<void> {
-  await tx.execute(sql`
-    insert into rosters (id) select distinct id from (${selectIds}) as wanted (id) order by id
-    on conflict (id) do update set last_bib = rosters.last_bib where false`);
-}
+export const rosterLocking = (selectIds: SQL) => sql`
+  insert into rosters (id) select distinct id from (${selectIds}) as wanted (id) order by id
+  on conflict (id) do update set last_bib = rosters.last_bib where false`;
+
+export const lockRosters = (tx: Database, selectIds: SQL) => tx.execute(rosterLocking(selectIds));
+
+type IdList = Param | Placeholder;
+
+export const rostersOfListings = (distanceIds: IdList, eventIds: IdList) => sql`
+  select 'race:' || race_id from race_distances where id = any(${distanceIds}::text[])
+  union all select 'event:' || id from events where id = any(${eventIds}::text[])`;
 
 export const rostersOfEntries = (which: SQL | undefined) => sql`select roster_id from entries where ${which}`;
 
