@@ -1,3 +1,7 @@
 import { defineTexts } from '../textTree';
 
-export const myTexts = defineTexts({});
+export const myTexts = defineTexts({
+  clips: {
+    toggle: { ja: '{{name}}をクリップ', en: 'Clip {{name}}' },
+  },
+});

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import type { Race } from '@domain/schemas/race';
+import { clipsQuery, usePendingClips } from '@/stores/clips';
+import { useApiQuery } from './useApiQuery';
+
+/** Renders again only when this race's clip changes. It fetches nothing: the member's sync keeps the list fresh. */
+export function useIsClipped(raceId: string): boolean {
+  const wished = usePendingClips(({ wishes }) => wishes[raceId]?.isClipped);
+  const { data: isListed } = useApiQuery({
+    ...clipsQuery(),
+    enabled: false,
+    select: ({ items }) => items.some((clip) => clip.raceId === raceId),
+  });
+  return wished ?? isListed ?? false;
+}
+
+export interface ShownClip {
+  /** The race's. */
+  id: string;
+  race: Race;
+  isPending: boolean;
+  isFromPortal: boolean;
+  hasDraft: boolean;
+}
+
+/** The backend's list with the pending wishes laid over it, by race date. */
+export function useClips({ quiet = false } = {}) {
+  const query = useApiQuery(clipsQuery(quiet));
+  const wishes = usePendingClips((pending) => pending.wishes);
+  const listed = query.data?.items;
+
+  const clips = useMemo(() => {
+    const shown = new Map<string, ShownClip>();
+    for (const { raceId: id, race, source, hasDraft } of listed ?? [])
+      shown.set(id, { id, race, hasDraft, isFromPortal: source === 'portal_plan', isPending: false });
+    for (const [id, wish] of Object.entries(wishes)) {
+      const clip = shown.get(id) ?? { id, race: wish?.race, isFromPortal: false, hasDraft: false };
+      if (!wish?.isClipped) shown.delete(id);
+      else shown.set(id, { ...clip, hasDraft: wish.hasDraft ?? clip.hasDraft, isPending: true });
+    }
+    return [...shown.values()].sort(
+      (a, b) => a.race.raceDate.localeCompare(b.race.raceDate) || a.id.localeCompare(b.id),
+    );
+  }, [listed, wishes]);
+
+  const pendingRemovals = Object.values(wishes).filter((wish) => wish?.isClipped === false).length;
+  return { query, clips, pendingRemovals };
+}
