@@ -22,6 +22,8 @@ function control({ name, value = '', hint, error, options, lines, input }: Field
     name,
     'aria-describedby': notes || undefined,
     'aria-invalid': error ? 'true' : undefined,
+    // The browser scrolls to the first field at fault.
+    autofocus: Boolean(error),
     ...input,
   });
   if (lines) return html`<textarea rows="${lines}" ${common}>${value}</textarea>`;

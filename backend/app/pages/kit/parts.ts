@@ -37,6 +37,9 @@ export const facts = (pairs: readonly (readonly [label: string, value: Content])
     )}
   </dl>`;
 
+/** A date, a number or a word, which should stay on one line. */
+const isShort = (cell: Content) => !cell || (typeof cell !== 'object' && String(cell).length <= 16);
+
 /** On a narrow screen it scrolls sideways, by keyboard too. */
 export const table = (name: string, headings: readonly string[], rows: readonly (readonly Content[])[]) =>
   html`<div class="table" role="region" aria-label="${name}" tabindex="0">
@@ -50,7 +53,7 @@ export const table = (name: string, headings: readonly string[], rows: readonly 
         ${rows.map(
           (cells) =>
             html`<tr>
-              ${cells.map((cell) => html`<td>${cell}</td>`)}
+              ${cells.map((cell) => html`<td class="${isShort(cell) && 'short'}">${cell}</td>`)}
             </tr>`,
         )}
       </tbody>

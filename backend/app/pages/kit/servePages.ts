@@ -15,6 +15,9 @@ export const SIGN_IN_LABEL = { ja: 'ログイン', en: 'Sign in' };
 export const forVisitors = { access: 'visitor' } as const;
 export const forEditors = { access: 'editor' } as const;
 
+/** No session, the wrong member's, or a mailed link that is spent. */
+const SIGNING_IN_HELPS = [401, 403, 410];
+
 const signInThen = (next: string) => `${SIGN_IN_PAGE}?${new URLSearchParams({ next })}`;
 
 function showRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
@@ -24,10 +27,9 @@ function showRefusal(error: FastifyError, request: FastifyRequest, reply: Fastif
 
   const say = sayIn(request.language);
   const cameFrom = request.headers.referer?.match(/^https?:\/\/[^/]+(\/(?:portal|office)\/.*)/)?.[1];
-  const wayOut =
-    status === 401
-      ? linkButton(signInThen(cameFrom ?? ''), say(SIGN_IN_LABEL))
-      : cameFrom && linkButton(cameFrom, say({ ja: '戻る', en: 'Back' }));
+  const wayOut = SIGNING_IN_HELPS.includes(status)
+    ? linkButton(signInThen(cameFrom ?? ''), say(SIGN_IN_LABEL))
+    : cameFrom && linkButton(cameFrom, say({ ja: '戻る', en: 'Back' }));
   return sendPage(reply, {
     title: say(
       isPost

@@ -49,10 +49,11 @@ img { max-width: 100%; border-radius: 18px; }
 .tag.success { color: var(--success); }
 .tag.error { color: var(--error); }
 .facts { margin: 0 0 16px; }
-.facts div { display: flex; justify-content: space-between; gap: 16px; padding: 10px 0; border-bottom: 1px solid var(--border); }
+.facts div { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 0 16px; padding: 10px 0; border-bottom: 1px solid var(--border); }
 .facts div:last-child { border: 0; }
-.facts dt { flex: none; max-width: 50%; color: var(--textSecond); }
-.facts dd { margin: 0; font-weight: 700; text-align: right; }
+.facts dt { color: var(--textSecond); }
+.facts dd { margin: 0; font-weight: 700; }
+.wide .card:has(> .facts) { max-width: 40rem; }
 
 fieldset { min-width: 0; }
 legend { padding: 0 8px; font-weight: 800; }
@@ -85,11 +86,14 @@ progress { width: 100%; height: 24px; accent-color: var(--brand); }
 .menu { display: flex; flex-wrap: wrap; gap: 0 4px; margin-bottom: 12px; padding-bottom: 8px; border-bottom: 1px solid var(--border); }
 .menu a { padding: 10px 12px; border-radius: 999px; color: var(--text); font-size: 0.875rem; font-weight: 700; text-decoration: none; }
 .menu a[aria-current] { background: var(--brand); color: var(--onBrand); }
+@media (max-width: 40rem) { .menu { flex-wrap: nowrap; overflow-x: auto; white-space: nowrap; } }
 .table { overflow-x: auto; margin: 0 0 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--card); }
 table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
-th, td { padding: 10px 14px; text-align: left; word-break: keep-all; }
+th, td { padding: 10px 14px; text-align: left; }
 th { color: var(--textSecond); font-size: 0.8125rem; white-space: nowrap; }
 td { border-top: 1px solid var(--border); }
+td.short { white-space: nowrap; }
+td:not(.short) { min-width: 8rem; }
 td .row { flex-wrap: nowrap; margin: 0; }
 td .button { white-space: nowrap; }
 `);

@@ -3,6 +3,7 @@ import { isoInstant } from '@domain/time';
 import type { Database } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
 import * as tables from '../../db/tables/accounts';
+import { attachResults } from '../results';
 import { createAppSignIn, type AppSignIn } from './appSignIn';
 import { createAuth } from './auth';
 import { createAccountLinks, type AccountLinks } from './links';
@@ -52,6 +53,8 @@ export function createAccounts(runtime: Runtime): PortalAccounts {
     readAccount: (id) => readMember(runtime.db, id),
     createAccount: (member) => addMember(runtime, member),
     async deleteAccount(tx, id) {
+      // Results that still wait for the address go too.
+      await attachResults(tx, id);
       await tx.delete(tables.users).where(eq(tables.users.id, id));
     },
     enrol: (count) => enrolMembers(runtime, count),
