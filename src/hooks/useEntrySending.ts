@@ -1,0 +1,81 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Entry, EntryRequest } from '@domain/schemas/entry';
+import { network } from '@/services/network';
+import { serverNow } from '@/services/serverClock';
+import { submitEntry } from '@/stores/entrySubmission';
+import { CallError, hasStatus, isDefiniteRefusal } from '@/types/callError';
+import type { EntryTarget } from '@/utils/entryTarget';
+
+const MAX_ATTEMPTS = 6;
+const FIRST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 8000;
+
+export type Sending =
+  | { step: 'idle' | 'sending' }
+  | { step: 'waiting'; error: unknown; until: number }
+  | { step: 'failed'; error: unknown };
+
+/** No verdict came, and the runner is still here and online. An entry is never queued for later. */
+const isWorthRepeating = (error: unknown) =>
+  error instanceof CallError &&
+  error.kind !== 'dropped' &&
+  !isDefiniteRefusal(error) &&
+  !hasStatus(error, 401) &&
+  network.getState().isOnline;
+
+/** Stretched at random, so that those turned away together do not come back together. */
+const pauseAfter = (attempt: number) =>
+  Math.min(FIRST_PAUSE_MS * 2 ** (attempt - 1), LONGEST_PAUSE_MS) * (0.5 + Math.random());
+
+/** Submits an entry, and repeats it while the server is busy or silent. Leaving the screen ends the repeating. */
+export function useEntrySending(target: EntryTarget, onEntered: (entry: Entry) => void) {
+  const [sending, setSending] = useState<Sending>({ step: 'idle' });
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const run = useRef<object>(undefined);
+  /** A Retry-After also holds for the runner's own next press. */
+  const holdOff = useRef<{ error: unknown; until: number }>(undefined);
+
+  function endRun() {
+    clearTimeout(timer.current);
+    run.current = undefined;
+  }
+  useEffect(() => endRun, []);
+
+  function fail(error: unknown) {
+    endRun();
+    setSending({ step: 'failed', error });
+  }
+
+  function send(request: EntryRequest) {
+    if (run.current) return;
+    const thisRun = (run.current = {});
+
+    function attemptAt(attempt: number, pause: { error: unknown; until: number }) {
+      setSending({ step: 'waiting', ...pause });
+      const attemptIfOnline = () =>
+        network.getState().isOnline ? attemptNow(attempt) : fail(new CallError('offline'));
+      timer.current = setTimeout(attemptIfOnline, pause.until - serverNow());
+    }
+
+    async function attemptNow(attempt: number) {
+      setSending({ step: 'sending' });
+      try {
+        const entry = await submitEntry(target, request);
+        if (run.current === thisRun) onEntered(entry);
+      } catch (error) {
+        if (run.current !== thisRun) return;
+        const retryAfterMs = error instanceof CallError ? error.retryAfterMs : undefined;
+        const waitMs = retryAfterMs ? retryAfterMs + Math.random() * FIRST_PAUSE_MS : pauseAfter(attempt);
+        const pause = { error, until: serverNow() + waitMs };
+        if (retryAfterMs) holdOff.current = pause;
+        if (attempt < MAX_ATTEMPTS && isWorthRepeating(error)) attemptAt(attempt + 1, pause);
+        else fail(error);
+      }
+    }
+
+    if (holdOff.current && holdOff.current.until > serverNow()) attemptAt(1, holdOff.current);
+    else void attemptNow(1);
+  }
+
+  return { sending, send, stop: () => sending.step === 'waiting' && fail(sending.error) };
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import type { ShirtSize } from '@domain/entryForm';
+import type { RunnerDetails } from '@domain/runnerDetails';
+import type { EntryTarget } from '@/utils/entryTarget';
+import { defineStore } from './defineStore';
+
+export interface EntryDraft {
+  /** The same for every submission of this draft, edited or not, so that at most one becomes an entry. */
+  idempotencyKey: string;
+  distanceId?: string;
+  tshirtSize?: ShirtSize;
+  estimatedFinishMin?: number;
+  runner?: Partial<RunnerDetails>;
+  /** The wording that was agreed to. Terms that have changed since need a new agreement. */
+  agreedTerms?: string;
+  /** Saved before the opening, with a clip and its reminder. */
+  isPrepared?: boolean;
+  /** It was sent and no verdict came back, so the entry may exist. */
+  isUnanswered?: boolean;
+}
+
+const useEntryDrafts = defineStore<{ drafts: Record<string, EntryDraft> }>(
+  { drafts: {} },
+  'member/entryDrafts',
+);
+
+const slotOf = ({ raceId, eventId }: EntryTarget) => (eventId ? `event/${eventId}` : `race/${raceId}`);
+
+export const useEntryDraft = (target: EntryTarget): EntryDraft | undefined =>
+  useEntryDrafts(({ drafts }) => drafts[slotOf(target)]);
+
+export const draftOf = (target: EntryTarget): EntryDraft | undefined =>
+  useEntryDrafts.getState().drafts[slotOf(target)];
+
+export function changeDraft(target: EntryTarget, changes: Partial<EntryDraft>): EntryDraft {
+  const draft = { ...(draftOf(target) ?? { idempotencyKey: randomUUID() }), ...changes };
+  useEntryDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [slotOf(target)]: draft } }));
+  return draft;
+}
+
+export function dropDraft(target: EntryTarget): void {
+  useEntryDrafts.setState(({ drafts: { [slotOf(target)]: _dropped, ...drafts } }) => ({ drafts }));
+}

@@ -1,0 +1,32 @@
+import { entryStatusAt } from '@domain/entryRules';
+import type { Entry } from '@domain/schemas/entry';
+import type { Destination } from '@/types/navigation';
+
+/** What is entered: a race or an event. */
+export type EntryTarget = { raceId: string; eventId?: undefined } | { eventId: string; raceId?: undefined };
+
+/** The member's one entry for it that is not cancelled, with its status as of `now`. */
+export function standingEntry(
+  entries: readonly Entry[],
+  target: EntryTarget,
+  now: number,
+): Entry | undefined {
+  const entry = entries.find(
+    ({ raceId, eventId, status }) =>
+      status !== 'cancelled' && (target.eventId ? eventId === target.eventId : raceId === target.raceId),
+  );
+  return entry && { ...entry, status: entryStatusAt(entry, now) };
+}
+
+/** Nobody is asked to pay for what the organiser has called off. */
+export const awaitsPayment = (entry: Entry, now: number): boolean =>
+  entryStatusAt(entry, now) === 'pending_payment' && entry.listing.disruption !== 'cancelled';
+
+export const targetOf = ({ raceId, eventId }: Entry): EntryTarget =>
+  eventId ? { eventId } : { raceId: raceId ?? '' };
+
+export const formOf = ({ raceId, eventId }: EntryTarget): Destination =>
+  eventId === undefined ? ['EntryForm', { raceId }] : ['EventApplication', { eventId }];
+
+export const detailOf = ({ raceId, eventId }: EntryTarget): Destination =>
+  eventId === undefined ? ['Race', { id: raceId }] : ['Event', { id: eventId }];
