@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, apiRoutes } from './api/routes';
@@ -9,6 +8,7 @@ import { preferredLanguage } from './http/language';
 import { limitRates, MAX_BODY_BYTES } from './http/limits';
 import { refuseAsJson } from './http/refusals';
 import { forGuests } from './http/routes';
+import { sendSecurityHeaders } from './http/securityHeaders';
 import { officePages } from './pages/office/routes';
 import { portalPages } from './pages/portal/routes';
 import { webAppPages } from './pages/webApp';
@@ -20,23 +20,6 @@ export interface ServerOptions {
   webRoot?: string;
   /** Runs before any route is added, so that its hooks cover them all. */
   extend?(server: FastifyInstance): void;
-}
-
-function securityHeaders(isHttps: boolean) {
-  return {
-    strictTransportSecurity: isHttps,
-    // Sign-in on the web runs in a pop-up that reports back to the window that opened it.
-    crossOriginOpenerPolicy: false,
-    referrerPolicy: { policy: 'same-origin' as const },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'https:'],
-        // Browsers apply this to a form's redirect too, and sign-in ends by redirecting to the app.
-        formAction: null,
-        upgradeInsecureRequests: isHttps ? [] : null,
-      },
-    },
-  };
 }
 
 export async function buildServer(site: Site, options: ServerOptions = {}): Promise<FastifyInstance> {
@@ -70,7 +53,7 @@ export async function buildServer(site: Site, options: ServerOptions = {}): Prom
   }
 
   options.extend?.(server);
-  await server.register(helmet, securityHeaders(settings.publicUrl.startsWith('https:')));
+  sendSecurityHeaders(server, settings.publicUrl);
   guardRoutes(server, site);
   await limitRates(server);
 

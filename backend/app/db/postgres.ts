@@ -5,7 +5,7 @@ import type { Log } from '../core/log';
 import { DRIZZLE_OPTIONS, LOCKS, MIGRATIONS, type Connection } from './database';
 
 export async function connectPostgres(connectionString: string, log: Log): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 5000, pipeline: true });
   // Without listeners a dropped connection would end the process. The query that was using it fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
   pool.on('connect', (client) => client.on('error', () => undefined));

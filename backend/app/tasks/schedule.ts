@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { tidyEmbeddedDatabase } from '../db/maintenance';
 import type { Site } from '../services/site';
+import { pollArticles } from './pollArticles';
 import { sweepEntries } from './sweepEntries';
 
 interface PeriodicTask {
@@ -14,6 +15,7 @@ const discardExpiredSignIns = (site: Site) => site.portal.accounts.discardExpire
 /** Every process runs every task, so each must be safe to run twice at once. */
 const TASKS: PeriodicTask[] = [
   { run: sweepEntries, everyMs: MINUTE_MS },
+  { run: pollArticles, everyMs: 30 * MINUTE_MS },
   { run: discardExpiredSignIns, everyMs: HOUR_MS },
   { run: tidyEmbeddedDatabase, everyMs: HOUR_MS },
 ];
