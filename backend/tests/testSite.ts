@@ -19,7 +19,7 @@ function checkReplies(server: FastifyInstance) {
   server.addHook('preSerialization', async (request, reply, payload) => {
     const schema = request.routeOptions.schema?.response?.[reply.statusCode];
     const sent = JSON.parse(JSON.stringify(payload));
-    if (schema) expect.soft(sent, `reply of ${request.url}`).toEqual(schema.parse(sent));
+    if (schema) expect(sent, `reply of ${request.url}`).toEqual(schema.parse(sent));
     return payload;
   });
 }
