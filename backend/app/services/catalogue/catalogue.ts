@@ -6,6 +6,7 @@ import type { Runtime } from '../../db/runtime';
 import { fullPools } from '../entries/places';
 import { followCatalogue } from './following';
 import { dayNumber } from './kinds/listing';
+import { readerOf } from './lentConnection';
 import { Presenter, showTeam } from './presenting';
 import type { Scene } from './shelves';
 
@@ -44,7 +45,7 @@ export function createCatalogue(runtime: Runtime): Catalogue {
     const now = runtime.clock.now();
     const [shelves, full] = await Promise.all([
       currentShelves(),
-      needs?.fullPools ? fullPools(runtime.db, now) : new Set<string>(),
+      needs?.fullPools ? fullPools(readerOf(runtime.db), now) : new Set<string>(),
     ]);
     const scene = { ...shelves, now, today: dayNumber(tokyoDate(now)), fullPools: full };
     const show = new Presenter(runtime, scene);

@@ -50,10 +50,6 @@ const composeFeed = (scene: Scene, show: Presenter, home: Home): Feed => ({
   ...newsSections(scene, show, home),
 });
 
-/** The feed's picks and articles alone. */
-export const readNews = ({ catalogue }: Site) =>
-  catalogue.read((scene, show) => newsSections(scene, show, undefined));
-
 export interface EncodedFeed {
   json: Buffer;
   etag: string;

@@ -6,6 +6,8 @@ import { catalogueRevision } from '../../db/catalogueChanges';
 import { inChunks, type Database } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
 import { CATALOGUE_KINDS, catalogueChanges, type CatalogueKind } from '../../db/tables/catalogue';
+import { loadDictionary } from '../search/keywords/dictionary';
+import { readerOf } from './lentConnection';
 import { readRows, ROWS_AT_A_TIME, type RowOfKind } from './rows';
 import { emptyShelves, type Shelves } from './shelves';
 
@@ -17,10 +19,19 @@ interface Copy {
   shelves: Shelves;
 }
 
-type ShelfOfKind = { [Kind in CatalogueKind]: { put(row: RowOfKind[Kind]): void } };
+type ShelfOfKind = { [Kind in CatalogueKind]: { put(row: RowOfKind[Kind]): void; remove(id: string): void } };
 
-function shelve<Kind extends CatalogueKind>(shelves: ShelfOfKind, kind: Kind, rows: RowOfKind[Kind][]): void {
+/** Replaces listings in one go, so that no request finds one missing in between. */
+async function shelve<Kind extends CatalogueKind>(
+  shelves: ShelfOfKind,
+  kind: Kind,
+  rows: RowOfKind[Kind][],
+  replacedIds: string[] = [],
+): Promise<void> {
+  if (rows.length > 0) await loadDictionary();
+  for (const id of replacedIds) shelves[kind].remove(id);
   for (const row of rows) shelves[kind].put(row);
+  await letOthersRun();
 }
 
 async function readCopy(db: Database): Promise<Copy> {
@@ -31,9 +42,8 @@ async function readCopy(db: Database): Promise<Copy> {
     let afterId: string | undefined = '';
     while (afterId !== undefined) {
       const rows: RowOfKind[CatalogueKind][] = await readRows(db, kind, { afterId });
-      shelve(shelves, kind, rows);
+      await shelve(shelves, kind, rows);
       afterId = rows[ROWS_AT_A_TIME - 1]?.id;
-      await letOthersRun();
     }
     shelves[kind].settle();
   }
@@ -44,10 +54,7 @@ async function applyChanges(db: Database, shelves: Shelves, changes: { kind: Cat
   for (const kind of CATALOGUE_KINDS) {
     const changedIds = changes.filter((change) => change.kind === kind).map(({ id }) => id);
     for (const ids of inChunks(changedIds, ROWS_AT_A_TIME)) {
-      const rows = await readRows(db, kind, { ids });
-      for (const id of ids) shelves[kind].remove(id);
-      shelve(shelves, kind, rows);
-      await letOthersRun();
+      await shelve(shelves, kind, await readRows(db, kind, { ids }), ids);
     }
   }
 }
@@ -79,7 +86,7 @@ export function followCatalogue({ db, log }: Runtime) {
     copy = nextCopy ?? copy ?? (await readCopy(db));
     nextCopy = undefined;
     if (isFarBehind) return copy.shelves;
-    const revision = await catalogueRevision(db);
+    const revision = await catalogueRevision(readerOf(db));
     if (revision === copy.revision) return copy.shelves;
 
     const changes = await db

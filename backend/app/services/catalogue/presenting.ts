@@ -11,6 +11,7 @@ import { isoInstant, tokyoInstant } from '@domain/time';
 import type { Runtime } from '../../db/runtime';
 import { distancePool, eventPool, heldPlaces } from '../entries/places';
 import { targetOf } from './kinds/articles';
+import { readerOf } from './lentConnection';
 import type { ArticleRow, CourseRow, DistanceRow, EventRow, RaceRow, TeamRow } from './rows';
 import type { Scene } from './shelves';
 
@@ -100,7 +101,7 @@ export class Presenter {
   async countPlaces(): Promise<void> {
     if (this.capped.length === 0) return;
     const pools = this.capped.map(({ pool }) => pool);
-    const held = await heldPlaces(this.runtime.db, pools, this.scene.now);
+    const held = await heldPlaces(readerOf(this.runtime.db), pools, this.scene.now);
     for (const { pool, item } of this.capped) {
       item.placesLeft = Math.max((item.capacity ?? 0) - (held.get(pool) ?? 0), 0);
     }

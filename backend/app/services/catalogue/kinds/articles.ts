@@ -18,6 +18,7 @@ export const createArticleShelf = () =>
     texts: (article: ArticleRow) => ({
       name: article.title,
       reading: article.reading,
+      englishName: null,
       otherNames: [...article.aliases, ...article.tags],
       places: [],
       details: [article.summary, article.source],

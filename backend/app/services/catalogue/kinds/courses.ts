@@ -23,7 +23,8 @@ export const createCourseShelf = () =>
     texts: (course: CourseRow) => ({
       name: course.name,
       reading: course.reading,
-      otherNames: [course.nameEn, ...course.aliases],
+      englishName: course.nameEn,
+      otherNames: course.aliases,
       places: placeTexts(course),
       details: [],
     }),

@@ -33,7 +33,8 @@ export const createEventShelf = () =>
     texts: (event: EventRow) => ({
       name: event.title,
       reading: event.reading,
-      otherNames: [event.titleEn, ...event.aliases],
+      englishName: event.titleEn,
+      otherNames: event.aliases,
       places: [...placeTexts(event), event.venue, event.meetingPoint],
       details: [event.startDate.slice(0, 4), event.series, event.organiser],
     }),

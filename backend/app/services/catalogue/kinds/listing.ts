@@ -25,9 +25,9 @@ export function daysAskedFor({ dateFrom, dateTo }: { dateFrom?: string; dateTo?:
 /** A region that joins two names, such as 九州・沖縄, would find each for the other. */
 const PLAIN_REGIONS = JAPAN_REGIONS.filter(({ ja }) => !ja.includes('・'));
 
-const PREFECTURE_TEXTS = PREFECTURES.map(({ code, ja, kana, en }) => {
+const PREFECTURE_TEXTS = PREFECTURES.map(({ code, ja, en }) => {
   const region = regionOf(code);
-  return [ja, kana, en, ...(PLAIN_REGIONS.includes(region) ? [region.ja, region.en] : [])].join(' ');
+  return [ja, en, ...(PLAIN_REGIONS.includes(region) ? [region.ja, region.en] : [])].join(' ');
 });
 
 interface Located {

@@ -26,7 +26,8 @@ export const createRaceShelf = () =>
     texts: (race: RaceRow) => ({
       name: race.name,
       reading: race.reading,
-      otherNames: [race.nameEn, race.series, ...race.aliases],
+      englishName: race.nameEn,
+      otherNames: [race.series, ...race.aliases],
       places: [...placeTexts(race), race.venue],
       details: [race.raceDate.slice(0, 4), ...race.distances.map(({ label }) => label)],
     }),

@@ -10,7 +10,8 @@ export const createTeamShelf = () =>
     texts: (team: TeamRow) => ({
       name: team.name,
       reading: team.reading,
-      otherNames: [team.nameEn, ...team.aliases],
+      englishName: team.nameEn,
+      otherNames: team.aliases,
       places: placeTexts(team),
       details: [team.practiceDays],
     }),

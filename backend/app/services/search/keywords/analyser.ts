@@ -1,88 +1,64 @@
-import { createRequire } from 'node:module';
-import type * as Lindera from 'lindera-wasm-nodejs-ipadic';
+import { PREFECTURES } from '@domain/prefectures';
+import { dictionaryReadings, tokensOf } from './dictionary';
 import { remembered } from './memo';
-import { hasKanji } from './spelling';
+import { hasKanji, keyOf } from './spelling';
 
 export interface Word {
   written: string;
-  /** In kana, the likeliest first. A word that the dictionary lacks stands for its own reading. */
-  readings: string[];
+  /** In kana. A word that the dictionary lacks stands for its own reading. */
+  reading: string;
+  /** The dictionary's other readings, for where the analyser chose wrongly. */
+  otherReadings: string[];
   /** 県, 市, 駅 and the like. */
   isSuffix: boolean;
 }
 
-interface Token {
-  surface: string;
-  reading?: string;
-  partOfSpeechSubcategory1?: string;
+const PREFECTURE_READINGS = new Map(PREFECTURES.map(({ short, kana }) => [short, kana]));
+const PREFECTURE_KEYS = new Set(PREFECTURES.map(({ kana }) => keyOf(kana)));
+const LONGEST_COMPOUND = 12;
+
+const readingsOf = remembered(dictionaryReadings);
+
+/** A prefecture has one reading, and no hamlet's rare reading may pass for it: 川内 is not こうち. */
+function wordOf(written: string, reading: string, isSuffix: boolean): Word {
+  const asPrefecture = PREFECTURE_READINGS.get(written);
+  if (asPrefecture) return { written, reading: asPrefecture, otherReadings: [], isSuffix: false };
+  const others = readingsOf(written).filter(
+    (other) => other !== reading && !PREFECTURE_KEYS.has(keyOf(other)),
+  );
+  return { written, reading, otherReadings: [...new Set(others)], isSuffix };
 }
 
-let tokenizer: Lindera.Tokenizer | undefined;
-
-/** The dictionary takes about 120 MB, so a command that never searches does not load it. */
-function loadTokenizer(): Lindera.Tokenizer {
-  const { TokenizerBuilder } = createRequire(import.meta.url)('lindera-wasm-nodejs-ipadic') as typeof Lindera;
-  const builder = new TokenizerBuilder();
-  builder.setDictionary('embedded://ipadic');
-  return builder.build();
-}
-
-const tokensOf = (text: string): Token[] => (tokenizer ??= loadTokenizer()).tokenize(text) as Token[];
-
-const readingOf = ({ surface, reading }: Token): string => (reading && reading !== '*' ? reading : surface);
-
-const readAlone = remembered((text) => tokensOf(text).map(readingOf).join(''));
-
-/** Out of context 大分 is read だいぶ and 古河 ふるかわ. Before 市 or 町 each gets its reading as a place. */
-const readAsPlace = remembered((word) =>
-  ['市', '町'].flatMap((suffix) => {
-    const [token] = tokensOf(word + suffix);
-    const ending = token?.surface === word + suffix ? /(シ|マチ|チョウ)$/ : /$/;
-    return token?.surface.startsWith(word) ? [readingOf(token).replace(ending, '')] : [];
-  }),
-);
-
-/** The dictionary holds 姫路城 and 水戸黄門 whole. They part where the first half, read alone, begins the reading. */
-function partsOfCompound(word: Word): Word[] {
-  const { written, readings: [reading = ''] = [] } = word;
-  for (let cut = written.length - 1; cut >= 2; cut -= 1) {
-    const head = written.slice(0, cut);
-    const headReading = readAlone(head);
-    if (reading.startsWith(headReading) && reading !== headReading && tokensOf(head).length === 1) {
-      return [
-        { written: head, readings: [headReading], isSuffix: false },
-        { written: written.slice(cut), readings: [reading.slice(headReading.length)], isSuffix: true },
-      ];
+/** The dictionary holds 姫路城 and 水戸黄門 whole. They part where a word that it also holds begins the reading. */
+function partsOf(word: Word): Word[] {
+  const { written, reading } = word;
+  if (word.otherReadings.length > 0 || PREFECTURE_READINGS.has(written)) return [word];
+  for (let cut = Math.min(written.length - 1, LONGEST_COMPOUND); cut >= 2; cut -= 1) {
+    const [head, tail] = [written.slice(0, cut), written.slice(cut)];
+    const headReading = readingsOf(head).find((start) => reading.startsWith(start) && reading !== start);
+    if (headReading && hasKanji(head.slice(-1)) && hasKanji(tail)) {
+      return [wordOf(head, headReading, false), wordOf(tail, reading.slice(headReading.length), true)];
     }
   }
   return [word];
 }
 
-const rememberedParts = remembered((writtenAndReading) => {
-  const [written = '', reading = ''] = writtenAndReading.split(' ');
-  return partsOfCompound({ written, readings: [reading], isSuffix: false });
+const kanaWord = (written: string): Word => ({
+  written,
+  reading: written.replace(/^[ヶヵ]$/, 'が'),
+  otherReadings: [],
+  isSuffix: false,
 });
-
-function wordsOfToken(token: Token): Word[] {
-  const { surface: written } = token;
-  const reading = readingOf(token);
-  const isSuffix = token.partOfSpeechSubcategory1 === '接尾';
-  if (written.length === 1) return [{ written, readings: [reading], isSuffix }];
-  const parts = rememberedParts(`${written} ${reading}`);
-  if (parts.length > 1) return parts;
-  return [{ written, readings: [...new Set([reading, ...readAsPlace(written)])], isSuffix }];
-}
 
 /** The words of a Japanese run. Kana in a row stay one word, since the analyser cuts names in kana at random. */
 export const wordsOf = remembered((run): Word[] => {
+  if (!hasKanji(run)) return [kanaWord(run)];
   const words: Word[] = [];
-  for (const token of hasKanji(run) ? tokensOf(run) : [{ surface: run }]) {
+  for (const { surface_form: written, reading = written, pos_detail_1: detail } of tokensOf(run)) {
     const last = words.at(-1);
-    if (hasKanji(token.surface)) words.push(...wordsOfToken(token));
-    else {
-      const written = (last && !hasKanji(last.written) ? words.pop()?.written : '') + token.surface;
-      words.push({ written, readings: [written], isSuffix: false });
-    }
+    if (hasKanji(written)) words.push(...partsOf(wordOf(written, reading, detail === '接尾')));
+    else if (last && !hasKanji(last.written)) words.splice(-1, 1, kanaWord(last.written + written));
+    else words.push(kanaWord(written));
   }
   return words;
 });

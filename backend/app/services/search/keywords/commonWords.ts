@@ -18,6 +18,7 @@ const TRANSLATIONS = Object.entries({
   course: 'コース',
   seminar: 'セミナー',
   international: '国際',
+  km: 'キロ',
   castle: '城',
   lake: '湖',
   river: '川',
@@ -33,6 +34,10 @@ export const translatedKeys = (typed: string, mayBeUnfinished: boolean): string[
       ? english.startsWith(typed)
       : english === typed,
   ).map(({ key }) => key);
+
+/** The other way round, for names such as 板橋Cityマラソン. */
+export const englishWords = (key: string): string[] =>
+  TRANSLATIONS.filter((word) => word.key === key).map(({ english }) => english);
 
 export const beginsEnglishWord = (typed: string): boolean =>
   TRANSLATIONS.some(({ english }) => english.startsWith(typed));

@@ -1,20 +1,16 @@
 // Whether a piece of a keyword may match a key that begins with it, and how well.
+import { GENERAL_WORDS } from './commonWords';
+import type { Spelling } from './pieces';
 import type { TermKey } from './termKeys';
 
-export interface Piece {
-  text: string;
+/** Where a piece stands in its keyword. */
+export interface Placing {
   isWholeRun: boolean;
   /** Such a piece may be a word that is not yet typed to its end. */
   endsRun: boolean;
   isLastRun: boolean;
   /** Some key begins with the whole of the piece's run. */
   isRunKnown: boolean;
-}
-
-/** One key that a piece stands for, and how it came from what was typed. */
-export interface Spelling {
-  key: string;
-  form: 'kanji' | 'kana' | 'letters' | 'number' | 'kanjiReading' | 'mixedReading' | 'translation' | 'slip';
 }
 
 /** Text in kana shows no word boundaries, so this many kana in a row count as a word wherever they stand. */
@@ -27,50 +23,55 @@ const FORM_FITS: Record<Spelling['form'], number> = {
   kana: 1,
   letters: 1,
   number: 1,
-  kanjiReading: 0.95,
+  reading: 0.95,
   mixedReading: 0.95,
   translation: 0.9,
+  otherReading: 0.85,
   slip: 0.6,
 };
 const INSIDE_WORD_FIT = 0.7;
 const UNFINISHED_WORD_FIT = 0.8;
 
-function mayMatch(piece: Piece, { key, form }: Spelling, entry: TermKey, endsWord: boolean): boolean {
-  const isKanaWord = entry.form === 'kana' && key.length >= KANA_THAT_MAKE_A_WORD;
-  const isWord = isKanaWord || (entry.startsWord && endsWord && key.length > 1);
+function mayMatch(placing: Placing, { key, form }: Spelling, entry: TermKey, endsWord: boolean): boolean {
+  const isLong = key.length >= KANA_THAT_MAKE_A_WORD;
+  if (entry.form === 'otherReading' && !isLong && !(endsWord && key.length > 1)) return false;
+  const isKanaWord = entry.form === 'kana' && (isLong || GENERAL_WORDS.has(key));
+  const isWholeWord = entry.startsWord && endsWord && key.length > 1;
   switch (form) {
     case 'kanji':
       return true;
     case 'number':
       // 5 finds 50 only while it may still become 50.
-      return piece.isLastRun || !/[\d.]/.test(entry.key.charAt(key.length));
-    case 'kanjiReading':
+      return placing.isLastRun || !/[\d.]/.test(entry.key.charAt(key.length));
+    case 'reading':
+    case 'otherReading':
       // 岡山 finds おかやま, but 仙台 does not find 川内.
-      return isWord && entry.form !== 'reading';
+      return isKanaWord || (isWholeWord && (entry.form === 'kana' || entry.form === 'romaji'));
     case 'mixedReading':
-      return isWord || (entry.startsWord && piece.endsRun);
+      return isKanaWord || isWholeWord || (entry.startsWord && placing.endsRun);
     case 'translation':
-      return isKanaWord || endsWord || entry.startsWord;
+      return isKanaWord || endsWord;
     case 'slip':
-      return (
-        (entry.startsWord && endsWord && key.length > 1) ||
-        ((entry.startsWord || isKanaWord) && key.length >= LONG_SLIP)
-      );
-    default: {
-      // A run that is a word of the catalogue is not also read as another word and a stray character.
-      const isTiny = key.length < (/^[a-z]/.test(key) ? 3 : 2) && !piece.isWholeRun;
-      if (isTiny && piece.isRunKnown) return false;
-      const mayStart = entry.startsWord || isKanaWord || (form === 'kana' && piece.isWholeRun);
-      return mayStart && (endsWord || isKanaWord || piece.endsRun);
+      return isWholeWord || ((entry.startsWord || isKanaWord) && key.length >= LONG_SLIP);
+    case 'kana':
+    case 'letters': {
+      // A run that begins a word of the catalogue is not also read as another word and a stray character.
+      const isStray = !placing.isWholeRun && key.length < (/^[a-z]/.test(key) ? 3 : 2);
+      if (isStray && placing.isRunKnown) return false;
+      const mayStart = entry.startsWord || isKanaWord || (form === 'kana' && placing.isWholeRun);
+      return mayStart && (endsWord || isKanaWord || placing.endsRun);
     }
   }
 }
 
 /** From 0, for no match, to 1, for whole words as they are written. */
-export function fitOf(piece: Piece, spelling: Spelling, entry: TermKey): number {
+export function fitOf(placing: Placing, spelling: Spelling, entry: TermKey): number {
   const endsWord = ((entry.wordEnds >>> spelling.key.length) & 1) === 1;
-  if (!mayMatch(piece, spelling, entry, endsWord)) return 0;
+  if (!mayMatch(placing, spelling, entry, endsWord)) return 0;
   return (
-    FORM_FITS[spelling.form] * (entry.startsWord ? 1 : INSIDE_WORD_FIT) * (endsWord ? 1 : UNFINISHED_WORD_FIT)
+    FORM_FITS[spelling.form] *
+    (entry.form === 'otherReading' ? FORM_FITS.otherReading : 1) *
+    (entry.startsWord ? 1 : INSIDE_WORD_FIT) *
+    (endsWord ? 1 : UNFINISHED_WORD_FIT)
   );
 }

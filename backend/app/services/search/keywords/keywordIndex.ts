@@ -12,16 +12,19 @@ export interface ListingTexts {
   name: string;
   /** The editor's reading of the name. */
   reading: Text;
+  englishName: Text;
   otherNames: Text[];
   places: Text[];
   details: Text[];
 }
 
+const NAME = { weight: 1, matchesInsideWords: true, usesAnalyserReadings: true, isTranslation: false };
 const ROLES = {
-  name: { weight: 1, matchesInsideWords: true, usesAnalyserReadings: true },
-  nameWithReading: { weight: 1, matchesInsideWords: true, usesAnalyserReadings: false },
-  place: { weight: 0.55, matchesInsideWords: false, usesAnalyserReadings: true },
-  detail: { weight: 0.35, matchesInsideWords: false, usesAnalyserReadings: true },
+  name: NAME,
+  nameWithReading: { ...NAME, usesAnalyserReadings: false },
+  englishName: { ...NAME, isTranslation: true },
+  place: { ...NAME, weight: 0.55, matchesInsideWords: false, isTranslation: true },
+  detail: { ...NAME, weight: 0.35, matchesInsideWords: false },
 };
 type Role = keyof typeof ROLES;
 
@@ -46,18 +49,20 @@ export class KeywordIndex {
   private readonly terms: Record<Role, Map<string, Term>> = {
     name: new Map(),
     nameWithReading: new Map(),
+    englishName: new Map(),
     place: new Map(),
     detail: new Map(),
   };
   private readonly nameCosts: number[] = [];
 
   /** Gives the listing the next slot. */
-  add({ name, reading, otherNames, places, details }: ListingTexts): void {
+  add({ name, reading, englishName, otherNames, places, details }: ListingTexts): void {
     const slot = this.nameCosts.length;
     const nameLength = Math.min(seriesOfName(name).length, LONGEST_NAME_COUNTED);
     this.nameCosts.push(nameLength * COST_OF_A_NAME_CHARACTER);
     this.addTexts(slot, reading ? 'nameWithReading' : 'name', [name], runsOf);
     this.addTexts(slot, 'name', [reading, ...otherNames], runsOf);
+    this.addTexts(slot, 'englishName', [englishName], runsOf);
     this.addTexts(slot, 'place', places, rememberedRuns);
     this.addTexts(slot, 'detail', details, rememberedRuns);
   }
@@ -68,6 +73,7 @@ export class KeywordIndex {
 
   /** A score for each slot, above NO_MATCH where the listing matches; undefined where none can. */
   scores(keyword: string, { allowsSlips }: { allowsSlips: boolean }): Float32Array | undefined {
+    if (this.nameCosts.length === 0) return undefined;
     const { steps, end } = stepsThrough(keyword, this.lexicon, allowsSlips);
     if (!steps.some(({ fits }) => fits)) return undefined;
     const scoresAt = new Map([[0, new Float32Array(this.nameCosts.length).fill(NO_MATCH)]]);
@@ -92,7 +98,7 @@ export class KeywordIndex {
     const { nameCosts } = this;
     for (const [{ weight, slots }, fit] of fits) {
       const gain = Math.max(share * weight * fit - COST_OF_A_PIECE, COST_OF_A_PIECE);
-      const nameShare = weight === ROLES.name.weight ? gain : 0;
+      const nameShare = weight === NAME.weight ? gain : 0;
       for (const slot of slots) {
         const reached = before[slot] ?? 0;
         if (reached === 0) continue;

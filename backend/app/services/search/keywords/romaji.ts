@@ -14,7 +14,7 @@ function interpretations(word: string): string[] {
     .replace(/m(?=[bpm])/g, 'n')
     .replace(/oh(?![aiueoy])/g, 'o')
     .replace(/dzu/g, 'zu');
-  const open = [...plain.matchAll(/(?<=[aiueo])n(?=[aiueoy])|(?<=o)h(?=[aiueoy])/g)].map(
+  const open = [...plain.matchAll(/(?<=[aiueo])n(?=[aiueoy])|(?<=o)h(?=[aiey])/g)].map(
     ({ 0: letter, index }) =>
       `${plain.slice(0, index)}${letter === 'n' ? "n'" : ''}${plain.slice(index + 1)}`,
   );
@@ -47,3 +47,11 @@ export const unfinishedRomajiKeys = remembered((word) => {
   ];
   return keysOfSpellings(finished.flatMap(interpretations));
 });
+
+/** What a word in Latin letters becomes with a letter dropped, two swapped or a vowel put in. */
+export const mendedSpellings = (word: string): string[] =>
+  [...word].flatMap((letter, at) => {
+    const [head, rest] = [word.slice(0, at), word.slice(at + 1)];
+    const withVowels = SYLLABLE_ENDINGS.map((vowel) => head + letter + vowel + rest);
+    return [...(at > 0 ? [head + rest] : []), head + rest.charAt(0) + letter + rest.slice(1), ...withVowels];
+  });

@@ -7,8 +7,11 @@ import { hasKanji, keyOf, type Run } from './spelling';
 
 export interface TermKey {
   key: string;
-  /** `kana` and `plain` are the text as it is written; `reading` is the analyser's; `romaji` is Latin read as kana. */
-  form: 'kana' | 'plain' | 'reading' | 'romaji';
+  /**
+   * `kana` and `plain` are the text as it is written, and `romaji` a name in Latin letters read as kana. `reading` is
+   * how text in kanji sounds, and `otherReading` how it may sound.
+   */
+  form: 'kana' | 'plain' | 'romaji' | 'reading' | 'otherReading';
   startsWord: boolean;
   /** Bit N is set where a word ends after N characters of the key. */
   wordEnds: number;
@@ -19,6 +22,8 @@ export interface Indexing {
   matchesInsideWords: boolean;
   /** Off where an editor has given the reading. */
   usesAnalyserReadings: boolean;
+  /** Its Latin letters spell out Japanese that is written elsewhere, as in an English name. */
+  isTranslation: boolean;
 }
 
 /** Longer keywords match in pieces. The limit keeps `wordEnds` within 32 bits. */
@@ -79,8 +84,11 @@ function japaneseKeys(run: string, { matchesInsideWords, usesAnalyserReadings }:
     if (matchesInsideWords ? !isInsidePrefecture(offset) : startsPlace(word, words[index - 1])) {
       keys.push(termKey([word.written, ...writtenRest], form, true));
       if (usesAnalyserReadings && (form === 'plain' || rest.length > 0)) {
-        const readRest = rest.map(({ readings: [reading = ''] }) => reading);
-        for (const reading of word.readings) keys.push(termKey([reading, ...readRest], 'reading', true));
+        const startsInKana = !hasKanji(word.written.slice(0, 2));
+        const readRest = rest.map(({ reading }) => reading);
+        keys.push(termKey([word.reading, ...readRest], startsInKana ? 'kana' : 'reading', true));
+        for (const other of word.otherReadings)
+          keys.push(termKey([other, ...readRest], 'otherReading', true));
       }
     }
     for (let inner = 1; matchesInsideWords && inner < word.written.length; inner += 1) {
@@ -97,5 +105,6 @@ function japaneseKeys(run: string, { matchesInsideWords, usesAnalyserReadings }:
 export function termKeysOf({ script, text }: Run, indexing: Indexing): TermKey[] {
   if (script === 'japanese') return japaneseKeys(text, indexing);
   const readings = script === 'latin' ? romajiKeys(text) : [];
-  return [wholeKey(text, 'plain'), ...readings.map((key) => wholeKey(key, 'romaji'))];
+  const form = indexing.isTranslation ? 'reading' : 'romaji';
+  return [wholeKey(text, 'plain'), ...readings.map((key) => wholeKey(key, form))];
 }

@@ -1,0 +1,86 @@
+// A keyword's run is a row of atoms: its words in kanji, its kana, its letters. A piece is some atoms in a row.
+import { wordsOf, type Word } from './analyser';
+import { englishWords, translatedKeys } from './commonWords';
+import { mendedSpellings, romajiKeys, unfinishedRomajiKeys } from './romaji';
+import { hasKanji, keyOf, type Run } from './spelling';
+
+export type Atom = Omit<Word, 'isSuffix'>;
+
+/** One key that a piece stands for, and how it came from what was typed. */
+export interface Spelling {
+  key: string;
+  form:
+    | 'kanji'
+    | 'kana'
+    | 'letters'
+    | 'number'
+    | 'reading'
+    | 'otherReading'
+    | 'mixedReading'
+    | 'translation'
+    | 'slip';
+}
+
+const SYLLABLE = /.[ーァィゥェォャュョぁぃぅぇぉゃゅょ]*/g;
+
+const spelt = (form: Spelling['form'], keys: string[]): Spelling[] => keys.map((key) => ({ form, key }));
+
+export const textOf = (atoms: Atom[]): string => atoms.map(({ written }) => written).join('');
+
+export function atomsOf({ script, text }: Run): Atom[] {
+  const atomOf = (written: string): Atom => ({ written, reading: written, otherReadings: [] });
+  if (script === 'latin') return [...text].map(atomOf);
+  if (script !== 'japanese') return [atomOf(text)];
+  return wordsOf(text).flatMap((word) =>
+    hasKanji(word.written) || word.written.length === 1
+      ? word
+      : (word.written.match(SYLLABLE) ?? []).map(atomOf),
+  );
+}
+
+export function spellingsOf(script: Run['script'], atoms: Atom[], mayBeUnfinished: boolean): Spelling[] {
+  const text = textOf(atoms);
+  if (script === 'latin') {
+    return [
+      ...spelt('letters', [text, ...(mayBeUnfinished ? unfinishedRomajiKeys(text) : romajiKeys(text))]),
+      ...spelt('translation', translatedKeys(text, mayBeUnfinished)),
+    ];
+  }
+  if (script !== 'japanese') return [{ form: 'number', key: text }];
+
+  const key = keyOf(text);
+  const inEnglish = spelt('translation', englishWords(key));
+  const [first, ...rest] = atoms;
+  if (!first || !hasKanji(text)) return [{ form: 'kana', key }, ...inEnglish];
+
+  const readFrom = (reading: string) => keyOf(reading + rest.map((atom) => atom.reading).join(''));
+  const isAllKanji = atoms.every(({ written }) => hasKanji(written));
+  return [
+    { form: 'kanji', key },
+    { form: isAllKanji ? 'reading' : 'mixedReading', key: readFrom(first.reading) },
+    ...spelt('otherReading', first.otherReadings.map(readFrom)),
+    ...inEnglish,
+  ];
+}
+
+/** What a piece may have been meant as: a key one slip away, or the same sound converted to the wrong kanji. */
+export function slipsOf(
+  spellings: Spelling[],
+  isWholeRun: boolean,
+  oneSlipFrom: (key: string) => string[],
+): Spelling[] {
+  const keys = spellings.flatMap(({ form, key }) => {
+    if (form === 'number' || form === 'translation') return [];
+    if (form === 'otherReading') return [key];
+    const isReading = form === 'reading' || form === 'mixedReading';
+    const isLatin = /^[a-z]/.test(key);
+    const isLongEnough = key.length >= 3 + Number(isLatin) + Number(isReading || !isWholeRun);
+    const mended = isLatin && isLongEnough && isWholeRun ? mendedSpellings(key) : [];
+    return [
+      ...(isReading ? [key] : []),
+      ...(isLongEnough ? oneSlipFrom(key) : []),
+      ...mended.flatMap((word) => [...romajiKeys(word), ...translatedKeys(word, false)]),
+    ];
+  });
+  return spelt('slip', [...new Set(keys)]);
+}
