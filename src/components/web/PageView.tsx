@@ -1,0 +1,45 @@
+import { useRef } from 'react';
+import { WebView } from 'react-native-webview';
+import { isWebAddress, openInBrowser } from '@/services/webPages';
+import { useAppTheme } from '@/theme';
+import { CallError } from '@/types/callError';
+import type { PageViewProps } from './pageViewProps';
+
+// The library hands whatever its list rejects to other apps, so the list lets everything through to our own check.
+const EVERY_ORIGIN = ['*'];
+
+/** Pages build their embedded frames from these. */
+const isEmptyFrame = (url: string) => url === 'about:blank' || url === 'about:srcdoc';
+
+export function PageView({ url, title, onProgress, onShown, onFailure }: PageViewProps) {
+  const { colors } = useAppTheme();
+  const view = useRef<WebView>(null);
+  const onCrash = () => onFailure(new CallError('refusal'));
+  return (
+    <WebView
+      ref={view}
+      aria-label={title}
+      source={{ uri: url }}
+      originWhitelist={EVERY_ORIGIN}
+      onShouldStartLoadWithRequest={(next) =>
+        isWebAddress(next.url) || (!next.isTopFrame && isEmptyFrame(next.url))
+      }
+      onOpenWindow={({ nativeEvent }) => openInBrowser(nativeEvent.targetUrl)}
+      onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+      onLoad={({ nativeEvent }) =>
+        onShown({
+          url: nativeEvent.url,
+          goBack: nativeEvent.canGoBack ? () => view.current?.goBack() : undefined,
+        })
+      }
+      onError={() => onFailure(new CallError('offline'))}
+      onHttpError={({ nativeEvent }) =>
+        onFailure(new CallError('refusal', { status: nativeEvent.statusCode }))
+      }
+      onContentProcessDidTerminate={onCrash}
+      onRenderProcessGone={onCrash}
+      allowsBackForwardNavigationGestures
+      style={{ backgroundColor: colors.background }}
+    />
+  );
+}
