@@ -6,9 +6,13 @@ import { pageOf, pagingQuery, textUpTo, type PageOf } from './common';
 export const commaList = <Item extends z.ZodType>(item: Item) =>
   z.preprocess((value) => (typeof value === 'string' ? value.split(',') : value), z.array(item).max(50));
 
-export const numberParam = (min: number, max: number) => z.coerce.number().min(min).max(max);
+/** A blank parameter is refused: read as 0, `feeMax=` would list only what is free. */
+const unlessBlank = <Schema extends z.ZodType>(schema: Schema) =>
+  z.preprocess((value) => (typeof value === 'string' && value.trim() === '' ? undefined : value), schema);
+
+export const numberParam = (min: number, max: number) => unlessBlank(z.coerce.number().min(min).max(max));
 export const flagParam = z.stringbool();
-export const prefecturesParam = commaList(numberParam(1, 47).int());
+export const prefecturesParam = commaList(z.coerce.number().int().min(1).max(47));
 export const yenParam = numberParam(0, 100_000_000);
 export const paceParam = numberParam(120, 1800).describe('Seconds a kilometre');
 

@@ -23,6 +23,18 @@ export interface Spelling {
 
 const SYLLABLE = /.[ーァィゥェォャュョぁぃぅぇぉゃゅょ]*/g;
 
+const SHORTEST_WITH_A_SLIP = 3;
+const VOICING_MARK = '\u3099';
+
+/** The first kana of a word keeps its voicing; only later ones change in compounds. */
+const withOneVoicingChanged = (key: string): string[] =>
+  [...key.slice(1)].map((kana, index) => {
+    const [plain = kana, mark] = kana.normalize('NFD');
+    return (
+      key.slice(0, index + 1) + (mark ? plain : (plain + VOICING_MARK).normalize()) + key.slice(index + 2)
+    );
+  });
+
 const spelt = (form: Spelling['form'], keys: string[]): Spelling[] => keys.map((key) => ({ form, key }));
 
 export const textOf = (atoms: Atom[]): string => atoms.map(({ written }) => written).join('');
@@ -72,13 +84,13 @@ export function slipsOf(
   const keys = spellings.flatMap(({ form, key }) => {
     if (form === 'number' || form === 'translation') return [];
     if (form === 'otherReading') return [key];
-    const isReading = form === 'reading' || form === 'mixedReading';
+    // Kanji were chosen by their sound, so 松坂 may be 松阪 (まつざか, まつさか) but 高松 is not 若松.
+    if (form === 'reading' || form === 'mixedReading') return [key, ...withOneVoicingChanged(key)];
     const isLatin = /^[a-z]/.test(key);
-    const isLongEnough = key.length >= 3 + Number(isLatin) + Number(isReading || !isWholeRun);
-    const mended = isLatin && isLongEnough && isWholeRun ? mendedSpellings(key) : [];
+    if (key.length < SHORTEST_WITH_A_SLIP + Number(isLatin) + Number(!isWholeRun)) return [];
+    const mended = isLatin && isWholeRun ? mendedSpellings(key) : [];
     return [
-      ...(isReading ? [key] : []),
-      ...(isLongEnough ? oneSlipFrom(key) : []),
+      ...oneSlipFrom(key),
       ...mended.flatMap((word) => [...romajiKeys(word), ...translatedKeys(word, false)]),
     ];
   });
