@@ -1,4 +1,5 @@
 import { lockCatalogue } from '../db/catalogueChanges';
+import { lendingConnection } from '../services/catalogue/lentConnection';
 import type { Site } from '../services/site';
 import { FileFault } from './faults';
 import type { ImportPlan, ParsedRow, PlanContext, SheetKind, SheetRow } from './kinds/sheetKind';
@@ -31,23 +32,34 @@ export async function parseRows(kind: SheetKind, rows: SheetRow[], { onProgress 
   return parsed;
 }
 
-export type Outcome = Omit<ImportPlan, 'write'> & { isRefused: boolean };
+export type Outcome = Pick<ImportPlan, 'changes' | 'faults'> & { isRefused: boolean };
 
 /** Plans and writes in one transaction, so that what was checked is what is stored. */
 export async function applyPlan(
   site: Site,
-  plan: (context: PlanContext) => Promise<ImportPlan>,
+  makePlan: (context: PlanContext) => Promise<ImportPlan>,
   { dryRun, skipInvalid, onProgress }: ImportOptions = {},
 ): Promise<Outcome> {
-  const outcome = await site.db.transaction(async (tx) => {
+  const isRefused = ({ faults }: ImportPlan) => faults.length > 0 && !skipInvalid;
+  const isWritten = (plan: ImportPlan) => !dryRun && !isRefused(plan);
+
+  const plan = await site.db.transaction(async (tx) => {
     await lockCatalogue(tx);
-    const { changes, faults, write } = await plan({ tx, now: site.clock.now() });
-    const isRefused = faults.length > 0 && !skipInvalid;
-    if (!isRefused && !dryRun) await write((done, total) => onProgress?.({ stage: 'saving', done, total }));
-    return { changes, faults: faults.sort((a, b) => a.row - b.row), isRefused };
+    const made = await lendingConnection(site, tx, async () => {
+      const planned = await makePlan({ tx, now: site.clock.now() });
+      if (isWritten(planned))
+        await planned.write((done, total) => onProgress?.({ stage: 'saving', done, total }));
+      return planned;
+    });
+    if (isWritten(made)) await made.announce?.();
+    return made;
   });
-  if (!outcome.isRefused && !dryRun) await site.catalogue.refresh();
-  return outcome;
+  if (isWritten(plan)) await site.catalogue.refresh();
+  return {
+    changes: plan.changes,
+    faults: plan.faults.sort((a, b) => a.row - b.row),
+    isRefused: isRefused(plan),
+  };
 }
 
 export function reportOf(

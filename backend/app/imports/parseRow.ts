@@ -3,7 +3,7 @@ import { CellFault, meansUnknown, unreadable } from './cells/cellType';
 import { blankOf, type Column, type Values } from './kinds/column';
 import type { ParsedRow, SheetRow } from './kinds/sheetKind';
 
-const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\uFFFD-\uFFFF]/;
+const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\uFFFD-\uFFFF]/;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC)!|#{3,})$/;
 const MAX_CELL_LENGTH = 32_767;
 const QUOTED_LENGTH = 40;

@@ -29,6 +29,7 @@ export const plainSpelling = (text: string): string =>
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[‐-―−]/g, '-')
+    .replaceAll('〜', '~')
     .replace(/\s+/g, ' ');
 
 export const withoutSpaces = (text: string): string => plainSpelling(text).replaceAll(' ', '');

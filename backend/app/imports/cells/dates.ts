@@ -1,6 +1,6 @@
 import { addDays, endOfTokyoDay, isoInstant, startOfTokyoDay, tokyoWallClock } from '@domain/time';
 import { plainSpelling, unreadable, type CellType } from './cellType';
-import { DAY_SECONDS, readClock, twoDigits } from './times';
+import { DAY_SECONDS, durationText, readClock, twoDigits } from './times';
 
 const YEAR_BEFORE_ERA: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988 };
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -11,7 +11,7 @@ const DIGITS_ONLY = /^(\d{4})(\d\d)(\d\d)(?!\d)/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})(?!\d)/;
 const NAMED_MONTH = /^(?:(\d{1,2})[- ])?([a-z]{3})[a-z]*\.?[- ](?:(\d{1,2}),? )?(\d{4})(?!\d)/;
 const WEEKDAY = /^ ?(?:\(([日月火水木金土]|[a-z]{3})[^)]*\)|\(祝\)|([日月火水木金土])曜日?)/;
-const EXCEL_DAY_NUMBER = /^[3-6]\d{4}$/;
+const EXCEL_DAY_NUMBER = /^([3-6]\d{4})(\.\d+)?$/;
 
 const ambiguous = (): never =>
   unreadable(
@@ -48,7 +48,11 @@ function leadingDate(text: string): [matched: string, year: number, month: numbe
 function readDate(text: string): { date: string; rest: string } {
   const spelling = plainSpelling(text);
   // What is left of a date in a cell that has lost its format, or has one of the era formats.
-  if (EXCEL_DAY_NUMBER.test(spelling)) return { date: addDays('1899-12-30', Number(spelling)), rest: '' };
+  const [, dayNumber, fraction] = EXCEL_DAY_NUMBER.exec(spelling) ?? [];
+  if (dayNumber) {
+    const minute = Math.round(Number(fraction ?? 0) * 24 * 60);
+    return { date: addDays('1899-12-30', Number(dayNumber)), rest: minute ? durationText(minute * 60) : '' };
+  }
   const [matched, year, month, day] = leadingDate(spelling);
   const midnight = new Date(Date.UTC(year, month - 1, day));
   if (year < 1952 || year > 2199 || midnight.getUTCMonth() !== month - 1 || midnight.getUTCDate() !== day) {

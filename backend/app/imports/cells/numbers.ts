@@ -15,7 +15,8 @@ function readAmount(text: string): number {
 }
 
 function within(value: number, min: number, max: number): number {
-  if (value >= min && value <= max) return value;
+  // Adding 0 turns -0, which is written as 0, into 0.
+  if (value >= min && value <= max) return value + 0;
   const [from, to] = [min, max].map((bound) => bound.toLocaleString('en'));
   unreadable(`${from}から${to}までの値にしてください`, `Give a value from ${from} to ${to}`);
 }
@@ -59,7 +60,7 @@ export const decimal = (min: number, max: number, places: number, unit = /$/): C
     if (Number.isNaN(value)) {
       unreadable('数値で書いてください（小数点は . ）', 'Give a number, with . as the decimal point');
     }
-    return within(rounded(value, places), min, max) + 0;
+    return within(rounded(value, places), min, max);
   },
   format: String,
 });

@@ -1,16 +1,23 @@
 import { unreadable, type CellType } from './cellType';
 
+const upTo = (maxLength: number, text: string): string =>
+  text.length <= maxLength
+    ? text
+    : unreadable(`${maxLength}文字以内にしてください`, `Use at most ${maxLength} characters`);
+
+/** A break that was typed to fit a spreadsheet's cell becomes a space. */
 export const line = (maxLength = 200): CellType<string> => ({
   control: 'text',
-  parse: (text) =>
-    text.length <= maxLength
-      ? text
-      : unreadable(`${maxLength}文字以内にしてください`, `Use at most ${maxLength} characters`),
+  parse: (text) => upTo(maxLength, text.replace(/[\n\t]+/g, ' ')),
   format: (text) => text,
 });
 
 /** Excel holds 32,767 characters in a cell. */
-export const paragraphs: CellType<string> = { ...line(30_000), control: 'textarea' };
+export const paragraphs: CellType<string> = {
+  ...line(),
+  control: 'textarea',
+  parse: (text) => upTo(30_000, text),
+};
 
 export const identifier: CellType<string> = {
   ...line(),
@@ -23,7 +30,7 @@ export const identifier: CellType<string> = {
         'Excel has shortened this id. Format the column as text and type it again',
       );
     }
-    return line(100).parse(text);
+    return upTo(100, text);
   },
 };
 
@@ -34,7 +41,7 @@ export const webAddress: CellType<string> = {
   control: 'url',
   parse(text) {
     const address = isWebAddress(text) ? text : text.normalize('NFKC');
-    if (isWebAddress(address)) return line(2000).parse(address);
+    if (isWebAddress(address)) return upTo(2000, address);
     unreadable(
       'http:// または https:// で始まる、空白のないURLにしてください',
       'Give an address that starts with http:// or https:// and has no spaces',
@@ -56,6 +63,7 @@ const MAX_LIST_ITEMS = 500;
 
 export function splitList<Item>(text: string, separator: RegExp, parseItem: (text: string) => Item): Item[] {
   const items = text.split(separator).flatMap((item) => item.trim() || []);
+  if (items.length === 0) unreadable('区切り文字しかありません', 'This holds nothing but separators');
   if (items.length > MAX_LIST_ITEMS) {
     unreadable(`${MAX_LIST_ITEMS}件までにしてください`, `List at most ${MAX_LIST_ITEMS}`);
   }

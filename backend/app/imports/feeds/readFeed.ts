@@ -111,7 +111,7 @@ function feedItem(item: RawItem, source: string, base?: string): FeedItem {
       summary: plainText(summary, MAX_SUMMARY_LENGTH) || plainText(content, MAX_SUMMARY_LENGTH),
       imageUrl: isWebAddress(imageUrl) ? imageUrl : '',
       source,
-      tags: tags.join(';'),
+      tags: tags.filter(Boolean).join(';'),
       publishedAt: readableDate(item.date ?? ''),
     },
   };

@@ -61,8 +61,8 @@ export async function importGpx(
           .insert(courseTracks)
           .values({ courseId: id, gpx: xml })
           .onConflictDoUpdate({ target: courseTracks.courseId, set: { gpx: xml } });
-        await markChanged(tx, 'courses', [id]);
       },
+      announce: () => markChanged(tx, 'courses', [id]),
     };
   };
 

@@ -58,10 +58,11 @@ function distanceOf(row: ParsedRow, stored: DistanceRow | undefined, draft: Draf
   };
 }
 
+/** A row that has been emptied of all but its id is a distance taken out. */
 const describesDistance = ({ values, faults }: ParsedRow) =>
   DISTANCE_COLUMNS.some(({ key }) => {
-    const value = values[key] ?? [];
-    return !Array.isArray(value) || value.length > 0 || faults.some((fault) => fault.key === key);
+    const isFilled = key !== 'distanceId' && [values[key] ?? []].flat().length > 0;
+    return isFilled || faults.some((fault) => fault.key === key);
   });
 
 /** Only a sheet that describes races in full lists all their distances. Any other leaves the unnamed ones alone. */
@@ -85,8 +86,8 @@ export function mergeDistances(draft: Draft<WithDistances>): void {
   );
   const given = rows.map((row) => distanceOf(row, pairs.get(row.values), draft));
   const isWholeList = listsEveryDistance(draft.rows) && draft.rows.some(({ cells }) => 'distanceKm' in cells);
-  const merged = new Map([...before, ...given].map((distance) => [distance.distanceId, distance]));
-  const after = isWholeList ? given : [...merged.values()];
+  const updated = before.map((old) => given.find(({ distanceId }) => distanceId === old.distanceId) ?? old);
+  const after = isWholeList ? given : [...new Set([...updated, ...given])];
   draft.record.distances = after;
 
   if (after.length !== before.length) draft.changedKeys.add('distanceKm');

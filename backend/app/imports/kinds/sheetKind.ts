@@ -28,6 +28,8 @@ export interface ImportPlan {
   changes: PlannedChange[];
   faults: RowFault[];
   write(onDone: (done: number, total: number) => void): Promise<void>;
+  /** Tells the catalogue's readers, as the last thing before the commit. */
+  announce?(): Promise<void>;
 }
 
 export interface PlanContext {

@@ -10,13 +10,16 @@ export type RowGroup = Draft<unknown>['rows'];
 export const identityOf = (values: Values, keys: readonly string[]): string =>
   keys.map((key) => withoutSpaces(String(values[key] ?? ''))).join('\n');
 
-/** A row that leaves the race's cells blank, or repeats some of them, belongs to the race above it. */
-const continues = (row: ParsedRow, [first]: RowGroup, keys: readonly string[]): boolean =>
+/**
+ * A row that leaves the race's cells blank, or repeats some of them, belongs to the race above it. So does one that
+ * differs only in an unreadable cell: skipping it alone would drop a distance.
+ */
+const continues = ({ cells, values }: ParsedRow, [first]: RowGroup, keys: readonly string[]): boolean =>
   keys.every(
     (key) =>
-      !row.cells[key] ||
-      row.cells[key] === first.cells[key] ||
-      (key in row.values && identityOf(row.values, [key]) === identityOf(first.values, [key])),
+      !(key in values) ||
+      cells[key] === first.cells[key] ||
+      identityOf(values, [key]) === identityOf(first.values, [key]),
   );
 
 /** Gathers the rows of each race, whether or not they stand together. */

@@ -10,7 +10,6 @@ export interface ListingStore<Row> {
   outline(db: Database, keys: readonly string[], near?: Values[]): Promise<(Listing & Values)[]>;
   load(db: Database, ids: string[]): Promise<Row[]>;
   save(tx: Database, drafts: Draft<Row>[]): Promise<void>;
-  /** Runs once, after the last `save`. */
   announce?(tx: Database, ids: string[]): Promise<void>;
 }
 

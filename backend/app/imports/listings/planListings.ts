@@ -75,12 +75,12 @@ export async function planListings<Row extends Listing>(
   await rules.checkAll?.(drafts.filter(isSound).filter(isChanged), context);
 
   const sound = drafts.filter(isSound);
+  const changed = sound.filter(isChanged);
   return {
     changes: sound.map((draft) => changeOf(draft, rules.nameKey)),
     faults: drafts.flatMap(({ faults }) => faults),
-    async write(onDone) {
-      const changed = sound.filter(isChanged);
-      await inSlices(changed, (slice) => store.save(tx, slice), onDone);
+    write: (onDone) => inSlices(changed, (slice) => store.save(tx, slice), onDone),
+    async announce() {
       if (changed.length > 0)
         await store.announce?.(
           tx,

@@ -19,6 +19,12 @@ const LENIENT: Options = {
   ignore_last_delimiters: MAX_COLUMNS + 1,
 };
 
+const notText = () =>
+  new FileFault({
+    ja: 'テキストではないデータ（NUL文字）を含んでいます。CSV・TSV・xlsx で保存し直してください',
+    en: 'The file holds data that is not text (NUL characters). Save it again as CSV, TSV or xlsx',
+  });
+
 /** The delimiter under which the first rows hold the best header. */
 function delimiterOf(start: Buffer, columns: readonly Column[]): string | undefined {
   const scores = DELIMITERS.map((delimiter) => {
@@ -31,6 +37,7 @@ function delimiterOf(start: Buffer, columns: readonly Column[]): string | undefi
 /** Reads CSV or TSV. Blank lines are kept, so that a row's index gives its number in a spreadsheet. */
 export async function readDelimited(bytes: Uint8Array, columns: readonly Column[]): Promise<string[][]> {
   const text = Buffer.from(decodeText(bytes));
+  if (text.includes(0)) throw notText();
   const parser = parse({ ...LENIENT, delimiter: delimiterOf(text.subarray(0, PIECE_BYTES), columns) });
   const grid: string[][] = [];
   try {

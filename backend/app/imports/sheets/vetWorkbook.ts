@@ -41,7 +41,7 @@ function extentWatcher(onGrowth: (cells: number) => void) {
 const errorsAsText = (xml: string) => xml.replaceAll(' t="e"', ' t="str"');
 
 /**
- * Unpacks a workbook's XML within the limits, by its real size and not the one that it declares. The reader gets a
+ * Unpacks a workbook's XML within the limits, whatever size it declares. The reader gets a
  * copy of just what was checked.
  */
 export async function vetWorkbook(bytes: Uint8Array): Promise<Buffer> {
@@ -52,6 +52,7 @@ export async function vetWorkbook(bytes: Uint8Array): Promise<Buffer> {
   const unzip = new Unzip((file) => {
     const part = /\.(xml|rels)$/.test(file.name) ? new ZipPassThrough(file.name) : null;
     if (!part) return;
+    if ((file.originalSize ?? 0) > MAX_UNPACKED_XLSX_BYTES) throw unpacksTooLarge();
     zip.add(part);
     const guard = xmlGuard(
       extentWatcher((added) => {

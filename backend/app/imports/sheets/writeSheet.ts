@@ -19,9 +19,13 @@ async function writeCsv(rows: string[][]): Promise<Buffer> {
   return Buffer.from(pieces.join(''));
 }
 
-/** A text cell of a workbook never runs, so only an apostrophe that reading would take off needs a guard. */
-const textCell = (text: string) =>
-  text ? { value: text.startsWith("'") ? guardFormula(text) : text, type: String, format: '@' } : null;
+function textCell(text: string) {
+  // A text cell of a workbook never runs, so only an apostrophe that reading would take off needs a guard.
+  const guarded = text.startsWith("'") ? guardFormula(text) : text;
+  // The format reads _x000D_ as a character's code, and the writer does not escape it.
+  const value = guarded.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  return text ? { value, type: String, format: '@' } : null;
+}
 
 const writeWorkbook = (rows: string[][]): Promise<Buffer> =>
   writeXlsxFile(

@@ -1,0 +1,176 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { beforeAll, describe, expect, test } from 'vitest';
+import writeXlsxFile from 'write-excel-file/node';
+import { importFile } from '@backend/imports/importFile';
+import { MAX_FILE_BYTES, MAX_ROWS, MAX_UNPACKED_XLSX_BYTES } from '@backend/imports/limits';
+import { siteUnderTest } from '../testSite';
+import { encoded, importing, places, sheet } from './support';
+
+const context = siteUnderTest();
+const { load } = importing(context);
+
+const ROWS = [
+  [
+    '大会ID',
+    '大会名',
+    '開催日',
+    '都道府県',
+    '受付開始',
+    '受付終了',
+    '距離km',
+    '参加料',
+    '制限時間',
+    'スタート時刻',
+    'お城マラソン',
+  ],
+  [
+    'takasaki',
+    '髙﨑城①マラソン～春',
+    '2027-03-07',
+    '群馬県',
+    '2026-10-01 10:00',
+    '2026-12-20',
+    '42.195',
+    '12000',
+    '390',
+    '09:10',
+    '○',
+  ],
+  [
+    'takasaki',
+    '髙﨑城①マラソン～春',
+    '2027-03-07',
+    '群馬県',
+    '2026-10-01 10:00',
+    '2026-12-20',
+    '100',
+    '0',
+    '1800',
+    '05:00',
+    '○',
+  ],
+];
+const joined = (delimiter: string) => sheet(...ROWS.map((row) => row.join(delimiter)));
+const CLEAN = joined(',');
+
+const dated = (iso: string, format: string) => ({ value: new Date(`${iso}Z`), type: Date, format });
+const timed = (minutes: number, format: string) => ({ value: minutes / 1440, type: Number, format });
+const workbook = () =>
+  writeXlsxFile([
+    { sheet: '記入の手引き', data: [['大会名は正式名称で']] },
+    {
+      sheet: '大会',
+      data: [
+        ['2027年 大会一覧'],
+        [],
+        ROWS[0],
+        [
+          'takasaki',
+          ROWS[1][1],
+          dated('2027-03-07T00:00', '[$-411]ggge"年"m"月"d"日"'),
+          '群馬',
+          dated('2026-10-01T10:00', 'yyyy/m/d h:mm'),
+          dated('2026-12-20T00:00', 'yyyy/m/d'),
+          42.195000000000007,
+          12_000,
+          timed(390, 'h:mm'),
+          timed(550, 'h:mm'),
+          true,
+        ],
+        [null, null, null, null, null, null, 100, 0, timed(1800, '[h]:mm'), timed(300, 'h:mm:ss')],
+      ],
+    },
+  ]).toBuffer();
+
+async function editedWorkbook(edit: (xml: string) => string) {
+  const parts = unzipSync(await workbook());
+  const name = 'xl/worksheets/sheet2.xml';
+  return zipSync({ ...parts, [name]: strToU8(edit(strFromU8(parts[name]))) });
+}
+
+beforeAll(() => load('races', CLEAN));
+
+test.each([
+  ['UTF-8 with a byte order mark and CRLF', () => `\uFEFF${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['Shift_JIS', () => encoded(CLEAN, 'SJIS')],
+  ["Excel's Unicode text", () => Buffer.from(`\uFEFF${joined('\t')}`, 'utf16le')],
+  ['semicolons', () => joined(';')],
+  [
+    'a title, notes and blank rows',
+    () => `大会一覧, 2027年版\n※太字は必須\n\n${joined('\t').replaceAll('\n', '\n\t\t\n\n')}`,
+  ],
+  ['a header repeated for printing', () => sheet(...[0, 1, 0, 2].map((row) => ROWS[row].join(',')))],
+  [
+    'remarks in the header',
+    () =>
+      CLEAN.replace('大会名', '大会名（必須）')
+        .replace('距離km', '距離（ｋｍ）')
+        .replace('参加料', ' 参加料(円) '),
+  ],
+  [
+    'English headers',
+    () =>
+      CLEAN.replace(
+        /.*/,
+        'id,name,date,prefecture,entry_opens,Entry closes,distanceKm,fee,time limit,start time,castle',
+      ),
+  ],
+  ['a workbook with date and time cells', workbook],
+])('%s gives the same as the clean sheet', async (_form, make) => {
+  expect(await load('races', await make())).toMatchObject({ unchanged: 1, errors: [], unusedColumns: [] });
+});
+
+test('rows are numbered as a spreadsheet shows them', async () => {
+  const file = sheet('表題', '', 'チーム名,都道府県,紹介', 'A,東京,"1行目\n2行目"', '', 'B,江戸,');
+  expect(places(await load('teams', file))).toEqual(['6 都道府県']);
+});
+
+test("a formula's error in a workbook is refused, not read as blank", async () => {
+  const file = await editedWorkbook((xml) =>
+    xml.replace(/<c r="H4".*?<\/c>/, '<c r="H4" t="e"><v>#N/A</v></c>'),
+  );
+  expect(places(await load('races', file))).toEqual(['4 参加料']);
+});
+
+describe('a file that cannot be imported', () => {
+  test.each([
+    ['empty', () => '', 'lacks these columns: 大会名'],
+    ['of another kind', () => sheet('コース名,都道府県', 'a,東京'), '大会名 (Name), 開催日 (Date)'],
+    ['with a column twice', () => sheet('大会名,開催日,都道府県,定員,定員'), '"定員" appears twice'],
+    ['with an open quotation', () => `${CLEAN}x,"never closed\n`, 'never closed'],
+    ['not text', () => `${CLEAN}\0`, 'NUL'],
+    ['too large', () => Buffer.alloc(MAX_FILE_BYTES + 1), '32 MB'],
+    ['too long', () => `大会名,開催日,都道府県\n${'a,,\n'.repeat(MAX_ROWS + 1)}`, '100,000 rows'],
+    ['too wide', () => `${CLEAN}${','.repeat(100_000)}\n`, '256 columns'],
+    ['a cut-off workbook', async () => (await workbook()).subarray(0, 900), 'cannot be read as xlsx'],
+    ['an old workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'cannot be read as xlsx'],
+    [
+      'a workbook that unpacks without end',
+      () => zipSync({ 'xl/a.xml': Buffer.alloc(MAX_UNPACKED_XLSX_BYTES + 1, ' ') }, { level: 1 }),
+      '128 MB',
+    ],
+    [
+      'a workbook with a cell far away',
+      () => editedWorkbook((xml) => xml.replace('r="J5"', 'r="XFD5"')),
+      '256 columns',
+    ],
+    [
+      'a workbook with a row far away',
+      () => editedWorkbook((xml) => xml.replace('</sheetData>', '<row r="99999999999"/></sheetData>')),
+      '10,000,000 cells',
+    ],
+  ])('%s', async (_what, make, cause) => {
+    expect(await load('races', await make())).toMatchObject({
+      isRefused: true,
+      errors: [{ column: null, message: expect.stringContaining(cause) }],
+    });
+  });
+
+  test('still packed', async () => {
+    const report = await importFile(context.site, 'gpx', {
+      name: 'track.gpx.gz',
+      bytes: Buffer.from([0x1f, 0x8b]),
+    });
+    expect(report.errors[0].message).toContain('Unpack');
+  });
+});
