@@ -1,7 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
 import { entryStatusAt } from '@domain/entryRules';
 import type { Entry } from '@domain/schemas/entry';
-import { entriesQuery } from '@/services/entries';
-import { standingEntry, type EntryTarget } from '@/utils/entryTarget';
+import { callApi } from '@/services/api';
+import { entriesQuery, noteEntry } from '@/services/entries';
+import { dropDraft } from '@/stores/entryDrafts';
+import { standingEntry, targetOf, type EntryTarget } from '@/utils/entryTarget';
 import { useApiQuery } from './useApiQuery';
 import { useClock } from './useClock';
 
@@ -19,3 +22,13 @@ export function useStandingEntry(target: EntryTarget): Entry | undefined {
   const entries = useKnownEntries();
   return useClock((now) => standingEntry(entries, target, now));
 }
+
+export const useCancelEntry = (entry: Entry) =>
+  useMutation({
+    mutationFn: () => callApi<Entry>('POST', '/entries/{id}/cancel', { params: { id: entry.id } }),
+    async onSuccess(cancelled) {
+      // A submission whose reply was lost leaves its draft behind.
+      dropDraft(targetOf(entry));
+      await noteEntry(cancelled);
+    },
+  });

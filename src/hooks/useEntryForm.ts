@@ -3,7 +3,7 @@ import { cleanRunnerDetails } from '@domain/runnerDetails';
 import type { EntryRequest, RunnerProfile } from '@domain/schemas/entry';
 import { useTexts } from '@/i18n';
 import { apiQuery } from '@/services/apiQueries';
-import { changeDraft, useEntryDraft, type EntryDraft } from '@/stores/entryDrafts';
+import { changeDraft, draftOf, useEntryDraft, type EntryDraft } from '@/stores/entryDrafts';
 import type { EntryOffer } from '@/utils/entryOffer';
 import { useApiQuery } from './useApiQuery';
 import { useClock } from './useClock';
@@ -55,7 +55,12 @@ export function useEntryForm(offer: EntryOffer) {
   }
 
   const change = (changes: Partial<EntryDraft>) => void changeDraft(target, changes);
-  return { draft, profile, distance, feeYen, runner, request, problemsAt, change };
+  const changeRunner = (typed: EntryDraft['runner']) =>
+    change({ runner: { ...draftOf(target)?.runner, ...typed } });
+  return { draft, profile, distance, feeYen, runner, request, problemsAt, change, changeRunner };
 }
 
-export type EntryFormState = ReturnType<typeof useEntryForm>;
+export interface FormSectionProps {
+  form: ReturnType<typeof useEntryForm>;
+  errors: Record<string, string>;
+}

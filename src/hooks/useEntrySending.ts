@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Entry, EntryRequest } from '@domain/schemas/entry';
+import type { EntryRequest } from '@domain/schemas/entry';
 import { network } from '@/services/network';
 import { serverNow } from '@/services/serverClock';
 import { submitEntry } from '@/stores/entrySubmission';
@@ -27,8 +27,11 @@ const isWorthRepeating = (error: unknown) =>
 const pauseAfter = (attempt: number) =>
   Math.min(FIRST_PAUSE_MS * 2 ** (attempt - 1), LONGEST_PAUSE_MS) * (0.5 + Math.random());
 
-/** Submits an entry, and repeats it while the server is busy or silent. Leaving the screen ends the repeating. */
-export function useEntrySending(target: EntryTarget, onEntered: (entry: Entry) => void) {
+/**
+ * Submits an entry, and repeats it while the server is busy or silent. Success shows in the member's entries.
+ * Leaving the screen ends the repeating; `onEnteredAway` tells of a success that came after that.
+ */
+export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) {
   const [sending, setSending] = useState<Sending>({ step: 'idle' });
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const run = useRef<object>(undefined);
@@ -60,8 +63,8 @@ export function useEntrySending(target: EntryTarget, onEntered: (entry: Entry) =
     async function attemptNow(attempt: number) {
       setSending({ step: 'sending' });
       try {
-        const entry = await submitEntry(target, request);
-        if (run.current === thisRun) onEntered(entry);
+        await submitEntry(target, request);
+        if (run.current !== thisRun) onEnteredAway();
       } catch (error) {
         if (run.current !== thisRun) return;
         const retryAfterMs = error instanceof CallError ? error.retryAfterMs : undefined;

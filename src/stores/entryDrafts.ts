@@ -15,8 +15,8 @@ export interface EntryDraft {
   agreedTerms?: string;
   /** Saved before the opening, with a clip and its reminder. */
   isPrepared?: boolean;
-  /** It was sent and no verdict came back, so the entry may exist. */
-  isUnanswered?: boolean;
+  /** The answers that were last sent and not refused. While this is set, the entry may exist. */
+  sentAnswers?: string;
 }
 
 const useEntryDrafts = defineStore<{ drafts: Record<string, EntryDraft> }>(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { holdsPlace } from '@domain/entryRules';
+import { runnerProblems } from '@domain/runnerDetails';
 import type { Entry, EntryRequest } from '@domain/schemas/entry';
 import { callApi } from '@/services/api';
 import { refreshRoutes } from '@/services/apiQueries';
@@ -7,13 +8,18 @@ import { entriesQuery, noteEntry } from '@/services/entries';
 import { queryClient } from '@/services/queryCache';
 import { serverNow } from '@/services/serverClock';
 import { hasStatus, isDefiniteRefusal } from '@/types/callError';
+import type { EntryOffer } from '@/utils/entryOffer';
 import { standingEntry, type EntryTarget } from '@/utils/entryTarget';
-import { changeDraft } from './entryDrafts';
+import { setClipDraft } from './clips';
+import { changeDraft, draftOf, dropDraft } from './entryDrafts';
 import { repeatAfterSignIn } from './signIn';
+
+const answersOf = ({ distanceId, answers, runner }: EntryRequest) =>
+  JSON.stringify([distanceId, answers, runner]);
 
 /** The entry that the draft's key stands for. It may be an earlier one, which has ended since. */
 async function post(target: EntryTarget, body: EntryRequest): Promise<Entry | undefined> {
-  const { idempotencyKey } = changeDraft(target, { isUnanswered: true });
+  const { idempotencyKey } = changeDraft(target, { sentAnswers: answersOf(body) });
   try {
     return await repeatAfterSignIn(() =>
       callApi<Entry>('POST', '/entries', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
@@ -21,11 +27,12 @@ async function post(target: EntryTarget, body: EntryRequest): Promise<Entry | un
   } catch (error) {
     if (hasStatus(error, 422) && error.code === 'key_reused') {
       // The form was edited after a reply was lost, and the first submission had gone through.
+      changeDraft(target, { sentAnswers: 'earlier' });
       const entries = await queryClient.fetchQuery({ ...entriesQuery(), staleTime: 0 });
       return standingEntry(entries, target, serverNow());
     }
     if (isDefiniteRefusal(error)) {
-      changeDraft(target, { isUnanswered: false });
+      changeDraft(target, { sentAnswers: undefined });
       // Places, the fee, the window or the member's entries are not what the form showed.
       void refreshRoutes('/me/entries', target.eventId ? '/events/{id}' : '/races/{id}');
     }
@@ -43,4 +50,26 @@ export async function submitEntry(target: EntryTarget, request: EntryRequest): P
   }
   await noteEntry(entry);
   return entry;
+}
+
+/** Whether the form has changed since the submission that made its entry. */
+export function isEditedSinceSent(target: EntryTarget, request: EntryRequest): boolean {
+  const sent = draftOf(target)?.sentAnswers;
+  return sent !== undefined && sent !== answersOf(request);
+}
+
+/** Keeps the draft for the opening, with a clip and its reminder. */
+export function prepareDraft({ target, race }: EntryOffer, { answers, runner }: EntryRequest): void {
+  changeDraft(target, { isPrepared: true });
+  if (race) setClipDraft(race, true);
+  if (!runner || !answers?.tshirtSize || runnerProblems(runner, serverNow()).length > 0) return;
+  // This only spares typing in another form: the draft has the details, and entering saves them too.
+  callApi('PUT', '/me/runner', { body: { runner, tshirtSize: answers.tshirtSize }, quiet: true })
+    .then(() => refreshRoutes('/me/runner'))
+    .catch(() => undefined);
+}
+
+export function closeDraft({ target, race }: EntryOffer): void {
+  if (race && draftOf(target)?.isPrepared) setClipDraft(race, false);
+  dropDraft(target);
 }

@@ -1,4 +1,4 @@
-import { entryStatusAt } from '@domain/entryRules';
+import { entryStatusAt, holdsPlace, isUpcomingEntry } from '@domain/entryRules';
 import type { Entry } from '@domain/schemas/entry';
 import type { Destination } from '@/types/navigation';
 
@@ -30,3 +30,20 @@ export const formOf = ({ raceId, eventId }: EntryTarget): Destination =>
 
 export const detailOf = ({ raceId, eventId }: EntryTarget): Destination =>
   eventId === undefined ? ['Race', { id: raceId }] : ['Event', { id: eventId }];
+
+const startOf = ({ listing }: Entry) => `${listing.date} ${listing.startTime ?? ''}`;
+const byStart = (a: Entry, b: Entry) => Number(startOf(a) > startOf(b)) - Number(startOf(a) < startOf(b));
+
+/** Those that hold a place and have yet to take place, the nearest first. */
+export const comingEntries = (entries: readonly Entry[], now: number): Entry[] =>
+  entries
+    .filter((entry) => isUpcomingEntry(entry, now) && holdsPlace(entryStatusAt(entry, now)))
+    .sort(byStart);
+
+/** The cancelled and the expired. One with a refund due stays listed after its day. */
+export const endedEntries = (entries: readonly Entry[], now: number): Entry[] =>
+  entries
+    .filter((entry) =>
+      isUpcomingEntry(entry, now) ? !holdsPlace(entryStatusAt(entry, now)) : entry.refundDueYen > 0,
+    )
+    .sort(byStart);

@@ -1,10 +1,10 @@
-import * as WebBrowser from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { holdsPlace } from '@domain/entryRules';
 import { useStandingEntry } from '@/hooks/useEntries';
 import { useEntryBarrier } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
 import { openScreen } from '@/services/navigation';
+import { openInBrowser } from '@/services/webPages';
 import { useEntryDraft } from '@/stores/entryDrafts';
 import { asMember } from '@/stores/signIn';
 import type { EntryOffer } from '@/utils/entryOffer';
@@ -38,7 +38,7 @@ export function EnterBar({ offer, leading }: { offer: EntryOffer; leading?: Reac
         barrier !== 'closed' &&
         officialUrl && {
           label: t('entry.organiserSite'),
-          onPress: () => void WebBrowser.openBrowserAsync(officialUrl),
+          onPress: () => openInBrowser(officialUrl),
         };
 
   return (

@@ -1,6 +1,17 @@
-import { View } from 'react-native';
+import type { RaceInDetail } from '@domain/schemas/details';
+import { AwaitedData, ScreenFrame } from '@/components/common';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { detailQuery } from '@/hooks/useListingDetail';
 import type { ScreenProps } from '@/types/navigation';
+import { raceOffer } from '@/utils/entryOffer';
+import { OfferForm } from './OfferForm';
 
-export function EntryFormScreen(_props: ScreenProps<'EntryForm'>) {
-  return <View />;
+export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>) {
+  const query = useApiQuery(detailQuery<RaceInDetail>('races', route.params.raceId));
+  if (query.data) return <OfferForm offer={raceOffer(query.data)} />;
+  return (
+    <ScreenFrame>
+      <AwaitedData query={query} />
+    </ScreenFrame>
+  );
 }

@@ -1,6 +1,102 @@
-import { View } from 'react-native';
+import { raceBarrier } from '@domain/entryBarrier';
+import type { RaceInDetail } from '@domain/schemas/details';
+import { ArticleRow } from '@/components/article/ArticleRow';
+import { AppText, QueryView, Rail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
+import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
+import { EnterBar } from '@/components/entry/EnterBar';
+import { EventRow } from '@/components/event/EventRow';
+import { ClipButton } from '@/components/my/ClipButton';
+import { DistanceCard } from '@/components/race/DistanceCard';
+import { FinishCheck } from '@/components/race/FinishCheck';
+import { RaceFacts } from '@/components/race/RaceFacts';
+import { RaceFigures, RaceHero } from '@/components/race/RaceHero';
+import { RaceRailCard } from '@/components/race/RaceRailCard';
+import { ShareAndCalendar } from '@/components/race/ShareAndCalendar';
+import { DetailSkeleton } from '@/components/skeleton/Skeletons';
+import { useClock } from '@/hooks/useClock';
+import { useRunnerProfile } from '@/hooks/useEntryForm';
+import { useListingDetail } from '@/hooks/useListingDetail';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { openScreen } from '@/services/navigation';
 import type { ScreenProps } from '@/types/navigation';
+import { raceOffer } from '@/utils/entryOffer';
 
-export function RaceScreen(_props: ScreenProps<'Race'>) {
-  return <View />;
+const NOT_IN_A_ROW = { terms: '', alternatives: [], events: [], articles: [] };
+
+export function RaceScreen({ route }: ScreenProps<'Race'>) {
+  const query = useListingDetail<RaceInDetail>('races', route.params.id, NOT_IN_A_ROW);
+  const race = query.data;
+  // Fetched here, so that the form opens already filled in.
+  useRunnerProfile();
+  const bar = race && (
+    <EnterBar offer={raceOffer(race)} leading={<ClipButton race={race} filled size="large" />} />
+  );
+  return (
+    <ScreenFrame onRefresh={query.refetch} actionBar={bar}>
+      <QueryView query={query} skeleton={<DetailSkeleton />}>
+        {(shown) => <RaceSections race={shown} />}
+      </QueryView>
+    </ScreenFrame>
+  );
+}
+
+function RaceSections({ race }: { race: RaceInDetail }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const barrier = useClock((now) => raceBarrier(race, now));
+  return (
+    <>
+      <RaceHero race={race} />
+      <DisruptionNotice listing={race} />
+      <RaceFigures race={race} />
+      {race.alternatives.length > 0 && (
+        <TitledSection title={t('race.alternatives')} icon="swap-horizontal" tone="success">
+          <Rail>
+            {race.alternatives.map((other) => (
+              <RaceRailCard
+                key={other.id}
+                race={other}
+                onPress={() => openScreen('Race', { id: other.id })}
+              />
+            ))}
+          </Rail>
+        </TitledSection>
+      )}
+      {!!race.description && <AppText selectable>{race.description}</AppText>}
+      <TitledSection title={t('race.distances')} icon="flag">
+        {race.distances.map((distance) => (
+          <DistanceCard
+            key={distance.id}
+            distance={distance}
+            countsPlaces={!barrier && distance.feeYen !== null}
+          />
+        ))}
+        {race.distances.length === 0 && <AppText color="textSecond">{t('race.noDistances')}</AppText>}
+      </TitledSection>
+      <FinishCheck race={race} />
+      <RaceFacts race={race} />
+      <ShareAndCalendar screen="Race" id={race.id} title={format.name(race)} />
+      {race.events.length > 0 && (
+        <TitledSection title={t('race.events')} icon="people" tone="info">
+          {race.events.map((event) => (
+            <EventRow
+              key={event.id}
+              dated
+              event={event}
+              onPress={() => openScreen('Event', { id: event.id })}
+            />
+          ))}
+        </TitledSection>
+      )}
+      {race.articles.length > 0 && (
+        <TitledSection title={t('race.articles')} icon="newspaper" tone="neutral">
+          {race.articles.map((article) => (
+            <ArticleRow key={article.id} article={article} />
+          ))}
+        </TitledSection>
+      )}
+      {race.isSample && <SampleNotice />}
+    </>
+  );
 }

@@ -1,0 +1,40 @@
+import { useClock } from '@/hooks/useClock';
+import type { Sending } from '@/hooks/useEntrySending';
+import { useTexts } from '@/i18n';
+import { failureLine } from '@/i18n/failureTexts';
+import { hasStatus, isDefiniteRefusal } from '@/types/callError';
+import { NoticeBanner } from '../common';
+
+interface SendingNoticeProps {
+  sending: Sending;
+  /** A submission has had no verdict, perhaps before a restart. */
+  isInDoubt: boolean;
+  onStop: () => void;
+}
+
+/** How the submission stands, beside the button that sent it. */
+export function SendingNotice({ sending, isInDoubt, onStop }: SendingNoticeProps) {
+  const { t } = useTexts();
+  const seconds = useClock((now) =>
+    sending.step === 'waiting' ? Math.max(1, Math.ceil((sending.until - now) / 1000)) : 0,
+  );
+
+  if (sending.step === 'waiting') {
+    return (
+      <NoticeBanner
+        tone="warning"
+        icon="hourglass"
+        title={t(hasStatus(sending.error, 429, 503) ? 'entry.sending.busy' : 'entry.sending.silent')}
+        message={t('entry.sending.againIn', { seconds })}
+        action={{ label: t('entry.sending.stop'), onPress: onStop }}
+      />
+    );
+  }
+  const doubt = { title: t('entry.sending.unconfirmed'), message: t('entry.sending.tryAgain') };
+  if (sending.step !== 'failed')
+    return sending.step === 'idle' && isInDoubt ? <NoticeBanner tone="warning" {...doubt} /> : null;
+
+  const cause = failureLine(sending.error);
+  if (isDefiniteRefusal(sending.error)) return <NoticeBanner tone="error" title={cause} />;
+  return <NoticeBanner tone="error" title={doubt.title} message={`${cause}\n${t('entry.sending.kept')}`} />;
+}

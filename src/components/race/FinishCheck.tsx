@@ -1,0 +1,135 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { cutoffsOf, finishOutlook, type CutoffOutlook, type FinishOutlook } from '@domain/finishing';
+import type { Race } from '@domain/schemas/race';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { usePreferences } from '@/stores/preferences';
+import {
+  AppText,
+  ChipRow,
+  ChoiceChip,
+  Grow,
+  Inline,
+  NoticeBanner,
+  Panel,
+  PillButton,
+  Rule,
+  TitledSection,
+} from '../common';
+import { PaceSheet } from '../pace/PaceSheet';
+
+/** "Can I finish?": the runner's margin at each gate and at the finish. */
+export function FinishCheck({ race }: { race: Race }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const paceSec = usePreferences(({ paceSecPerKm }) => paceSecPerKm);
+  const startDelayMin = usePreferences((preferences) => preferences.startDelayMin);
+  const [chosenId, setChosenId] = useState<string>();
+  const [isSetting, setSetting] = useState(false);
+
+  const timed = race.distances.filter((distance) => cutoffsOf(distance).length > 0);
+  const distance = timed.find(({ id }) => id === chosenId) ?? timed[0];
+  // The pace that is needed does not depend on the runner's own.
+  const outlook = distance && finishOutlook(distance, { paceSec: paceSec ?? 0, startDelayMin });
+  if (!outlook) return null;
+
+  return (
+    <TitledSection title={t('race.finish.title')} icon="speedometer">
+      {timed.length > 1 && (
+        <View role="radiogroup" aria-label={t('race.distance')}>
+          <ChipRow wrap>
+            {timed.map(({ id, label }) => (
+              <ChoiceChip
+                key={id}
+                role="radio"
+                label={label}
+                selected={id === distance.id}
+                onPress={() => setChosenId(id)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <Panel>
+        <Verdict outlook={outlook} hasPace={paceSec !== null} />
+        {paceSec === null ? (
+          <AppText variant="small" color="textSecond">
+            {t('race.finish.lead')}
+          </AppText>
+        ) : (
+          <>
+            {outlook.cutoffs.map((cutoff) => (
+              <CutoffLine key={`${cutoff.km}/${cutoff.closesAt}`} cutoff={cutoff} />
+            ))}
+            <Rule />
+            <View>
+              <AppText variant="smallBold">
+                {format.joined(
+                  t('race.finish.myPace', { pace: format.pace(paceSec) }),
+                  t('race.finish.delay', { minutes: startDelayMin }),
+                )}
+              </AppText>
+              <AppText variant="caption" color="textSecond">
+                {t('race.finish.caveat')}
+              </AppText>
+            </View>
+          </>
+        )}
+        <PillButton
+          kind="secondary"
+          label={t(paceSec === null ? 'race.finish.setPace' : 'race.finish.changePace')}
+          onPress={() => setSetting(true)}
+        />
+      </Panel>
+      <PaceSheet asksStartDelay visible={isSetting} onClose={() => setSetting(false)} />
+    </TitledSection>
+  );
+}
+
+function Verdict({
+  outlook: { tightest, canFinish },
+  hasPace,
+}: {
+  outlook: FinishOutlook;
+  hasPace: boolean;
+}) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const needed =
+    tightest.neededPaceSec === null
+      ? t('race.finish.impossible')
+      : t('race.finish.needed', { pace: format.pace(tightest.neededPaceSec) });
+  if (!hasPace) return <AppText variant="heading">{needed}</AppText>;
+  if (canFinish === null) return <NoticeBanner title={t('race.finish.gatesOnly')} message={needed} />;
+  return (
+    <NoticeBanner
+      tone={canFinish ? 'success' : 'warning'}
+      title={t(canFinish ? 'race.finish.yes' : 'race.finish.no')}
+      message={needed}
+    />
+  );
+}
+
+function CutoffLine({ cutoff: { km, closesAt, limitMin, marginSec } }: { cutoff: CutoffOutlook }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const isLate = marginSec < 0;
+  // Rounded against the runner, so that there is never less time than it says.
+  const time = format.duration(Math.abs(Math.floor(marginSec / 60)));
+  return (
+    <Inline accessible>
+      <Grow>
+        <AppText variant="bodyBold">{closesAt ? format.km(km) : t('race.finish.goal')}</AppText>
+        <AppText variant="small" color="textSecond">
+          {closesAt
+            ? t('race.finish.closesAt', { time: closesAt })
+            : t('race.finish.limit', { time: format.duration(limitMin) })}
+        </AppText>
+      </Grow>
+      <AppText variant="bodyBold" color={isLate ? 'error' : 'success'} style={{ maxWidth: '55%' }}>
+        {t(isLate ? 'race.finish.behind' : 'race.finish.ahead', { time })}
+      </AppText>
+    </Inline>
+  );
+}
