@@ -80,7 +80,7 @@ const RULES: Record<
   nameKana: {
     clean: cleanKana,
     // Latin letters are for runners from abroad, who have no kana spelling.
-    isValid: (kana) => isName(kana) && /^[ァ-ヺー・=A-Za-z'’. -]+$/.test(kana),
+    isValid: (kana) => isName(kana) && /^[ァ-ヺー・=\p{Script=Latin}'’. -]+$/u.test(kana),
     message: { ja: 'フリガナをカタカナで入力してください', en: 'Enter your name in kana or Latin letters' },
   },
   birthDate: {

@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { raceDistances } from '@backend/db/tables/catalogue';
 import { entries } from '@backend/db/tables/entries';
 import { listEntrants } from '@backend/services/entries/entrants';
 import { recordPayment } from '@backend/services/entries/payments';
@@ -127,6 +129,20 @@ test('places are counted alike before and after a sweep', async () => {
   const wanted = { distanceIds: [race.distances[0].id, 'never-entered'], eventIds: [event.id] };
   const locked = await db.transaction((tx) => lockHeldPlaces(tx, wanted, clock.now()));
   expect(locked).toEqual(new Map(pools.map((pool) => [pool, 1])));
+});
+
+test('an entry waits for a capacity cut that holds the lock, and is judged by the new capacity', async () => {
+  const race = await openRace({}, { capacity: 5 });
+  const [, as] = [await entered(race), await member()];
+  const [{ id }] = race.distances;
+  let reply;
+  await context.site.db.transaction(async (tx) => {
+    await lockHeldPlaces(tx, { distanceIds: [id], eventIds: [] }, clock.now());
+    reply = enter(as, race);
+    await sleep(200);
+    await tx.update(raceDistances).set({ capacity: 1 }).where(eq(raceDistances.id, id));
+  });
+  expect((await reply).body.code).toBe('full');
 });
 
 test('deleting an account frees its places, wipes its details and keeps the money owed', async () => {

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Entry } from '@domain/schemas/entry';
 import { batched } from '../../core/batching';
 import { notFound, Refusal } from '../../core/refusal';
@@ -36,7 +37,8 @@ export function createEntryDesk(desk: Desk): EntryDesk {
       const { raceId, distanceId, eventId } = application.request;
       if (eventId && (raceId || distanceId)) throw noTarget('eventId');
       if (!eventId && !(raceId && distanceId)) throw noTarget(raceId ? 'distanceId' : 'raceId');
-      return enqueue(application);
+      // Answering a turn later lets the next batch leave first, so the database works while replies are written.
+      return enqueue(application).finally(nextTurn);
     },
   };
 }
