@@ -69,8 +69,8 @@ input, select, textarea {
 .field .check { display: flex; align-items: center; gap: 10px; min-height: 48px; margin: 0; font-size: inherit; }
 .grid .field .check { margin-top: 1.625rem; }
 .check input { flex: none; width: 24px; min-height: 24px; margin: 0; accent-color: var(--brand); }
-/* A streamed page appends its progress, so only what came last is shown. */
-.progress:not(:last-child) { display: none; }
+/* A streamed page appends its progress, so only the last is shown. :last-child matches nothing while it loads. */
+.progress:has(+ *) { display: none; }
 progress { width: 100%; height: 24px; accent-color: var(--brand); }
 
 .button {
