@@ -19,6 +19,7 @@ type WebFrameProps = PropsWithChildren<{
   offlineTitle?: string;
   /** After each page has loaded, the first included. */
   onShown?: (page: ShownPage) => void;
+  onFailure?: () => void;
   /** Besides loading the page again. */
   onRetry?: () => void;
 }>;
@@ -40,6 +41,7 @@ function Attempt({
   title,
   offlineTitle,
   onShown,
+  onFailure,
   onRetry,
   children,
 }: WebFrameProps & { onRetry: () => void }) {
@@ -79,6 +81,7 @@ function Attempt({
         onFailure={(error) => {
           hasFailed.current = true;
           setFailure(error);
+          onFailure?.();
         }}
       />
       {progress < 1 && (

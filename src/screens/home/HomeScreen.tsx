@@ -1,6 +1,25 @@
-import { View } from 'react-native';
+import { QueryView, ScreenFrame } from '@/components/common';
+import { FeedView } from '@/components/home/FeedView';
+import { Masthead } from '@/components/home/Masthead';
+import { RailsSkeleton } from '@/components/skeleton/Skeletons';
+import { useFeed } from '@/hooks/useFeed';
+import { refreshRoutes } from '@/services/apiQueries';
 import type { ScreenProps } from '@/types/navigation';
 
+/** The hero card is drawn from the member's entries and clips. */
+const refreshHome = () => refreshRoutes('/feed', '/me/entries', '/me/clips');
+
 export function HomeScreen(_props: ScreenProps<'Home'>) {
-  return <View />;
+  const query = useFeed();
+  return (
+    <ScreenFrame
+      headerless
+      top={<Masthead isRefreshing={query.isFetching} onRefresh={refreshHome} />}
+      onRefresh={refreshHome}
+    >
+      <QueryView query={query} skeleton={<RailsSkeleton />}>
+        {(feed) => <FeedView feed={feed} />}
+      </QueryView>
+    </ScreenFrame>
+  );
 }

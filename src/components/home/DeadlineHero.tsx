@@ -1,0 +1,74 @@
+import { daysBetween, tokyoDate } from '@domain/time';
+import { useClock } from '@/hooks/useClock';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import type { EntryDeadline, MemberDeadline, WindowDeadline } from '@/utils/nextDeadline';
+import { HeroCard } from './HeroCard';
+
+export function DeadlineHero({ deadline }: { deadline: MemberDeadline }) {
+  if ('race' in deadline) return <WindowHero {...deadline} />;
+  return deadline.kind === 'payment' ? <PaymentHero {...deadline} /> : <StartHero {...deadline} />;
+}
+
+function WindowHero({ kind, at, race, hasDraft }: WindowDeadline) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const [figure, when] = useClock((now) =>
+    kind === 'opening'
+      ? [format.timeUntil(at, now), format.opens(at, now)]
+      : [format.timeLeft(at, now), format.closes(at, now)],
+  );
+  return (
+    <HeroCard
+      icon={kind === 'opening' ? 'alarm' : 'hourglass'}
+      label={t(`home.hero.${kind}`)}
+      figure={figure}
+      title={format.name(race)}
+      lines={[when]}
+      note={t(hasDraft ? 'home.hero.drafted' : 'home.hero.clipped')}
+      action={t(hasDraft ? 'home.hero.action.draft' : 'home.hero.action.race')}
+      destination={hasDraft ? ['EntryForm', { raceId: race.id }] : ['Race', { id: race.id }]}
+    />
+  );
+}
+
+function PaymentHero({ at, entry }: EntryDeadline) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const [figure, when] = useClock((now) => [format.timeLeft(at, now), format.moment(at, now)]);
+  return (
+    <HeroCard
+      icon="wallet"
+      label={t('home.hero.payment')}
+      figure={figure}
+      title={format.name(entry.listing)}
+      lines={[format.joined(t('home.hero.dueAt', { when }), format.yen(entry.feeYen))]}
+      action={t('home.hero.action.pay')}
+      destination={['Pay', { entryId: entry.id }]}
+    />
+  );
+}
+
+function StartHero({ entry }: EntryDeadline) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const { listing } = entry;
+  const days = useClock((now) => daysBetween(tokyoDate(now), listing.date));
+  const day = useClock((now) => format.nearDate(listing.date, now));
+  // Bibs are often collected on the day before.
+  const needsPass = entry.hasPass && days <= 1;
+  return (
+    <HeroCard
+      icon="flag"
+      label={t(`home.hero.start.${listing.kind}`)}
+      figure={days > 0 ? t('common.daysUntil', { count: days }) : t('common.today')}
+      title={format.name(listing)}
+      lines={[
+        format.joined([day, listing.startTime].join(' ').trim(), listing.venue ?? format.place(listing)),
+      ]}
+      note={t('home.hero.entered')}
+      action={t(needsPass ? 'home.hero.action.pass' : 'home.hero.action.entry')}
+      destination={needsPass ? ['Pass', { entryId: entry.id }] : ['Entry', { id: entry.id }]}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { Fragment, type ReactNode } from 'react';
+import { useTexts } from '@/i18n';
+import { openScreen } from '@/services/navigation';
+import { narrowHome, useHomeArea } from '@/stores/homeArea';
+import { NoticeBanner, Rail, TitledSection } from '../common';
+import { SECTION_LOOKS, type HomeSection } from './sections';
+
+/** The feed holds more, which move up as these leave. */
+const CARDS_SHOWN = 10;
+
+interface FeedRailProps<Item> {
+  section: HomeSection;
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactNode;
+}
+
+export function FeedRail<Item extends { id: string }>({ section, items, renderCard }: FeedRailProps<Item>) {
+  const { t } = useTexts();
+  const { prefectureCodes, isNarrowed } = useHomeArea();
+  const head = { ...SECTION_LOOKS[section], title: t(`home.section.${section}`) };
+
+  if (items.length === 0) {
+    const nothing = t(`home.nothing.${section}`);
+    return (
+      <TitledSection {...head}>
+        <NoticeBanner
+          tone="neutral"
+          message={isNarrowed ? t('home.regions.nothingIn') : nothing}
+          action={
+            isNarrowed ? { label: t('home.regions.showAll'), onPress: () => narrowHome(false) } : undefined
+          }
+        />
+      </TitledSection>
+    );
+  }
+  return (
+    <TitledSection
+      {...head}
+      onSeeAll={() =>
+        section === 'articles' ? openScreen('Articles') : openScreen('FeedSection', { section })
+      }
+    >
+      {/* Other regions put other cards first, so the rail returns to its start. */}
+      <Rail key={prefectureCodes.join()}>
+        {items.slice(0, CARDS_SHOWN).map((item) => (
+          <Fragment key={item.id}>{renderCard(item)}</Fragment>
+        ))}
+      </Rail>
+    </TitledSection>
+  );
+}

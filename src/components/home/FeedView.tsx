@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import type { Feed } from '@domain/schemas/feed';
+import type { Race } from '@domain/schemas/race';
+import { useCurrentPicks, useRacesSoon } from '@/hooks/useFeed';
+import { useTexts } from '@/i18n';
+import { openScreen } from '@/services/navigation';
+import { useHomeArea } from '@/stores/homeArea';
+import {
+  arrangedFor,
+  feedRaces,
+  holdsSamples,
+  withPlacesFirst,
+  type RaceSection,
+} from '@/utils/feedSections';
+import { ArticleRailCard } from '../article/ArticleRailCard';
+import { Column, IconLine } from '../common';
+import { ClipButton } from '../my/ClipButton';
+import { RaceRailCard } from '../race/RaceRailCard';
+import { FeedRail } from './FeedRail';
+import { HomeHero } from './HomeHero';
+import { HomeRegions } from './HomeRegions';
+import { PickRailCard } from './PickCards';
+
+const raceCard = (race: Race) => (
+  <RaceRailCard
+    race={race}
+    onPress={() => openScreen('Race', { id: race.id })}
+    trailing={<ClipButton race={race} size="small" />}
+  />
+);
+
+function RaceRail({ feed, section }: { feed: Feed; section: RaceSection }) {
+  const races = withPlacesFirst(useRacesSoon(feedRaces(feed), section));
+  return <FeedRail section={section} items={arrangedFor(races, useHomeArea())} renderCard={raceCard} />;
+}
+
+export const FeedView = memo(function FeedView({ feed }: { feed: Feed }) {
+  const { t } = useTexts();
+  const area = useHomeArea();
+  const picks = arrangedFor(useCurrentPicks(feed.picks), area);
+  return (
+    <>
+      <Column gap="sm">
+        <HomeHero topPick={picks[0]} />
+        <HomeRegions />
+        {holdsSamples(feed) && (
+          <IconLine icon="information-circle-outline">{t('home.sampleNotice')}</IconLine>
+        )}
+      </Column>
+      <RaceRail feed={feed} section="opening" />
+      <RaceRail feed={feed} section="closing" />
+      <FeedRail section="picks" items={picks} renderCard={(pick) => <PickRailCard pick={pick} />} />
+      <FeedRail
+        section="articles"
+        items={arrangedFor(feed.articles, area)}
+        renderCard={(article) => <ArticleRailCard article={article} />}
+      />
+    </>
+  );
+});

@@ -1,0 +1,129 @@
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { openScreen } from '@/services/navigation';
+import { CORNER, SPACE, themedStyles, useAppTheme } from '@/theme';
+import type { Destination } from '@/types/navigation';
+import { AppText, Column, Icon, Inline, Panel, Tappable, type IconName } from '../common';
+
+interface HeroCardProps {
+  icon: IconName;
+  /** What the figure counts, or what the card is. */
+  label: string;
+  /** Such as あと2日: its digits are set large. */
+  figure?: string;
+  title: string;
+  lines: (string | null | false | undefined)[];
+  /** Beside the action. */
+  note?: string;
+  action: string;
+  destination: Destination;
+}
+
+export function HeroCard({ icon, label, figure, title, lines, note, action, destination }: HeroCardProps) {
+  const styles = useStyles();
+  return (
+    <Tappable testID="hero" onPress={() => openScreen(...destination)} style={styles.target}>
+      <Panel ink style={styles.card}>
+        <TrackBend />
+        <View style={styles.lead}>
+          <Inline gap="xs">
+            <Icon name={icon} size={15} color="brand" />
+            <AppText variant="smallBold" color="brand" style={styles.shrinks}>
+              {label}
+            </AppText>
+          </Inline>
+          {!!figure && <HeroFigure text={figure} />}
+        </View>
+        <Column gap="xs">
+          <AppText
+            variant={figure ? 'heading' : 'subtitle'}
+            color="onInk"
+            numberOfLines={3}
+            style={!figure && styles.lead}
+          >
+            {title}
+          </AppText>
+          {lines.filter(Boolean).map((line, index) => (
+            <AppText key={index} variant="small" color="onInkSecond" numberOfLines={3}>
+              {line}
+            </AppText>
+          ))}
+        </Column>
+        <Inline wrap spread>
+          <Inline gap="xs" style={styles.action}>
+            <AppText variant="smallBold" color="onBrand" style={styles.shrinks}>
+              {action}
+            </AppText>
+            <Icon name="arrow-forward" size={15} color="onBrand" />
+          </Inline>
+          {!!note && (
+            <AppText variant="caption" color="onInkSecond">
+              {note}
+            </AppText>
+          )}
+        </Inline>
+      </Panel>
+    </Tappable>
+  );
+}
+
+/** Splitting on a captured number leaves the numbers at the odd places. */
+function HeroFigure({ text }: { text: string }) {
+  const parts = text.split(/(\d[\d.:]*)/);
+  return (
+    <AppText variant="hero" color="onInk">
+      {parts.map((part, index) =>
+        index % 2 === 1 || parts.length === 1 ? (
+          part
+        ) : (
+          <AppText key={index} variant="figure" color="onInk" style={UNIT}>
+            {part}
+          </AppText>
+        ),
+      )}
+    </AppText>
+  );
+}
+
+// iOS takes a line's height from its first run of text, so the small runs must not bring their own.
+const UNIT = { lineHeight: undefined };
+
+const LANES = [30, 46, 62, 78, 94];
+
+/** The bend of a running track, in the corner. */
+function TrackBend() {
+  const { brand } = useAppTheme().colors;
+  return (
+    <View aria-hidden style={useStyles().bend}>
+      <Svg width={100} height={100}>
+        {LANES.map((radius, lane) => (
+          <Circle
+            key={radius}
+            cx={100}
+            cy={0}
+            r={radius}
+            fill="none"
+            stroke={brand}
+            strokeWidth={9}
+            opacity={0.62 ** lane}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  target: { borderRadius: CORNER.hero },
+  card: { overflow: 'hidden', borderWidth: 0 },
+  bend: { position: 'absolute', top: 0, right: 0 },
+  lead: { paddingRight: SPACE.page },
+  shrinks: { flexShrink: 1 },
+  action: {
+    minHeight: 36,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.lg,
+    borderRadius: CORNER.pill,
+    backgroundColor: colors.brand,
+  },
+}));
