@@ -1,22 +1,15 @@
 // The entry form's rules. The app shows every problem beside its field; the server refuses with the first.
-import { plainDigits, runnerProblems, type FormProblem, type RunnerDetails } from './runnerDetails';
+import { runnerProblems, type FormProblem, type RunnerDetails } from './runnerDetails';
 
 export const SHIRT_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'] as const;
 export type ShirtSize = (typeof SHIRT_SIZES)[number];
 
-export const MIN_FINISH_MIN = 10;
+const MIN_FINISH_MIN = 10;
 /** 999:59, for a distance whose time limit is unknown. */
 const MAX_FINISH_MIN = 59_999;
 
 export const hoursAndMinutes = (minutes: number): string =>
   `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-
-/** Reads the two fields of h:mm. One may be left empty; anything that is not a time gives undefined. */
-export function finishMinutes(typedHours: string, typedMinutes: string): number | undefined {
-  const [hours, minutes] = [plainDigits(typedHours), plainDigits(typedMinutes)];
-  const isTime = /^\d{0,3}$/.test(hours) && /^[0-5]?\d?$/.test(minutes) && Number(minutes) < 60;
-  return isTime && (hours || minutes) ? Number(hours) * 60 + Number(minutes) : undefined;
-}
 
 export interface EntryFormValues {
   answers?: { tshirtSize?: ShirtSize; estimatedFinishMin?: number };

@@ -4,7 +4,7 @@ import type { Entry, EntryListing } from './schemas/entry';
 import { addDays, daysBetween, endOfTokyoDay, epochMs, startOfTokyoDay, tokyoDate } from './time';
 import type { EntryStatus } from './vocabulary';
 
-export const DAYS_TO_PAY = 7;
+const DAYS_TO_PAY = 7;
 
 export type ListingStart = Pick<EntryListing, 'kind' | 'date' | 'startTime'>;
 type ListingDays = Pick<EntryListing, 'date' | 'endDate'>;

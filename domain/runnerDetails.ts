@@ -30,7 +30,7 @@ const cleanKana = (typed: string) =>
   );
 
 /** Digits as a Japanese keyboard gives them: full-width, with any of its dashes between them. */
-export const plainDigits = (typed: string): string =>
+const plainDigits = (typed: string): string =>
   typed
     .normalize('NFKC')
     .replace(/[‐-―−ー]/g, '-')

@@ -1,32 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { entryFormProblems, finishMinutes, hoursAndMinutes } from '../entryForm';
+import { entryFormProblems } from '../entryForm';
 import { cleanRunnerDetails, RUNNER_FIELDS, runnerProblems } from '../runnerDetails';
 
 const NOW = Date.parse('2026-05-01T00:30:00+09:00');
 const SEEDED = { seed: 7 };
-
-describe('a finish time', () => {
-  test.each([
-    ['４', '３０', 270],
-    ['', '45', 45],
-    ['30', '', 1800],
-    ['4', '5', 245],
-    ['', '', undefined],
-    ['4', '60', undefined],
-    ['4.5', '', undefined],
-    ['-1', '30', undefined],
-  ])('of %j hours and %j minutes is %s', (hours, minutes, expected) => {
-    expect(finishMinutes(hours, minutes)).toBe(expected);
-  });
-
-  test('reads back as it is shown', () => {
-    const readsBack = (minutes) => {
-      expect(finishMinutes(...hoursAndMinutes(minutes).split(':'))).toBe(minutes);
-    };
-    fc.assert(fc.property(fc.nat(59_999), readsBack), SEEDED);
-  });
-});
 
 test('an empty form has every problem, in the order of its fields', () => {
   const problems = entryFormProblems({}, { timeLimitMin: 390, asksRunnerDetails: true }, NOW);
