@@ -2,7 +2,7 @@
 import type { Language } from '@domain/vocabulary';
 import type { Site } from '../services/site';
 import { applyPlan, parseRows, reportOf } from './applyRows';
-import { withoutSpaces } from './cells/cellType';
+import { meansUnknown, withoutSpaces } from './cells/cellType';
 import type { Cells } from './kinds/column';
 import { listingOf, type ListingKindName } from './kinds/kinds';
 import { freshId } from './listings/overlay';
@@ -25,7 +25,8 @@ export async function saveCells(
 ): Promise<{ id: string | null; errors: ImportError[] }> {
   const listing = listingOf(kind);
   // With an id on every row, a form never changes a namesake and its rows stay one listing.
-  const id = rows[0]?.id?.trim() || freshId();
+  const typedId = rows[0]?.id?.trim();
+  const id = typedId && !meansUnknown(typedId) ? typedId : freshId();
   const parsed = await parseRows(
     listing,
     rows.map((cells, index) => ({ number: index + 1, cells: { ...cells, id } })),
@@ -40,7 +41,7 @@ export async function saveCells(
   return { id: outcome.isRefused ? null : id, errors: reportOf(outcome, (key) => key, { language }).errors };
 }
 
-const PAGE_SIZE = 50;
+const LISTINGS_A_PAGE = 50;
 const SEARCHED_KEYS = ['id', 'nameEn', 'titleEn', 'reading', 'town', 'raceDate', 'startDate'];
 
 interface ListingQuery {
@@ -69,11 +70,11 @@ export async function findListings(
     Number(listing.featuredOrder ?? Number.MAX_SAFE_INTEGER);
   if (featured) found.sort((a, b) => orderOf(a) - orderOf(b));
 
-  const ids = found.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE).map(({ id }) => id);
+  const ids = found.slice((page - 1) * LISTINGS_A_PAGE, page * LISTINGS_A_PAGE).map(({ id }) => id);
   const items = [...(await cellsById(site.db, ids))].map(([id, [cells = {}]]) => ({
     id,
     name: cells[nameKey] ?? id,
     cells,
   }));
-  return { items, total: found.length, pageCount: Math.ceil(found.length / PAGE_SIZE) };
+  return { items, total: found.length, pageCount: Math.ceil(found.length / LISTINGS_A_PAGE) };
 }

@@ -113,7 +113,7 @@ function moment(isClosing: boolean): CellType<string> {
       const { date, rest } = readDate(text);
       if (!rest) return isoInstant(withoutTime(date));
       const [zone = '', sign, hours, minutes] =
-        /(?<=:\d\d.*)(?:z|utc|([+-])(\d\d):?(\d\d))$/.exec(rest) ?? [];
+        /(?<=:\d\d(?:\.\d{1,3})? ?)(?:z|utc|([+-])(\d\d):?(\d\d))$/.exec(rest) ?? [];
       const offset = zone
         ? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes ?? 0))
         : TOKYO_OFFSET_MINUTES;

@@ -84,7 +84,7 @@ export const minutes: CellType<number> = {
   control: 'text',
   hint: { ja: '分、または 時:分（例: 390、6:30、6時間30分）', en: 'Minutes or h:mm, such as 390 or 6:30' },
   parse(text) {
-    const spelling = withoutSpaces(text).replace(/以内$|(?<=^\d+),(?=\d{3})|(?<=^\d+)\.0+$/g, '');
+    const spelling = withoutSpaces(text).replace(/以内$|(?<=^\d\d?),(?=\d{3})|(?<=^\d{1,5})\.0+$/g, '');
     const seconds = /^\d+$/.test(spelling) ? Number(spelling) * 60 : Math.round(readDuration(spelling, 3600));
     if (seconds > 0 && seconds <= MAX_DURATION_SECONDS && seconds % 60 === 0) return seconds / 60;
     unreadable(

@@ -1,5 +1,5 @@
 /** Longitude, latitude and, where the file has one, the height in metres. */
-export type TrackPoint = [longitude: number, latitude: number, heightM?: number];
+export type GpxPosition = [longitude: number, latitude: number, heightM?: number];
 
 export interface Measures {
   distanceKm: number;
@@ -16,7 +16,7 @@ const SMALLEST_CLIMB_M = 3;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
-function metresBetween([lon1, lat1]: TrackPoint, [lon2, lat2]: TrackPoint): number {
+function metresBetween([lon1, lat1]: GpxPosition, [lon2, lat2]: GpxPosition): number {
   const chord =
     Math.sin(radians(lat2 - lat1) / 2) ** 2 +
     Math.cos(radians(lat1)) * Math.cos(radians(lat2)) * Math.sin(radians(lon2 - lon1) / 2) ** 2;
@@ -66,7 +66,7 @@ function gainOf(heights: number[]): number {
 const MAX_TRACK_KM = 1000;
 
 /** The gap between two segments was not run, so it adds no distance. */
-export function measure(segments: TrackPoint[][]): Measures {
+export function measure(segments: GpxPosition[][]): Measures {
   const stations: Station[] = [];
   let lengthM = 0;
   for (const points of segments) {

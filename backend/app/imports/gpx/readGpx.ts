@@ -2,7 +2,7 @@ import { gpx } from '@tmcw/togeojson';
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { FileFault } from '../faults';
 import { guardedXml } from '../xmlGuard';
-import type { TrackPoint } from './measure';
+import type { GpxPosition } from './measure';
 
 const notGpx = () =>
   new FileFault({
@@ -20,7 +20,7 @@ function parseGpx(xml: string) {
 }
 
 /** The segments of the file's tracks or, if it has none, its routes. Planners write both for the same course. */
-export function readGpx(bytes: Uint8Array): { segments: TrackPoint[][]; xml: string } {
+export function readGpx(bytes: Uint8Array): { segments: GpxPosition[][]; xml: string } {
   const xml = guardedXml(bytes);
   const features = parseGpx(xml)?.features;
   if (!features) throw notGpx();
@@ -30,7 +30,7 @@ export function readGpx(bytes: Uint8Array): { segments: TrackPoint[][]; xml: str
       if (properties?._gpxType !== type) return [];
       if (geometry.type === 'MultiLineString') return geometry.coordinates;
       return geometry.type === 'LineString' ? [geometry.coordinates] : [];
-    }) as TrackPoint[][];
+    }) as GpxPosition[][];
   const tracks = linesOf('trk');
   const segments = tracks.length > 0 ? tracks : linesOf('rte');
   if (segments.flat().some(([longitude, latitude]) => Math.abs(longitude) > 180 || Math.abs(latitude) > 90)) {

@@ -3,13 +3,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { runCli } from '../../../bench/support/serverProcess';
+import { createScratchDatabase } from '../databases';
 import { sheet } from './support';
 
 test('import and export work from the command line', async () => {
   const folder = await mkdtemp(path.join(tmpdir(), 'sheets-'));
   onTestFinished(() => rm(folder, { recursive: true }));
+  const database = await createScratchDatabase();
+  onTestFinished(database.drop);
   const [csv, xlsx] = ['teams.csv', 'teams.xlsx'].map((name) => path.join(folder, name));
-  const run = (...args: string[]) => runCli(args, { DATA_DIR: folder });
+  const run = (...args: string[]) => runCli(args, { DATABASE_URL: database.url });
   await writeFile(csv, sheet('チーム名,都道府県', '朝ラン会,東京', '夜ラン会,江戸'));
 
   expect(await run('import', 'teams', csv)).toMatchObject({
