@@ -12,6 +12,8 @@ interface EmptyNoteProps {
   title: string;
   message?: string;
   action?: LabelledAction;
+  /** Leaves room for what follows it. */
+  compact?: boolean;
 }
 
 export function EmptyNote({
@@ -20,10 +22,11 @@ export function EmptyNote({
   title,
   message,
   action,
+  compact,
   children,
 }: PropsWithChildren<EmptyNoteProps>) {
   return (
-    <Column gap="lg" style={styles.note}>
+    <Column gap="lg" style={[styles.note, compact && styles.compact]}>
       <IconDisc name={icon} tone={tone} size={64} />
       <Column gap="xs" aria-live="polite">
         <AppText variant="heading" centered>
@@ -43,4 +46,5 @@ export function EmptyNote({
 
 const styles = StyleSheet.create({
   note: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACE.page },
+  compact: { paddingVertical: 0 },
 });

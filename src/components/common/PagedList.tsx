@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/i18n';
@@ -6,6 +5,8 @@ import { GUTTER, SPACE } from '@/theme';
 import { RowsSkeleton } from '../skeleton/Skeletons';
 import { AppText } from './AppText';
 import { Column } from './Layout';
+import { LongList } from './LongList';
+import type { ListHandle } from './longListProps';
 import { NoticeBanner } from './NoticeBanner';
 import { PillButton } from './PillButton';
 import { AwaitedData, StaleNote, type QueryLike } from './QueryView';
@@ -18,7 +19,7 @@ interface PagedQuery extends QueryLike<unknown> {
   fetchNextPage?: () => unknown;
 }
 
-export type ListLine<Item> = { key: string; heading: string } | { key: string; item: Item };
+type ListLine<Item> = { key: string; heading: string } | { key: string; item: Item };
 
 interface PagedListProps<Item> {
   query: PagedQuery;
@@ -31,7 +32,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
-  listRef?: Ref<FlashListRef<ListLine<Item>>>;
+  listRef?: Ref<ListHandle>;
 }
 
 function linesOf<Item extends { id: string }>(items: readonly Item[], groupOf?: (item: Item) => string) {
@@ -57,7 +58,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   }
 
   return (
-    <FlashList
+    <LongList
       ref={listRef}
       data={lines}
       keyExtractor={({ key }) => key}
@@ -88,8 +89,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       onEndReached={loadMore}
       onEndReachedThreshold={1.5}
       refreshControl={refreshControl}
-      // Otherwise the list holds on to a row of the last search while new results arrive above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -37,7 +37,7 @@ export function SwitchRow({
   disabled,
   icon,
   ...caption
-}: ToggleProps & { icon?: IconName }) {
+}: ToggleProps & { icon?: IconName; bold?: boolean }) {
   const styles = useStyles();
   return (
     <Tappable

@@ -1,4 +1,4 @@
-// PagedList is imported from its own file, which keeps FlashList out of the code that loads before Home.
+// PagedList is imported from its own file, which keeps the list's library out of the code that loads before Home.
 export * from './AppText';
 export * from './Chips';
 export * from './ConfirmDialog';

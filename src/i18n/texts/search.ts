@@ -27,8 +27,6 @@ export const searchTexts = defineTexts({
   sort: { ja: '並び順', en: 'Sort by' },
   bestMatch: { ja: '関連度順', en: 'Best match' },
   share: { ja: 'この検索を共有', en: 'Share this search' },
-  linkCopied: { ja: 'リンクをコピーしました', en: 'Link copied' },
-  shareFailed: { ja: 'リンクを共有できませんでした', en: "Couldn't share the link" },
 
   recent: { ja: '最近の検索', en: 'Recent searches' },
   forgetRecent: { ja: '履歴を消去', en: 'Clear history' },
@@ -55,7 +53,7 @@ export const searchTexts = defineTexts({
   showCount: { ja: '{{results}}を表示', en: 'Show {{results}}' },
   showResults: { ja: '結果を表示', en: 'Show results' },
   showNone: { ja: '該当なし・ヒントを見る', en: 'No matches: see what to loosen' },
-  checkRange: { ja: '条件を確認してください', en: 'Check this filter' },
+  checkRange: { ja: '「{{name}}」の範囲を確認してください', en: 'Check the range of “{{name}}”' },
   fixRange: { ja: '条件を直す', en: 'Change it' },
   byPrefecture: { ja: '都道府県から選ぶ', en: 'Choose prefectures' },
 
@@ -156,10 +154,9 @@ export const searchTexts = defineTexts({
     en: 'Enter a number from {{least}} to {{most}}',
   },
 
-  days: { ja: '日付で絞り込む', en: 'Choose a day' },
   dayCount: { ja: '{{count}}件', en: '{{count}}' },
   publicHoliday: { ja: '祝日', en: 'Public holiday' },
-  holidayMark: { ja: '祝', en: 'Hol' },
+  holidayMark: { ja: '・祝', en: '•' },
 
   pace: {
     title: { ja: '自分のペース', en: 'My pace' },

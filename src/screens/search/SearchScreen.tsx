@@ -1,6 +1,53 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { ScreenFrame } from '@/components/common';
+import { FilterChips } from '@/components/search/FilterChips';
+import { FilterSheet } from '@/components/search/FilterSheet';
+import { ResultList } from '@/components/search/ResultList';
+import { SavedSearchesSheet } from '@/components/search/SavedSearchesSheet';
+import { SearchBar } from '@/components/search/SearchBar';
+import { useSearch } from '@/hooks/useSearch';
+import { useSearchResults } from '@/hooks/useSearchResults';
 import type { ScreenProps } from '@/types/navigation';
+import type { Filter } from '@/utils/search/filter';
+import { KINDS } from '@/utils/search/kinds';
 
-export function SearchScreen(_props: ScreenProps<'Search'>) {
-  return <View />;
+type OpenSheet = 'all filters' | 'saved searches' | Filter;
+
+export function SearchScreen(props: ScreenProps<'Search'>) {
+  const { search, show, change, switchTo } = useSearch(props);
+  const results = useSearchResults(search);
+  const control = { search, onChange: change };
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const close = () => setSheet(undefined);
+
+  function open(next: OpenSheet) {
+    Keyboard.dismiss();
+    setSheet(next);
+  }
+
+  return (
+    <ScreenFrame
+      headerless
+      scrolls={false}
+      top={<SearchBar {...control} onSwitch={switchTo} onOpenFilters={() => open('all filters')} />}
+    >
+      <ResultList
+        {...control}
+        results={results}
+        chips={<FilterChips {...control} onOpenFilter={open} onOpenSaved={() => open('saved searches')} />}
+        onShow={show}
+        onOpenFilter={open}
+      />
+      {sheet === 'saved searches' && <SavedSearchesSheet onChoose={show} onClose={close} />}
+      {sheet && sheet !== 'saved searches' && (
+        <FilterSheet
+          {...control}
+          filters={sheet === 'all filters' ? KINDS[search.kind].filters : [sheet]}
+          results={results}
+          onClose={close}
+        />
+      )}
+    </ScreenFrame>
+  );
 }

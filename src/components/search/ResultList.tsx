@@ -1,0 +1,70 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useWording } from '@/hooks/useSearch';
+import type { Listing, SearchResults } from '@/hooks/useSearchResults';
+import { openScreen } from '@/services/navigation';
+import { rememberKeyword } from '@/stores/searches';
+import type { Filter } from '@/utils/search/filter';
+import type { Search } from '@/utils/search/search';
+import { NoticeBanner } from '../common';
+import type { ListHandle } from '../common/longListProps';
+import { PagedList } from '../common/PagedList';
+import { KIND_VIEWS } from './kindViews';
+import { NoMatches } from './NoMatches';
+import type { SearchControl } from './OptionChips';
+import { ResultsHead } from './ResultsHead';
+
+interface ResultListProps extends SearchControl {
+  results: SearchResults;
+  /** Stands first, and scrolls with the results. */
+  chips: ReactNode;
+  onShow: (search: Search) => void;
+  onOpenFilter: (filter: Filter) => void;
+}
+
+export function ResultList({ results, chips, onShow, onOpenFilter, ...control }: ResultListProps) {
+  const wording = useWording();
+  const { search } = control;
+  const { query, items, firstPage, answered, problem } = results;
+  const view = KIND_VIEWS[search.kind];
+
+  const list = useRef<ListHandle>(null);
+  const searchKey = JSON.stringify(search);
+  useEffect(() => list.current?.scrollToTop(), [searchKey]);
+
+  function open({ id }: Listing) {
+    rememberKeyword(answered.q);
+    openScreen(view.detailScreen, { id });
+  }
+
+  const refusal = problem && (
+    <NoticeBanner
+      tone="error"
+      message={problem.message}
+      action={{ label: wording.t('search.fixRange'), onPress: () => onOpenFilter(problem.filter) }}
+    />
+  );
+
+  return (
+    <PagedList
+      key={search.kind}
+      listRef={list}
+      query={problem ? { ...query, hasNextPage: false, refetch: () => undefined } : query}
+      items={problem ? [] : items}
+      renderItem={(item) => view.row(item, () => open(item), answered)}
+      groupOf={(item) => view.headingOf?.(item, answered, wording) ?? ''}
+      header={
+        <>
+          {chips}
+          {view.lead?.({ ...control, page: firstPage })}
+          {!problem && <ResultsHead results={results} {...control} />}
+        </>
+      }
+      skeleton={refusal}
+      empty={
+        refusal ?? (
+          <NoMatches search={answered} page={firstPage} onChange={control.onChange} onShow={onShow} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { addDays, calendarDay } from '@domain/time';
+import { useWording } from '@/hooks/useSearch';
+import type { ResultsPage } from '@/hooks/useSearchResults';
+import { CORNER, SPACE, themedStyles } from '@/theme';
+import { singleDay } from '@/utils/search/rangeFilters';
+import { apiQueryOf, countLabel } from '@/utils/search/search';
+import { AppText, Rail, Tappable, type ColorName } from '../common';
+import type { SearchControl } from './OptionChips';
+
+const DAYS_SHOWN = 8 * 7;
+
+/** As on a Japanese calendar: Saturday is blue, and Sunday and public holidays are red. */
+const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
+
+/** Each day's count is by every filter but the dates, so it is what a tap on that day gives. */
+export function WeekStrip({ page, search, onChange }: SearchControl & { page: ResultsPage | undefined }) {
+  const { today } = useWording();
+  const { dateFrom, dateTo } = apiQueryOf(search, today);
+  const isChosen = (date: string) =>
+    !!(dateFrom ?? dateTo) && date >= (dateFrom ?? date) && date <= (dateTo ?? date);
+  return (
+    <Rail gap="xs">
+      {Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(today, index)).map((date) => (
+        <Day
+          key={date}
+          date={date}
+          count={page && (page.dayCounts?.[date] ?? 0)}
+          isHoliday={!!page?.holidays?.includes(date)}
+          isChosen={isChosen(date)}
+          onPress={() => onChange(singleDay(dateFrom === date && dateTo === date ? undefined : date))}
+        />
+      ))}
+    </Rail>
+  );
+}
+
+interface DayProps {
+  date: string;
+  /** Undefined until the first results come. */
+  count: number | undefined;
+  isHoliday: boolean;
+  isChosen: boolean;
+  onPress: () => void;
+}
+
+function Day({ date, count, isHoliday, isChosen, onPress }: DayProps) {
+  const wording = useWording();
+  const { t, format, today } = wording;
+  const styles = useStyles();
+  const day = calendarDay(date);
+  const namesMonth = date === today || day.date() === 1;
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={isChosen}
+      aria-label={format.joined(
+        format.day(date),
+        isHoliday && t('search.publicHoliday'),
+        count !== undefined && countLabel('events', count, wording),
+      )}
+      onPress={onPress}
+      style={[styles.day, isChosen && styles.chosen]}
+    >
+      <AppText
+        variant="captionBold"
+        color={isHoliday ? 'error' : (WEEKDAY_COLORS[day.day()] ?? 'textSecond')}
+      >
+        {format.weekday(date)}
+        {isHoliday && t('search.holidayMark')}
+      </AppText>
+      <AppText variant="heading" color={count === 0 ? 'textSecond' : 'text'}>
+        {day.format(namesMonth ? 'M/D' : 'D')}
+      </AppText>
+      <AppText variant={count ? 'captionBold' : 'caption'} color={count ? 'brandText' : 'textSecond'}>
+        {count ? t('search.dayCount', { count }) : '–'}
+      </AppText>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  day: {
+    minWidth: 46,
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: CORNER.row,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.brand, backgroundColor: tones.brand.tint },
+}));

@@ -1,0 +1,67 @@
+import type { Course } from '@domain/schemas/course';
+import type { RunEvent } from '@domain/schemas/event';
+import type { Race } from '@domain/schemas/race';
+import type { Team } from '@domain/schemas/team';
+import { startOfTokyoDay } from '@domain/time';
+import type { SearchKind } from '@domain/vocabulary';
+import type { ReactElement, ReactNode } from 'react';
+import type { Listing, ResultsPage } from '@/hooks/useSearchResults';
+import type { Wording } from '@/utils/search/filter';
+import { apiQueryOf, isNarrowed, sortOf, type Search } from '@/utils/search/search';
+import { ListingRow, type IconName } from '../common';
+import { CourseRow } from '../course/CourseRow';
+import { EventRow } from '../event/EventRow';
+import { ClipButton } from '../my/ClipButton';
+import { RaceRow } from '../race/RaceRow';
+import type { SearchControl } from './OptionChips';
+import { WeekStrip } from './WeekStrip';
+
+interface KindView<Item> {
+  icon: IconName;
+  detailScreen: 'Race' | 'Event' | 'Course' | 'Team';
+  row(item: Item, onPress: () => void, search: Search): ReactElement;
+  /** Stands above the count. */
+  lead?(props: SearchControl & { page: ResultsPage | undefined }): ReactNode;
+  headingOf?(item: Item, search: Search, wording: Wording): string;
+}
+
+const RACES: KindView<Race> = {
+  icon: 'flag',
+  detailScreen: 'Race',
+  row: (race, onPress) => <RaceRow race={race} onPress={onPress} trailing={<ClipButton race={race} />} />,
+};
+
+const isByDay = (search: Search) => sortOf(search) === 'date';
+
+const EVENTS: KindView<RunEvent> = {
+  icon: 'calendar',
+  detailScreen: 'Event',
+  row: (event, onPress, search) => <EventRow event={event} onPress={onPress} dated={!isByDay(search)} />,
+  lead: (props) => <WeekStrip {...props} />,
+  headingOf({ startDate, endDate }, search, { format, today }) {
+    if (!isByDay(search)) return '';
+    // An event of several days that has already begun stands under the first day asked for.
+    const { dateFrom: firstDay = today } = apiQueryOf(search, today);
+    const isUnderWay = startDate < firstDay && firstDay <= (endDate ?? startDate);
+    return format.nearDate(isUnderWay ? firstDay : startDate, startOfTokyoDay(today));
+  },
+};
+
+const COURSES: KindView<Course> = {
+  icon: 'trail-sign',
+  detailScreen: 'Course',
+  row: (course, onPress) => <CourseRow course={course} onPress={onPress} />,
+};
+
+const TEAMS: KindView<Team> = {
+  icon: 'people',
+  detailScreen: 'Team',
+  row: (team, onPress) => <ListingRow leading={null} title={team.name} onPress={onPress} />,
+};
+
+export const KIND_VIEWS: Record<SearchKind, KindView<Listing>> = {
+  races: RACES,
+  events: EVENTS,
+  courses: COURSES,
+  teams: TEAMS,
+};

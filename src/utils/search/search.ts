@@ -1,0 +1,84 @@
+import { MAX_KEYWORD_LENGTH } from '@domain/searchLimits';
+import { SEARCH_KINDS, type SearchKind } from '@domain/vocabulary';
+import type { SearchParams } from '@/types/navigation';
+import { isSet, without, type ActiveChip, type Criteria, type RememberedPace, type Wording } from './filter';
+import { KINDS } from './kinds';
+
+/** A search as its link spells it, with nothing that the API would refuse. */
+export type Search = SearchParams & { kind: SearchKind };
+
+const present = (criteria: Criteria): Criteria =>
+  Object.fromEntries(Object.entries(criteria).filter(([, value]) => value));
+
+/** Without control characters or halves of a surrogate pair, which no link can hold. */
+export const tidyKeyword = (typed: string): string =>
+  typed
+    .slice(0, MAX_KEYWORD_LENGTH)
+    .replace(/[\u0000-\u001F\uD800-\uDFFF]/gu, ' ')
+    .trim();
+
+/** Reads a link or a saved search. What it cannot use is left out, and the chips show what is left. */
+export function readSearch(given: Criteria | undefined = {}, mine: RememberedPace): Search {
+  const kind = SEARCH_KINDS.find((each) => each === given.kind) ?? 'races';
+  const { filters, sorts } = KINDS[kind];
+  const criteria: Criteria = Object.assign(
+    { q: tidyKeyword(given.q ?? '') },
+    ...filters.map((filter) => filter.read(given, mine)),
+    { sort: sorts.find(({ value }) => value === given.sort)?.value },
+  );
+  return { kind, ...present(criteria) };
+}
+
+/** While かなざわ is being typed on a romaji keyboard, the field passes through かなz. */
+const withoutHalfTypedKana = (keyword: string) =>
+  keyword.replace(/([ぁ-ヿ一-鿿]\s?)[a-zａ-ｚ]{1,2}$/, '$1').trim();
+
+export function apiQueryOf(search: Search, today: string): Criteria {
+  const resolved = KINDS[search.kind].filters.map((filter) => filter.resolve?.(search, today));
+  const q = withoutHalfTypedKana(search.q ?? '');
+  return present(Object.assign({}, search, ...resolved, { kind: undefined, q }));
+}
+
+export const filtersSetIn = (search: Search) =>
+  KINDS[search.kind].filters.filter((filter) => isSet(filter, search));
+
+export const isNarrowed = (search: Search): boolean => !!search.q || filtersSetIn(search).length > 0;
+
+export const withoutFilters = ({ kind }: Search): Criteria =>
+  without(KINDS[kind].filters.flatMap(({ params }) => params));
+
+export const activeChips = (search: Search, wording: Wording): ActiveChip[] =>
+  KINDS[search.kind].filters.flatMap((filter) => filter.chips(search, wording));
+
+export function firstProblem(search: Search, wording: Wording) {
+  for (const filter of KINDS[search.kind].filters) {
+    const message = filter.problem?.(search, wording);
+    if (message) return { filter, message };
+  }
+  return undefined;
+}
+
+const keywordLabel = ({ q }: Search, { t }: Wording) => q && t('search.quoted', { keyword: q });
+
+/** 「金沢」・受付中・フル; empty for a search of everything. */
+export const searchName = (search: Search, wording: Wording): string =>
+  wording.format.joined(
+    keywordLabel(search, wording),
+    ...activeChips(search, wording).map(({ label }) => label),
+  );
+
+/** The keyword or the filter that some parameters of the API belong to, as one chip. */
+export function chipForParams(search: Search, params: string[], wording: Wording): ActiveChip | undefined {
+  const keyword = params.includes('q') && keywordLabel(search, wording);
+  if (keyword) return { label: keyword, removal: { q: undefined } };
+  const filter = filtersSetIn(search).find((each) => each.params.some((param) => params.includes(param)));
+  const labels = filter?.chips(search, wording).map(({ label }) => label) ?? [];
+  return filter && { label: wording.format.joined(...labels), removal: without(filter.params) };
+}
+
+/** Undefined stands for the best match, which is the order of a keyword search until another is chosen. */
+export const sortOf = ({ kind, q, sort, soon }: Search): string | undefined =>
+  sort ?? (q ? undefined : (soon ?? KINDS[kind].sorts[0]?.value));
+
+export const countLabel = (kind: SearchKind, count: number, { t, format }: Wording): string =>
+  t(`search.count.${kind}`, { count, figure: format.number(count) });
