@@ -34,8 +34,8 @@ export function useClips({ quiet = false } = {}) {
     for (const { raceId: id, race, source, hasDraft } of listed ?? [])
       shown.set(id, { id, race, hasDraft, isFromPortal: source === 'portal_plan', isPending: false });
     for (const [id, wish] of Object.entries(wishes)) {
-      const clip = shown.get(id) ?? { id, race: wish?.race, isFromPortal: false, hasDraft: false };
-      if (!wish?.isClipped) shown.delete(id);
+      const clip = shown.get(id) ?? { id, race: wish.race, isFromPortal: false, hasDraft: false };
+      if (!wish.isClipped) shown.delete(id);
       else shown.set(id, { ...clip, hasDraft: wish.hasDraft ?? clip.hasDraft, isPending: true });
     }
     return [...shown.values()].sort(
@@ -43,6 +43,5 @@ export function useClips({ quiet = false } = {}) {
     );
   }, [listed, wishes]);
 
-  const pendingRemovals = Object.values(wishes).filter((wish) => wish?.isClipped === false).length;
-  return { query, clips, pendingRemovals };
+  return { query, clips, pendingCount: Object.keys(wishes).length };
 }

@@ -18,6 +18,7 @@ export interface ApiAddress {
 export interface ApiCall extends ApiAddress {
   body?: unknown;
   headers?: Record<string, string>;
+  onHeaders?: (replyHeaders: Headers) => void;
   /** For work that the runner did not ask for: a 401 then does not open Sign-in. */
   quiet?: boolean;
 }
@@ -54,6 +55,7 @@ async function sendAs(credentials: Credentials | undefined, method: Method, rout
   const sendWith = (token: string | undefined) =>
     askBackend(apiPath(route, call), {
       method,
+      onHeaders: call.onHeaders,
       body: call.body === undefined ? undefined : JSON.stringify(call.body),
       headers: {
         'Accept-Language': currentLanguage(),

@@ -20,5 +20,6 @@ export const reportCrash = (error: Error) => void silently(() => reporter?.recor
 
 /** Sends the route's pattern and the status alone: no address, body or token. Being offline is no failure. */
 export function reportFailedCall(pattern: string, { kind, status }: CallError): void {
-  if (kind === 'refusal' || kind === 'timeout') reportCrash(new Error(`${pattern} ${status ?? kind}`));
+  if ((kind === 'refusal' && status !== 304) || kind === 'timeout')
+    reportCrash(new Error(`${pattern} ${status ?? kind}`));
 }

@@ -37,13 +37,13 @@ export async function keepTokens(memberId: string, tokens: Tokens): Promise<void
   await keychain.write('session', { ...tokens, memberId });
 }
 
-export async function discardCredentials(): Promise<void> {
+export async function discardCredentials(lastCall?: Promise<void>): Promise<void> {
   const leaving = current;
   current = undefined;
   if (!leaving) return;
   await accessTokenOf(leaving);
   await keychain.write('session', undefined);
-  if (leaving.tokens) await revokeTokens(leaving.tokens);
+  if (leaving.tokens) await revokeTokens(leaving.tokens, lastCall);
 }
 
 async function renew(credentials: Credentials): Promise<boolean> {

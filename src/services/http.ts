@@ -8,6 +8,7 @@ export interface HttpRequest {
   method: string;
   headers?: Record<string, string>;
   body?: string;
+  onHeaders?: (replyHeaders: Headers) => void;
 }
 
 function refusalOf(response: Response, text: string): CallError {
@@ -23,7 +24,7 @@ function refusalOf(response: Response, text: string): CallError {
   });
 }
 
-async function exchange(path: string, request: HttpRequest, signal: AbortSignal) {
+async function exchange(path: string, { onHeaders, ...request }: HttpRequest, signal: AbortSignal) {
   const sentAt = Date.now();
   // A reply taken from the HTTP cache unchecked would carry an old time.
   const response = await fetch(BACKEND_ORIGIN + path, {
@@ -34,6 +35,7 @@ async function exchange(path: string, request: HttpRequest, signal: AbortSignal)
   });
   const stamp = Number(response.headers.get('x-server-time'));
   if (stamp > 0) noteServerTime(stamp, sentAt, Date.now());
+  onHeaders?.(response.headers);
   return { response, text: await response.text() };
 }
 

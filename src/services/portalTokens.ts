@@ -38,7 +38,11 @@ export async function sendRevocations(): Promise<void> {
   }
 }
 
-export async function revokeTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
+/** `lastCall` is a request that still needs them. */
+export async function revokeTokens(
+  { accessToken, refreshToken }: Tokens,
+  lastCall = Promise.resolve(),
+): Promise<void> {
   await changeUnrevoked((tokens) => [...tokens, accessToken, ...(refreshToken ? [refreshToken] : [])]);
-  void sendRevocations();
+  void lastCall.then(sendRevocations);
 }

@@ -22,8 +22,13 @@ export const usePendingClips = defineStore<{ wishes: Record<string, PendingClip>
   'member/pendingClips',
 );
 
-/** `isFresh`: the runner has just made a wish, so a 401 may open Sign-in. */
-export const useClipSending = defineStore({ isFresh: false, refusal: null as unknown });
+export const useClipSending = defineStore({
+  /** The runner has just made a wish, so a 401 may open Sign-in. */
+  isFresh: false,
+  /** The last attempt did not get through. */
+  isHeldUp: false,
+  refusal: null as unknown,
+});
 
 export const clipsQuery = (quiet = true) => apiQuery<PageOf<Clip>>('/me/clips', { keep: 'always', quiet });
 
@@ -73,15 +78,16 @@ export const sendPendingClips = inTurnForMember(async (isStillIn) => {
   useClipSending.setState({ isFresh: false });
   for (const raceId of Object.keys(usePendingClips.getState().wishes)) {
     const wish = wishFor(raceId);
-    if (!wish?.race || !isStillIn()) continue;
+    if (!wish || !isStillIn()) continue;
     try {
       await recordAcknowledged(raceId, await sendWish(wish, quiet));
     } catch (error) {
-      if (!isDefiniteRefusal(error)) return;
+      if (!isDefiniteRefusal(error)) return useClipSending.setState({ isHeldUp: isStillIn() });
       useClipSending.setState({ refusal: error });
     }
     settle(wish);
   }
+  useClipSending.setState({ isHeldUp: false });
 });
 
 function makeWish(wish: PendingClip): void {

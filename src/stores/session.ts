@@ -40,9 +40,9 @@ function forgetMember(): void {
   tagCrashReports(undefined);
 }
 
-/** Takes effect at once, also offline; the portal is told when it can be reached. */
-export async function signOut(): Promise<void> {
-  const discarding = discardCredentials();
+/** Takes effect at once, also offline; the portal is told when it can be reached, and after `lastCall`. */
+export async function signOut(lastCall?: Promise<void>): Promise<void> {
+  const discarding = discardCredentials(lastCall);
   forgetMember();
   await discarding;
 }

@@ -1,6 +1,41 @@
-import { View } from 'react-native';
-import type { ScreenProps } from '@/types/navigation';
+import { EmptyNote, NoticeBanner, ScreenFrame } from '@/components/common';
+import { PagedList } from '@/components/common/PagedList';
+import { ClipRow } from '@/components/my/ClipRow';
+import { useClips } from '@/hooks/useClips';
+import { useTexts } from '@/i18n';
+import { openScreen } from '@/services/navigation';
+import { sendPendingClips, useClipSending } from '@/stores/clips';
 
-export function ClipsScreen(_props: ScreenProps<'Clips'>) {
-  return <View />;
+export function ClipsScreen() {
+  const { t } = useTexts();
+  const { query, clips, pendingCount } = useClips();
+  const isHeldUp = useClipSending((sending) => sending.isHeldUp);
+  return (
+    <ScreenFrame scrolls={false}>
+      <PagedList
+        query={query}
+        items={clips}
+        renderItem={(clip) => <ClipRow clip={clip} />}
+        header={
+          isHeldUp &&
+          pendingCount > 0 && (
+            <NoticeBanner
+              tone="warning"
+              icon="sync"
+              message={t('my.clips.unsent', { count: pendingCount })}
+              action={{ label: t('my.clips.sendNow'), onPress: sendPendingClips }}
+            />
+          )
+        }
+        empty={
+          <EmptyNote
+            icon="bookmark"
+            title={t('my.clips.empty')}
+            message={t('my.clips.emptyHint')}
+            action={{ label: t('my.searchRaces'), onPress: () => openScreen('Search', { kind: 'races' }) }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
 }

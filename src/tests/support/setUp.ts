@@ -1,4 +1,5 @@
 import './nativeModules';
+import './phone';
 import { configure } from '@testing-library/react-native';
 import { device, replaceDevice } from './device';
 

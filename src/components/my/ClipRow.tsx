@@ -1,0 +1,84 @@
+import { View } from 'react-native';
+import { GestureHandlerRootView, Swipeable } from 'react-native-gesture-handler';
+import { AppText, Icon, IconButton, Inline, StatusTag, useToasts } from '@/components/common';
+import { RaceRow } from '@/components/race/RaceRow';
+import type { ShownClip } from '@/hooks/useClips';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { haptics } from '@/services/haptics';
+import { openScreen } from '@/services/navigation';
+import { unclipRace } from '@/stores/clips';
+import { CORNER, SPACE, themedStyles } from '@/theme';
+
+const SWIPE_WIDTH = 120;
+
+export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: { clip: ShownClip }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const styles = useStyles();
+  const toasts = useToasts();
+
+  function remove() {
+    haptics.tap();
+    unclipRace(race);
+    toasts.confirm(t('my.clips.removed'));
+  }
+
+  const behind = () => (
+    <View aria-hidden style={styles.behind}>
+      <Icon name="trash" color="error" />
+      <AppText variant="smallBold" color="error">
+        {t('my.clips.remove')}
+      </AppText>
+    </View>
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      {/* Keyed, because the list recycles rows and a swiped one must not come back open. */}
+      <Swipeable
+        key={race.id}
+        testID={`swipe-${race.id}`}
+        renderRightActions={behind}
+        rightThreshold={SWIPE_WIDTH * 0.75}
+        overshootRight={false}
+        onSwipeableOpen={remove}
+      >
+        <RaceRow
+          race={race}
+          onPress={() => openScreen('Race', { id: race.id })}
+          trailing={
+            <IconButton
+              icon="trash-outline"
+              size="small"
+              color="textSecond"
+              label={t('my.clips.removeOne', { name: format.name(race) })}
+              onPress={remove}
+            />
+          }
+        >
+          {(isPending || hasDraft || isFromPortal) && (
+            <Inline wrap gap="xs">
+              {isPending && <StatusTag tone="warning" icon="sync" label={t('my.clips.pending')} />}
+              {hasDraft && <StatusTag tone="info" icon="create" label={t('my.clips.draft')} />}
+              {isFromPortal && <StatusTag label={t('my.clips.fromPortal')} />}
+            </Inline>
+          )}
+        </RaceRow>
+      </Swipeable>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(({ tones }) => ({
+  root: { flexGrow: 0 },
+  behind: {
+    width: SWIPE_WIDTH,
+    marginLeft: SPACE.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: CORNER.card,
+    backgroundColor: tones.error.tint,
+  },
+}));

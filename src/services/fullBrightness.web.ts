@@ -1,0 +1,2 @@
+/** A page cannot set the brightness. */
+export const raiseBrightness = (): (() => void) => () => undefined;

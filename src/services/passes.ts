@@ -1,0 +1,63 @@
+import { queryOptions } from '@tanstack/react-query';
+import { isUpcomingEntry } from '@domain/entryRules';
+import type { CheckInPass, Entry } from '@domain/schemas/entry';
+import { hasStatus } from '@/types/callError';
+import { callApi } from './api';
+import { apiKey } from './apiQueries';
+import { deviceStorage, readStored, writeStored } from './deviceStorage';
+import { queryClient } from './queryCache';
+import { serverNow } from './serverClock';
+
+export interface KeptPass extends CheckInPass {
+  /** On the server's clock. */
+  cachedAt: number;
+}
+
+const ROUTE = '/entries/{id}/pass';
+
+// A row a pass, apart from the query cache, so that neither a full cache nor one damaged row loses the others.
+const keyOf = (entryId: string) => `member/pass/${entryId}` as const;
+
+function keptPass(entryId: string): KeptPass | undefined {
+  const kept = readStored(keyOf(entryId)) as Partial<KeptPass> | null | undefined;
+  return kept?.codePayload && kept.listing && kept.cachedAt ? (kept as KeptPass) : undefined;
+}
+
+/** Null where the backend says that the entry has no pass. Nothing else removes one: not a proxy's 404 either. */
+async function fetchPass(id: string, quiet: boolean): Promise<KeptPass | null> {
+  try {
+    const pass = await callApi<CheckInPass>('GET', ROUTE, { params: { id }, quiet });
+    const kept = { ...pass, cachedAt: serverNow() };
+    void writeStored(keyOf(id), kept);
+    return kept;
+  } catch (error) {
+    if (!hasStatus(error, 404) || !error.code) throw error;
+    void deviceStorage.removeItem(keyOf(id));
+    return null;
+  }
+}
+
+/** Starts from the kept pass. With one to show, an expired session does not put Sign-in in front of it. */
+export const passQuery = (entryId: string, quiet = !!keptPass(entryId)) =>
+  queryOptions<KeptPass | null>({
+    queryKey: apiKey(ROUTE, { params: { id: entryId } }),
+    queryFn: () => fetchPass(entryId, quiet),
+    initialData: () => keptPass(entryId),
+    initialDataUpdatedAt: 0,
+    staleTime: 0,
+  });
+
+/** Keeps each pass as soon as it exists, again when its race has changed, and no longer once it is cancelled. */
+export async function keepPasses(entries: readonly Entry[]): Promise<void> {
+  const fetches = entries.map(async (entry) => {
+    const kept = keptPass(entry.id);
+    if (kept && entry.status === 'cancelled') {
+      queryClient.setQueryData(passQuery(entry.id).queryKey, null);
+      return deviceStorage.removeItem(keyOf(entry.id));
+    }
+    const isCurrent = JSON.stringify(kept?.listing) === JSON.stringify(entry.listing);
+    if (entry.hasPass && !isCurrent && isUpcomingEntry(entry, serverNow()))
+      await queryClient.prefetchQuery(passQuery(entry.id, true));
+  });
+  await Promise.all(fetches);
+}

@@ -1,0 +1,2 @@
+/** A closed page cannot sync. */
+export function scheduleBackgroundSync(): void {}

@@ -1,0 +1,147 @@
+import { entryStatusAt, holdsPlace } from '@domain/entryRules';
+import { DRAFT_OFFSET_MIN } from '@domain/reminders';
+import type { PageOf } from '@domain/schemas/common';
+import type { Reminder, ReminderReport } from '@domain/schemas/member';
+import { epochMs } from '@domain/time';
+import { callApi } from '@/services/api';
+import { entriesQuery } from '@/services/entries';
+import { installToken, pushGateway } from '@/services/pushGateway';
+import { queryClient } from '@/services/queryCache';
+import { serverNow, toServerTime } from '@/services/serverClock';
+import { clipStateOf } from './clips';
+import { defineStore, onMemberCleared } from './defineStore';
+import { inTurnForMember } from './memberWork';
+import { readPermission } from './notificationPermission';
+import { isTopicOn, useTopics } from './topics';
+
+/** iOS keeps 64. */
+const MAX_SCHEDULED = 60;
+const CLOCK_TOLERANCE_MS = 5000;
+
+interface Reminders {
+  /** The backend's last word on what is to come, soonest first. */
+  schedule: Reminder[];
+  /** Those handed to the system, which fires them by itself. */
+  armed: Reminder[];
+  /** Ids that have been shown, until the backend has been told. */
+  shown: string[];
+}
+
+export const useReminders = defineStore<Reminders>(
+  { schedule: [], armed: [], shown: [] },
+  'member/reminders',
+);
+
+// Forgotten at each launch, which hands everything to the system again: a force stop cancels Android's alarms.
+const FRESH_RUN = {
+  handedOver: {} as Record<string, string>,
+  isRegistered: false,
+  lastReport: '',
+  isAnyOwed: false,
+};
+export const useReminderRun = defineStore(FRESH_RUN);
+
+onMemberCleared(() => {
+  useReminderRun.setState(FRESH_RUN);
+  pushGateway.clear().catch(() => undefined);
+});
+
+const cachedEntries = () => queryClient.getQueryData(entriesQuery().queryKey) ?? [];
+
+/** What the device knows may be newer than the schedule: a topic turned off, an unclip, a payment. */
+function isWanted({ type, raceId, entryId, offsetMin, deadline }: Reminder): boolean {
+  const now = serverNow();
+  if (!isTopicOn(useTopics.getState(), type) || now >= epochMs(deadline ?? Infinity)) return false;
+  if (type === 'payment_deadline')
+    return !cachedEntries().some(({ id, status }) => id === entryId && status !== 'pending_payment');
+  if (type === 'news' || !raceId) return true;
+
+  const clip = clipStateOf(raceId);
+  if (clip && (!clip.isClipped || (offsetMin === DRAFT_OFFSET_MIN && !clip.hasDraft))) return false;
+  const isEntered = cachedEntries().some(
+    (entry) => entry.raceId === raceId && holdsPlace(entryStatusAt(entry, now)),
+  );
+  return type !== 'clip_entry_close' || !isEntered;
+}
+
+const hasPassed = ({ fireAt }: Reminder) => epochMs(fireAt) <= serverNow();
+const idsOf = (reminders: Reminder[]) => reminders.map(({ id }) => id);
+
+/** Makes the system's scheduled notifications match the wanted reminders. It needs no network. */
+export const mirrorReminders = inTurnForMember(async (isStillIn) => {
+  const maySchedule = (await readPermission()) === 'granted' && !!pushGateway.schedule;
+  if (!isStillIn()) return;
+
+  const before = useReminders.getState();
+  const fired = before.armed.filter(hasPassed);
+  const shown = [...new Set([...before.shown, ...idsOf(fired)])];
+  const schedule = before.schedule.filter(({ id }) => !shown.includes(id));
+  const next = schedule
+    .filter((each) => maySchedule && !hasPassed(each) && isWanted(each))
+    .slice(0, MAX_SCHEDULED);
+  // Android fires late, so one whose moment has passed is left with the system while it is wanted.
+  const late = fired.filter(isWanted);
+  useReminders.setState({ schedule, shown, armed: [...late, ...next] });
+  await pushGateway.keepOnly(idsOf([...late, ...next])).catch(() => undefined);
+
+  const handedOver: Record<string, string> = {};
+  for (const reminder of next) {
+    const { id, fireAt, title, body } = reminder;
+    const deviceTime = epochMs(fireAt) - toServerTime(0);
+    const version = [Math.round(deviceTime / CLOCK_TOLERANCE_MS), title, body].join();
+    if (!isStillIn()) return;
+    try {
+      if (useReminderRun.getState().handedOver[id] !== version)
+        await pushGateway.schedule?.(reminder, deviceTime);
+      handedOver[id] = version;
+    } catch {
+      if (isStillIn())
+        useReminders.setState(({ armed }) => ({ armed: armed.filter((each) => each.id !== id) }));
+    }
+  }
+  if (isStillIn()) useReminderRun.setState({ handedOver });
+});
+
+async function showOverdue(overdue: Reminder[], isStillIn: () => boolean): Promise<void> {
+  if ((await readPermission()) !== 'granted') return;
+  for (const reminder of overdue) {
+    if (!isStillIn() || useReminders.getState().shown.includes(reminder.id) || !isWanted(reminder)) continue;
+    await pushGateway.show(reminder);
+    if (isStillIn()) useReminders.setState(({ shown }) => ({ shown: [...shown, reminder.id] }));
+  }
+}
+
+const sendReport = (report: Omit<ReminderReport, 'token'>) =>
+  callApi('PUT', '/me/reminders/report', { body: { token: installToken(), ...report }, quiet: true });
+
+async function reportToBackend(): Promise<void> {
+  const { armed, shown: delivered } = useReminders.getState();
+  const scheduled = armed
+    .filter(({ id }) => !delivered.includes(id))
+    .map(({ id, fireAt }) => ({ id, fireAt }));
+  const lastReport = JSON.stringify({ scheduled, delivered });
+  if (lastReport !== useReminderRun.getState().lastReport) await sendReport({ scheduled, delivered });
+  useReminderRun.setState({ lastReport });
+  useReminders.setState(({ shown }) => ({ shown: shown.filter((id) => !delivered.includes(id)) }));
+}
+
+/** Fetches the backend's schedule, acts on it and reports back. What fails is done again by the next sync. */
+export const syncReminders = inTurnForMember(async (isStillIn) => {
+  try {
+    if (!useReminderRun.getState().isRegistered) await pushGateway.register(installToken());
+    useReminderRun.setState({ isRegistered: true });
+    const { items } = await callApi<PageOf<Reminder>>('GET', '/me/reminders', { quiet: true });
+    useReminders.setState({ schedule: items.filter(({ isOverdue }) => !isOverdue) });
+    useReminderRun.setState({ isAnyOwed: items.length > 0 });
+    await mirrorReminders();
+    const overdue = items.filter(({ isOverdue }) => isOverdue);
+    await showOverdue(overdue, isStillIn).catch(() => undefined);
+    if (isStillIn()) await reportToBackend();
+  } catch {
+    // Offline, or the session has expired. What is scheduled stands.
+  }
+});
+
+/** Tells the backend that this device will fire nothing more, so that the reminders are still owed elsewhere. */
+export const withdrawReminders = () =>
+  sendReport({ scheduled: [], delivered: useReminders.getState().shown }).catch(() => undefined);
