@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { EntryRequest } from '@domain/schemas/entry';
+import { MINUTE_MS } from '@domain/time';
 import { network } from '@/services/network';
 import { serverNow } from '@/services/serverClock';
 import { submitEntry } from '@/stores/entrySubmission';
@@ -55,9 +56,12 @@ export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) 
 
     function attemptAt(attempt: number, pause: { error: unknown; until: number }) {
       setSending({ step: 'waiting', ...pause });
-      const attemptIfOnline = () =>
-        network.getState().isOnline ? attemptNow(attempt) : fail(new CallError('offline'));
-      timer.current = setTimeout(attemptIfOnline, pause.until - serverNow());
+      timer.current = setTimeout(() => {
+        if (!network.getState().isOnline) fail(new CallError('offline'));
+        // The app was suspended, and the runner may have changed their mind since.
+        else if (serverNow() > pause.until + MINUTE_MS) fail(pause.error);
+        else void attemptNow(attempt);
+      }, pause.until - serverNow());
     }
 
     async function attemptNow(attempt: number) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useShallow } from 'zustand/react/shallow';
 import type { ShirtSize } from '@domain/entryForm';
 import type { RunnerDetails } from '@domain/runnerDetails';
 import type { EntryTarget } from '@/utils/entryTarget';
@@ -28,6 +29,16 @@ const slotOf = ({ raceId, eventId }: EntryTarget) => (eventId ? `event/${eventId
 
 export const useEntryDraft = (target: EntryTarget): EntryDraft | undefined =>
   useEntryDrafts(({ drafts }) => drafts[slotOf(target)]);
+
+/** The races whose entry has been prepared and not yet made. */
+export const useDraftedRaceIds = (): string[] =>
+  useEntryDrafts(
+    useShallow(({ drafts }) =>
+      Object.keys(drafts)
+        .filter((slot) => drafts[slot]?.isPrepared)
+        .map((slot) => slot.replace(/^race\//, '')),
+    ),
+  );
 
 export const draftOf = (target: EntryTarget): EntryDraft | undefined =>
   useEntryDrafts.getState().drafts[slotOf(target)];

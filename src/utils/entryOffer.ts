@@ -2,7 +2,7 @@ import { eventBarrier, raceBarrier, type EntryBarrier } from '@domain/entryBarri
 import { applicationsCloseAt } from '@domain/entryWindow';
 import type { EventInDetail, RaceInDetail } from '@domain/schemas/details';
 import type { EntryListing } from '@domain/schemas/entry';
-import type { Race } from '@domain/schemas/race';
+import type { Race, RaceDistance } from '@domain/schemas/race';
 import type { Instant } from '@domain/time';
 import type { EntryTarget } from './entryTarget';
 
@@ -50,3 +50,7 @@ export const eventOffer = (event: EventInDetail): EntryOffer => ({
   closesAt: applicationsCloseAt(event),
   barrierAt: (now) => eventBarrier(event, now),
 });
+
+/** Many a distance is labelled with its length alone, which need not be shown twice. */
+export const isJustKm = ({ label, distanceKm }: Pick<RaceDistance, 'label' | 'distanceKm'>): boolean =>
+  label.replace(/\s/g, '') === `${distanceKm}km`;

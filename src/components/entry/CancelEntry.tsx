@@ -19,6 +19,7 @@ export function CancelEntry({ entry }: { entry: Entry }) {
   );
   if (!mayCancel) return null;
 
+  const isPrepaid = entry.status === 'paid' && entry.paymentDeadline !== null;
   function close() {
     setAsking(false);
     reset();
@@ -33,7 +34,9 @@ export function CancelEntry({ entry }: { entry: Entry }) {
         destructive
         visible={isAsking}
         title={t(`entry.${kind}.cancelQuestion`)}
-        message={holds ? t('entry.cancelWarning') : undefined}
+        message={[holds && t('entry.cancelWarning'), isPrepaid && t('entry.refundLead')]
+          .filter(Boolean)
+          .join('\n')}
         confirmLabel={t('entry.cancelYes')}
         cancelLabel={t('entry.cancelNo')}
         busy={isPending}

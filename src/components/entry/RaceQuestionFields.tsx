@@ -3,6 +3,7 @@ import type { Race, RaceDistance } from '@domain/schemas/race';
 import type { FormSectionProps } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { isJustKm } from '@/utils/entryOffer';
 import { AppText, Column, DurationField, FieldFrame, RadioOption } from '../common';
 import { ChoiceField } from './ChoiceField';
 import { FieldAnchor } from './FieldAnchor';
@@ -12,9 +13,9 @@ export function RaceQuestionFields({ race, form, errors }: FormSectionProps & { 
   const format = useFormats();
   const { distance: chosen, request, change } = form;
   const limit = chosen?.timeLimitMin;
-  const detailOf = ({ distanceKm, placesLeft }: RaceDistance) =>
+  const detailOf = ({ label, distanceKm, placesLeft }: RaceDistance) =>
     format.joined(
-      format.km(distanceKm),
+      !isJustKm({ label, distanceKm }) && format.km(distanceKm),
       placesLeft !== null &&
         (placesLeft ? t('common.placesLeft', { count: placesLeft }) : t('entry.fullNow')),
     );

@@ -1,4 +1,5 @@
 import type { EntryBarrier } from '@domain/entryBarrier';
+import { CLOSING_SOON_DAYS } from '@domain/entryWindow';
 import { DAY_MS, epochMs } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
@@ -24,20 +25,26 @@ export function WindowLine({ offer, barrier }: { offer: EntryOffer; barrier: Ent
     }
     if (barrier) return [null, t(`entry.barrier.${barrier}`)];
     const closing = closesAt ?? now;
-    return [format.closes(closing, now), isFull ? t('entry.fullNow') : null];
+    const isNear = epochMs(closing) - now <= CLOSING_SOON_DAYS * DAY_MS;
+    return [
+      format.closes(closing, now),
+      isFull ? t('entry.fullNow') : isNear && format.timeLeft(closing, now),
+    ];
   });
   return (
     <Grow>
-      {!!lead && (
-        <AppText variant={barrier ? 'bodyBold' : 'smallBold'} color={barrier ? 'info' : 'text'}>
-          {lead}
-        </AppText>
-      )}
-      {!!detail && (
-        <AppText variant="small" color="textSecond">
-          {detail}
-        </AppText>
-      )}
+      <Inline wrap spread>
+        {!!lead && (
+          <AppText variant={barrier ? 'bodyBold' : 'smallBold'} color={barrier ? 'info' : 'text'}>
+            {lead}
+          </AppText>
+        )}
+        {!!detail && (
+          <AppText variant={barrier ? 'small' : 'smallBold'} color={barrier ? 'textSecond' : 'brandText'}>
+            {detail}
+          </AppText>
+        )}
+      </Inline>
     </Grow>
   );
 }

@@ -3,6 +3,7 @@ import type { RaceDistance } from '@domain/schemas/race';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SPACE } from '@/theme';
+import { isJustKm } from '@/utils/entryOffer';
 import { hasFewPlaces } from '@/utils/places';
 import { AppText, Column, Inline, Panel, Rule, StatusTag } from '../common';
 
@@ -39,7 +40,6 @@ export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistanc
   const format = useFormats();
   const { label, feeYen, timeLimitMin, capacity, gates } = distance;
   const km = format.km(distance.distanceKm);
-  const saysMore = label.replace(/\s/g, '') !== km.replace(/\s/g, '');
   return (
     <Panel>
       <Inline wrap spread>
@@ -47,7 +47,7 @@ export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistanc
           <AppText role="heading" aria-level={3} variant="figure">
             {km}
           </AppText>
-          {saysMore && (
+          {!isJustKm(distance) && (
             <AppText variant="small" color="textSecond">
               {label}
             </AppText>

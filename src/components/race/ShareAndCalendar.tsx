@@ -4,9 +4,9 @@ import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { linkTo } from '@/services/links';
 import { saveFile } from '@/services/saveFile';
-import { shareLink } from '@/services/shareLink';
 import { SPACE } from '@/theme';
 import { Inline, PillButton, useToasts } from '../common';
+import { useSharing } from '../web/useSharing';
 
 interface ListingActionProps {
   screen: 'Race' | 'Event';
@@ -14,7 +14,7 @@ interface ListingActionProps {
   title: string;
 }
 
-export function CalendarButton({ screen, id, title }: ListingActionProps) {
+function CalendarButton({ screen, id, title }: ListingActionProps) {
   const { t, language } = useTexts();
   const toasts = useToasts();
   const route = `/${screen === 'Race' ? 'races' : 'events'}/{id}/calendar.ics` as const;
@@ -40,18 +40,13 @@ export function ShareButton({
   title,
 }: Omit<ListingActionProps, 'screen'> & { screen: 'Race' | 'Event' | 'Course' | 'Team' }) {
   const { t } = useTexts();
-  const toasts = useToasts();
-  const { mutate } = useMutation({
-    mutationFn: () => shareLink(title, linkTo(screen, { id })),
-    onSuccess: (outcome) => outcome === 'copied' && toasts.confirm(t('race.linkCopied')),
-    onError: (error) => toasts.fail(failureLine(error)),
-  });
+  const share = useSharing(title, linkTo(screen, { id }));
   return (
     <PillButton
       kind="secondary"
       icon="share-outline"
       label={t('common.share')}
-      onPress={() => mutate()}
+      onPress={share}
       style={styles.action}
     />
   );

@@ -82,7 +82,7 @@ export const entryTexts = defineTexts({
     terms: { ja: '申込規約', en: 'Entry terms' },
     agree: { ja: '申込規約に同意する', en: 'I agree to the entry terms' },
     deadlineRule: {
-      ja: '期限までにお支払いがない場合、申し込みは無効になります。',
+      ja: '支払期限を過ぎると、申し込みは無効になります。',
       en: 'If you have not paid by then, you lose the place.',
     },
     confirmedAtOnce: { ja: '申し込みと同時に確定します。', en: 'Your place is confirmed at once.' },
@@ -128,7 +128,7 @@ export const entryTexts = defineTexts({
   payByLine: { ja: '支払期限 {{when}}', en: 'Payment due: {{when}}' },
   pay: { ja: 'ポータルで支払う', en: 'Pay on portal' },
   payLead: { ja: '期限までにお支払いいただくと確定します。', en: 'Pay by the deadline to keep your place.' },
-  paidLead: { ja: '当日の参加をお待ちしています。', en: 'Your place is confirmed. See you on the day.' },
+  paidLead: { ja: '参加が確定しています。', en: 'Your place is confirmed. See you on the day.' },
   expiredLead: {
     ja: '期限までにお支払いが確認できなかったため、申し込みは無効になりました。',
     en: 'No payment arrived by the deadline, so the place was released.',
@@ -145,7 +145,7 @@ export const entryTexts = defineTexts({
   },
   refundDue: { ja: '返金予定 {{amount}}', en: 'Refund due: {{amount}}' },
   refundLead: {
-    ja: 'お支払い済みの参加料は、運営者から返金されます。',
+    ja: '参加料は運営者から返金されます。',
     en: 'The operator will return what you paid.',
   },
   showPass: { ja: '受付パスを表示', en: 'Show check-in pass' },

@@ -1,7 +1,6 @@
 import { defineTexts } from '../textTree';
 
 export const raceTexts = defineTexts({
-  linkCopied: { ja: 'リンクをコピーしました', en: 'Link copied' },
   longestDistance: { ja: '最長距離', en: 'Longest distance' },
   km: { ja: '距離', en: 'Distance' },
   distance: { ja: '種目', en: 'Distance' },
