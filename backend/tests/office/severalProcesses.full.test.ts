@@ -45,6 +45,9 @@ test('an editor works, and a guesser is counted, across two server processes', a
       .toBe(200);
   }
 
+  expect((await runCli(['editor', 'editor@example.com', '--remove'], env)).code).toBe(0);
+  expect((await send(second, '/office/races')).status).toBe(403);
+
   const guess = new URLSearchParams({ email: 'editor@example.com', password: 'a wrong guess' });
   for (let round = 0; round < 5; round += 1) {
     for (const server of [first, second])

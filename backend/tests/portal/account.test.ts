@@ -83,6 +83,26 @@ describe('resetting a password', () => {
     expect(await canSignIn({ ...member, password: 'a new password' })).toBe(true);
   });
 
+  test('it also ends the sign-ins and refreshes that run alongside it', async () => {
+    const member = aNewcomer();
+    let tokens = await app.signUp(member);
+    const link = await resetLink(member.email);
+    const browsers = [];
+
+    async function keepRefreshing() {
+      for (let next = tokens; next.token; next = await app.refresh(tokens)) tokens = next;
+    }
+    async function keepSigningIn() {
+      do browsers.push(newBrowser(context));
+      while ((await browsers.at(-1).post('/portal/sign-in', member)).status === 303);
+    }
+    const reset = newBrowser(context).post(link, { password: 'a new password' });
+    await Promise.all([reset, keepRefreshing(), keepSigningIn()]);
+
+    expect(await app.isSignedIn(tokens)).toBe(false);
+    for (const browser of browsers) expect((await browser.get('/portal/account')).status).toBe(303);
+  });
+
   test('its link lasts an hour, and a verification link does not do its job', async () => {
     const member = aNewcomer();
     await app.signUp(member);

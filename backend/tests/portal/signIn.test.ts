@@ -139,13 +139,13 @@ describe('tokens', () => {
 
 describe('the forms', () => {
   test('a refused sign-up keeps its input as text and names each fault', async () => {
-    const fields = { name: '"><b>花子', email: 'hanako', password: 'short' };
+    const fields = { name: '"><b>花子', email: 'hanako', password: 'hunter2' };
     const { status, html } = await newBrowser(context).post('/portal/sign-up', fields);
     expect(status).toBe(400);
     expect(html).toContain('value="&quot;&gt;&lt;b&gt;花子"');
     expect(html).toMatch(/id="email-error">Enter a valid email address/);
     expect(html).toMatch(/id="password-error">A password has 8 to 128/);
-    expect(html).not.toContain('short');
+    expect(html).not.toContain('hunter2');
   });
 
   test('an address is one address in any width or case', async () => {

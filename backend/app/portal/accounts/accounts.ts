@@ -9,6 +9,7 @@ import { createAuth } from './auth';
 import { createAccountLinks, type AccountLinks } from './links';
 import {
   addMember,
+  dismissEditor,
   enrolMembers,
   readMember,
   type EnrolledMember,
@@ -28,6 +29,8 @@ export interface PortalAccounts extends PortalSessions, AppSignIn, AccountLinks 
   createAccount(member: NewMember): Promise<string>;
   /** Everything that belongs to the member alone goes with it. */
   deleteAccount(tx: Database, id: string): Promise<void>;
+  /** Takes the editor's role away. False where the address has no editor. */
+  dismissEditor(email: string): Promise<boolean>;
   /** Makes verified members with lasting tokens and ENROLLED_PASSWORD, for the stand-in, tests and benchmarks. */
   enrol(count: number): Promise<EnrolledMember[]>;
   /** Deletes the sessions, codes, tokens, links and counts whose time is over. */
@@ -57,6 +60,7 @@ export function createAccounts(runtime: Runtime): PortalAccounts {
       await attachResults(tx, id);
       await tx.delete(tables.users).where(eq(tables.users.id, id));
     },
+    dismissEditor: (email) => dismissEditor(runtime.db, email),
     enrol: (count) => enrolMembers(runtime, count),
     discardExpired: () => discardExpired(runtime),
   };

@@ -4,7 +4,7 @@ import type { Runtime } from '../../db/runtime';
 import { oauthClients } from '../../db/tables/accounts';
 import { isReturnAddress, NEEDS_SIGN_IN, type Auth } from './auth';
 import type { Cookies } from './sessions';
-import { revokeSignIn } from './tokens';
+import { isGrantStanding, revokeSignIn } from './tokens';
 
 type Parameters = Record<string, string | undefined>;
 
@@ -61,7 +61,13 @@ export const createAppSignIn = ({ db, settings }: Runtime, auth: Auth): AppSignI
 
   async grantTokens(body) {
     const reply = await auth.api.oauth2Token({ body, headers: new Headers(), asResponse: true });
-    return { status: reply.status, body: await reply.json() };
+    const granted: { access_token?: string } = await reply.json();
+    const usedRefreshToken = body.grant_type === 'refresh_token' ? body.refresh_token : undefined;
+    if (granted.access_token && !(await isGrantStanding(db, granted.access_token, usedRefreshToken))) {
+      await revokeSignIn(db, granted.access_token);
+      return { status: 400, body: { error: 'invalid_grant' } };
+    }
+    return { status: reply.status, body: granted };
   },
 
   revoke: (token) => revokeSignIn(db, token),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { SIGN_IN } from '@domain/signIn';
 import { isoInstant } from '@domain/time';
 import { orNotFound, Refusal } from '../../core/refusal';
@@ -57,6 +57,15 @@ export async function addMember({ db, clock }: Runtime, { password, ...member }:
     await tx.insert(credentials).values(credentialOf(added.id, passwordHash));
     return added.id;
   });
+}
+
+export async function dismissEditor(db: Database, email: string): Promise<boolean> {
+  const dismissed = await db
+    .update(users)
+    .set({ isEditor: false })
+    .where(and(eq(users.email, email), eq(users.isEditor, true)))
+    .returning({ id: users.id });
+  return dismissed.length > 0;
 }
 
 let enrolledPasswordHash: Promise<string> | undefined;

@@ -1,5 +1,8 @@
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
+import { eq } from 'drizzle-orm';
 import { overloaded } from '../../core/refusal';
+import type { Database } from '../../db/database';
+import { credentials, users } from '../../db/tables/accounts';
 
 /** scrypt is slow on purpose. With more than this in hand, a caller would time out before its turn. */
 const MAX_HASHES_IN_HAND = 100;
@@ -24,3 +27,14 @@ export const credentialOf = (userId: string, passwordHash: string) => ({
   providerId: 'credential',
   password: passwordHash,
 });
+
+/** Waits for a reset that is under way. */
+export async function passwordHashOf(db: Database, email: string) {
+  const [credential] = await db
+    .select({ hash: credentials.password })
+    .from(credentials)
+    .innerJoin(users, eq(users.id, credentials.userId))
+    .where(eq(users.email, email))
+    .for('share', { of: credentials });
+  return credential?.hash;
+}

@@ -4,6 +4,7 @@ import { Refusal } from '../../core/refusal';
 import type { Runtime } from '../../db/runtime';
 import { countSignIn, forgiveSignIns } from './attempts';
 import type { Auth } from './auth';
+import { passwordHashOf } from './passwords';
 
 export interface SignInAttempt {
   email: string;
@@ -39,11 +40,14 @@ export const createSessions = (runtime: Runtime, auth: Auth): PortalSessions => 
 
   async signIn({ email, password, clientAddress }) {
     await countSignIn(runtime, email, clientAddress);
+    const checkedHash = await passwordHashOf(runtime.db, email);
     const { headers } = await auth.api
       .signInEmail({ body: { email, password }, returnHeaders: true })
       .catch((error) => {
         throw isAPIError(error) && error.statusCode < 500 ? wrongPassword() : error;
       });
+    // A reset that ran during the check has missed this session, so it is not handed out.
+    if ((await passwordHashOf(runtime.db, email)) !== checkedHash) throw wrongPassword();
     await forgiveSignIns(runtime.db, email);
     return headers.getSetCookie();
   },

@@ -53,3 +53,18 @@ export async function signOutEverywhere(tx: Database, userId: string): Promise<v
     await tx.delete(table).where(eq(table.userId, userId));
   }
 }
+
+/**
+ * Whether what a new access token was granted on, a refresh token or else a session, is still there. If it is not, a
+ * sign-out ran during the grant and has missed the new tokens.
+ */
+export async function isGrantStanding(db: Database, accessToken: string, usedRefreshToken?: string) {
+  const itsSession = db
+    .select({ id: accessTokens.sessionId })
+    .from(accessTokens)
+    .where(eq(accessTokens.token, digest(accessToken)));
+  const [source, isSource] = usedRefreshToken
+    ? [refreshTokens, eq(refreshTokens.token, digest(usedRefreshToken))]
+    : [portalSessions, inArray(portalSessions.id, itsSession)];
+  return (await db.select({ id: source.id }).from(source).where(isSource).for('share')).length > 0;
+}
