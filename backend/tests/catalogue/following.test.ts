@@ -21,6 +21,7 @@ const commit = (kind: string, id: string, write) =>
 test('the next request sees an addition, a change and a deletion', async () => {
   expect(await found('/races')).toEqual([]);
   await insertListings(context.site.db, { races: [aRace({ id: 'one', name: '若葉マラソン' })] });
+  expect((await get('/races/one')).name).toBe('若葉マラソン');
   expect(await found('/races?q=若葉')).toEqual(['one']);
 
   await commit('races', 'one', async (tx) => {

@@ -14,7 +14,7 @@ import { emptyShelves, type Shelves } from './shelves';
 /** Requests wait while up to this many changed listings are read. Beyond it a new copy is built behind their backs. */
 export const MAX_CHANGES_AWAITED = 20_000;
 
-interface Copy {
+export interface Copy {
   revision: number;
   shelves: Shelves;
 }
@@ -82,12 +82,12 @@ export function followCatalogue({ db, log }: Runtime) {
     building.catch((err: unknown) => log.warn({ err }, 'the catalogue could not be read again'));
   }
 
-  async function catchUp(): Promise<Shelves> {
+  async function catchUp(): Promise<Copy> {
     copy = nextCopy ?? copy ?? (await readCopy(db));
     nextCopy = undefined;
-    if (isFarBehind) return copy.shelves;
+    if (isFarBehind) return copy;
     const revision = await catalogueRevision(readerOf(db));
-    if (revision === copy.revision) return copy.shelves;
+    if (revision === copy.revision) return copy;
 
     const changes = await db
       .select({ kind: catalogueChanges.kind, id: catalogueChanges.id })
@@ -102,17 +102,19 @@ export function followCatalogue({ db, log }: Runtime) {
       copy.revision = revision;
     }
     if (isFarBehind || isMostlyEmptySlots(copy.shelves)) buildNextCopy();
-    return copy.shelves;
+    return copy;
   }
 
   // A request joins only a check that has not begun, so it sees all that was committed before it arrived.
-  const check = batched<void, Shelves>(async (waiting) => {
-    const shelves = await catchUp();
-    return waiting.map(() => shelves);
+  const check = batched<void, Copy>(async (waiting) => {
+    const current = await catchUp();
+    return waiting.map(() => current);
   });
 
   return {
-    currentShelves: (): Promise<Shelves> => check(),
+    /** The copy as it stands, which may be out of date. */
+    lastCopy: (): Copy | undefined => copy,
+    currentCopy: (): Promise<Copy> => check(),
 
     async refresh(): Promise<void> {
       for (await check(); isFarBehind; await check()) await building;

@@ -1,4 +1,4 @@
-// Turns rows into the API's items. Places left are never kept in memory: each reply reads its own, in one query.
+// Turns rows into the API's items. Places left are never kept in memory: they are filled in afterwards.
 import { eventStatus, windowStatus } from '@domain/entryWindow';
 import type { Course } from '@domain/schemas/course';
 import type { RunEvent } from '@domain/schemas/event';
@@ -8,14 +8,12 @@ import type { Team } from '@domain/schemas/team';
 import { seriesOfName } from '@domain/series';
 import { terrainOf } from '@domain/terrain';
 import { isoInstant, tokyoInstant } from '@domain/time';
-import type { Runtime } from '../../db/runtime';
-import { distancePool, eventPool, heldPlaces } from '../entries/places';
+import { distancePool, eventPool } from '../entries/places';
 import { targetOf } from './kinds/articles';
-import { readerOf } from './lentConnection';
 import type { ArticleRow, CourseRow, DistanceRow, EventRow, RaceRow, TeamRow } from './rows';
 import type { Scene } from './shelves';
 
-export const articlePagePath = (id: string): string => `/portal/articles/${encodeURIComponent(id)}`;
+const articlePagePath = (id: string): string => `/portal/articles/${encodeURIComponent(id)}`;
 
 export const showCourse = ({ reading, aliases, withdrawn, ...course }: CourseRow): Course => ({
   ...course,
@@ -23,6 +21,22 @@ export const showCourse = ({ reading, aliases, withdrawn, ...course }: CourseRow
 });
 
 export const showTeam = ({ reading, aliases, withdrawn, ...team }: TeamRow): Team => team;
+
+function showDistance(row: DistanceRow): RaceDistance {
+  const { id, raceId, label, distanceKm, feeYen, timeLimitMin, startTime, capacity, gates } = row;
+  return {
+    id,
+    raceId,
+    label,
+    distanceKm,
+    feeYen,
+    timeLimitMin,
+    startTime,
+    capacity,
+    placesLeft: capacity,
+    gates,
+  };
+}
 
 interface Capped {
   capacity: number | null;
@@ -34,21 +48,42 @@ export class Presenter {
   private readonly races: { race: Race; allDistances: RaceDistance[] }[] = [];
 
   constructor(
-    private readonly runtime: Runtime,
+    private readonly publicUrl: string,
     private readonly scene: Scene,
   ) {}
 
   race(row: RaceRow, shownDistances: DistanceRow[] = row.distances): Race {
-    const { reading, aliases, withdrawn, terms, distances, ...fields } = row;
-    const allDistances = distances.map(({ position, ...distance }) =>
-      this.counted(distancePool(distance.id), { ...distance, placesLeft: distance.capacity }),
+    const allDistances = row.distances.map((distance) =>
+      this.counted(distancePool(distance.id), showDistance(distance)),
     );
+    // Spelt out, since copying with a spread is a tenth of the time that a search takes.
     const race: Race = {
-      ...fields,
+      id: row.id,
+      name: row.name,
+      nameEn: row.nameEn,
       series: row.series ?? seriesOfName(row.name),
-      isCastleMarathon: row.isCastleMarathon || row.category === 'castle',
+      prefectureCode: row.prefectureCode,
+      town: row.town,
+      venue: row.venue,
+      nearestStation: row.nearestStation,
+      raceDate: row.raceDate,
+      entryOpensAt: row.entryOpensAt,
+      entryClosesAt: row.entryClosesAt,
       status: windowStatus(row, this.scene.now),
       isFull: false,
+      ratingAvg: row.ratingAvg,
+      ratingCount: row.ratingCount,
+      category: row.category,
+      isCastleMarathon: row.isCastleMarathon || row.category === 'castle',
+      description: row.description,
+      bibPickup: row.bibPickup,
+      officialUrl: row.officialUrl,
+      imageUrl: row.imageUrl,
+      enteredElsewhere: row.enteredElsewhere,
+      asksRunnerDetails: row.asksRunnerDetails,
+      disruption: row.disruption,
+      notice: row.notice,
+      isSample: row.isSample,
       distances: allDistances.filter(({ id }) => shownDistances.some((shown) => shown.id === id)),
     };
     this.races.push({ race, allDistances });
@@ -80,7 +115,7 @@ export class Presenter {
     const races = raceIds
       .flatMap((raceId) => this.scene.races.listedRow(raceId) ?? [])
       .map((race) => this.race(race));
-    const address = url ?? this.runtime.settings.publicUrl + articlePagePath(id);
+    const address = url ?? this.publicUrl + articlePagePath(id);
     return { id, kind, title, url: address, publishedAt, summary, imageUrl, source, tags, races, isSample };
   }
 
@@ -97,11 +132,12 @@ export class Presenter {
     };
   }
 
-  /** Fills in the places left of everything that was shown. */
-  async countPlaces(): Promise<void> {
-    if (this.capped.length === 0) return;
-    const pools = this.capped.map(({ pool }) => pool);
-    const held = await heldPlaces(readerOf(this.runtime.db), pools, this.scene.now);
+  /** The pools of everything that was shown and has a capacity. */
+  get poolIds(): string[] {
+    return this.capped.map(({ pool }) => pool);
+  }
+
+  fillInPlaces(held: ReadonlyMap<string, number>): void {
     for (const { pool, item } of this.capped) {
       item.placesLeft = Math.max((item.capacity ?? 0) - (held.get(pool) ?? 0), 0);
     }

@@ -1,5 +1,5 @@
-import { createHmac } from 'node:crypto';
 import { invalidInput } from '../../core/refusal';
+import { seal, unseal } from '../../core/seals';
 import type { Standing } from './ranking';
 
 const badCursor = () =>
@@ -10,17 +10,15 @@ const badCursor = () =>
 
 /** Cursors for one ordering. They are signed, so one that was altered or belongs to another ordering is refused. */
 export function cursorsFor(secret: string, ordering: string) {
-  const signed = (payload: string) =>
-    `${payload}.${createHmac('sha256', secret).update(`cursor\n${ordering}\n${payload}`).digest('base64url').slice(0, 16)}`;
-
+  const purpose = `cursor ${ordering}`;
   return {
     write: (standing: Standing): string =>
-      signed(Buffer.from(JSON.stringify(standing)).toString('base64url')),
+      seal(secret, purpose, Buffer.from(JSON.stringify(standing)).toString('base64url')),
 
     read(cursor: string): Standing {
-      const [payload = ''] = cursor.split('.');
-      if (signed(payload) !== cursor) throw badCursor();
-      return JSON.parse(Buffer.from(payload, 'base64url').toString()) as Standing;
+      const standing = unseal(secret, purpose, cursor);
+      if (standing === undefined) throw badCursor();
+      return JSON.parse(Buffer.from(standing, 'base64url').toString()) as Standing;
     },
   };
 }

@@ -32,6 +32,13 @@ const FORM_FITS: Record<Spelling['form'], number> = {
 const INSIDE_WORD_FIT = 0.7;
 const UNFINISHED_WORD_FIT = 0.8;
 
+/** A run that begins a word of the catalogue is not also read as another word and a stray character. */
+export const isStray = ({ isWholeRun, isRunKnown }: Placing, { key, form }: Spelling): boolean =>
+  (form === 'kana' || form === 'letters') &&
+  isRunKnown &&
+  !isWholeRun &&
+  key.length < (/^[a-z]/.test(key) ? 3 : 2);
+
 function mayMatch(placing: Placing, { key, form }: Spelling, entry: TermKey, endsWord: boolean): boolean {
   const isLong = key.length >= KANA_THAT_MAKE_A_WORD;
   if (entry.form === 'otherReading' && !isLong && !(endsWord && key.length > 1)) return false;
@@ -55,9 +62,6 @@ function mayMatch(placing: Placing, { key, form }: Spelling, entry: TermKey, end
       return isWholeWord || ((entry.startsWord || isKanaWord) && key.length >= LONG_SLIP);
     case 'kana':
     case 'letters': {
-      // A run that begins a word of the catalogue is not also read as another word and a stray character.
-      const isStray = !placing.isWholeRun && key.length < (/^[a-z]/.test(key) ? 3 : 2);
-      if (isStray && placing.isRunKnown) return false;
       const mayStart = entry.startsWord || isKanaWord || (form === 'kana' && placing.isWholeRun);
       return mayStart && (endsWord || isKanaWord || placing.endsRun);
     }

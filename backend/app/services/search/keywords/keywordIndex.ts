@@ -1,9 +1,8 @@
 import { seriesOfName } from '@domain/series';
-import { stepsThrough, type LexiconOf, type Step } from './keywordSteps';
-import { Lexicon } from './lexicon';
-import { remembered } from './memo';
+import { stepsThrough, type Step } from './keywordSteps';
 import { runsOf } from './spelling';
 import { termKeysOf } from './termKeys';
+import { Vocabulary } from './vocabulary';
 
 type Text = string | null;
 
@@ -42,10 +41,8 @@ const COST_OF_A_PIECE = 0.02;
 const COST_OF_A_NAME_CHARACTER = 0.0005;
 const LONGEST_NAME_COUNTED = 60;
 
-const rememberedRuns = remembered(runsOf);
-
 export class KeywordIndex {
-  private readonly lexicon: LexiconOf<Term> = new Lexicon();
+  private readonly vocabulary = new Vocabulary<Term>();
   private readonly terms: Record<Role, Map<string, Term>> = {
     name: new Map(),
     nameWithReading: new Map(),
@@ -60,21 +57,21 @@ export class KeywordIndex {
     const slot = this.nameCosts.length;
     const nameLength = Math.min(seriesOfName(name).length, LONGEST_NAME_COUNTED);
     this.nameCosts.push(nameLength * COST_OF_A_NAME_CHARACTER);
-    this.addTexts(slot, reading ? 'nameWithReading' : 'name', [name], runsOf);
-    this.addTexts(slot, 'name', [reading, ...otherNames], runsOf);
-    this.addTexts(slot, 'englishName', [englishName], runsOf);
-    this.addTexts(slot, 'place', places, rememberedRuns);
-    this.addTexts(slot, 'detail', details, rememberedRuns);
+    this.addTexts(slot, reading ? 'nameWithReading' : 'name', [name]);
+    this.addTexts(slot, 'name', [reading, ...otherNames]);
+    this.addTexts(slot, 'englishName', [englishName]);
+    this.addTexts(slot, 'place', places);
+    this.addTexts(slot, 'detail', details);
   }
 
   settle(): void {
-    this.lexicon.settle();
+    this.vocabulary.settle();
   }
 
   /** A score for each slot, above NO_MATCH where the listing matches; undefined where none can. */
   scores(keyword: string, { allowsSlips }: { allowsSlips: boolean }): Float32Array | undefined {
     if (this.nameCosts.length === 0) return undefined;
-    const { steps, end } = stepsThrough(keyword, this.lexicon, allowsSlips);
+    const { steps, end } = stepsThrough(keyword, this.vocabulary, allowsSlips);
     if (!steps.some(({ fits }) => fits)) return undefined;
     const scoresAt = new Map([[0, new Float32Array(this.nameCosts.length).fill(NO_MATCH)]]);
     for (const step of steps) {
@@ -96,7 +93,7 @@ export class KeywordIndex {
       return;
     }
     const { nameCosts } = this;
-    for (const [{ weight, slots }, fit] of fits) {
+    for (const [{ weight, slots }, fit] of fits.byTerm) {
       const gain = Math.max(share * weight * fit - COST_OF_A_PIECE, COST_OF_A_PIECE);
       const nameShare = weight === NAME.weight ? gain : 0;
       for (const slot of slots) {
@@ -108,14 +105,14 @@ export class KeywordIndex {
     }
   }
 
-  private addTexts(slot: number, role: Role, texts: Text[], cut: typeof runsOf): void {
+  private addTexts(slot: number, role: Role, texts: Text[]): void {
     const terms = this.terms[role];
     for (const text of texts) {
-      for (const run of text ? cut(text) : []) {
+      for (const run of text ? runsOf(text) : []) {
         let term = terms.get(run.text);
         if (!term) {
           terms.set(run.text, (term = { weight: ROLES[role].weight, slots: [] }));
-          for (const key of termKeysOf(run, ROLES[role])) this.lexicon.add({ ...key, term });
+          this.vocabulary.addTerm(term, termKeysOf(run, ROLES[role]));
         }
         if (term.slots.at(-1) !== slot) term.slots.push(slot);
       }

@@ -2,23 +2,21 @@
 // its terms make steps from the first point to the last. So words need no spaces between them, come in any order,
 // and may leave words of the name out.
 import { beginsEnglishWord, FILLER_WORDS, GENERAL_WORDS } from './commonWords';
-import { fitOf, type Placing } from './fit';
-import type { Lexicon } from './lexicon';
+import type { Placing } from './fit';
 import { atomsOf, slipsOf, spellingsOf, textOf, type Spelling } from './pieces';
 import { unfinishedRomajiKeys } from './romaji';
 import { hasKanji, keyOf, runsOf, type Run } from './spelling';
-import { MAX_KEY_LENGTH, type TermKey } from './termKeys';
+import { MAX_KEY_LENGTH } from './termKeys';
+import type { Fits, Vocabulary } from './vocabulary';
 
 export interface Step<Term> {
   from: number;
   to: number;
-  /** How well each term fits, from 0 to 1. Null lets every listing pass. */
-  fits: Map<Term, number> | null;
+  /** Null lets every listing pass. */
+  fits: Fits<Term> | null;
   /** The part of its run that the step covers. */
   share: number;
 }
-
-export type LexiconOf<Term> = Lexicon<TermKey & { term: Term }>;
 
 /** Looking for slips costs more than an exact search, so it is done for keywords of a name's length only. */
 const MAX_LENGTH_WITH_SLIPS = 40;
@@ -38,7 +36,7 @@ class StepFinder<Term> {
   end = 0;
 
   constructor(
-    private readonly lexicon: LexiconOf<Term>,
+    private readonly vocabulary: Vocabulary<Term>,
     private readonly allowsSlips: boolean,
   ) {}
 
@@ -61,10 +59,7 @@ class StepFinder<Term> {
 
         const fits = this.fitsOf(placing, spellings);
         const isWord = placing.isWholeRun || text.length > SURE_WORD_LENGTH || hasKanji(run.text);
-        for (const way of [
-          ...(fits.size > 0 ? [fits] : []),
-          ...(isWord && this.mayDrop(text) ? [null] : []),
-        ]) {
+        for (const way of [...fits, ...(isWord && this.mayDrop(text) ? [null] : [])]) {
           this.steps.push({
             from: start + from,
             to: start + to,
@@ -79,7 +74,7 @@ class StepFinder<Term> {
   }
 
   private hasAny(spellings: Spelling[]): boolean {
-    return spellings.some(({ key }) => this.lexicon.has(key));
+    return spellings.some(({ key }) => this.vocabulary.has(key));
   }
 
   private mayDrop(text: string): boolean {
@@ -91,33 +86,26 @@ class StepFinder<Term> {
   private mayGoOn({ script }: Run, text: string, spellings: Spelling[]): boolean {
     if (this.allowsSlips || text.length <= SURE_WORD_LENGTH || this.hasAny(spellings)) return true;
     if (script !== 'latin') return false;
-    return beginsEnglishWord(text) || unfinishedRomajiKeys(text).some((key) => this.lexicon.has(key));
+    return beginsEnglishWord(text) || unfinishedRomajiKeys(text).some((key) => this.vocabulary.has(key));
   }
 
-  private fitsOf(placing: Placing, spellings: Spelling[]): Map<Term, number> {
-    const fits = new Map<Term, number>();
-    let bestFit = 0;
-    const lookUp = (spelling: Spelling) => {
-      for (const entry of spelling.key ? this.lexicon.startingWith(spelling.key) : []) {
-        const fit = fitOf(placing, spelling, entry);
-        if (fit > (fits.get(entry.term) ?? 0)) fits.set(entry.term, fit);
-        bestFit = Math.max(bestFit, fit);
-      }
-    };
-    spellings.forEach(lookUp);
+  private fitsOf(placing: Placing, spellings: Spelling[]): Fits<Term>[] {
+    const lookUp = (spelling: Spelling) => this.vocabulary.fitsOf(placing, spelling);
+    const exact = spellings.map(lookUp);
     // A piece that is a whole word of the catalogue as it stands is taken to be meant.
-    if (this.allowsSlips && bestFit < 1) {
-      slipsOf(spellings, placing.isWholeRun, (key) => this.lexicon.oneSlipFrom(key)).forEach(lookUp);
-    }
-    return fits;
+    const maySlip = this.allowsSlips && exact.every(({ best }) => best < 1);
+    const slips = maySlip
+      ? slipsOf(spellings, placing.isWholeRun, (key) => this.vocabulary.oneSlipFrom(key))
+      : [];
+    return [...exact, ...slips.map(lookUp)].filter(({ best }) => best > 0);
   }
 }
 
 /** The steps that lie on some way through the keyword, in order, and the point at which it ends. */
-export function stepsThrough<Term>(keyword: string, lexicon: LexiconOf<Term>, allowsSlips: boolean) {
+export function stepsThrough<Term>(keyword: string, vocabulary: Vocabulary<Term>, allowsSlips: boolean) {
   const runs = runsOf(keyword);
   const length = runs.reduce((sum, { text }) => sum + text.length, 0);
-  const finder = new StepFinder(lexicon, allowsSlips && length <= MAX_LENGTH_WITH_SLIPS);
+  const finder = new StepFinder(vocabulary, allowsSlips && length <= MAX_LENGTH_WITH_SLIPS);
   runs.forEach((run, index) => {
     const isLastRun = index === runs.length - 1;
     finder.addRun(run, { isLastRun, maySkip: isOptional(run, runs[index - 1], isLastRun) });

@@ -1,6 +1,6 @@
 // A keyword's run is a row of atoms: its words in kanji, its kana, its letters. A piece is some atoms in a row.
 import { wordsOf, type Word } from './analyser';
-import { englishWords, translatedKeys } from './commonWords';
+import { englishWords, GENERAL_WORDS, translatedKeys } from './commonWords';
 import { mendedSpellings, romajiKeys, unfinishedRomajiKeys } from './romaji';
 import { hasKanji, keyOf, type Run } from './spelling';
 
@@ -87,6 +87,7 @@ export function slipsOf(
     // Kanji were chosen by their sound, so 松坂 may be 松阪 (まつざか, まつさか) but 高松 is not 若松.
     if (form === 'reading' || form === 'mixedReading') return [key, ...withOneVoicingChanged(key)];
     const isLatin = /^[a-z]/.test(key);
+    if (key.length === 2 && isWholeRun) return oneSlipFrom(key).filter((slip) => GENERAL_WORDS.has(slip));
     if (key.length < SHORTEST_WITH_A_SLIP + Number(isLatin) + Number(!isWholeRun)) return [];
     const mended = isLatin && isWholeRun ? mendedSpellings(key) : [];
     return [

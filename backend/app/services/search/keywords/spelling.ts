@@ -1,5 +1,6 @@
 // Texts and keywords pass through the same two steps: they are cut into runs of one script, and each run is folded
 // into a key that its other spellings share. Stored text is never changed.
+import { remembered } from './memo';
 
 export interface Run {
   /** An edition is 第N回, 14th or a year; its text is the number alone, marked with #. */
@@ -22,6 +23,9 @@ const VARIANT_KANJI = new Map(
 const KANA_FOLDS = new Map(
   pairsOf('ぁあ ぃい ぅう ぇえ ぉお っつ ゃや ゅゆ ょよ ゎわ ゕか ゖけ ゐい ゑえ をお ぢじ づず ゔぶ'),
 );
+
+const anyKeyOf = (table: Map<string, string>) => new RegExp(`[${[...table.keys()].join('')}]`, 'gu');
+const [ANY_VARIANT, ANY_FOLDED_KANA] = [anyKeyOf(VARIANT_KANJI), anyKeyOf(KANA_FOLDS)];
 
 /** For each row of kana, the vowels that only lengthen it. */
 const LONG_VOWEL = new RegExp(
@@ -82,25 +86,26 @@ const normalised = (text: string): string =>
     .normalize('NFC')
     .toLowerCase()
     .replace(/(?<=[ァ-ヺ])[-‐―−~〜](?=[ァ-ヺ])/g, 'ー')
-    .replace(/\p{Script=Han}/gu, (kanji) => VARIANT_KANJI.get(kanji) ?? kanji);
+    .replace(ANY_VARIANT, (kanji) => VARIANT_KANJI.get(kanji) ?? kanji);
 
-function runOf({ digits, katakana, mixed, latin, reiwa, ...numbers }: Partial<Record<string, string>>): Run {
-  if (digits) return { script: 'digits', text: digits };
+function runOf(groups: Partial<Record<string, string>>): Run {
+  const { digits, latin, katakana, mixed = katakana, reiwa } = groups;
+  if (mixed) return { script: 'japanese', text: mixed };
   if (latin) return { script: 'latin', text: latin };
-  const japanese = katakana ?? mixed;
-  if (japanese) return { script: 'japanese', text: japanese };
-  const number = reiwa ? YEAR_BEFORE_REIWA + Number(reiwa) : Object.values(numbers).join('');
+  if (digits) return { script: 'digits', text: digits };
+  const number = reiwa ? YEAR_BEFORE_REIWA + Number(reiwa) : Object.values(groups).join('');
   return { script: 'edition', text: `#${number}`.replace(NUMERALS, arabicNumber) };
 }
 
 /** Spaces and punctuation only part runs. Kanji and hiragana share a run, since a word may hold both. */
-export const runsOf = (text: string): Run[] =>
-  [...normalised(text).matchAll(RUN)].map(({ groups = {} }) => runOf(groups));
+export const runsOf = remembered((text): Run[] =>
+  [...normalised(text).matchAll(RUN)].map(({ groups = {} }) => runOf(groups)),
+);
 
 const toHiragana = (katakana: string) => String.fromCharCode(katakana.charCodeAt(0) - 0x60);
 
 /** The key of Japanese text: hiragana at full size with no long vowels, kanji as they are, numbers in figures. */
-export const keyOf = (text: string): string =>
+export const keyOf = remembered((text) =>
   text
     .replace(JOINING_KA, 'が')
     .replace(/[之乃]/g, 'の')
@@ -108,6 +113,7 @@ export const keyOf = (text: string): string =>
     .replace(NUMERALS, arabicNumber)
     .replace(/[ァ-ヶ]/g, toHiragana)
     .replace(/ゔ([ぁぃぇぉ])/g, (_, vowel: string) => 'ばびべぼ'.charAt('ぁぃぇぉ'.indexOf(vowel)))
-    .replace(/[ぁ-ゖ]/g, (kana) => KANA_FOLDS.get(kana) ?? kana)
+    .replace(ANY_FOLDED_KANA, (kana) => KANA_FOLDS.get(kana) ?? kana)
     .replaceAll('ー', '')
-    .replace(LONG_VOWEL, '');
+    .replace(LONG_VOWEL, ''),
+);
