@@ -12,6 +12,7 @@ export function LongList<Line>({ ref, ...list }: LongListProps<Line>) {
       ref={flashList}
       // Otherwise the list holds on to a row of the last search while new results arrive above it.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       {...list}
     />
   );

@@ -2,6 +2,7 @@ import { addDays, calendarDay } from '@domain/time';
 import { useWording } from '@/hooks/useSearch';
 import type { ResultsPage } from '@/hooks/useSearchResults';
 import { CORNER, SPACE, themedStyles } from '@/theme';
+import type { Wording } from '@/utils/search/filter';
 import { singleDay } from '@/utils/search/rangeFilters';
 import { apiQueryOf, countLabel } from '@/utils/search/search';
 import { AppText, Rail, Tappable, type ColorName } from '../common';
@@ -14,7 +15,8 @@ const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
 
 /** Each day's count is by every filter but the dates, so it is what a tap on that day gives. */
 export function WeekStrip({ page, search, onChange }: SearchControl & { page: ResultsPage | undefined }) {
-  const { today } = useWording();
+  const wording = useWording();
+  const { today } = wording;
   const { dateFrom, dateTo } = apiQueryOf(search, today);
   const isChosen = (date: string) =>
     !!(dateFrom ?? dateTo) && date >= (dateFrom ?? date) && date <= (dateTo ?? date);
@@ -24,6 +26,7 @@ export function WeekStrip({ page, search, onChange }: SearchControl & { page: Re
         <Day
           key={date}
           date={date}
+          wording={wording}
           count={page && (page.dayCounts?.[date] ?? 0)}
           isHoliday={!!page?.holidays?.includes(date)}
           isChosen={isChosen(date)}
@@ -36,6 +39,7 @@ export function WeekStrip({ page, search, onChange }: SearchControl & { page: Re
 
 interface DayProps {
   date: string;
+  wording: Wording;
   /** Undefined until the first results come. */
   count: number | undefined;
   isHoliday: boolean;
@@ -43,8 +47,7 @@ interface DayProps {
   onPress: () => void;
 }
 
-function Day({ date, count, isHoliday, isChosen, onPress }: DayProps) {
-  const wording = useWording();
+function Day({ date, wording, count, isHoliday, isChosen, onPress }: DayProps) {
   const { t, format, today } = wording;
   const styles = useStyles();
   const day = calendarDay(date);

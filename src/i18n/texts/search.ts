@@ -5,8 +5,8 @@ export const searchTexts = defineTexts({
   keyword: { ja: 'キーワード', en: 'Keyword' },
   placeholder: {
     races: { ja: '大会名・地名', en: 'Race or place' },
-    events: { ja: 'イベント名・駅・主催者', en: 'Event, station or organiser' },
-    courses: { ja: 'コース名・駅・地名', en: 'Course, station or town' },
+    events: { ja: 'イベント名・駅名', en: 'Event or station' },
+    courses: { ja: 'コース名・駅・地名', en: 'Course or station' },
     teams: { ja: 'チーム名・地名', en: 'Team or place' },
   },
   count: {
@@ -22,7 +22,7 @@ export const searchTexts = defineTexts({
   },
   sampleNotice: {
     ja: '「サンプル」は架空のデータです',
-    en: 'Listings marked Sample are invented',
+    en: '“Sample” means invented',
   },
   sort: { ja: '並び順', en: 'Sort by' },
   bestMatch: { ja: '関連度順', en: 'Best match' },
@@ -138,6 +138,7 @@ export const searchTexts = defineTexts({
   titled: { ja: '{{title}} {{value}}', en: '{{title}}: {{value}}' },
   aboutKm: { ja: '約{{km}}', en: 'About {{km}}' },
   finishAt: { ja: '{{pace}}で完走できる', en: 'Can finish at {{pace}}' },
+  withDelay: { ja: 'スタートロス{{minutes}}分', en: '{{minutes}} min delay' },
   paceOf: { ja: 'ペース {{pace}}', en: 'Pace {{pace}}' },
   reversed: {
     amount: {

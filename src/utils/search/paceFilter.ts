@@ -40,12 +40,9 @@ export function paceFilter(name: 'canFinish' | 'myPace'): PaceFilter {
     chips(criteria, { t, format }) {
       if (!isOn(criteria)) return [];
       const pace = format.pace(Number(criteria.pace));
-      return [
-        {
-          label: t(asksStartDelay ? 'search.finishAt' : 'search.paceOf', { pace }),
-          removal: without(PARAMS),
-        },
-      ];
+      const delay = criteria.startDelay && t('search.withDelay', { minutes: criteria.startDelay });
+      const label = format.joined(t(asksStartDelay ? 'search.finishAt' : 'search.paceOf', { pace }), delay);
+      return [{ label, removal: without(PARAMS) }];
     },
   };
 }
