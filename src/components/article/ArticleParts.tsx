@@ -8,11 +8,20 @@ import { AppText, Cover, SampleTag, StatusTag, type CoverShape } from '../common
 import { seededDice, type Motif } from '../common/cover/scenery';
 
 const NEW_FOR_MS = 3 * DAY_MS;
-const SCENES: Motif[] = ['hills', 'water', 'road', 'track', 'night', 'trail'];
+const SCENES: Motif[] = ['sash', 'road', 'hills', 'water', 'night'];
 
 export function ArticleCover({ article, shape }: { article: Article; shape: CoverShape }) {
   const motif = SCENES[seededDice(article.title)(0, SCENES.length - 1)] ?? 'hills';
-  return <Cover motif={motif} seed={article.id} imageUrl={article.imageUrl} shape={shape} />;
+  const [topic] = article.tags;
+  return (
+    <Cover motif={motif} seed={article.id} imageUrl={article.imageUrl} shape={shape}>
+      {shape === 'card' && !!topic && !article.imageUrl && (
+        <AppText variant="heading" color="onInk" numberOfLines={1}>
+          {topic}
+        </AppText>
+      )}
+    </Cover>
+  );
 }
 
 /** Read, or else new. Put it in a wrapping `Inline`. */

@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { openScreen } from '@/services/navigation';
 import { narrowHome, useHomeArea } from '@/stores/homeArea';
@@ -40,12 +41,14 @@ export function FeedRail<Item extends { id: string }>({ section, items, renderCa
         section === 'articles' ? openScreen('Articles') : openScreen('FeedSection', { section })
       }
     >
-      {/* Other regions put other cards first, so the rail returns to its start. */}
-      <Rail key={prefectureCodes.join()}>
-        {items.slice(0, CARDS_SHOWN).map((item) => (
-          <Fragment key={item.id}>{renderCard(item)}</Fragment>
-        ))}
-      </Rail>
+      <View testID={`${section}-rail`}>
+        {/* Other regions put other cards first, so the rail returns to its start. */}
+        <Rail key={prefectureCodes.join()}>
+          {items.slice(0, CARDS_SHOWN).map((item) => (
+            <Fragment key={item.id}>{renderCard(item)}</Fragment>
+          ))}
+        </Rail>
+      </View>
     </TitledSection>
   );
 }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { openScreen } from '@/services/navigation';
 import { CORNER, SPACE, themedStyles, useAppTheme } from '@/theme';
 import type { Destination } from '@/types/navigation';
@@ -88,26 +88,18 @@ function HeroFigure({ text }: { text: string }) {
 // iOS takes a line's height from its first run of text, so the small runs must not bring their own.
 const UNIT = { lineHeight: undefined };
 
-const LANES = [30, 46, 62, 78, 94];
+const LANE_RADII = [16, 28, 40, 52, 64];
+const laneOf = (radius: number) => `M120 ${30 - radius}H72a${radius} ${radius} 0 0 0 0 ${2 * radius}H120`;
 
-/** The bend of a running track, in the corner. */
+/** The bend of a running track, with a runner in the third lane. */
 function TrackBend() {
   const { brand } = useAppTheme().colors;
   return (
     <View aria-hidden style={useStyles().bend}>
-      <Svg width={100} height={100}>
-        {LANES.map((radius, lane) => (
-          <Circle
-            key={radius}
-            cx={100}
-            cy={0}
-            r={radius}
-            fill="none"
-            stroke={brand}
-            strokeWidth={9}
-            opacity={0.62 ** lane}
-          />
-        ))}
+      <Svg width={120} height={100} fill="none">
+        <Path d={LANE_RADII.map(laneOf).join('')} stroke={brand} strokeWidth={1.5} opacity={0.4} />
+        <Path d="M38 -1A46 46 0 0 0 72 76H90" stroke={brand} strokeWidth={5} strokeLinecap="round" />
+        <Circle cx={101} cy={76} r={4.5} fill={brand} />
       </Svg>
     </View>
   );

@@ -45,6 +45,7 @@ const raceRow = (race: Race) => (
 
 /** Under the day on which entry opens or closes. */
 export function RacesByDay({ section }: { section: RaceSection }) {
+  const { t } = useTexts();
   const format = useFormats();
   const area = useHomeArea();
   const today = useClock((now) => startOfTokyoDay(tokyoDate(now)));
@@ -55,7 +56,11 @@ export function RacesByDay({ section }: { section: RaceSection }) {
       query={query}
       items={useRacesSoon(withinArea(items, area), section)}
       renderItem={raceRow}
-      groupOf={(race) => format.relativeDay(tokyoDate(instantOf(race, section)), today)}
+      groupOf={(race) =>
+        t(`home.dayHeading.${section}`, {
+          day: format.relativeDay(tokyoDate(instantOf(race, section)), today),
+        })
+      }
       header={<HomeRegions />}
       empty={<EmptySection section={section} />}
     />

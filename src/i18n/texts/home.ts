@@ -13,6 +13,10 @@ export const homeTexts = defineTexts({
     picks: { ja: '編集部のおすすめ', en: "Editors' picks" },
     articles: { ja: '読みもの', en: 'Articles' },
   },
+  dayHeading: {
+    opening: { ja: '{{day}} 受付開始', en: '{{day}}' },
+    closing: { ja: '{{day}} 締切', en: '{{day}}' },
+  },
   nothing: {
     opening: { ja: '14日以内に受付が始まる大会はありません', en: 'No race opens in the next 14 days' },
     closing: { ja: '7日以内に締め切る大会はありません', en: 'No race closes in the next 7 days' },
