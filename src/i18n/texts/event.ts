@@ -1,3 +1,28 @@
 import { defineTexts } from '../textTree';
 
-export const eventTexts = defineTexts({});
+export const eventTexts = defineTexts({
+  pace: { ja: 'ペース', en: 'Pace' },
+  distance: { ja: '距離', en: 'Distance' },
+  placesLeft: { ja: '残り枠', en: 'Places left' },
+  whenAndWhere: { ja: '日時・場所', en: 'When and where' },
+  date: { ja: '開催日', en: 'Date' },
+  time: { ja: '時間', en: 'Time' },
+  venue: { ja: '会場', en: 'Venue' },
+  meetingPoint: { ja: '集合場所', en: 'Meeting point' },
+  station: { ja: '最寄駅', en: 'Nearest station' },
+  rain: { ja: '雨天時', en: 'If it rains' },
+  onTheDay: { ja: '当日の準備', en: 'On the day' },
+  level: { ja: 'レベル', en: 'Level' },
+  whatToBring: { ja: '持ち物', en: 'What to bring' },
+  changingRoom: { ja: '更衣室', en: 'Changing room' },
+  applying: { ja: '申し込み', en: 'Applying' },
+  fee: { ja: '参加料', en: 'Fee' },
+  payment: { ja: '支払い方法', en: 'Payment' },
+  capacity: { ja: '定員', en: 'Capacity' },
+  people: { ja: '{{count}}名', en: '{{count}} people', enOne: '1 person' },
+  deadline: { ja: '申込締切', en: 'Apply by' },
+  organiser: { ja: '主催', en: 'Organiser' },
+  otherDates: { ja: 'ほかの日程', en: 'Other dates' },
+  race: { ja: '目標の大会', en: 'The race it prepares for' },
+  course: { ja: '走るコース', en: 'The course' },
+});

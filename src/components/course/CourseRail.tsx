@@ -1,0 +1,18 @@
+import type { Course } from '@domain/schemas/course';
+import { openScreen } from '@/services/navigation';
+import { Rail } from '../common';
+import { CourseRailCard } from './CourseRailCard';
+
+export function CourseRail({ courses }: { courses: readonly Course[] }) {
+  return (
+    <Rail>
+      {courses.map((course) => (
+        <CourseRailCard
+          key={course.id}
+          course={course}
+          onPress={() => openScreen('Course', { id: course.id })}
+        />
+      ))}
+    </Rail>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { AppText, Column, IconLine, Inline } from '../common';
+
+interface DetailHeadProps {
+  /** A `Cover` of the shape `hero`. */
+  cover: ReactNode;
+  tags: ReactNode;
+  name: string;
+  /** Shown beneath a translated name, since it is the one on the signs. */
+  japaneseName: string;
+  place: string;
+}
+
+/** The top of a race's, an event's or a course's detail. */
+export function DetailHead(props: PropsWithChildren<DetailHeadProps>) {
+  const { cover, tags, name, japaneseName, place, children } = props;
+  return (
+    <Column gap="lg">
+      {cover}
+      <Column gap="sm">
+        <Inline gap="xs" wrap>
+          {tags}
+        </Inline>
+        <AppText role="heading" variant={name.length > 24 ? 'subtitle' : 'title'} selectable>
+          {name}
+        </AppText>
+        {name !== japaneseName && <AppText color="textSecond">{japaneseName}</AppText>}
+        <IconLine icon="location-outline">{place}</IconLine>
+        {children}
+      </Column>
+    </Column>
+  );
+}
