@@ -4,11 +4,12 @@ export const courseTexts = defineTexts({
   featured: {
     reach: { ja: '{{count}}都道府県', en: '{{count}} prefectures', enOne: '1 prefecture' },
     count: { ja: '{{count}}コース', en: '{{count}} courses', enOne: '1 course' },
-    lead: { ja: '編集部が選んだ、走りに行きたい道', en: "Worth the trip, in the editors' view" },
+    lead: { ja: '編集部が選んだ、走りに行きたい道', en: "Our editors' pick of runs worth the trip" },
     themes: { ja: 'テーマで選ぶ', en: 'By theme' },
     regions: { ja: '地域で選ぶ', en: 'By region' },
     everywhere: { ja: '全国', en: 'All Japan' },
-    counted: { ja: '{{name}} {{count}}', en: '{{name}} {{count}}' },
+    prefectures: { ja: '都道府県', en: 'Prefecture' },
+    wholeRegion: { ja: 'すべて', en: 'All' },
     why: { ja: 'おすすめの理由', en: 'Why we picked it' },
     none: { ja: 'おすすめコースはまだありません', en: 'No featured courses yet' },
   },
@@ -17,7 +18,6 @@ export const courseTexts = defineTexts({
   distance: { ja: '距離', en: 'Distance' },
   gain: { ja: '累積標高', en: 'Elevation gain' },
   time: { ja: '予想タイム', en: 'At my pace' },
-  paceUnset: { ja: '未設定', en: 'Not set' },
   setPace: { ja: 'ペースを設定して予想タイムを見る', en: 'Set my pace to see the time' },
   changePace: { ja: 'マイペース {{pace}} を変更', en: 'Change my pace ({{pace}})' },
 
@@ -66,7 +66,6 @@ export const courseTexts = defineTexts({
     loop: { ja: '{{count}}周', en: '{{count}} laps', enOne: '1 lap' },
     out_and_back: { ja: '{{count}}往復', en: '{{count}} round trips', enOne: '1 round trip' },
     andRest: { ja: '{{laps}}と{{rest}}', en: '{{laps}} and {{rest}}' },
-    short: { ja: '残り{{left}}の地点まで', en: 'Stop {{left}} before the end' },
     basis: { ja: '{{lap}}のコースで{{target}}を走るには', en: '{{target}} on this {{lap}} course' },
     time: { ja: '{{pace}}で {{time}}', en: '{{time}} at {{pace}}' },
   },
@@ -85,6 +84,7 @@ export const courseTexts = defineTexts({
   saved: {
     save: { ja: 'コースを保存', en: 'Save course' },
     isSaved: { ja: '保存済み', en: 'Saved' },
+    undo: { ja: '保存済み。押すと保存を解除します', en: 'Saved. Press to remove it' },
     remove: { ja: '{{name}}の保存を解除', en: 'Remove {{name}} from saved courses' },
     done: { ja: '保存しました。オフラインでも開けます。', en: 'Saved. It now opens offline too.' },
     about: {

@@ -1,6 +1,46 @@
-import { View } from 'react-native';
-import type { ScreenProps } from '@/types/navigation';
+import { AppText, Column, IconButton, ScreenFrame } from '@/components/common';
+import { CourseRow } from '@/components/course/CourseRow';
+import { NoCourses } from '@/components/course/NoCourses';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { openScreen } from '@/services/navigation';
+import { forgetCourse, useSavedCourses } from '@/stores/savedCourses';
 
-export function SavedCoursesScreen(_props: ScreenProps<'SavedCourses'>) {
-  return <View />;
+export function SavedCoursesScreen() {
+  const { t } = useTexts();
+  const format = useFormats();
+  const saved = useSavedCourses();
+  return (
+    <ScreenFrame>
+      {saved.length === 0 ? (
+        <NoCourses
+          icon="bookmark-outline"
+          title={t('course.saved.none')}
+          message={t('course.saved.noneAdvice')}
+        />
+      ) : (
+        <Column>
+          <AppText variant="small" color="textSecond">
+            {t('course.saved.about')}
+          </AppText>
+          {saved.map(({ course }) => (
+            <CourseRow
+              key={course.id}
+              course={course}
+              onPress={() => openScreen('Course', { id: course.id })}
+              trailing={
+                <IconButton
+                  icon="trash-outline"
+                  size="small"
+                  color="textSecond"
+                  label={t('course.saved.remove', { name: format.name(course) })}
+                  onPress={() => forgetCourse(course.id)}
+                />
+              }
+            />
+          ))}
+        </Column>
+      )}
+    </ScreenFrame>
+  );
 }

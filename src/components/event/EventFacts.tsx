@@ -1,0 +1,69 @@
+import type { RunEvent } from '@domain/schemas/event';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { openInBrowser } from '@/services/webPages';
+import { AppText, LinkRow, TitledSection } from '../common';
+import { FactTable, type LabelledFact } from '../detail/FactTable';
+
+export function EventFacts({ event }: { event: RunEvent }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const { startDate, startTime, endDate, endTime, rainPolicy, level, capacity, officialUrl } = event;
+  const { payment, feeYen, applicationDeadline } = event;
+  const presence = (isThere: boolean | null) =>
+    isThere === null ? null : t(`course.presence.${isThere ? 'yes' : 'no'}`);
+
+  const whenAndWhere: LabelledFact[] = [
+    [t('event.date'), format.range(format.date(startDate), format.date(endDate ?? startDate))],
+    [t('event.time'), (startTime ?? endTime) && format.range(startTime ?? '', endTime ?? '')],
+    [t('event.venue'), event.venue],
+    [t('event.meetingPoint'), event.meetingPoint],
+    [t('event.station'), event.nearestStation],
+  ];
+  const onTheDay: LabelledFact[] = [
+    [t('event.level'), level && t(`common.eventLevel.${level}`)],
+    [t('event.whatToBring'), event.whatToBring],
+    [t('event.changingRoom'), presence(event.changingRoom)],
+    [t('common.courseFacility.lockers'), presence(event.lockers)],
+    [t('event.rain'), rainPolicy && t(`common.rainPolicy.${rainPolicy}`)],
+  ];
+  const fee =
+    feeYen === null
+      ? null
+      : format.joined(format.yen(feeYen), feeYen > 0 && payment && t(`common.eventPayment.${payment}`));
+  const applying: LabelledFact[] = [
+    [t('event.fee'), fee],
+    [t('event.capacity'), capacity === null ? null : t('event.people', { count: capacity })],
+    [
+      t('event.deadline'),
+      applicationDeadline ? format.dateTime(applicationDeadline) : fee && t('event.untilStart'),
+    ],
+    [t('event.organiser'), event.organiser],
+  ];
+
+  return (
+    <>
+      <TitledSection title={t('event.whenAndWhere')} icon="location">
+        <FactTable missing="unknown" facts={whenAndWhere} />
+      </TitledSection>
+      <TitledSection title={t('event.onTheDay')} icon="bag-handle">
+        <FactTable missing="unknown" facts={onTheDay} />
+      </TitledSection>
+      <TitledSection title={t('event.applying')} icon="create">
+        <FactTable missing="undecided" facts={applying}>
+          {!!officialUrl && (
+            <LinkRow
+              external
+              icon="globe"
+              label={t('common.officialSite')}
+              onPress={() => openInBrowser(officialUrl)}
+            />
+          )}
+        </FactTable>
+        <AppText variant="caption" color="textSecond">
+          {t('race.japanTime')}
+        </AppText>
+      </TitledSection>
+    </>
+  );
+}
