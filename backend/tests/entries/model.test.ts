@@ -75,7 +75,8 @@ const steps = fc.array(
       }),
     },
     { weight: 1, arbitrary: step('retry', { which }) },
-    { weight: 3, arbitrary: step('pay', { which, daysAgo: fc.constantFrom(0, 3, 30) }) },
+    { weight: 1, arbitrary: step('pay', { which, daysAgo: fc.constantFrom(0, 3) }) },
+    { weight: 2, arbitrary: step('pay', { which, daysAgo: fc.constant(60), among: fc.constant('expired') }) },
     { weight: 2, arbitrary: step('cancel', { which }) },
     { weight: 2, arbitrary: step('wait', { hours: fc.constantFrom(5, 190) }) },
     { weight: 1, arbitrary: step('reachDeadline', { which, past: fc.nat(1) }) },
@@ -106,7 +107,8 @@ async function play(sequence) {
 
   for (const action of sequence) {
     clock.freeze(model.now);
-    const entry = model.entries[action.which % model.entries.length];
+    const candidates = model.entries.filter((item) => !action.among || model.statusOf(item) === action.among);
+    const entry = candidates[action.which % candidates.length];
     if (action.kind === 'enter') await submit(action);
     if (action.kind === 'sweep') await sweepEntries(site);
     if (action.kind === 'wait') model.now += action.hours * HOUR;
