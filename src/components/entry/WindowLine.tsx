@@ -6,7 +6,7 @@ import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import type { EntryOffer } from '@/utils/entryOffer';
 import { stopwatchTime } from '@/utils/figures';
-import { AppText, Grow } from '../common';
+import { AppText, Grow, Inline } from '../common';
 
 /** The countdown to the opening, the deadline, or why there is no entering. Only this is drawn again each second. */
 export function WindowLine({ offer, barrier }: { offer: EntryOffer; barrier: EntryBarrier | null }) {
