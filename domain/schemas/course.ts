@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEARCH_LIMITS } from '../searchLimits';
 import {
   COURSE_FACILITIES,
   COURSE_LIGHTINGS,
@@ -56,8 +57,8 @@ export const courseQuerySchema = placeQuery.extend(
     .object({
       featured: flagParam,
       theme: commaList(z.enum(COURSE_THEMES)),
-      distanceMin: numberParam(0, 1000),
-      distanceMax: numberParam(0, 1000),
+      distanceMin: numberParam(...SEARCH_LIMITS.courseKm),
+      distanceMax: numberParam(...SEARCH_LIMITS.courseKm),
       terrain: commaList(z.enum(COURSE_TERRAINS)),
       shape: commaList(z.enum(COURSE_SHAPES)),
       surface: commaList(z.enum(COURSE_SURFACES)),

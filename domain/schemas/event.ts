@@ -82,5 +82,6 @@ export const eventPageSchema = searchPageOf(eventSchema).extend({
     .record(dateSchema, z.int())
     .optional()
     .describe('On the first page: sessions a day for the coming eight weeks, by every filter but the dates'),
+  holidays: z.array(dateSchema).optional().describe('On the first page: the public holidays of those weeks'),
 });
 export type EventPage = z.infer<typeof eventPageSchema>;

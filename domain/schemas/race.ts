@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SEARCH_LIMITS } from '../searchLimits';
 import {
   BIB_PICKUPS,
   DISRUPTIONS,
@@ -69,10 +70,10 @@ export const raceQuerySchema = placeQuery.extend(
       dateTo: dateSchema,
       distance: commaList(z.enum(DISTANCE_BANDS)),
       category: commaList(z.enum(RACE_CATEGORIES)),
-      minRating: numberParam(1, 5),
+      minRating: numberParam(...SEARCH_LIMITS.rating),
       startFrom: timeOfDaySchema,
       startTo: timeOfDaySchema,
-      minTimeLimit: numberParam(0, 100_000).describe('Minutes'),
+      minTimeLimit: numberParam(...SEARCH_LIMITS.timeLimitMin).describe('Minutes'),
       feeMin: yenParam,
       feeMax: yenParam,
       status: commaList(z.enum(WINDOW_STATUSES)),
@@ -80,7 +81,9 @@ export const raceQuerySchema = placeQuery.extend(
       hasPlaces: flagParam,
       noDayBeforePickup: flagParam,
       pace: paceParam.describe('Seconds a kilometre: only distances that can be finished at this pace'),
-      startDelay: numberParam(0, 180).describe('With pace: minutes from the gun to the start line'),
+      startDelay: numberParam(...SEARCH_LIMITS.startDelayMin).describe(
+        'With pace: minutes from the gun to the start line',
+      ),
       sort: z.enum(RACE_SORTS),
     })
     .partial().shape,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_KEYWORD_LENGTH, SEARCH_LIMITS } from '../searchLimits';
 import { SEARCH_KINDS } from '../vocabulary';
 import { pageOf, pagingQuery, textUpTo, type PageOf } from './common';
 
@@ -13,10 +14,10 @@ const unlessBlank = <Schema extends z.ZodType>(schema: Schema) =>
 export const numberParam = (min: number, max: number) => unlessBlank(z.coerce.number().min(min).max(max));
 export const flagParam = z.stringbool();
 export const prefecturesParam = commaList(z.coerce.number().int().min(1).max(47));
-export const yenParam = numberParam(0, 100_000_000);
-export const paceParam = numberParam(120, 1800).describe('Seconds a kilometre');
+export const yenParam = numberParam(...SEARCH_LIMITS.yen);
+export const paceParam = numberParam(...SEARCH_LIMITS.paceSec).describe('Seconds a kilometre');
 
-export const keywordQuery = pagingQuery(20).extend({ q: textUpTo(100).optional() });
+export const keywordQuery = pagingQuery(20).extend({ q: textUpTo(MAX_KEYWORD_LENGTH).optional() });
 export const placeQuery = keywordQuery.extend({ prefecture: prefecturesParam.optional() });
 
 const searchFacts = z.object({

@@ -13,6 +13,7 @@ const listEvents = (byId) =>
 beforeEach(() => context.clock.freeze(TEST_NOW));
 
 test('a holiday Monday counts with the weekend', async () => {
+  expect((await get('/events')).holidays).toEqual(['2026-05-03', '2026-05-04', '2026-05-05', '2026-05-06']);
   await listEvents({
     'marine-day': { startDate: '2026-07-20' },
     'plain-monday': { startDate: '2026-07-27' },

@@ -10,7 +10,7 @@ import type { Language } from '@domain/vocabulary';
 import { orNotFound } from '../../core/refusal';
 import { courseTracks } from '../../db/tables/catalogue';
 import { readOperatorTexts } from '../operatorTexts';
-import { setFilters } from '../search/columns';
+import { setFilters } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
 import { articleFilters, newestFirst, publishedArticle } from './kinds/articles';

@@ -10,7 +10,7 @@ import { exactMatchCount, search, type SearchPlan, type SearchQuery } from '../s
 import type { Site } from '../site';
 import { articlePlan, mostUsedTags, pickPlan } from './kinds/articles';
 import { coursePlan } from './kinds/courses';
-import { countByDay, eventFilters, eventPlan } from './kinds/events';
+import { comingHolidays, countByDay, eventFilters, eventPlan } from './kinds/events';
 import { matchingDistances, racePlan } from './kinds/races';
 import { teamPlan } from './kinds/teams';
 import { showCourse, showTeam } from './presenting';
@@ -53,7 +53,7 @@ export const searchEvents = (site: Site, query: EventQuery): Promise<EventPage> 
       const { page, slotsWith } = pageOf(site, scene, eventPlan(scene), query, (event) => show.event(event));
       if (query.cursor) return page;
       const onAnyDate = slotsWith(eventFilters(scene, { ...query, dateFrom: undefined, dateTo: undefined }));
-      return { ...page, dayCounts: countByDay(scene, onAnyDate) };
+      return { ...page, dayCounts: countByDay(scene, onAnyDate), holidays: comingHolidays(scene) };
     },
     { fullPools: query.hasPlaces },
   );

@@ -1,19 +1,15 @@
-/** Whether the listing, or the part of one, in a slot meets a filter. */
-export type Test = (slot: number) => boolean;
-
-/** A filter that the query does not set is left undefined or false. */
-export type Filters = (Test | undefined | false)[];
+import { boundsTest, type Test } from './narrowing';
+import type { SortKey } from './ranking';
 
 /** Null is unknown. It is stored as NaN, which fails every comparison and so every filter. */
 export type Measures<Name extends string> = Record<Name, number | null>;
-
-export const setFilters = <Filter extends object>(filters: (Filter | undefined | false)[]): Filter[] =>
-  filters.filter((test) => test !== undefined && test !== false);
 
 /** Some values of a closed list as one number, a bit for each. */
 export const bitsOf = <Value>(list: readonly Value[], ...values: (Value | null)[]): number =>
   list.reduce((bits, value, index) => (values.includes(value) ? bits | (1 << index) : bits), 0);
 
+/** Holds every prefecture's code, since reading past a table's end is slow. */
+const SMALLEST_TABLE = 64;
 const NO_VALUES = new Float64Array();
 
 /** What filters and sorts read, an array for each measure, which scans many times faster than the rows would. */
@@ -39,17 +35,20 @@ export class Columns<Name extends string> {
   }
 
   /** Reads a measure for sorting; unknown gives NaN. */
-  reader(name: Name): (slot: number) => number {
+  reader(name: Name): SortKey {
     const values = this.values(name);
-    return (slot) => values[slot] ?? NaN;
+    return Object.assign((slot: number) => values[slot] ?? NaN, { values });
   }
 
   /** Both bounds are inclusive, and either may be left out. */
   between(name: Name, min: number | undefined, max?: number): Test | undefined {
     if (min === undefined && max === undefined) return undefined;
-    const values = this.values(name);
-    const [low, high] = [min ?? -Infinity, max ?? Infinity];
-    return (slot) => (values[slot] ?? NaN) >= low && (values[slot] ?? NaN) <= high;
+    return boundsTest({
+      values: this.values(name),
+      low: min ?? -Infinity,
+      high: max ?? Infinity,
+      table: undefined,
+    });
   }
 
   /** For a measure that is 1 or 0. */
@@ -58,23 +57,26 @@ export class Columns<Name extends string> {
   }
 
   oneOf(name: Name, wanted: readonly number[] | undefined): Test | undefined {
-    if (!wanted) return undefined;
-    const values = this.values(name);
-    const isWanted = new Uint8Array(Math.max(0, ...wanted) + 1);
-    for (const value of wanted) isWanted[value] = 1;
-    return (slot) => isWanted[(values[slot] ?? 0) | 0] === 1;
+    return wanted && this.wholeNumbers(name, Math.max(0, ...wanted), (value) => wanted.includes(value));
   }
 
   /** For a measure made by `bitsOf` from the same list. */
   anyOf<Value>(name: Name, list: readonly Value[], wanted: readonly Value[] | undefined): Test | undefined {
-    if (!wanted) return undefined;
-    const [values, bits] = [this.values(name), bitsOf(list, ...wanted)];
-    return (slot) => ((values[slot] ?? 0) & bits) !== 0;
+    const bits = bitsOf(list, ...(wanted ?? []));
+    return wanted && this.wholeNumbers(name, 2 ** list.length, (value) => (value & bits) !== 0);
   }
 
   allOf<Value>(name: Name, list: readonly Value[], wanted: readonly Value[] | undefined): Test | undefined {
-    if (!wanted) return undefined;
-    const [values, bits] = [this.values(name), bitsOf(list, ...wanted)];
-    return (slot) => ((values[slot] ?? 0) & bits) === bits;
+    const bits = bitsOf(list, ...(wanted ?? []));
+    return wanted && this.wholeNumbers(name, 2 ** list.length, (value) => (value & bits) === bits);
+  }
+
+  private wholeNumbers(name: Name, high: number, isWanted: (value: number) => boolean): Test {
+    const table = new Uint8Array(Math.max(high + 1, SMALLEST_TABLE)).map((_, value) =>
+      Number(isWanted(value)),
+    );
+    return boundsTest({ values: this.values(name), low: 0, high, table });
   }
 }
+
+export { setFilters } from './narrowing';

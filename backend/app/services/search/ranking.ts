@@ -1,5 +1,9 @@
 /** Lower comes first, and NaN last. */
-export type SortKey = (slot: number) => number;
+export interface SortKey {
+  (slot: number): number;
+  /** The same keys by slot, where there is such an array. */
+  values?: Float64Array;
+}
 
 /** Listings that tie on both keys go by their ids, so every process gives the same order. */
 export type Order = [first: SortKey, second: SortKey];
@@ -27,12 +31,13 @@ export function firstRanked(
   { count, after }: { count: number; after?: Standing },
 ): Ranked[] {
   const best: Ranked[] = [];
+  const { values } = firstKey;
   const [fromFirst, fromSecond] = after ?? [-Infinity, -Infinity];
   let [worstFirst, worstSecond] = [Infinity, Infinity];
 
   for (let index = 0; index < slots.length; index += 1) {
     const slot = slots[index] ?? 0;
-    const first = orLast(firstKey(slot));
+    const first = orLast(values ? (values[slot] ?? NaN) : firstKey(slot));
     if (first > worstFirst || first < fromFirst) continue;
     const second = orLast(secondKey(slot));
     if ((first === worstFirst && second > worstSecond) || (first === fromFirst && second < fromSecond))

@@ -1,9 +1,9 @@
 // The one search behind races, events, courses, teams and articles.
 import type { SearchPage } from '@domain/schemas/search';
-import { setFilters, type Filters } from './columns';
 import { cursorsFor } from './cursor';
+import { narrowed, type Filters } from './narrowing';
 import { firstRanked, type Order } from './ranking';
-import { narrowed, type KeywordMatch } from './shelf';
+import { type KeywordMatch } from './shelf';
 
 export interface SearchQuery {
   q?: string;
@@ -47,7 +47,7 @@ export function firstRows<Row extends { id: string }>(
     count,
   }: { slots?: Int32Array; filters: Filters; order: Order; count: number },
 ): Row[] {
-  const ranked = firstRanked(narrowed(slots, setFilters(filters)), order, (slot) => shelf.rowAt(slot).id, {
+  const ranked = firstRanked(narrowed(slots, filters), order, (slot) => shelf.rowAt(slot).id, {
     count,
   });
   return ranked.map(({ slot }) => shelf.rowAt(slot));
@@ -57,7 +57,7 @@ export function firstRows<Row extends { id: string }>(
 export const exactMatchCount = (
   { shelf, filters }: Pick<SearchPlan<unknown, SearchQuery>, 'shelf' | 'filters'>,
   keyword: string,
-): number => narrowed(shelf.scored(keyword, false).slots, setFilters(filters({ limit: 1 }))).length;
+): number => narrowed(shelf.scored(keyword, false).slots, filters({ limit: 1 })).length;
 
 function loosenings<Query extends SearchQuery>(
   { shelf, filters, filterParams }: SearchPlan<unknown, Query>,
@@ -71,7 +71,7 @@ function loosenings<Query extends SearchQuery>(
     .map((params) => {
       const loosened = { ...query, ...Object.fromEntries(params.map((param) => [param, undefined])) };
       const slots = loosened.q === undefined ? shelf.listedSlots() : matches;
-      return { params, total: narrowed(slots, setFilters(filters(loosened))).length };
+      return { params, total: narrowed(slots, filters(loosened)).length };
     })
     .filter(({ total }) => total > 0)
     .sort((a, b) => b.total - a.total);
@@ -89,7 +89,7 @@ export function search<Row extends { id: string }, Query extends SearchQuery>(
 
   const match = keyword === undefined ? undefined : shelf.matching(keyword);
   const matches = match?.slots ?? shelf.listedSlots();
-  const slotsWith = (filters: Filters) => narrowed(matches, setFilters(filters));
+  const slotsWith = (filters: Filters) => narrowed(matches, filters);
   const slots = slotsWith(plan.filters(query));
 
   const asked = plan.order(query);

@@ -1,5 +1,6 @@
-import { Columns, type Measures, type Test } from './columns';
-import { KeywordIndex, NO_MATCH, type ListingTexts } from './keywords/keywordIndex';
+import { Columns, type Measures } from './columns';
+import { KeywordIndex, type ListingTexts } from './keywords/keywordIndex';
+import { narrowed, type Test } from './narrowing';
 
 export interface Listed {
   id: string;
@@ -21,8 +22,6 @@ export interface KeywordMatch {
   scores: Float32Array;
   isApproximate: boolean;
 }
-
-const ZERO_SLOTS = new Int32Array();
 
 /**
  * The listings of one kind, indexed for search. Each has a numbered slot in the columns and the keyword index. A
@@ -94,11 +93,11 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
   }
 
   listedSlots(): Int32Array {
-    return (this.listed ??= Int32Array.from(this.rows.keys()).filter((slot) => this.rows[slot]));
+    return (this.listed ??= this.filled(this.rows.map((_, slot) => slot)));
   }
 
   linkedSlots(link: string): Int32Array {
-    return Int32Array.from(this.links.get(link) ?? []).filter((slot) => this.rows[slot]);
+    return this.filled(this.links.get(link) ?? []);
   }
 
   /** The exact matches, or where there is none the near spellings. */
@@ -108,10 +107,8 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
   }
 
   scored(keyword: string, allowsSlips: boolean): KeywordMatch {
-    const scores = this.keywords.scores(keyword, { allowsSlips });
-    if (!scores) return { slots: ZERO_SLOTS, scores: new Float32Array(), isApproximate: false };
-    const slots = narrowed(this.listedSlots(), [(slot) => (scores[slot] ?? 0) > NO_MATCH]);
-    return { slots, scores, isApproximate: allowsSlips };
+    const { slots, scores } = this.keywords.score(keyword, allowsSlips);
+    return { slots: this.filled(slots), scores, isApproximate: allowsSlips };
   }
 
   /** The number of a listing's first part. */
@@ -122,9 +119,10 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
   /** Met by a listing where one and the same of its parts meets every test. */
   somePart(tests: PartTest[]): Test | undefined {
     if (tests.length === 0) return undefined;
+    const [starts, meetsAll] = [this.partStarts, allOf(tests)];
     return (slot) => {
-      for (let part = this.firstPartOf(slot); part < this.firstPartOf(slot + 1); part += 1) {
-        if (meetsAll(tests, part, slot)) return true;
+      for (let part = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; part < end; part += 1) {
+        if (meetsAll(part, slot)) return true;
       }
       return false;
     };
@@ -132,39 +130,26 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
 
   /** Reads the lowest of a measure among the parts that meet the tests; NaN where none has it. */
   leastOfParts(name: PartMeasure, tests: PartTest[]): (slot: number) => number {
-    const values = this.parts.values(name);
+    const [starts, values, meetsAll] = [this.partStarts, this.parts.values(name), allOf(tests)];
     return (slot) => {
       let least = NaN;
-      for (let part = this.firstPartOf(slot); part < this.firstPartOf(slot + 1); part += 1) {
+      for (let part = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; part < end; part += 1) {
         const value = values[part] ?? NaN;
-        if ((value < least || Number.isNaN(least)) && meetsAll(tests, part, slot)) least = value;
+        if ((value < least || Number.isNaN(least)) && meetsAll(part, slot)) least = value;
       }
       return least;
     };
+  }
+
+  private filled(slots: number[]): Int32Array {
+    const { rows } = this;
+    return narrowed(new Int32Array(slots), [(slot) => rows[slot] !== undefined]);
   }
 }
 
 export type PartTest = (part: number, slot: number) => boolean;
 
-export function meetsAll(tests: PartTest[], part: number, slot: number): boolean {
-  for (const test of tests) if (!test(part, slot)) return false;
-  return true;
-}
+export const allOf = ([first = () => true, ...rest]: PartTest[]): PartTest =>
+  rest.reduce((earlier, test) => (part, slot) => earlier(part, slot) && test(part, slot), first);
 
-/** The slots that meet every test. */
-export function narrowed(slots: Int32Array, tests: Test[]): Int32Array {
-  if (tests.length === 0) return slots;
-  const kept = new Int32Array(slots.length);
-  let source = slots;
-  let count = slots.length;
-  for (const test of tests) {
-    const sourceCount = count;
-    count = 0;
-    for (let index = 0; index < sourceCount; index += 1) {
-      const slot = source[index] ?? 0;
-      if (test(slot)) kept[count++] = slot;
-    }
-    source = kept;
-  }
-  return kept.subarray(0, count);
-}
+export { narrowed };

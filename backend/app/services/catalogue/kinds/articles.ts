@@ -1,9 +1,9 @@
 import type { ArticleQuery, PickQuery } from '@domain/schemas/feed';
 import { epochMs } from '@domain/time';
-import { setFilters, type Filters } from '../../search/columns';
+import { narrowed, setFilters, type Filters } from '../../search/narrowing';
 import type { Order, SortKey } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
-import { narrowed, Shelf } from '../../search/shelf';
+import { Shelf } from '../../search/shelf';
 import type { ArticleRow, CourseRow, EventRow, RaceRow } from '../rows';
 import type { Scene } from '../shelves';
 import { lastDayOf } from './events';
@@ -112,7 +112,7 @@ export function pickOrder(scene: Scene, home: readonly number[] | undefined): Or
 
 export function mostUsedTags(scene: Scene): string[] {
   const uses = new Map<string, number>();
-  for (const slot of narrowed(scene.articles.listedSlots(), setFilters(articleFilters(scene)))) {
+  for (const slot of narrowed(scene.articles.listedSlots(), articleFilters(scene))) {
     for (const tag of scene.articles.rowAt(slot).tags) uses.set(tag, (uses.get(tag) ?? 0) + 1);
   }
   return [...uses]

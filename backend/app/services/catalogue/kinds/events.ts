@@ -5,7 +5,8 @@ import { timeOfDayAt } from '@domain/timeOfDay';
 import { DAY_MS } from '@domain/time';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { eventPool } from '../../entries/places';
-import { bitsOf, type Filters } from '../../search/columns';
+import { bitsOf } from '../../search/columns';
+import { type Filters } from '../../search/narrowing';
 import type { Order } from '../../search/ranking';
 import { firstRows, type SearchPlan } from '../../search/search';
 import { Shelf } from '../../search/shelf';
@@ -17,9 +18,11 @@ type EventCriteria = Omit<EventQuery, 'limit'>;
 
 const DAYS_COUNTED = 8 * 7;
 
+const isPublicHoliday = (date: string): boolean => date in holidayJp.holidays;
+
 function kindOfDay(day: number): (typeof DAY_KINDS)[number] {
   const isWeekend = [0, 6].includes(new Date(day * DAY_MS).getUTCDay());
-  return isWeekend || dateOfDay(day) in holidayJp.holidays ? 'holiday' : 'weekday';
+  return isWeekend || isPublicHoliday(dateOfDay(day)) ? 'holiday' : 'weekday';
 }
 
 /** Any fortnight holds both kinds of day. */
@@ -99,11 +102,11 @@ function eventOrder({ events: { columns }, now }: Scene, { sort = 'date' }: Even
 
 /** How many of these events are on each day of the coming eight weeks. A day without any is left out. */
 export function countByDay({ events: { columns }, today }: Scene, slots: Int32Array): Record<string, number> {
-  const [firstDay, lastDay] = [columns.reader('firstDay'), columns.reader('lastDay')];
+  const [firstDay, lastDay] = [columns.values('firstDay'), columns.values('lastDay')];
   const counts = new Int32Array(DAYS_COUNTED);
   for (const slot of slots) {
-    const last = Math.min(lastDay(slot) - today, DAYS_COUNTED - 1);
-    for (let index = Math.max(firstDay(slot) - today, 0); index <= last; index += 1) {
+    const last = Math.min((lastDay[slot] ?? 0) - today, DAYS_COUNTED - 1);
+    for (let index = Math.max((firstDay[slot] ?? 0) - today, 0); index <= last; index += 1) {
       counts[index] = (counts[index] ?? 0) + 1;
     }
   }
@@ -111,6 +114,9 @@ export function countByDay({ events: { columns }, today }: Scene, slots: Int32Ar
     [...counts].flatMap((count, index) => (count ? [[dateOfDay(today + index), count]] : [])),
   );
 }
+
+export const comingHolidays = ({ today }: Scene): string[] =>
+  Array.from({ length: DAYS_COUNTED }, (_, index) => dateOfDay(today + index)).filter(isPublicHoliday);
 
 /** The coming events of a series, for a race or on a course. */
 export const linkedEvents = (

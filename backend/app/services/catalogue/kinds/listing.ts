@@ -5,7 +5,11 @@ import { DAY_MS, epochMs } from '@domain/time';
 /** A date as a count of days, for a column. */
 export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
 
-export const dateOfDay = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+// Each search of events names some hundred days, and formatting a date is slow.
+const dates: string[] = [];
+
+export const dateOfDay = (day: number): string =>
+  (dates[day] ??= new Date(day * DAY_MS).toISOString().slice(0, 10));
 
 export const instantMeasure = (instant: string | null): number | null =>
   instant === null ? null : epochMs(instant);

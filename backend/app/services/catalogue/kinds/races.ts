@@ -5,10 +5,11 @@ import type { RaceQuery } from '@domain/schemas/race';
 import { minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { distancePool } from '../../entries/places';
-import { bitsOf, setFilters, type Filters, type Test } from '../../search/columns';
+import { bitsOf } from '../../search/columns';
+import { setFilters, type Filters, type Test } from '../../search/narrowing';
 import type { Order } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
-import { meetsAll, Shelf, type PartTest } from '../../search/shelf';
+import { allOf, Shelf, type PartTest } from '../../search/shelf';
 import type { DistanceRow, RaceRow } from '../rows';
 import type { Scene } from '../shelves';
 import { dayNumber, daysAskedFor, ifGiven, instantMeasure, placeTexts } from './listing';
@@ -87,11 +88,17 @@ export function distanceTests(scene: Scene, query: RaceCriteria): PartTest[] {
   ]);
 }
 
+const NO_WINDOW: EntryWindow = { entryOpensAt: null, entryClosesAt: null };
+
 function windowTest({ races }: Scene, isWanted: (window: EntryWindow, slot: number) => boolean): Test {
-  const [opensAt, closesAt] = [races.columns.reader('opensAt'), races.columns.reader('closesAt')];
-  const known = (instant: number) => (Number.isNaN(instant) ? null : instant);
-  return (slot) =>
-    isWanted({ entryOpensAt: known(opensAt(slot)), entryClosesAt: known(closesAt(slot)) }, slot);
+  const [opensAt, closesAt] = [races.columns.values('opensAt'), races.columns.values('closesAt')];
+  // One object for the whole scan, which would otherwise spend its time allocating.
+  const window = { entryOpensAt: NaN, entryClosesAt: NaN };
+  return (slot) => {
+    window.entryOpensAt = opensAt[slot] ?? NaN;
+    window.entryClosesAt = closesAt[slot] ?? NaN;
+    return isWanted(Number.isNaN(window.entryOpensAt + window.entryClosesAt) ? NO_WINDOW : window, slot);
+  };
 }
 
 export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
@@ -99,7 +106,7 @@ export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
   const { columns } = races;
   const { first, last } = daysAskedFor(query, today);
   const { status, soon } = query;
-  const goesAhead = columns.reader('goesAhead');
+  const goesAhead = columns.values('goesAhead');
   return [
     columns.oneOf('prefecture', query.prefecture),
     columns.between('day', first, last),
@@ -111,7 +118,7 @@ export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
     status &&
       windowTest(scene, (window, slot) => {
         const actual = windowStatus(window, now);
-        const isOffered = goesAhead(slot) === 1 || (actual !== 'open' && actual !== 'opening_soon');
+        const isOffered = goesAhead[slot] === 1 || (actual !== 'open' && actual !== 'opening_soon');
         return isOffered && status.includes(actual);
       }),
     races.somePart(distanceTests(scene, query)),
@@ -142,10 +149,10 @@ export function raceOrder(scene: Scene, query: RaceCriteria): Order {
 
 /** Gives the distances of a listed race that meet the query's filters. */
 export function matchingDistances(scene: Scene, query: RaceCriteria): (race: RaceRow) => DistanceRow[] {
-  const tests = distanceTests(scene, query);
+  const meetsAll = allOf(distanceTests(scene, query));
   return ({ id, distances }) => {
     const slot = scene.races.slotOf(id) ?? 0;
-    return distances.filter((_, index) => meetsAll(tests, scene.races.firstPartOf(slot) + index, slot));
+    return distances.filter((_, index) => meetsAll(scene.races.firstPartOf(slot) + index, slot));
   };
 }
 

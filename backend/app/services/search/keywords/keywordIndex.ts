@@ -1,5 +1,6 @@
 import { seriesOfName } from '@domain/series';
-import { stepsThrough, type Step } from './keywordSteps';
+import { stepsThrough } from './keywordSteps';
+import { scoreSteps, type Scored, type Term } from './scoring';
 import { runsOf } from './spelling';
 import { termKeysOf } from './termKeys';
 import { Vocabulary } from './vocabulary';
@@ -27,16 +28,6 @@ const ROLES = {
 };
 type Role = keyof typeof ROLES;
 
-/** One run of text in one role, and the slots of the listings that have it. */
-interface Term {
-  weight: number;
-  slots: number[];
-}
-
-/** Every listing starts from this score, which means that nothing of it has matched yet. */
-export const NO_MATCH = 1;
-/** A keyword that matches in one piece beats the same in two. */
-const COST_OF_A_PIECE = 0.02;
 /** Of two names that match equally, the keyword is more of the shorter. */
 const COST_OF_A_NAME_CHARACTER = 0.0005;
 const LONGEST_NAME_COUNTED = 60;
@@ -68,41 +59,15 @@ export class KeywordIndex {
     this.vocabulary.settle();
   }
 
-  /** A score for each slot, above NO_MATCH where the listing matches; undefined where none can. */
-  scores(keyword: string, { allowsSlips }: { allowsSlips: boolean }): Float32Array | undefined {
-    if (this.nameCosts.length === 0) return undefined;
-    const { steps, end } = stepsThrough(keyword, this.vocabulary, allowsSlips);
-    if (!steps.some(({ fits }) => fits)) return undefined;
-    const scoresAt = new Map([[0, new Float32Array(this.nameCosts.length).fill(NO_MATCH)]]);
-    for (const step of steps) {
-      const before = scoresAt.get(step.from);
-      if (!before) continue;
-      const after = scoresAt.get(step.to) ?? new Float32Array(before.length);
-      scoresAt.set(step.to, after);
-      this.take(step, before, after);
-    }
-    return scoresAt.get(end);
-  }
-
-  private take({ fits, share }: Step<Term>, before: Float32Array, after: Float32Array): void {
-    if (!fits) {
-      for (let slot = 0; slot < before.length; slot += 1) {
-        const score = before[slot] ?? 0;
-        if (score > (after[slot] ?? 0)) after[slot] = score;
-      }
-      return;
-    }
-    const { nameCosts } = this;
-    for (const [{ weight, slots }, fit] of fits.byTerm) {
-      const gain = Math.max(share * weight * fit - COST_OF_A_PIECE, COST_OF_A_PIECE);
-      const nameShare = weight === NAME.weight ? gain : 0;
-      for (const slot of slots) {
-        const reached = before[slot] ?? 0;
-        if (reached === 0) continue;
-        const score = reached + gain - nameShare * (nameCosts[slot] ?? 0);
-        if (score > (after[slot] ?? 0)) after[slot] = score;
-      }
-    }
+  /** The slots that match, empty ones included. */
+  score(keyword: string, allowsSlips: boolean): Scored {
+    // With no listing the dictionary may not be loaded.
+    const { steps, end } = stepsThrough(
+      this.nameCosts.length > 0 ? keyword : '',
+      this.vocabulary,
+      allowsSlips,
+    );
+    return scoreSteps(steps, end, this.nameCosts);
   }
 
   private addTexts(slot: number, role: Role, texts: Text[]): void {
@@ -111,7 +76,8 @@ export class KeywordIndex {
       for (const run of text ? runsOf(text) : []) {
         let term = terms.get(run.text);
         if (!term) {
-          terms.set(run.text, (term = { weight: ROLES[role].weight, slots: [] }));
+          const { weight } = ROLES[role];
+          terms.set(run.text, (term = { weight, isName: weight === NAME.weight, slots: [] }));
           this.vocabulary.addTerm(term, termKeysOf(run, ROLES[role]));
         }
         if (term.slots.at(-1) !== slot) term.slots.push(slot);

@@ -1,3 +1,5 @@
+import { bisect } from './bisect';
+
 const byKey = (a: { key: string }, b: { key: string }): number =>
   a.key < b.key ? -1 : Number(a.key > b.key);
 
@@ -66,12 +68,7 @@ export class Lexicon<Entry extends { key: string }> {
 
   private firstFrom(key: string): number {
     this.settle();
-    let [low, high] = [0, this.entries.length];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if ((this.entries[middle]?.key ?? key) < key) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+    const { entries } = this;
+    return bisect(entries.length, (index) => (entries[index]?.key ?? key) < key);
   }
 }

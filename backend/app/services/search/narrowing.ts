@@ -1,0 +1,56 @@
+// The loops that run once for each listing. They avoid branches, which the processor would mispredict for half of them.
+
+/** Met where the value is within the bounds and, if there is a table, has 1 at that index of it. */
+interface Bounds {
+  values: Float64Array;
+  low: number;
+  high: number;
+  table?: Uint8Array;
+}
+
+/** Whether the listing, or the part of one, in a slot meets a filter. */
+export interface Test {
+  (slot: number): boolean;
+  /** The same test as data, which a scan applies several times faster than it can call a function. */
+  bounds?: Bounds;
+}
+
+/** A filter that the query does not set is left undefined or false. */
+export type Filters = (Test | undefined | false)[];
+
+export const setFilters = <Filter extends object>(filters: (Filter | undefined | false)[]): Filter[] =>
+  filters.filter((test) => test !== undefined && test !== false);
+
+function isWithin({ values, low, high, table }: Bounds, slot: number): number {
+  const value = values[slot] ?? NaN;
+  return Number(value >= low) & Number(value <= high) & (table ? (table[value | 0] ?? 0) : 1);
+}
+
+export const boundsTest = (bounds: Bounds): Test =>
+  Object.assign((slot: number) => isWithin(bounds, slot) === 1, { bounds });
+
+function keepWithin(bounds: Bounds, source: Int32Array, kept: Int32Array): number {
+  let count = 0;
+  for (let index = 0; index < source.length; index += 1) {
+    count += isWithin(bounds, (kept[count] = source[index] ?? 0));
+  }
+  return count;
+}
+
+function keepPassing(test: Test, source: Int32Array, kept: Int32Array): number {
+  let count = 0;
+  for (let index = 0; index < source.length; index += 1)
+    count += Number(test((kept[count] = source[index] ?? 0)));
+  return count;
+}
+
+/** The slots that meet every filter. */
+export function narrowed(slots: Int32Array, filters: Filters): Int32Array {
+  const tests = setFilters(filters);
+  const kept = new Int32Array(tests.length > 0 ? slots.length : 0);
+  return tests.reduce(
+    (source, test) =>
+      kept.subarray(0, test.bounds ? keepWithin(test.bounds, source, kept) : keepPassing(test, source, kept)),
+    slots,
+  );
+}
