@@ -19,6 +19,9 @@ const SCREEN_OF = {
   article: 'Article',
 } as const;
 
+/** So that the backend's clock has surely passed the moment too. */
+const DUE_MARGIN_MS = 1000;
+
 const openTarget = ({ kind, id }: Reminder['opens']) => openScreen(SCREEN_OF[kind], { id });
 
 /** Mounted once, for as long as the app runs: keeps the member's clips, reminders and passes in step. */
@@ -28,7 +31,9 @@ export function useMemberSync(): void {
   const isExpired = useSession((session) => session.isExpired);
   const isAnyOwed = useReminderRun((run) => run.isAnyOwed);
   const schedule = useReminders((reminders) => reminders.schedule);
-  const dueCount = useClock((now) => schedule.filter(({ fireAt }) => epochMs(fireAt) <= now).length);
+  const dueCount = useClock(
+    (now) => schedule.filter(({ fireAt }) => epochMs(fireAt) + DUE_MARGIN_MS <= now).length,
+  );
 
   useEffect(followMember, []);
   useEffect(scheduleBackgroundSync, []);

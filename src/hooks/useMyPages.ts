@@ -5,7 +5,7 @@ import type { ActivitySummary, BadgeList, RaceRecord } from '@domain/schemas/mem
 import { callApi } from '@/services/api';
 import { apiKey, apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
-import { deleteAccount } from '@/stores/account';
+import { eraseAccount } from '@/stores/account';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 
 export const useSummary = () => useApiQuery(apiQuery<ActivitySummary>('/me/summary', { keep: 'always' }));
@@ -41,4 +41,4 @@ export const useVerificationMail = () =>
   useMutation({ mutationFn: () => callApi('POST', '/me/verification-mail') });
 
 export const useAccountDeletion = (onDeleted: () => void) =>
-  useMutation({ mutationFn: deleteAccount, onSuccess: onDeleted });
+  useMutation({ mutationFn: eraseAccount, onSuccess: onDeleted });

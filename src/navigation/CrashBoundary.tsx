@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { Component, type ReactNode } from 'react';
-import { EmptyNote } from '@/components/common';
+import { EmptyNote, ScreenFrame } from '@/components/common';
 import { translator } from '@/i18n';
 import { reportCrash } from '@/services/crashReports';
 import { deviceStorage } from '@/services/deviceStorage';
@@ -23,12 +23,14 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
   override render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <EmptyNote
-        icon="alert-circle"
-        title={translator.t('auth.crash.title')}
-        message={translator.t('auth.crash.message')}
-        action={{ label: translator.t('auth.crash.restart'), onPress: restart }}
-      />
+      <ScreenFrame headerless>
+        <EmptyNote
+          icon="alert-circle"
+          title={translator.t('auth.crash.title')}
+          message={translator.t('auth.crash.message')}
+          action={{ label: translator.t('auth.crash.restart'), onPress: restart }}
+        />
+      </ScreenFrame>
     );
   }
 }

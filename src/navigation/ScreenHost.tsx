@@ -1,4 +1,5 @@
 import { Suspense, type ComponentType } from 'react';
+import { Spinner } from '@/components/common';
 import { SCREENS } from '@/config/screens';
 import { MembersOnly } from '@/screens/auth/MembersOnly';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -19,7 +20,7 @@ export function ScreenHost(props: Props) {
   const { name } = props.route;
   const Screen = name === 'Home' ? (HomeScreen as ComponentType<Props>) : LaterScreen;
   const screen = (
-    <Suspense>
+    <Suspense fallback={<Spinner />}>
       <Screen {...props} />
     </Suspense>
   );

@@ -22,7 +22,12 @@ export function watchNetwork(): () => void {
     reachabilityTest: () => Promise.resolve(true),
     shouldFetchWiFiSSID: false,
   });
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    setOnline(isConnected !== false && isInternetReachable !== false),
-  );
+  let wasOnline = true;
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const isOnline = isConnected !== false && isInternetReachable !== false;
+    // A last reply may have said "online" after the loss. The return must still count as a reconnect.
+    if (isOnline && !wasOnline) network.setState({ isOnline });
+    else setOnline(isOnline);
+    wasOnline = isOnline;
+  });
 }

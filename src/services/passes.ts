@@ -18,7 +18,7 @@ const ROUTE = '/entries/{id}/pass';
 // A row a pass, apart from the query cache, so that neither a full cache nor one damaged row loses the others.
 const keyOf = (entryId: string) => `member/pass/${entryId}` as const;
 
-function keptPass(entryId: string): KeptPass | undefined {
+export function keptPass(entryId: string): KeptPass | undefined {
   const kept = readStored(keyOf(entryId)) as Partial<KeptPass> | null | undefined;
   return kept?.codePayload && kept.listing && kept.cachedAt ? (kept as KeptPass) : undefined;
 }
@@ -37,8 +37,8 @@ async function fetchPass(id: string, quiet: boolean): Promise<KeptPass | null> {
   }
 }
 
-/** Starts from the kept pass. With one to show, an expired session does not put Sign-in in front of it. */
-export const passQuery = (entryId: string, quiet = !!keptPass(entryId)) =>
+/** Shows the kept pass first, and always asks again. */
+export const passQuery = (entryId: string, quiet = false) =>
   queryOptions<KeptPass | null>({
     queryKey: apiKey(ROUTE, { params: { id: entryId } }),
     queryFn: () => fetchPass(entryId, quiet),

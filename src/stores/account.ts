@@ -4,7 +4,7 @@ import { signOut } from './session';
 
 export const leaveDevice = () => signOut(withdrawReminders());
 
-export async function deleteAccount(): Promise<void> {
+export async function eraseAccount(): Promise<void> {
   await callApi('DELETE', '/me');
   await signOut();
 }

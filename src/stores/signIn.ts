@@ -2,7 +2,8 @@ import type { Account } from '@domain/schemas/account';
 import { currentLanguage } from '@/i18n';
 import { apiPath, onSessionExpiry } from '@/services/api';
 import { jsonOf, askBackend } from '@/services/http';
-import { closeSignIn, openScreen } from '@/services/navigation';
+import { closeSignIn, currentScreen, openScreen } from '@/services/navigation';
+import { keptPass } from '@/services/passes';
 import { redeemPortalReturn, visitPortal, type PortalForm } from '@/services/portalSignIn';
 import { hasStatus } from '@/types/callError';
 import { defineStore } from './defineStore';
@@ -90,8 +91,14 @@ export async function signInAtPortal(form: PortalForm): Promise<void> {
   }
 }
 
+/** At the check-in desk the pass matters more than the session. */
+function isShowingPass(): boolean {
+  const screen = currentScreen();
+  return screen?.[0] === 'Pass' && !!keptPass(screen[1].entryId);
+}
+
 onSessionExpiry(({ quiet, sentAt }) => {
   useSession.setState({ isExpired: true });
   // A straggler from before Sign-in was closed does not bring it back.
-  if (!quiet && sentAt > useSignIn.getState().abandonedAt) openScreen('SignIn');
+  if (!quiet && !isShowingPass() && sentAt > useSignIn.getState().abandonedAt) openScreen('SignIn');
 });

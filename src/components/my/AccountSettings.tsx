@@ -26,9 +26,6 @@ export function AccountStatus({ member }: { member: Identity }) {
     });
   }
 
-  const linked = account
-    ? t('my.settings.linkedSince', { date: format.date(tokyoDate(account.linkedAt)) })
-    : t('my.settings.linked');
   return (
     <>
       {account?.emailVerified === false && (
@@ -41,7 +38,13 @@ export function AccountStatus({ member }: { member: Identity }) {
         />
       )}
       <RowGroup>
-        <FactRow label={t('my.settings.link')} value={isExpired ? t('my.settings.linkExpired') : linked} />
+        <FactRow
+          label={t('my.settings.link')}
+          value={t(isExpired ? 'my.settings.linkExpired' : 'my.settings.linked')}
+        />
+        {account && (
+          <FactRow label={t('my.settings.linkedOn')} value={format.date(tokyoDate(account.linkedAt))} />
+        )}
         <FactRow label={t('my.settings.email')} value={member.email} />
         {account?.emailVerified && (
           <FactRow label={t('my.settings.verification')} value={t('my.settings.verified')} />

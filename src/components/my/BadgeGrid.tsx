@@ -101,9 +101,10 @@ const useStyles = themedStyles(({ colors }) => {
   const disc = { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill } as const;
   return {
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xl, marginHorizontal: -SPACE.xs },
-    tile: { alignItems: 'center', paddingHorizontal: SPACE.xs },
+    tile: { paddingHorizontal: SPACE.xs },
     medal: {
       ...disc,
+      alignSelf: 'center',
       width: 72,
       height: 72,
       marginBottom: SPACE.sm,

@@ -50,8 +50,8 @@ export function CastleStamp({
   const { paper, edge, seal, ink } = isEarned ? STAMP_COLORS : blank;
   // The castle where the race is named for one, and otherwise its prefecture.
   const name =
-    /[\u4E00-\u9FFFヶケノ]{1,3}城/.exec(castle.series)?.[0] ?? prefectureOf(castle.prefectureCode).short;
-  const size = name.length > 3 ? 17 : 21;
+    /^[\u4E00-\u9FFFヶケノ]{2,4}城/.exec(castle.series)?.[0] ?? prefectureOf(castle.prefectureCode).short;
+  const size = Math.min(21, 60 / name.length);
   return (
     <View aria-hidden style={styles.page}>
       <Svg viewBox="0 0 96 132" width="100%" height="100%">
@@ -70,7 +70,7 @@ export function CastleStamp({
           <Circle r={27} fill="none" stroke={seal} strokeWidth={0.8} />
           <Path d={KEEP} fill={seal} transform="translate(0 2)" />
         </G>
-        <Brush text={name} x={48} y={Math.max(7, 38 - (name.length * size) / 2)} size={size} fill={ink} />
+        <Brush text={name} x={48} y={34 - (name.length * size) / 2} size={size} fill={ink} />
         {isEarned && (
           <>
             <Brush text={t('my.badges.stampMotto')} x={81} y={9} size={9} fill={ink} />

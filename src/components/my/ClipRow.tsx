@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView, Swipeable } from 'react-native-gesture-handler';
 import { AppText, Icon, IconButton, Inline, StatusTag, useToasts } from '@/components/common';
@@ -17,8 +18,11 @@ export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: {
   const format = useFormats();
   const styles = useStyles();
   const toasts = useToasts();
+  // In a browser, the end of a drag is also a click on the row.
+  const isSwiping = useRef(false);
 
   function remove() {
+    isSwiping.current = false;
     haptics.tap();
     unclipRace(race);
     toasts.confirm(t('my.clips.removed'));
@@ -42,11 +46,13 @@ export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: {
         renderRightActions={behind}
         rightThreshold={SWIPE_WIDTH * 0.75}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+        onSwipeableClose={() => (isSwiping.current = false)}
         onSwipeableOpen={remove}
       >
         <RaceRow
           race={race}
-          onPress={() => openScreen('Race', { id: race.id })}
+          onPress={() => isSwiping.current || openScreen('Race', { id: race.id })}
           trailing={
             <IconButton
               icon="trash-outline"

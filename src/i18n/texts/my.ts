@@ -93,7 +93,7 @@ export const myTexts = defineTexts({
     titles: { ja: '称号', en: 'Titles' },
     stamps: { ja: '登城印', en: 'Stamps' },
     stampsHint: {
-      ja: 'お城マラソンを完走すると、大会ごとに登城印がもらえます。',
+      ja: 'お城マラソンの完走で、大会ごとにもらえます。',
       en: 'Finish a castle marathon to collect its stamp.',
     },
     // The stamps are Japanese objects, and read so in either language.
@@ -138,7 +138,7 @@ export const myTexts = defineTexts({
     account: { ja: 'アカウント', en: 'Account' },
     link: { ja: 'ポータル連携', en: 'Portal account' },
     linked: { ja: '連携済み', en: 'Linked' },
-    linkedSince: { ja: '連携済み（{{date}}から）', en: 'Linked since {{date}}' },
+    linkedOn: { ja: '連携日', en: 'Linked on' },
     notLinked: { ja: '未連携', en: 'Not linked' },
     linkExpired: { ja: '再ログインが必要です', en: 'Needs a new sign-in' },
     email: { ja: 'メール', en: 'Email' },

@@ -2,13 +2,15 @@ import { useState } from 'react';
 import type { BadgeKind } from '@domain/badges';
 import { PREFECTURES } from '@domain/prefectures';
 import type { Badge, BadgeList } from '@domain/schemas/member';
-import { AppText, QueryView, ScreenFrame, Segments, TitledSection } from '@/components/common';
+import { AppText, PillButton, QueryView, ScreenFrame, Segments, TitledSection } from '@/components/common';
 import { BadgeGrid } from '@/components/my/BadgeGrid';
 import { PrefectureList } from '@/components/my/PrefectureList';
 import { Tally } from '@/components/my/Tally';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
 import { useBadges } from '@/hooks/useMyPages';
 import { useTexts } from '@/i18n';
+
+const STAMPS_AT_A_TIME = 24;
 
 const ofKind = (items: Badge[], ...kinds: BadgeKind[]) => items.filter(({ kind }) => kinds.includes(kind));
 const isEarned = ({ earnedAt }: Badge) => earnedAt !== null;
@@ -42,6 +44,8 @@ function Castles({ items }: BadgeList) {
   const { t } = useTexts();
   const stamps = ofKind(items, 'castle_stamp');
   const collected = stamps.filter(isEarned);
+  const missing = stamps.filter((stamp) => !isEarned(stamp));
+  const [missingShown, setMissingShown] = useState(STAMPS_AT_A_TIME);
   return (
     <>
       <Tally label={t('my.badges.stampCount')} count={collected.length} target={stamps.length} />
@@ -52,7 +56,14 @@ function Castles({ items }: BadgeList) {
         <AppText variant="small" color="textSecond">
           {t('my.badges.stampsHint')}
         </AppText>
-        <BadgeGrid badges={[...collected, ...stamps.filter((stamp) => !isEarned(stamp))]} />
+        <BadgeGrid badges={[...collected, ...missing.slice(0, missingShown)]} />
+        {missing.length > missingShown && (
+          <PillButton
+            kind="quiet"
+            label={t('common.showMore')}
+            onPress={() => setMissingShown(missingShown + STAMPS_AT_A_TIME)}
+          />
+        )}
       </TitledSection>
     </>
   );

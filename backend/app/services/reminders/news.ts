@@ -2,8 +2,7 @@ import type { Reminder } from '@domain/schemas/member';
 import { DAY_MS, epochMs } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
 import { articleFilters, pickFilters } from '../catalogue/kinds/articles';
-import { setFilters } from '../search/columns';
-import { narrowed } from '../search/shelf';
+import { narrowed } from '../search/narrowing';
 import type { Site } from '../site';
 
 const NEWS_LIFETIME_MS = 7 * DAY_MS;
@@ -19,7 +18,7 @@ export async function recentNews({ catalogue }: Site, language: Language): Promi
     const { articles, now } = scene;
     const isRecent = articles.columns.between('from', now - NEWS_LIFETIME_MS);
     return [articleFilters(scene), pickFilters(scene)]
-      .flatMap((filters) => [...narrowed(articles.listedSlots(), setFilters([isRecent, ...filters]))])
+      .flatMap((filters) => [...narrowed(articles.listedSlots(), [isRecent, ...filters])])
       .map((slot) => articles.rowAt(slot));
   });
   published.sort((a, b) => epochMs(b.publishedAt) - epochMs(a.publishedAt) || a.id.localeCompare(b.id));
