@@ -8,11 +8,13 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Listing, ResultsPage } from '@/hooks/useSearchResults';
 import type { Wording } from '@/utils/search/filter';
 import { apiQueryOf, isNarrowed, sortOf, type Search } from '@/utils/search/search';
-import { ListingRow, type IconName } from '../common';
+import type { IconName } from '../common';
 import { CourseRow } from '../course/CourseRow';
+import { FeaturedStrip } from '../course/FeaturedStrip';
 import { EventRow } from '../event/EventRow';
 import { ClipButton } from '../my/ClipButton';
 import { RaceRow } from '../race/RaceRow';
+import { TeamRow } from '../team/TeamRow';
 import type { SearchControl } from './OptionChips';
 import { WeekStrip } from './WeekStrip';
 
@@ -51,12 +53,13 @@ const COURSES: KindView<Course> = {
   icon: 'trail-sign',
   detailScreen: 'Course',
   row: (course, onPress) => <CourseRow course={course} onPress={onPress} />,
+  lead: ({ search }) => !isNarrowed(search) && <FeaturedStrip />,
 };
 
 const TEAMS: KindView<Team> = {
   icon: 'people',
   detailScreen: 'Team',
-  row: (team, onPress) => <ListingRow leading={null} title={team.name} onPress={onPress} />,
+  row: (team, onPress) => <TeamRow team={team} onPress={onPress} />,
 };
 
 export const KIND_VIEWS: Record<SearchKind, KindView<Listing>> = {
