@@ -1,4 +1,6 @@
+import { gunzipSync } from 'node:zlib';
 import { beforeEach, expect, test } from 'vitest';
+import { feedSchema } from '@domain/schemas/feed';
 import { DAY_MS, isoInstant } from '@domain/time';
 import { entering } from '../entries/support';
 import { aCourse, aDistance, anArticle, anEvent, aRace } from '../listings';
@@ -69,7 +71,7 @@ test('the feed is a 304 until a place is taken, and a full race then goes last',
   await listOnly({ races: [small, aRace({ id: 'roomy', entryClosesAt: inDays(2) })] });
   const { etag } = (await context.api('GET /feed')).headers;
   const again = (options = {}) =>
-    context.api('GET /feed', { headers: { 'if-none-match': `W/${etag}` }, ...options });
+    context.api('GET /feed', { headers: { 'if-none-match': etag }, ...options });
 
   context.clock.freeze(inDays(0, 60_000));
   expect(await again()).toMatchObject({ status: 304, body: '', headers: { etag } });
@@ -106,6 +108,36 @@ test('nothing shows outside its period, or when its target is withdrawn, cancell
     picks: [{ id: 'to-embargoed', article: { id: 'embargoed' }, race: null }],
     articles: [{ id: 'embargoed' }],
   });
+});
+
+test('a kept feed changes at the very instant of each edge, and with one place taken', async () => {
+  const race = aRace({ id: 'race', entryOpensAt: inDays(14, 10), entryClosesAt: inDays(22) });
+  await listOnly({
+    races: [race],
+    articles: [anArticle({ id: 'brief', publishedAt: inDays(0, 20), publishedUntil: inDays(0, 30) })],
+  });
+  const edges = [
+    [inDays(0, 10), 'openingSoon', ['race']],
+    [inDays(0, 20), 'articles', ['brief']],
+    [inDays(0, 31), 'articles', []],
+    [inDays(14, 10), 'openingSoon', []],
+    [inDays(22, 1), 'closingSoon', []],
+    [inDays(15), 'closingSoon', ['race']],
+  ];
+  for (const [instant, section, ids] of edges) {
+    context.clock.freeze(Date.parse(instant) - 1);
+    expect((await sections())[section]).not.toEqual(ids);
+    context.clock.freeze(instant);
+    expect((await sections())[section]).toEqual(ids);
+  }
+  await entered(race);
+  const zipped = await context.server.inject({
+    url: '/api/v1/feed',
+    headers: { 'accept-encoding': 'gzip, br' },
+  });
+  const feed = feedSchema.parse(JSON.parse(gunzipSync(zipped.rawPayload)));
+  expect(feed).toEqual(await get('/feed'));
+  expect(feed.closingSoon[0].distances[0].placesLeft).toBe(99);
 });
 
 test('articles are searched by keyword and tag', async () => {

@@ -20,13 +20,14 @@ export const newsRoutes: Routes = async (server, { site }) => {
     '/feed',
     listRoute("Home's four sections; 304 where If-None-Match holds its ETag", feedQuerySchema, feedSchema),
     async ({ query, headers }, reply) => {
-      const { json, etag } = await readFeed(query.prefecture);
-      reply.headers({ etag, 'cache-control': 'no-cache' });
-      // A proxy that compresses the reply weakens the tag, or adds to it before the closing quote.
-      const isUnchanged = headers['if-none-match']?.includes(etag.slice(0, -1));
+      const { json, gzipped, digest } = await readFeed(query.prefecture);
+      reply.headers({ etag: `W/"${digest}"`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
       // The body is sent as it was encoded, which the route's type cannot express.
-      if (isUnchanged) return reply.status(304 as never).send(undefined as never);
-      return reply.type('application/json; charset=utf-8').send(json as never);
+      if (headers['if-none-match']?.includes(digest))
+        return reply.status(304 as never).send(undefined as never);
+      const takesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(String(headers['accept-encoding']));
+      if (takesGzip) reply.header('content-encoding', 'gzip');
+      return reply.type('application/json; charset=utf-8').send((takesGzip ? gzipped : json) as never);
     },
   );
 

@@ -1,26 +1,30 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { RunEvent } from '@domain/schemas/event';
 import type { Race } from '@domain/schemas/race';
 import type { Team } from '@domain/schemas/team';
 import { tokyoDate } from '@domain/time';
 import { Refusal } from '../../core/refusal';
 import type { Runtime } from '../../db/runtime';
-import { fullPools } from '../entries/places';
 import { followCatalogue, type Copy } from './following';
 import { dayNumber } from './kinds/listing';
-import { readerOf } from './lentConnection';
-import { createFactReader } from './liveFacts';
+import { createFactReaders } from './liveFacts';
 import { Presenter, showTeam } from './presenting';
 import type { Scene } from './shelves';
+
+type Compose<Reply> = (scene: Scene, show: Presenter) => Reply;
+type Needs = { fullPools?: boolean };
 
 /** What is listed, held in this process's memory. Nothing here may be called inside a transaction. */
 export interface Catalogue {
   /** Resolves once this process has taken in every change committed so far. */
   refresh(): Promise<void>;
   /** Makes a reply from the catalogue as it is now. `compose` may run twice; places left are filled in after it. */
-  read<Reply>(
-    compose: (scene: Scene, show: Presenter) => Reply,
-    needs?: { fullPools?: boolean },
-  ): Promise<Reply>;
+  read<Reply>(compose: Compose<Reply>, needs?: Needs): Promise<Reply>;
+  /** `stillHolds` tells whether the listings and places behind the reply are unchanged. Time is the caller's to watch. */
+  readToKeep<Reply>(
+    compose: Compose<Reply>,
+    needs?: Needs,
+  ): Promise<{ reply: Reply; stillHolds(): Promise<boolean> }>;
   /** These three find withdrawn listings too, and leave out ids that they do not know. */
   racesById(ids: readonly string[]): Promise<Map<string, Race>>;
   eventsById(ids: readonly string[]): Promise<Map<string, RunEvent>>;
@@ -46,31 +50,42 @@ function ignoreRefusal(error: unknown): undefined {
 
 export function createCatalogue(runtime: Runtime): Catalogue {
   const { lastCopy, currentCopy, refresh } = followCatalogue(runtime);
-  const readFacts = createFactReader(runtime);
+  const { readFacts, readFullPools } = createFactReaders(runtime);
 
-  const read: Catalogue['read'] = async (compose, needs) => {
+  const readToKeep: Catalogue['readToKeep'] = async (compose, needs) => {
+    const readFull = async () => (needs?.fullPools ? readFullPools() : new Set<string>());
+    const full = await readFull();
     const now = runtime.clock.now();
-    const full = needs?.fullPools ? await fullPools(readerOf(runtime.db), now) : new Set<string>();
 
     async function composeFrom({ shelves, revision }: Copy) {
       const scene = { ...shelves, now, today: dayNumber(tokyoDate(now)), fullPools: full };
       const show = new Presenter(runtime.settings.publicUrl, scene);
       const reply = compose(scene, show);
-      const facts = await readFacts(show.poolIds);
+      const { poolIds } = show;
+      const facts = await readFacts(poolIds);
       show.fillInPlaces(facts.held);
-      return { reply, isCurrent: facts.revision === revision };
+
+      async function stillHolds(): Promise<boolean> {
+        const [later, laterFull] = await Promise.all([readFacts(poolIds), readFull()]);
+        const arePlacesSame = poolIds.every((pool) => later.held.get(pool) === facts.held.get(pool));
+        return later.revision === revision && arePlacesSame && isDeepStrictEqual(laterFull, full);
+      }
+      return { reply, stillHolds, wasCurrent: facts.revision === revision };
     }
 
-    // The catalogue has seldom changed, so the reply is composed first and checked in the query for its places.
+    // The catalogue has seldom changed, so the reply is composed first and checked while its places are read.
     // A refusal is not believed either until the copy is known to be current: the listing may be new.
     const copy = lastCopy();
     const hopeful = copy && (await composeFrom(copy).catch(ignoreRefusal));
-    return (hopeful?.isCurrent ? hopeful : await composeFrom(await currentCopy())).reply;
+    return hopeful?.wasCurrent ? hopeful : composeFrom(await currentCopy());
   };
+
+  const read: Catalogue['read'] = async (compose, needs) => (await readToKeep(compose, needs)).reply;
 
   return {
     refresh,
     read,
+    readToKeep,
     racesById: (ids) => read(({ races }, show) => itemsById(ids, races, (race) => show.race(race))),
     eventsById: (ids) => read(({ events }, show) => itemsById(ids, events, (event) => show.event(event))),
     teamsById: (ids) => read(({ teams }) => itemsById(ids, teams, showTeam)),

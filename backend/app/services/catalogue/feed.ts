@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+import { CLOSING_SOON_DAYS, OPENING_SOON_DAYS } from '@domain/entryWindow';
 import type { Feed } from '@domain/schemas/feed';
+import { DAY_MS, endOfTokyoDay, tokyoDate } from '@domain/time';
 import { batched } from '../../core/batching';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
@@ -8,7 +11,9 @@ import { isNotFull, raceFilters, raceOrder } from './kinds/races';
 import type { Presenter } from './presenting';
 import type { Scene } from './shelves';
 
-export const FEED_SECTION_SIZE = 30;
+const FEED_SECTION_SIZE = 30;
+/** Feeds are kept for this many choices of prefectures. */
+const MAX_FEEDS_KEPT = 200;
 
 type Home = readonly number[] | undefined;
 
@@ -50,24 +55,76 @@ const composeFeed = (scene: Scene, show: Presenter, home: Home): Feed => ({
   ...newsSections(scene, show, home),
 });
 
+/** The last instant before anything could enter or leave a section, or change its status, by time alone. */
+function unchangedUntil({ races, events, articles, now }: Scene): number {
+  const [opensAt, closesAt] = [races.columns.values('opensAt'), races.columns.values('closesAt')];
+  // Instants, and how far from each is the last one before its change.
+  const changes: [Float64Array, number][] = [
+    [opensAt, -OPENING_SOON_DAYS * DAY_MS - 1],
+    [opensAt, -1],
+    [closesAt, -CLOSING_SOON_DAYS * DAY_MS - 1],
+    [closesAt, 0],
+    [events.columns.values('closesAt'), 0],
+    [articles.columns.values('from'), -1],
+    [articles.columns.values('until'), 0],
+  ];
+  let until = endOfTokyoDay(tokyoDate(now));
+  for (const [instants, offset] of changes) {
+    for (const instant of instants) {
+      if (instant + offset >= now && instant + offset < until) until = instant + offset;
+    }
+  }
+  return until;
+}
+
 export interface EncodedFeed {
   json: Buffer;
-  etag: string;
+  gzipped: Buffer;
+  /** Of its content. */
+  digest: string;
 }
 
-function encoded(feed: Feed): EncodedFeed {
-  const json = Buffer.from(JSON.stringify(feed));
-  return { json, etag: `"${createHash('sha1').update(json).digest('base64url')}"` };
+interface KeptFeed extends EncodedFeed {
+  from: number;
+  until: number;
+  stillHolds(): Promise<boolean>;
 }
 
-/** Requests that arrive together share one reading of the catalogue, and one encoding for each choice of prefectures. */
-export const createFeedReader = ({ catalogue }: Site): ((home: Home) => Promise<EncodedFeed>) =>
-  batched(async (homes: Home[]) => {
-    const distinct = new Map(homes.map((home) => [String(home), home]));
-    const feeds = await catalogue.read(
-      (scene, show) => [...distinct].map(([key, home]) => ({ key, feed: composeFeed(scene, show, home) })),
-      { fullPools: true },
+async function makeFeed({ catalogue }: Site, home: Home): Promise<KeptFeed> {
+  const { reply, stillHolds } = await catalogue.readToKeep(
+    (scene, show) => ({
+      feed: composeFeed(scene, show, home),
+      from: scene.now,
+      until: unchangedUntil(scene),
+    }),
+    { fullPools: true },
+  );
+  const json = Buffer.from(JSON.stringify(reply.feed));
+  const digest = createHash('sha1').update(json).digest('base64url');
+  return { json, gzipped: gzipSync(json), digest, from: reply.from, until: reply.until, stillHolds };
+}
+
+/** A feed is kept, encoded, for as long as it would come out the same. Requests that arrive together share the check. */
+export function createFeedReader(site: Site): (home: Home) => Promise<EncodedFeed> {
+  const kept = new Map<string, KeptFeed>();
+
+  async function currentFeed(home: Home): Promise<KeptFeed> {
+    const [old, now] = [kept.get(String(home)), site.clock.now()];
+    if (old && now >= old.from && now <= old.until && (await old.stillHolds())) return old;
+    const feed = await makeFeed(site, home);
+    if (kept.size >= MAX_FEEDS_KEPT) kept.clear();
+    kept.set(String(home), feed);
+    return feed;
+  }
+
+  return batched((homes: Home[]) => {
+    const feeds = new Map<string, Promise<KeptFeed>>();
+    return Promise.all(
+      homes.map((home) => {
+        const feed = feeds.get(String(home)) ?? currentFeed(home);
+        feeds.set(String(home), feed);
+        return feed;
+      }),
     );
-    const replies = new Map(feeds.map(({ key, feed }) => [key, encoded(feed)]));
-    return homes.map((home) => replies.get(String(home)) ?? new Error('A feed was not composed'));
   });
+}

@@ -1,7 +1,7 @@
 import { batched } from '../../core/batching';
 import { catalogueRevision } from '../../db/catalogueChanges';
 import type { Runtime } from '../../db/runtime';
-import { heldPlaces } from '../entries/places';
+import { fullPools, heldPlaces } from '../entries/places';
 import { readerOf } from './lentConnection';
 
 /** What a reply never takes from memory. */
@@ -11,13 +11,21 @@ export interface LiveFacts {
   held: ReadonlyMap<string, number>;
 }
 
-/** Requests that arrive together share one query. Each joins only a query that has not begun. */
-export const createFactReader = ({ db, clock }: Runtime): ((poolIds: string[]) => Promise<LiveFacts>) =>
-  batched(async (requests: string[][]) => {
-    const poolIds = [...new Set(requests.flat())];
-    const [revision, held] = await Promise.all([
-      catalogueRevision(readerOf(db)),
-      heldPlaces(readerOf(db), poolIds, clock.now()),
-    ]);
-    return requests.map(() => ({ revision, held }));
-  });
+/** Requests that arrive together share their queries. Each joins only queries that have not begun. */
+export function createFactReaders({ db, clock }: Runtime) {
+  return {
+    readFacts: batched(async (requests: string[][]): Promise<LiveFacts[]> => {
+      const poolIds = [...new Set(requests.flat())];
+      const [revision, held] = await Promise.all([
+        catalogueRevision(readerOf(db)),
+        poolIds.length > 0 ? heldPlaces(readerOf(db), poolIds, clock.now()) : new Map<string, number>(),
+      ]);
+      return requests.map(() => ({ revision, held }));
+    }),
+
+    readFullPools: batched(async (requests: void[]) => {
+      const full = await fullPools(readerOf(db), clock.now());
+      return requests.map(() => full);
+    }),
+  };
+}

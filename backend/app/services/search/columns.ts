@@ -78,5 +78,3 @@ export class Columns<Name extends string> {
     return boundsTest({ values: this.values(name), low: 0, high, table });
   }
 }
-
-export { setFilters } from './narrowing';

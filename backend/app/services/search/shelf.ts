@@ -151,5 +151,3 @@ export type PartTest = (part: number, slot: number) => boolean;
 
 export const allOf = ([first = () => true, ...rest]: PartTest[]): PartTest =>
   rest.reduce((earlier, test) => (part, slot) => earlier(part, slot) && test(part, slot), first);
-
-export { narrowed };
