@@ -10,7 +10,7 @@ import type { Language } from '@domain/vocabulary';
 import { orNotFound } from '../../core/refusal';
 import { courseTracks } from '../../db/tables/catalogue';
 import { readOperatorTexts } from '../operatorTexts';
-import { setFilters } from '../search/narrowing';
+import { testsAmong } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
 import { articleFilters, newestFirst, publishedArticle } from './kinds/articles';
@@ -46,7 +46,7 @@ const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
       return firstRows(races, {
         filters: [
           ...raceFilters(scene, { status: ['open'] }),
-          races.somePart(setFilters([...sameDistance, isNotFull(scene)])),
+          races.somePart(testsAmong([...sameDistance, isNotFull(scene)])),
           (slot) => slot !== ownSlot,
         ],
         order: [(slot) => Math.abs(day(slot) - raceDay) + placeCost(prefecture(slot)), day],

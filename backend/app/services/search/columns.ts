@@ -1,5 +1,5 @@
 import { boundsTest, type Test } from './narrowing';
-import type { SortKey } from './ranking';
+import type { RankKey } from './ranking';
 
 /** Null is unknown. It is stored as NaN, which fails every comparison and so every filter. */
 export type Measures<Name extends string> = Record<Name, number | null>;
@@ -35,7 +35,7 @@ export class Columns<Name extends string> {
   }
 
   /** Reads a measure for sorting; unknown gives NaN. */
-  reader(name: Name): SortKey {
+  reader(name: Name): RankKey {
     const values = this.values(name);
     return Object.assign((slot: number) => values[slot] ?? NaN, { values });
   }

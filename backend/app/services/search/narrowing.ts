@@ -18,7 +18,7 @@ export interface Test {
 /** A filter that the query does not set is left undefined or false. */
 export type Filters = (Test | undefined | false)[];
 
-export const setFilters = <Filter extends object>(filters: (Filter | undefined | false)[]): Filter[] =>
+export const testsAmong = <Filter extends object>(filters: (Filter | undefined | false)[]): Filter[] =>
   filters.filter((test) => test !== undefined && test !== false);
 
 function isWithin({ values, low, high, table }: Bounds, slot: number): number {
@@ -46,7 +46,7 @@ function keepPassing(test: Test, source: Int32Array, kept: Int32Array): number {
 
 /** The slots that meet every filter. */
 export function narrowed(slots: Int32Array, filters: Filters): Int32Array {
-  const tests = setFilters(filters);
+  const tests = testsAmong(filters);
   const kept = new Int32Array(tests.length > 0 ? slots.length : 0);
   return tests.reduce(
     (source, test) =>

@@ -1,12 +1,12 @@
 /** Lower comes first, and NaN last. */
-export interface SortKey {
+export interface RankKey {
   (slot: number): number;
   /** The same keys by slot, where there is such an array. */
   values?: Float64Array;
 }
 
 /** Listings that tie on both keys go by their ids, so every process gives the same order. */
-export type Order = [first: SortKey, second: SortKey];
+export type Order = [first: RankKey, second: RankKey];
 
 /** Where a listing stands in an order. It outlives the listing, so a page can follow one that has since gone. */
 export type Standing = [first: number, second: number, id: string];

@@ -1,7 +1,7 @@
 import type { ArticleQuery, PickQuery } from '@domain/schemas/feed';
 import { epochMs } from '@domain/time';
-import { narrowed, setFilters, type Filters } from '../../search/narrowing';
-import type { Order, SortKey } from '../../search/ranking';
+import { narrowed, testsAmong, type Filters } from '../../search/narrowing';
+import type { Order, RankKey } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { Shelf } from '../../search/shelf';
 import type { ArticleRow, CourseRow, EventRow, RaceRow } from '../rows';
@@ -40,7 +40,7 @@ const inPeriod = ({ articles: { columns }, now }: Scene): Filters => [
 export function publishedArticle(scene: Scene, id: string | null): ArticleRow | undefined {
   const slot = id === null ? undefined : scene.articles.slotOf(id);
   if (slot === undefined) return undefined;
-  return setFilters(inPeriod(scene)).every((test) => test(slot)) ? scene.articles.rowAt(slot) : undefined;
+  return testsAmong(inPeriod(scene)).every((test) => test(slot)) ? scene.articles.rowAt(slot) : undefined;
 }
 
 export interface PickTarget {
@@ -91,7 +91,7 @@ export const pickFilters = (scene: Scene): Filters => [
 
 /** 0 for an article or pick about something in these prefectures, and 1 for the rest. */
 export const homeFirst =
-  (scene: Scene, home: readonly number[] | undefined): SortKey =>
+  (scene: Scene, home: readonly number[] | undefined): RankKey =>
   (slot) => {
     if (!home) return 0;
     const row = scene.articles.rowAt(slot);
@@ -100,7 +100,7 @@ export const homeFirst =
     return Number(!subjects.some((subject) => subject && home.includes(subject.prefectureCode)));
   };
 
-export function newestFirst({ articles }: Scene): SortKey {
+export function newestFirst({ articles }: Scene): RankKey {
   const from = articles.columns.reader('from');
   return (slot) => -from(slot);
 }

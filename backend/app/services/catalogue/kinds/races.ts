@@ -6,7 +6,7 @@ import { minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { distancePool } from '../../entries/places';
 import { bitsOf } from '../../search/columns';
-import { setFilters, type Filters, type Test } from '../../search/narrowing';
+import { testsAmong, type Filters, type Test } from '../../search/narrowing';
 import type { Order } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { allOf, Shelf, type PartTest } from '../../search/shelf';
@@ -77,7 +77,7 @@ export const isNotFull =
 /** One and the same distance must meet all of these. */
 export function distanceTests(scene: Scene, query: RaceCriteria): PartTest[] {
   const { parts } = scene.races;
-  return setFilters<PartTest>([
+  return testsAmong<PartTest>([
     parts.anyOf('band', DISTANCE_BANDS, query.distance),
     parts.between('fee', query.feeMin, query.feeMax),
     parts.between('startMin', ifGiven(query.startFrom, minutesOfDay), ifGiven(query.startTo, minutesOfDay)),

@@ -24,6 +24,7 @@ export interface Spelling {
 const SYLLABLE = /.[ーァィゥェォャュョぁぃぅぇぉゃゅょ]*/g;
 
 const SHORTEST_WITH_A_SLIP = 3;
+const LONGEST_MENDED = 16;
 const VOICING_MARK = '\u3099';
 
 /** The first kana of a word keeps its voicing; only later ones change in compounds. */
@@ -89,7 +90,7 @@ export function slipsOf(
     const isLatin = /^[a-z]/.test(key);
     if (key.length === 2 && isWholeRun) return oneSlipFrom(key).filter((slip) => GENERAL_WORDS.has(slip));
     if (key.length < SHORTEST_WITH_A_SLIP + Number(isLatin) + Number(!isWholeRun)) return [];
-    const mended = isLatin && isWholeRun ? mendedSpellings(key) : [];
+    const mended = isLatin && isWholeRun && key.length <= LONGEST_MENDED ? mendedSpellings(key) : [];
     return [
       ...oneSlipFrom(key),
       ...mended.flatMap((word) => [...romajiKeys(word), ...translatedKeys(word, false)]),
