@@ -132,7 +132,7 @@ test('our own article is framed, and Retry loads it after it has failed', async 
   await page.route(PAGES, (route) => route.abort());
   await page.goto('/articles/article-packing');
   await expect(page.getByText("You're offline, so this article can't load")).toBeVisible();
-  await expect(page.getByText('前日までにそろえるものをまとめました。')).toBeVisible();
+  await expect(page.getByText('前日までにそろえるものをまとめました。').last()).toBeVisible();
   await expectAccessible(page);
 
   await page.unroute(PAGES);
@@ -147,6 +147,7 @@ test('our own article is framed, and Retry loads it after it has failed', async 
   await expect(page.frameLocator('iframe').getByText('必ず持っていくもの')).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await expectAccessible(page);
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('readArticles')));
   await button(page, 'Back').click();
   await expect(rail(page, 'articles').getByText('Read', { exact: true })).toHaveCount(1);
 });

@@ -38,7 +38,9 @@ test('offline it shows the message, the summary and the related races, and Retry
   expect(screen.getByText('前日までにそろえるものをまとめました。')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /Minato Sea Breeze Marathon/ })).toBeOnTheScreen();
 
-  await press('Retry');
+  await launchApp();
+  expect((await articleRail()).queryByText('Read')).toBeNull();
+  await openPacking();
   await screen.findByText(OFFLINE);
   await goOnline();
   await press('Retry');
@@ -103,12 +105,13 @@ test('the bar goes back a page, shares the article and opens the present page in
     nativeEvent: { url: 'https://magazine.example/shoes/2', canGoBack: true },
   });
 
+  await screen.findByRole('button', { name: 'Previous page' });
   await press('Open in browser');
   expect(WebBrowser.openBrowserAsync).toHaveBeenLastCalledWith('https://magazine.example/shoes/2');
   await press('Share');
   expect(JSON.stringify(share.mock.lastCall)).toContain('https://magazine.example/shoes"');
   await press('Previous page');
-  expect(screen.queryByRole('button', { name: 'Previous page' })).toBeNull();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Previous page' })).toBeNull());
 });
 
 test("an article's related races are a tap away", async () => {

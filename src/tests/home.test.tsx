@@ -1,4 +1,4 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/time';
 import { noteServerTime, serverNow } from '@/services/serverClock';
@@ -174,7 +174,7 @@ test('home regions come first and can narrow Home, also when chosen offline', as
   await press('Only these', 'checkbox');
   await launchApp();
   await expectRaces('closing', ['osaka']);
-  await press('Show all Japan');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Show all Japan' })[0]);
   await expectRaces('opening', ['tokyo-later']);
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, useState, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 import { REQUEST_TIMEOUT_MS } from '@/config/backend';
 import { useTexts } from '@/i18n';
@@ -11,6 +11,8 @@ import type { ShownPage } from './pageViewProps';
 
 /** Both platforms report about this much before the server has answered. */
 const WAITING = 0.15;
+/** A page that fails is also reported as loaded, on Android just before its error. */
+const SETTLING_MS = 100;
 
 type WebFrameProps = PropsWithChildren<{
   url: string;
@@ -49,8 +51,13 @@ function Attempt({
   const styles = useStyles();
   const [progress, setProgress] = useState(WAITING);
   const [failure, setFailure] = useState<CallError>();
-  // A page that failed reports that it has loaded too, before the next render.
-  const hasFailed = useRef(false);
+  const [loaded, setLoaded] = useState<ShownPage>();
+
+  const report = useEffectEvent(() => (failure ? onFailure?.() : loaded && onShown?.(loaded)));
+  useEffect(() => {
+    const timer = setTimeout(() => report(), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [loaded, failure]);
 
   const isWaiting = progress <= WAITING && !failure;
   useEffect(() => {
@@ -76,13 +83,9 @@ function Attempt({
         onProgress={setProgress}
         onShown={(page) => {
           setProgress(1);
-          if (!hasFailed.current) onShown?.(page);
+          setLoaded(page);
         }}
-        onFailure={(error) => {
-          hasFailed.current = true;
-          setFailure(error);
-          onFailure?.();
-        }}
+        onFailure={setFailure}
       />
       {progress < 1 && (
         <View

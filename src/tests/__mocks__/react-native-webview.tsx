@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { BACKEND_ORIGIN } from '@/config/backend';
 import { device } from '../support/device';
 
@@ -19,7 +19,10 @@ export function WebView({ ref, ...props }) {
 
   const finish = useEffectEvent((statusCode?: number) => {
     const event = { nativeEvent: { url, statusCode, canGoBack: false } };
-    if (statusCode === undefined) return props.onError(event);
+    if (statusCode === undefined) {
+      if (Platform.OS === 'android') props.onLoad(event);
+      return props.onError(event);
+    }
     if (statusCode >= 400) props.onHttpError(event);
     props.onLoad(event);
   });
