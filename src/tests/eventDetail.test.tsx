@@ -6,7 +6,7 @@ test('shows every fact of a session, and adds it to the calendar', async () => {
   await launchApp({ link: '/events/event-beginner' });
   await screen.findByRole('heading', { name: 'First Night Run' });
   const facts = [
-    'Wed, May 6, 2026',
+    'Wed, May 13, 2026',
     '7:00–8:00 /km',
     '会話ができるペースで5kmを走ります。',
     '運河ひろばの時計前',
@@ -55,7 +55,7 @@ test('a cancelled session shows its notice and takes no applications', async () 
 
 test('an event of several days with no stated fee invents nothing, and is not applied for here', async () => {
   await launchApp({ link: '/events/event-unpriced' });
-  await seeText('Sat, May 2, 2026–Sun, May 3, 2026');
+  await seeText('Sat, May 9, 2026–Sun, May 10, 2026');
   expect(screen.queryByText(/Free|¥/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   expect(screen.getByRole('link', { name: 'Official site' })).toBeOnTheScreen();

@@ -116,5 +116,5 @@ const RING = 2;
 const useStyles = themedStyles(({ colors }) => ({
   ring: { padding: RING, borderWidth: RING, borderColor: 'transparent', borderRadius: CORNER.card },
   chosen: { borderColor: colors.brand },
-  tile: { minWidth: 132, borderRadius: CORNER.row, overflow: 'hidden' },
+  tile: { minWidth: 168, borderRadius: CORNER.row, overflow: 'hidden' },
 }));

@@ -3,7 +3,7 @@ import { defineTexts } from '../textTree';
 export const courseTexts = defineTexts({
   featured: {
     reach: { ja: '{{count}}都道府県', en: '{{count}} prefectures', enOne: '1 prefecture' },
-    count: { ja: '{{count}}コース', en: '{{count}} courses', enOne: '1 course' },
+    count: { ja: '{{count}}コース', en: '{{count}}\u00A0courses', enOne: '1\u00A0course' },
     lead: { ja: '編集部が選んだ、走りに行きたい道', en: "Our editors' pick of runs worth the trip" },
     themes: { ja: 'テーマで選ぶ', en: 'By theme' },
     regions: { ja: '地域で選ぶ', en: 'By region' },
@@ -72,7 +72,7 @@ export const courseTexts = defineTexts({
 
   events: { ja: 'このコースのイベント', en: 'Events on this course' },
   nearby: { ja: '同じエリアのコース', en: 'Other courses in the area' },
-  sources: { ja: '情報の出典', en: 'Where these facts come from' },
+  sources: { ja: '情報の出典', en: 'Sources' },
   source: { ja: '出典', en: 'Source' },
   factsDate: { ja: '情報確認日', en: 'Checked on' },
   mayHaveChanged: {

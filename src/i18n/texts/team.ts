@@ -9,8 +9,8 @@ export const teamTexts = defineTexts({
   join: { ja: '入会を申請する', en: 'Ask to join' },
   joinAgain: { ja: 'もう一度申請する', en: 'Ask again' },
   shares: {
-    ja: '申請すると、お名前とメールアドレスが担当者に届きます。',
-    en: 'Your name and email address go with the request.',
+    ja: 'お名前とメールアドレスが担当者に届きます。',
+    en: 'This shares your name and email.',
   },
   status: {
     requested: { ja: '承認待ち', en: 'Request pending' },
