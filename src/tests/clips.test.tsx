@@ -125,7 +125,9 @@ test('a clip that meets an expired session opens Sign-in and is sent afterwards'
 
 test("a second member on the device sees and sends nothing of the first's", async () => {
   const [first, second] = [await memberWithClip(), await standin.newMember()];
-  await launchApp({ link: '/races/race-cheap', signedInAs: first });
+  await launchApp({ link: '/sign-in' });
+  await signIn(first);
+  await openLink('/races/race-cheap');
   await screen.findByRole('switch', { name: 'Clip Edogawa Sunset Run' });
   await synced();
   await goOffline();
