@@ -27,17 +27,15 @@ export function EventFacts({ event }: { event: RunEvent }) {
     [t('common.courseFacility.lockers'), presence(event.lockers)],
     [t('event.rain'), rainPolicy && t(`common.rainPolicy.${rainPolicy}`)],
   ];
-  const fee =
-    feeYen === null
-      ? null
-      : format.joined(format.yen(feeYen), feeYen > 0 && payment && t(`common.eventPayment.${payment}`));
+  const fee = format.joined(
+    feeYen !== null && format.yen(feeYen),
+    feeYen !== 0 && payment && t(`common.eventPayment.${payment}`),
+  );
+  const usualDeadline = feeYen === null ? null : t('event.untilStart');
   const applying: LabelledFact[] = [
-    [t('event.fee'), fee],
+    [t('event.fee'), fee || null],
     [t('event.capacity'), capacity === null ? null : t('event.people', { count: capacity })],
-    [
-      t('event.deadline'),
-      applicationDeadline ? format.dateTime(applicationDeadline) : fee && t('event.untilStart'),
-    ],
+    [t('event.deadline'), applicationDeadline ? format.dateTime(applicationDeadline) : usualDeadline],
     [t('event.organiser'), event.organiser],
   ];
 

@@ -41,7 +41,6 @@ export function EventFigures({ event }: { event: RunEvent }) {
   const isOpen = useEventStatus(event) === 'open' && !event.disruption;
   const pace = format.paceRange(event.fastestPaceSec, event.slowestPaceSec);
   const figures = [
-    pace !== null && { label: t('event.pace'), value: pace.replace('/km', ''), unit: '/km' },
     distanceKm !== null && { label: t('event.distance'), value: kmFigure(distanceKm), unit: 'km' },
     isOpen &&
       placesLeft !== null && {
@@ -49,6 +48,7 @@ export function EventFigures({ event }: { event: RunEvent }) {
         value: format.number(placesLeft),
         accent: hasFewPlaces([event]),
       },
+    pace !== null && { label: t('event.pace'), value: pace.replace('/km', ''), unit: '/km' },
   ].filter((figure) => figure !== false);
   return figures.length > 0 ? <FigureStrip figures={figures} /> : null;
 }

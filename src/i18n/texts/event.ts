@@ -17,7 +17,7 @@ export const eventTexts = defineTexts({
   changingRoom: { ja: '更衣室', en: 'Changing room' },
   applying: { ja: '申し込み', en: 'Applying' },
   fee: { ja: '参加料', en: 'Fee' },
-  untilStart: { ja: '開始まで', en: 'The start' },
+  untilStart: { ja: '開始時刻まで', en: 'The start' },
   capacity: { ja: '定員', en: 'Capacity' },
   people: { ja: '{{count}}名', en: '{{count}} people', enOne: '1 person' },
   deadline: { ja: '申込締切', en: 'Apply by' },

@@ -41,7 +41,6 @@ function EventSections({ event }: { event: EventInDetail }) {
       {!!event.description && <AppText selectable>{event.description}</AppText>}
       <EventFacts event={event} />
       <ShareAndCalendar screen="Event" id={event.id} title={format.title(event)} />
-      <RelatedEvents title={t('event.otherDates')} events={event.otherDates} />
       {course && (
         <TitledSection title={t('event.course')} icon="trail-sign" tone="success">
           <CourseRow course={course} onPress={() => openScreen('Course', { id: course.id })} />
@@ -56,6 +55,7 @@ function EventSections({ event }: { event: EventInDetail }) {
           />
         </TitledSection>
       )}
+      <RelatedEvents title={t('event.otherDates')} events={event.otherDates} />
       {event.isSample && <SampleNotice />}
     </>
   );
