@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { openScreen } from '@/services/navigation';
 import { CORNER, SPACE, themedStyles, useAppTheme } from '@/theme';
@@ -19,12 +19,17 @@ interface HeroCardProps {
   destination: Destination;
 }
 
+/** From this width the drawing fits beside the longest figure. */
+const ROOMY_WIDTH = 375;
+
 export function HeroCard({ icon, label, figure, title, lines, note, action, destination }: HeroCardProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoom = !!figure && width / fontScale >= ROOMY_WIDTH;
   return (
     <Tappable testID="hero" onPress={() => openScreen(...destination)} style={styles.target}>
       <Panel ink style={styles.card}>
-        <TrackBend />
+        <TrackBend scale={hasRoom ? 1 : 0.5} />
         <View style={styles.lead}>
           <Inline gap="xs">
             <Icon name={icon} size={15} color="brand" />
@@ -35,12 +40,7 @@ export function HeroCard({ icon, label, figure, title, lines, note, action, dest
           {!!figure && <HeroFigure text={figure} />}
         </View>
         <Column gap="xs">
-          <AppText
-            variant={figure ? 'heading' : 'subtitle'}
-            color="onInk"
-            numberOfLines={3}
-            style={!figure && styles.lead}
-          >
+          <AppText variant={figure ? 'heading' : 'subtitle'} color="onInk" numberOfLines={3}>
             {title}
           </AppText>
           {lines.filter(Boolean).map((line, index) => (
@@ -92,11 +92,11 @@ const LANE_RADII = [16, 28, 40, 52, 64];
 const laneOf = (radius: number) => `M120 ${30 - radius}H72a${radius} ${radius} 0 0 0 0 ${2 * radius}H120`;
 
 /** The bend of a running track, with a runner in the third lane. */
-function TrackBend() {
+function TrackBend({ scale }: { scale: number }) {
   const { brand } = useAppTheme().colors;
   return (
     <View aria-hidden style={useStyles().bend}>
-      <Svg width={120} height={100} fill="none">
+      <Svg width={120 * scale} height={100 * scale} viewBox="0 0 120 100" fill="none">
         <Path d={LANE_RADII.map(laneOf).join('')} stroke={brand} strokeWidth={1.5} opacity={0.4} />
         <Path d="M38 -1A46 46 0 0 0 72 76H90" stroke={brand} strokeWidth={5} strokeLinecap="round" />
         <Circle cx={101} cy={76} r={4.5} fill={brand} />

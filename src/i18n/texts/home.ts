@@ -60,7 +60,7 @@ export const homeTexts = defineTexts({
       article: { ja: '記事を読む', en: 'Read article' },
     },
     welcomeLabel: { ja: 'ようこそ', en: 'Welcome' },
-    welcomeTitle: { ja: '次のスタートラインを見つけよう', en: 'Find your next start line' },
+    welcomeTitle: { ja: '次の大会を見つけよう', en: 'Find your next start line' },
     welcome: {
       ja: '気になる大会をクリップすると、受付開始や締切までの日数がここに表示されます。',
       en: 'Clip a race, and the countdown to its opening and closing appears here.',
