@@ -1,9 +1,19 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
 import { useClock } from '@/hooks/useClock';
 import type { Sending } from '@/hooks/useEntrySending';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { hasStatus, isDefiniteRefusal } from '@/types/callError';
 import { NoticeBanner } from '../common';
+
+function onKeyboardChange(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
 
 interface SendingNoticeProps {
   sending: Sending;
@@ -15,6 +25,7 @@ interface SendingNoticeProps {
 /** How the submission stands, beside the button that sent it. */
 export function SendingNotice({ sending, isInDoubt, onStop }: SendingNoticeProps) {
   const { t } = useTexts();
+  const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
   const seconds = useClock((now) =>
     sending.step === 'waiting' ? Math.max(1, Math.ceil((sending.until - now) / 1000)) : 0,
   );
@@ -30,6 +41,8 @@ export function SendingNotice({ sending, isInDoubt, onStop }: SendingNoticeProps
       />
     );
   }
+  // Above a keyboard, it would leave a small phone no room for the field.
+  if (isTyping) return null;
   const doubt = { title: t('entry.sending.unconfirmed'), message: t('entry.sending.tryAgain') };
   if (sending.step !== 'failed')
     return sending.step === 'idle' && isInDoubt ? <NoticeBanner tone="warning" {...doubt} /> : null;
