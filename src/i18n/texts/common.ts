@@ -77,7 +77,7 @@ export const commonTexts = defineTexts({
   moreDistances: { ja: 'ほか{{count}}種目', en: '+{{count}} more' },
   full: { ja: '満員', en: 'Full' },
   fewLeft: { ja: '残りわずか', en: 'Few left' },
-  placesLeft: { ja: '残り{{count}}名', en: '{{count}} places left', enOne: '1 place left' },
+  placesLeft: { ja: '残り{{count, number}}名', en: '{{count, number}} places left', enOne: '1 place left' },
   featured: { ja: 'おすすめ', en: 'Featured' },
   rating: {
     ja: '評価 {{average}}（{{count}}件）',
