@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cutoffsOf, finishOutlook } from './finishing';
+import { cutoffsOf, finishOutlook } from '../finishing';
 
 const MARATHON = {
   distanceKm: 42.195,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { distanceBarrier, eventBarrier, raceBarrier } from './entryBarrier';
+import { distanceBarrier, eventBarrier, raceBarrier } from '../entryBarrier';
 
 const NOW = Date.parse('2026-05-01T10:00:00+09:00');
 const RACE = {

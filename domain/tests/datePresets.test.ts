@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DATE_PRESETS, type DatePreset } from './datePresets';
-import { addDays, calendarDay, daysBetween } from './time';
+import { DATE_PRESETS, type DatePreset } from '../datePresets';
+import { addDays, calendarDay, daysBetween } from '../time';
 
 test.each<[DatePreset, string, string, string]>([
   ['tomorrow', '2026-12-31', '2027-01-01', '2027-01-01'],
