@@ -2,14 +2,15 @@ import type { Race } from '@domain/schemas/race';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openInBrowser } from '@/services/webPages';
-import { AppText, FactRow, LinkRow, RowGroup, TitledSection } from '../common';
+import { AppText, FactRow, LinkRow, TitledSection } from '../common';
+import { FactTable, type LabelledFact } from '../detail/FactTable';
 
 export function RaceFacts({ race }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
   const { entryOpensAt, entryClosesAt, bibPickup, officialUrl, ratingAvg, category } = race;
   const isAlsoCastle = race.isCastleMarathon && category !== 'castle';
-  const facts: [string, string | null][] = [
+  const facts: LabelledFact[] = [
     [t('race.date'), format.date(race.raceDate)],
     [t('race.opens'), entryOpensAt && format.dateTime(entryOpensAt)],
     [t('race.closes'), entryClosesAt && format.dateTime(entryClosesAt)],
@@ -23,10 +24,7 @@ export function RaceFacts({ race }: { race: Race }) {
   ];
   return (
     <TitledSection title={t('race.facts')} icon="information-circle">
-      <RowGroup>
-        {facts.map(([label, value]) => (
-          <FactRow key={label} label={label} value={value ?? t('common.undecided')} muted={value === null} />
-        ))}
+      <FactTable facts={facts} missing="undecided">
         {ratingAvg === null && <FactRow muted label={t('race.rating')} value={t('race.unrated')} />}
         {!!officialUrl && (
           <LinkRow
@@ -36,7 +34,7 @@ export function RaceFacts({ race }: { race: Race }) {
             onPress={() => openInBrowser(officialUrl)}
           />
         )}
-      </RowGroup>
+      </FactTable>
       <AppText variant="caption" color="textSecond">
         {t('race.japanTime')}
       </AppText>

@@ -3,7 +3,8 @@ import { calendarDay } from '@domain/time';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { kmFigure } from '@/utils/figures';
-import { AppText, Column, FigureStrip, IconLine, Inline } from '../common';
+import { AppText, FigureStrip, Inline } from '../common';
+import { DetailHead } from '../detail/DetailHead';
 import { RaceCover } from './RaceCover';
 import { RaceRating } from './RaceRating';
 import { RaceTags } from './RaceTags';
@@ -11,36 +12,30 @@ import { RaceTags } from './RaceTags';
 export function RaceHero({ race }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
-  const name = format.name(race);
+  const cover = (
+    <RaceCover race={race} shape="hero">
+      <AppText variant="smallBold" color="onInk">
+        {format.joined(String(calendarDay(race.raceDate).year()), t(`common.raceCategory.${race.category}`))}
+      </AppText>
+      <AppText variant="title" color="onInk">
+        {format.day(race.raceDate)}
+      </AppText>
+    </RaceCover>
+  );
   return (
-    <Column gap="lg">
-      <RaceCover race={race} shape="hero">
-        <AppText variant="smallBold" color="onInk">
-          {format.joined(
-            String(calendarDay(race.raceDate).year()),
-            t(`common.raceCategory.${race.category}`),
-          )}
-        </AppText>
-        <AppText variant="title" color="onInk">
-          {format.day(race.raceDate)}
-        </AppText>
-      </RaceCover>
-      <Column gap="sm">
-        <Inline gap="xs" wrap>
-          <RaceTags race={race} />
+    <DetailHead
+      cover={cover}
+      tags={<RaceTags race={race} />}
+      name={format.name(race)}
+      japaneseName={race.name}
+      place={format.place(race)}
+    >
+      {race.ratingAvg !== null && (
+        <Inline>
+          <RaceRating race={race} />
         </Inline>
-        <AppText role="heading" variant={name.length > 24 ? 'subtitle' : 'title'} selectable>
-          {name}
-        </AppText>
-        {name !== race.name && <AppText color="textSecond">{race.name}</AppText>}
-        <IconLine icon="location-outline">{format.place(race)}</IconLine>
-        {race.ratingAvg !== null && (
-          <Inline>
-            <RaceRating race={race} />
-          </Inline>
-        )}
-      </Column>
-    </Column>
+      )}
+    </DetailHead>
   );
 }
 

@@ -2,9 +2,9 @@ import { raceBarrier } from '@domain/entryBarrier';
 import type { RaceInDetail } from '@domain/schemas/details';
 import { ArticleRow } from '@/components/article/ArticleRow';
 import { AppText, QueryView, Rail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
+import { RelatedEvents } from '@/components/detail/RelatedEvents';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
 import { EnterBar } from '@/components/entry/EnterBar';
-import { EventRow } from '@/components/event/EventRow';
 import { ClipButton } from '@/components/my/ClipButton';
 import { DistanceCard } from '@/components/race/DistanceCard';
 import { FinishCheck } from '@/components/race/FinishCheck';
@@ -77,18 +77,7 @@ function RaceSections({ race }: { race: RaceInDetail }) {
       <FinishCheck race={race} />
       <RaceFacts race={race} />
       <ShareAndCalendar screen="Race" id={race.id} title={format.name(race)} />
-      {race.events.length > 0 && (
-        <TitledSection title={t('race.events')} icon="people" tone="info">
-          {race.events.map((event) => (
-            <EventRow
-              key={event.id}
-              dated
-              event={event}
-              onPress={() => openScreen('Event', { id: event.id })}
-            />
-          ))}
-        </TitledSection>
-      )}
+      <RelatedEvents title={t('race.events')} events={race.events} />
       {race.articles.length > 0 && (
         <TitledSection title={t('race.articles')} icon="newspaper" tone="neutral">
           {race.articles.map((article) => (
