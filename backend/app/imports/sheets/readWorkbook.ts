@@ -1,8 +1,7 @@
-import readXlsxFile from 'read-excel-file/node';
 import { durationText } from '../cells/times';
 import { FileFault } from '../faults';
-import { inSlices } from '../slices';
 import { vetWorkbook } from './vetWorkbook';
+import { unpackWorkbook } from './workbookThread';
 
 /** A ZIP archive, or the container of .xls files and of workbooks with a password. */
 export const isWorkbook = (bytes: Uint8Array): boolean =>
@@ -37,13 +36,7 @@ function cellText(value: unknown): string {
 /** Every worksheet, with each cell as the text that somebody would have typed for it. */
 export async function readWorkbook(bytes: Uint8Array): Promise<string[][][]> {
   try {
-    const grids: string[][][] = [];
-    for (const { data } of await readXlsxFile(await vetWorkbook(bytes))) {
-      const grid: string[][] = [];
-      await inSlices(data, (rows) => grid.push(...rows.map((row) => row.map(cellText))));
-      grids.push(grid);
-    }
-    return grids;
+    return await unpackWorkbook(await vetWorkbook(bytes), cellText);
   } catch (error) {
     throw error instanceof FileFault ? error : unreadableWorkbook();
   }

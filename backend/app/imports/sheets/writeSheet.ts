@@ -1,7 +1,7 @@
 import { stringify } from 'csv-stringify/sync';
-import writeXlsxFile from 'write-excel-file/node';
 import { inSlices } from '../slices';
 import { guardFormula } from './formulas';
+import { packWorkbook } from './workbookThread';
 
 export const SHEET_MEDIA_TYPES = {
   csv: 'text/csv; charset=utf-8',
@@ -24,14 +24,11 @@ function textCell(text: string) {
   const guarded = text.startsWith("'") ? guardFormula(text) : text;
   // The format reads _x000D_ as a character's code, and the writer does not escape it.
   const value = guarded.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
-  return text ? { value, type: String, format: '@' } : null;
+  return text ? { value, format: '@' } : null;
 }
 
 const writeWorkbook = (rows: string[][]): Promise<Buffer> =>
-  writeXlsxFile(
-    rows.map((row) => row.map(textCell)),
-    { stickyRowsCount: 1, columns: rows[0]?.map(() => ({ width: 18 })) },
-  ).toBuffer();
+  packWorkbook(rows, textCell, { stickyRowsCount: 1, columns: rows[0]?.map(() => ({ width: 18 })) });
 
 /** The first row is the header. Every cell stays text, whatever it starts with. */
 export const writeSheet = (rows: string[][], format: SheetFormat): Promise<Buffer> =>
