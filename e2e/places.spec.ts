@@ -55,7 +55,10 @@ test('a saved course opens after a restart with the server out of reach', async 
   await expectAccessible(page);
   await button(page, 'Save course').click();
   await page.goto('/healthz');
-  await page.evaluate(() => localStorage.removeItem('v1/device/queries'));
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage))
+      if (key.startsWith('v1/device/reply/')) localStorage.removeItem(key);
+  });
   await page.route('**/api/**', (route) => route.abort());
 
   await page.goto('/saved-courses');

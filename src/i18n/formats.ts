@@ -1,3 +1,4 @@
+import { HALF_MARATHON_KM, MARATHON_KM } from '@domain/distance';
 import { prefectureOf } from '@domain/prefectures';
 import type { Language } from '@domain/vocabulary';
 import { groupedDigits, kmFigure, sixtieths, stopwatchTime } from '@/utils/figures';
@@ -22,6 +23,13 @@ function buildFormats(language: Language) {
   function yen(amount: number | null): string {
     if (amount === null) return t('common.undecided');
     return amount === 0 ? t('common.free') : `¥${groupedDigits(amount)}`;
+  }
+
+  const km = (distanceKm: number) => `${kmFigure(distanceKm)}${unitGap}km`;
+
+  function distance(distanceKm: number): string {
+    if (distanceKm === MARATHON_KM) return t('common.distanceBand.full');
+    return distanceKm === HALF_MARATHON_KM ? t('common.distanceBand.half') : km(distanceKm);
   }
 
   return {
@@ -49,9 +57,9 @@ function buildFormats(language: Language) {
     yen,
     /** As `yen`, where no label says that it is the fee: 参加料未定 for unknown */
     fee: (amount: number | null) => (amount === null ? t('common.feeUndecided') : yen(amount)),
-    km: (km: number) => `${kmFigure(km)}${unitGap}km`,
-    /** 5〜42.195km */
-    kmRange: (from: number, to: number) => `${range(kmFigure(from), kmFigure(to))}${unitGap}km`,
+    km,
+    /** フル and ハーフ for exactly those two, and otherwise as `km` */
+    distance,
     metres: (metres: number) => `${groupedDigits(Math.round(metres))}${unitGap}m`,
     /** 4:30 */
     hoursMinutes: sixtieths,

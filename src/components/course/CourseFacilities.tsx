@@ -34,7 +34,7 @@ export function CourseFacilities({ course }: { course: Course }) {
                   variant={isThere === null ? 'body' : 'bodyBold'}
                   color={isThere ? 'text' : 'textSecond'}
                 >
-                  {isThere === null ? t('common.unknown') : t(`course.presence.${isThere ? 'yes' : 'no'}`)}
+                  {isThere === null ? t('common.unknown') : t(`common.presence.${isThere ? 'yes' : 'no'}`)}
                 </AppText>
                 {!!hours && <AppText variant="caption">{hours}</AppText>}
               </Grow>

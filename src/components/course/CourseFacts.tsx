@@ -15,7 +15,7 @@ export function CourseFacts({ course }: { course: Course }) {
       <FactTable
         missing="unknown"
         facts={[
-          [t('course.station'), course.nearestStation],
+          [t('common.fact.station'), course.nearestStation],
           [t('course.shape'), shape && t(`common.courseShape.${shape}`)],
           [t('course.surface'), surface && t(`common.courseSurface.${surface}`)],
           [t('course.terrain'), terrain && t(`common.courseTerrain.${terrain}`)],

@@ -16,7 +16,7 @@ export function CourseHero({ course }: { course: Course }) {
   const cover = (
     <CourseCover course={course} shape="hero">
       <AppText variant="smallBold" color="onInk">
-        {format.joined(...course.themes.map((theme) => t(`common.courseTheme.${theme}`)))}
+        {course.themes.map((theme) => t(`common.courseTheme.${theme}`)).join(' / ')}
       </AppText>
       <AppText variant="title" color="onInk">
         {format.prefecture(course.prefectureCode)}
@@ -48,7 +48,7 @@ export function CourseFigures({ course: { distanceKm, elevationGainM } }: { cour
     <Column gap="xs">
       <FigureStrip
         figures={[
-          { label: t('course.distance'), value: kmFigure(distanceKm), unit: 'km', accent: true },
+          { label: t('common.fact.distance'), value: kmFigure(distanceKm), unit: 'km', accent: true },
           { label: t('course.gain'), ...gain },
           { label: t('course.time'), value: time },
         ]}

@@ -6,7 +6,8 @@ import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { CORNER, themedStyles } from '@/theme';
 import { coursesInView, type CollectionView } from '@/utils/featuredCollection';
-import { AppText, ChipRow, ChoiceChip, Cover, Icon, Inline, Rail, Tappable, TitledSection } from '../common';
+import { AppText, Cover, Icon, Inline, Rail, Tappable, TitledSection } from '../common';
+import { RadioChips } from '../common/RadioChips';
 import { THEME_MOTIFS } from './CourseCover';
 
 interface ChoicesProps {
@@ -65,46 +66,42 @@ export function AreaChips({ courses, view, onChange }: ChoicesProps) {
   const { theme, region } = view;
   const prefectureCodes = JAPAN_REGIONS.find(({ key }) => key === region)?.prefectureCodes ?? [];
 
-  function chip(name: string, leadsTo: CollectionView, selected: boolean) {
-    const count = coursesInView(courses, leadsTo).length;
-    const label = `${name} ${count}`;
-    return (
-      count > 0 && (
-        <ChoiceChip
-          key={name}
-          role="radio"
-          label={label}
-          selected={selected}
-          onPress={() => onChange(leadsTo)}
-        />
-      )
-    );
-  }
+  const withCounts = <Value,>(
+    options: { value: Value; name: string }[],
+    viewOf: (value: Value) => CollectionView,
+  ) =>
+    options.flatMap(({ value, name }) => {
+      const count = coursesInView(courses, viewOf(value)).length;
+      return count > 0 ? { value, label: `${name} ${count}` } : [];
+    });
+  const inRegion = (key: CollectionView['region']) => ({ theme, region: key });
+  const inPrefecture = (prefectureCode: number | undefined) => ({ theme, region, prefectureCode });
+  const regions = [
+    { value: undefined, name: t('course.featured.everywhere') },
+    ...JAPAN_REGIONS.map((each) => ({ value: each.key, name: each[language] })),
+  ];
+  const prefectures = [
+    { value: undefined, name: t('course.featured.wholeRegion') },
+    ...prefectureCodes.map((code) => ({ value: code, name: format.prefecture(code) })),
+  ];
 
   return (
     <TitledSection title={t('course.featured.regions')}>
       <View>
-        <View role="radiogroup" aria-label={t('course.featured.regions')}>
-          <ChipRow>
-            {chip(t('course.featured.everywhere'), { theme }, !region)}
-            {JAPAN_REGIONS.map((each) =>
-              chip(each[language], { theme, region: each.key }, each.key === region),
-            )}
-          </ChipRow>
-        </View>
+        <RadioChips
+          label={t('course.featured.regions')}
+          options={withCounts(regions, inRegion)}
+          value={region}
+          onChange={(key) => onChange(inRegion(key))}
+        />
         {prefectureCodes.length > 1 && (
-          <View role="radiogroup" aria-label={t('course.featured.prefectures')}>
-            <ChipRow wrap>
-              {chip(t('course.featured.wholeRegion'), { theme, region }, !view.prefectureCode)}
-              {prefectureCodes.map((code) =>
-                chip(
-                  format.prefecture(code),
-                  { ...view, prefectureCode: code },
-                  code === view.prefectureCode,
-                ),
-              )}
-            </ChipRow>
-          </View>
+          <RadioChips
+            wrap
+            label={t('course.featured.prefectures')}
+            options={withCounts(prefectures, inPrefecture)}
+            value={view.prefectureCode}
+            onChange={(code) => onChange(inPrefecture(code))}
+          />
         )}
       </View>
     </TitledSection>

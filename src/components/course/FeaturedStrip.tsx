@@ -22,7 +22,7 @@ export function FeaturedStrip() {
       {savedCount > 0 && (
         <RowGroup>
           <LinkRow
-            icon="bookmark"
+            icon="heart"
             label={t('screens.SavedCourses')}
             value={String(savedCount)}
             onPress={() => openScreen('SavedCourses')}

@@ -1,15 +1,15 @@
+import { HALF_MARATHON_KM, MARATHON_KM } from '@domain/distance';
 import { lapsToCover } from '@domain/laps';
 import type { Course } from '@domain/schemas/course';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { usePreferences } from '@/stores/preferences';
-import { AppText, ChipRow, ChoiceChip, Panel, TitledSection } from '../common';
+import { AppText, Panel, TitledSection } from '../common';
+import { RadioChips } from '../common/RadioChips';
 
-const TARGETS_KM = [3, 5, 10, 15, 21.0975, 30, 42.195];
+const TARGETS_KM = [3, 5, 10, 15, HALF_MARATHON_KM, 30, MARATHON_KM];
 const USUAL_TARGET_KM = 10;
-const NAMED_TARGETS: Record<number, 'half' | 'full' | undefined> = { 21.0975: 'half', 42.195: 'full' };
 
 /** Only for a course that ends where it began, and for distances that take at least one lap of it. */
 export function LapHelper({ course: { shape, distanceKm } }: { course: Course }) {
@@ -23,25 +23,14 @@ export function LapHelper({ course: { shape, distanceKm } }: { course: Course })
 
   const { laps: count, restKm } = lapsToCover(targetKm, distanceKm);
   const laps = t(`course.laps.${shape}`, { count });
-  const labelOf = (km: number) => {
-    const band = NAMED_TARGETS[km];
-    return band ? t(`common.distanceBand.${band}`) : format.km(km);
-  };
   return (
     <TitledSection title={t('course.laps.title')} icon="sync">
-      <View role="radiogroup" aria-label={t('course.laps.target')}>
-        <ChipRow>
-          {targets.map((km) => (
-            <ChoiceChip
-              key={km}
-              role="radio"
-              label={labelOf(km)}
-              selected={km === targetKm}
-              onPress={() => setWantedKm(km)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      <RadioChips
+        label={t('course.laps.target')}
+        options={targets.map((km) => ({ value: km, label: format.distance(km) }))}
+        value={targetKm}
+        onChange={setWantedKm}
+      />
       <Panel accessible aria-live="polite" gap="xs">
         <AppText variant="small" color="textSecond">
           {t('course.laps.basis', { target: format.km(targetKm), lap: format.km(distanceKm) })}

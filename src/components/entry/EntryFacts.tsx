@@ -16,7 +16,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
       answers.estimatedFinishMin ? format.duration(answers.estimatedFinishMin) : null,
     ],
     [
-      t('race.fee'),
+      t('common.fact.fee'),
       format.joined(format.yen(entry.feeYen), entry.paysAtVenue && t('common.eventPayment.at_venue')),
     ],
     [t('entry.payBy'), entry.status === 'paid' ? null : paymentDeadline && format.dateTime(paymentDeadline)],

@@ -24,7 +24,7 @@ export function FeeAndTerms({ offer, form, errors }: FormSectionProps & { offer:
       <TitledSection title={t('entry.form.payment')}>
         <RowGroup>
           <FactRow
-            label={t('race.fee')}
+            label={t('common.fact.fee')}
             value={feeYen === null ? t('entry.form.feeByDistance') : format.yen(feeYen)}
             muted={feeYen === null}
           />

@@ -43,8 +43,7 @@ export function RaceQuestionFields({ race, form, errors }: FormSectionProps & { 
         <ChoiceField
           label={t('entry.form.shirt')}
           error={errors['answers.tshirtSize']}
-          options={SHIRT_SIZES}
-          labelOf={String}
+          options={SHIRT_SIZES.map((size) => ({ value: size, label: size }))}
           value={request.answers?.tshirtSize}
           onChange={(tshirtSize) => change({ tshirtSize })}
         />

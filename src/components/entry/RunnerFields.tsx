@@ -29,8 +29,7 @@ export function RunnerFields({ form: { runner, profile, changeRunner }, errors }
             {field === 'sex' ? (
               <ChoiceField
                 {...texts}
-                options={RUNNER_SEXES}
-                labelOf={(sex) => t(`entry.sex.${sex}`)}
+                options={RUNNER_SEXES.map((sex) => ({ value: sex, label: t(`entry.sex.${sex}`) }))}
                 value={runner.sex}
                 onChange={(sex) => changeRunner({ sex })}
               />

@@ -1,9 +1,9 @@
 import type { RunEvent } from '@domain/schemas/event';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { openInBrowser } from '@/services/webPages';
-import { AppText, LinkRow, TitledSection } from '../common';
+import { AppText, TitledSection } from '../common';
 import { FactTable, type LabelledFact } from '../detail/FactTable';
+import { OfficialSiteRow } from '../detail/OfficialSiteRow';
 
 export function EventFacts({ event }: { event: RunEvent }) {
   const { t } = useTexts();
@@ -11,14 +11,14 @@ export function EventFacts({ event }: { event: RunEvent }) {
   const { startDate, startTime, endDate, endTime, rainPolicy, level, capacity, officialUrl } = event;
   const { payment, feeYen, applicationDeadline } = event;
   const presence = (isThere: boolean | null) =>
-    isThere === null ? null : t(`course.presence.${isThere ? 'yes' : 'no'}`);
+    isThere === null ? null : t(`common.presence.${isThere ? 'yes' : 'no'}`);
 
   const whenAndWhere: LabelledFact[] = [
-    [t('event.date'), format.range(format.date(startDate), format.date(endDate ?? startDate))],
+    [t('common.fact.date'), format.range(format.date(startDate), format.date(endDate ?? startDate))],
     [t('event.time'), (startTime ?? endTime) && format.range(startTime ?? '', endTime ?? '')],
-    [t('event.venue'), event.venue],
+    [t('common.fact.venue'), event.venue],
     [t('event.meetingPoint'), event.meetingPoint],
-    [t('event.station'), event.nearestStation],
+    [t('common.fact.station'), event.nearestStation],
   ];
   const onTheDay: LabelledFact[] = [
     [t('event.level'), level && t(`common.eventLevel.${level}`)],
@@ -33,8 +33,8 @@ export function EventFacts({ event }: { event: RunEvent }) {
   );
   const usualDeadline = feeYen === null ? null : t('event.untilStart');
   const applying: LabelledFact[] = [
-    [t('event.fee'), fee || null],
-    [t('event.capacity'), capacity === null ? null : t('event.people', { count: capacity })],
+    [t('common.fact.fee'), fee || null],
+    [t('common.fact.capacity'), capacity === null ? null : t('common.people', { count: capacity })],
     [t('event.deadline'), applicationDeadline ? format.dateTime(applicationDeadline) : usualDeadline],
     [t('event.organiser'), event.organiser],
   ];
@@ -49,17 +49,10 @@ export function EventFacts({ event }: { event: RunEvent }) {
       </TitledSection>
       <TitledSection title={t('event.applying')} icon="create">
         <FactTable missing="undecided" facts={applying}>
-          {!!officialUrl && (
-            <LinkRow
-              external
-              icon="globe"
-              label={t('common.officialSite')}
-              onPress={() => openInBrowser(officialUrl)}
-            />
-          )}
+          {!!officialUrl && <OfficialSiteRow url={officialUrl} />}
         </FactTable>
         <AppText variant="caption" color="textSecond">
-          {t('race.japanTime')}
+          {t('common.japanTime')}
         </AppText>
       </TitledSection>
     </>

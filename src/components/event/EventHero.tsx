@@ -41,7 +41,7 @@ export function EventFigures({ event }: { event: RunEvent }) {
   const isOpen = useEventStatus(event) === 'open' && !event.disruption;
   const pace = format.paceRange(event.fastestPaceSec, event.slowestPaceSec);
   const figures = [
-    distanceKm !== null && { label: t('event.distance'), value: kmFigure(distanceKm), unit: 'km' },
+    distanceKm !== null && { label: t('common.fact.distance'), value: kmFigure(distanceKm), unit: 'km' },
     isOpen &&
       placesLeft !== null && {
         label: t('event.placesLeft'),

@@ -1,9 +1,7 @@
 import { memo } from 'react';
 import type { Feed } from '@domain/schemas/feed';
-import type { Race } from '@domain/schemas/race';
 import { useCurrentPicks, useRacesSoon } from '@/hooks/useFeed';
 import { useTexts } from '@/i18n';
-import { openScreen } from '@/services/navigation';
 import { useHomeArea } from '@/stores/homeArea';
 import {
   arrangedFor,
@@ -14,24 +12,21 @@ import {
 } from '@/utils/feedSections';
 import { ArticleRailCard } from '../article/ArticleRailCard';
 import { Column, IconLine } from '../common';
-import { ClipButton } from '../my/ClipButton';
-import { RaceRailCard } from '../race/RaceRailCard';
+import { ClippableRaceCard } from '../race/ClippableRaces';
 import { FeedRail } from './FeedRail';
 import { HomeHero } from './HomeHero';
 import { HomeRegions } from './HomeRegions';
 import { PickRailCard } from './PickCards';
 
-const raceCard = (race: Race) => (
-  <RaceRailCard
-    race={race}
-    onPress={() => openScreen('Race', { id: race.id })}
-    trailing={<ClipButton race={race} size="small" />}
-  />
-);
-
 function RaceRail({ feed, section }: { feed: Feed; section: RaceSection }) {
   const races = withPlacesFirst(useRacesSoon(feedRaces(feed), section));
-  return <FeedRail section={section} items={arrangedFor(races, useHomeArea())} renderCard={raceCard} />;
+  return (
+    <FeedRail
+      section={section}
+      items={arrangedFor(races, useHomeArea())}
+      renderCard={(race) => <ClippableRaceCard race={race} />}
+    />
+  );
 }
 
 export const FeedView = memo(function FeedView({ feed }: { feed: Feed }) {

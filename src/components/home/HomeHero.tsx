@@ -17,7 +17,7 @@ export function HomeHero({ topPick }: { topPick: EditorsPick | undefined }) {
       label={t('home.hero.welcomeLabel')}
       title={t('home.hero.welcomeTitle')}
       lines={[t('home.hero.welcome')]}
-      action={t('home.searchRaces')}
+      action={t('search.start.races')}
       destination={['Search', { kind: 'races' }]}
     />
   );

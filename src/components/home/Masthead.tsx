@@ -31,7 +31,7 @@ export function Masthead({ isRefreshing, onRefresh }: { isRefreshing: boolean; o
         icon="search"
         filled
         size="small"
-        label={t('home.searchRaces')}
+        label={t('search.start.races')}
         onPress={() => openScreen('Search', { kind: 'races' })}
       />
     </Inline>

@@ -1,49 +1,32 @@
 import type { PageOf } from '@domain/schemas/common';
 import type { EditorsPick } from '@domain/schemas/feed';
 import type { Race } from '@domain/schemas/race';
-import { startOfTokyoDay, tokyoDate } from '@domain/time';
+import { daysBetween, startOfTokyoDay, tokyoDate } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
 import { useCurrentPicks, useRacesSoon } from '@/hooks/useFeed';
 import { useFeedList } from '@/hooks/useFeedList';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { openScreen } from '@/services/navigation';
 import { narrowHome, useHomeArea } from '@/stores/homeArea';
-import type { FeedSectionName } from '@/types/navigation';
-import { arrangedFor, feedRaces, instantOf, withinArea, type RaceSection } from '@/utils/feedSections';
+import { arrangedFor, feedRaces, instantOf, type RaceSection } from '@/utils/feedSections';
 import { EmptyNote } from '../common';
 import { PagedList } from '../common/PagedList';
-import { ClipButton } from '../my/ClipButton';
-import { RaceRow } from '../race/RaceRow';
+import { ClippableRaceRow } from '../race/ClippableRaces';
+import { SearchInstead } from '../search/SearchInstead';
 import { HomeRegions } from './HomeRegions';
 import { PickRow } from './PickCards';
-import { SECTION_LOOKS } from './sections';
+import { SECTION_LOOKS, type HomeSection } from './sections';
 
-function EmptySection({ section }: { section: FeedSectionName }) {
+export function EmptySection({ section }: { section: HomeSection }) {
   const { t } = useTexts();
   const { isNarrowed } = useHomeArea();
-  return (
-    <EmptyNote
-      {...SECTION_LOOKS[section]}
-      title={t(isNarrowed ? 'home.regions.nothingIn' : `home.nothing.${section}`)}
-      action={
-        isNarrowed
-          ? { label: t('home.regions.showAll'), onPress: () => narrowHome(false) }
-          : { label: t('home.searchRaces'), onPress: () => openScreen('Search', { kind: 'races' }) }
-      }
-    />
-  );
+  const look = SECTION_LOOKS[section];
+  if (!isNarrowed) return <SearchInstead {...look} kind="races" title={t(`home.nothing.${section}`)} />;
+  const showAll = { label: t('home.regions.showAll'), onPress: () => narrowHome(false) };
+  return <EmptyNote {...look} title={t('home.regions.nothingIn')} action={showAll} />;
 }
 
-const raceRow = (race: Race) => (
-  <RaceRow
-    race={race}
-    onPress={() => openScreen('Race', { id: race.id })}
-    trailing={<ClipButton race={race} size="small" />}
-  />
-);
-
-/** Under the day on which entry opens or closes. */
+/** Under the day on which entry opens or closes, with those of the home regions first in each day. */
 export function RacesByDay({ section }: { section: RaceSection }) {
   const { t } = useTexts();
   const format = useFormats();
@@ -51,16 +34,16 @@ export function RacesByDay({ section }: { section: RaceSection }) {
   const today = useClock((now) => startOfTokyoDay(tokyoDate(now)));
   const prefecture = area.isNarrowed ? area.prefectureCodes.join() : undefined;
   const { query, items } = useFeedList<PageOf<Race>>('/races', { soon: section, prefecture }, feedRaces);
+  const dayOf = (race: Race) => tokyoDate(instantOf(race, section));
+  const races = arrangedFor(useRacesSoon(items, section), area).sort((a, b) =>
+    daysBetween(dayOf(b), dayOf(a)),
+  );
   return (
     <PagedList
       query={query}
-      items={useRacesSoon(withinArea(items, area), section)}
-      renderItem={raceRow}
-      groupOf={(race) =>
-        t(`home.dayHeading.${section}`, {
-          day: format.relativeDay(tokyoDate(instantOf(race, section)), today),
-        })
-      }
+      items={races}
+      renderItem={(race) => <ClippableRaceRow race={race} />}
+      groupOf={(race) => t(`home.dayHeading.${section}`, { day: format.relativeDay(dayOf(race), today) })}
       header={<HomeRegions />}
       empty={<EmptySection section={section} />}
     />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { BadgeKind } from '@domain/badges';
 import type { Badge } from '@domain/schemas/member';
 import { tokyoDate } from '@domain/time';
@@ -8,7 +8,7 @@ import { AppText, Icon, Tappable, type IconName } from '@/components/common';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
-import { CORNER, SPACE, themedStyles } from '@/theme';
+import { CORNER, SPACE, themedStyles, useFontScale } from '@/theme';
 import { CastleStamp } from './CastleStamp';
 
 const KIND_ICONS: Partial<Record<BadgeKind, IconName>> = { prefecture_all: 'earth', castle_title: 'ribbon' };
@@ -79,7 +79,7 @@ function BadgeTile({ badge, children }: { badge: Badge; children: ReactNode }) {
 
 export function BadgeGrid({ badges }: { badges: Badge[] }) {
   const styles = useStyles();
-  const columns = useWindowDimensions().fontScale > 1.3 ? 2 : 3;
+  const columns = useFontScale() > 1.3 ? 2 : 3;
   return (
     <View style={styles.grid}>
       {badges.map((badge) => (

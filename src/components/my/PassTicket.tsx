@@ -1,8 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { AppText, Column, FigureStrip, IconLine } from '@/components/common';
+import { AppText, Column, FigureStrip, IconLine, NoticeBanner } from '@/components/common';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
-import { useScannableScreen } from '@/hooks/usePass';
+import { useIsPassUnsaved, useScannableScreen } from '@/hooks/usePass';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import type { KeptPass } from '@/services/passes';
@@ -19,11 +19,13 @@ export function PassTicket({ pass }: { pass: KeptPass }) {
   const styles = useStyles();
   const size = Math.min(useWindowDimensions().width - 2 * GUTTER - 2, LARGEST_CODE);
   const { listing } = pass;
+  const isUnsaved = useIsPassUnsaved(pass.entryId);
   useScannableScreen();
 
   const km = listing.distanceKm !== null && format.km(listing.distanceKm);
   return (
     <Column gap="lg">
+      {isUnsaved && <NoticeBanner tone="warning" message={t('my.pass.unsaved')} />}
       {listing.disruption && <DisruptionNotice listing={listing} />}
       <Column gap="xs">
         <AppText role="heading" aria-level={2} variant="figure" centered>
@@ -53,14 +55,16 @@ export function PassTicket({ pass }: { pass: KeptPass }) {
       <FigureStrip
         figures={[
           { label: t('my.pass.initials'), value: pass.initials },
-          ...(km ? [{ label: listing.distanceLabel ?? t('my.records.distance'), value: km }] : []),
+          ...(km ? [{ label: listing.distanceLabel ?? t('common.fact.distance'), value: km }] : []),
         ]}
       />
       <Column gap="xs">
         <IconLine icon="scan-outline">{t('my.pass.hint')}</IconLine>
-        <IconLine icon="download-outline">
-          {t('my.pass.cachedAt', { time: format.dateTime(pass.cachedAt) })}
-        </IconLine>
+        {!isUnsaved && (
+          <IconLine icon="download-outline">
+            {t('my.pass.cachedAt', { time: format.dateTime(pass.cachedAt) })}
+          </IconLine>
+        )}
       </Column>
     </Column>
   );

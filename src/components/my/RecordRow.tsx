@@ -20,7 +20,7 @@ export function RecordRow({ record }: { record: RaceRecord }) {
       title={format.localised(record.raceName, record.raceNameEn)}
     >
       <IconLine icon="flag-outline">
-        {format.joined(format.km(record.distanceKm), format.prefecture(record.prefectureCode))}
+        {format.joined(format.distance(record.distanceKm), format.prefecture(record.prefectureCode))}
       </IconLine>
       <Inline wrap gap="lg">
         {times.map(

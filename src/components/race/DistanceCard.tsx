@@ -60,14 +60,14 @@ export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistanc
         )}
       </Inline>
       <Inline wrap style={styles.figures}>
-        <Figure label={t('race.fee')} value={feeYen === null ? null : format.yen(feeYen)} />
+        <Figure label={t('common.fact.fee')} value={feeYen === null ? null : format.yen(feeYen)} />
         <Figure
           label={t('race.timeLimit')}
           value={timeLimitMin === null ? null : format.duration(timeLimitMin)}
         />
         <Figure label={t('race.start')} value={distance.startTime} />
         <Figure
-          label={t('race.capacity')}
+          label={t('common.fact.capacity')}
           value={capacity === null ? null : t('race.people', { figure: format.number(capacity) })}
         />
       </Inline>

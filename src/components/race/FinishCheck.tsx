@@ -5,18 +5,8 @@ import type { Race } from '@domain/schemas/race';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { usePreferences } from '@/stores/preferences';
-import {
-  AppText,
-  ChipRow,
-  ChoiceChip,
-  Grow,
-  Inline,
-  NoticeBanner,
-  Panel,
-  PillButton,
-  Rule,
-  TitledSection,
-} from '../common';
+import { AppText, Grow, Inline, NoticeBanner, Panel, PillButton, Rule, TitledSection } from '../common';
+import { RadioChips } from '../common/RadioChips';
 import { PaceSheet } from '../pace/PaceSheet';
 
 /** "Can I finish?": the runner's margin at each gate and at the finish. */
@@ -37,19 +27,13 @@ export function FinishCheck({ race }: { race: Race }) {
   return (
     <TitledSection title={t('race.finish.title')} icon="speedometer">
       {timed.length > 1 && (
-        <View role="radiogroup" aria-label={t('race.distance')}>
-          <ChipRow wrap>
-            {timed.map(({ id, label }) => (
-              <ChoiceChip
-                key={id}
-                role="radio"
-                label={label}
-                selected={id === distance.id}
-                onPress={() => setChosenId(id)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <RadioChips
+          wrap
+          label={t('race.distance')}
+          options={timed.map(({ id, label }) => ({ value: id, label }))}
+          value={distance.id}
+          onChange={setChosenId}
+        />
       )}
       <Panel>
         <Verdict outlook={outlook} hasPace={paceSec !== null} />

@@ -39,23 +39,34 @@ export function RaceHero({ race }: { race: Race }) {
   );
 }
 
-/** The figures of the longest distance, which is what a race is known by. */
+/** A lone distance's own figures. Several are summed up, so that no fee is taken for another distance's. */
 export function RaceFigures({ race: { distances } }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
   const [longest] = [...distances].sort((a, b) => b.distanceKm - a.distanceKm);
   if (!longest) return null;
+
+  const fees = distances.flatMap(({ feeYen }) => feeYen ?? []);
+  function feeSummary(sameFee: number | null): string {
+    if (distances.every(({ feeYen }) => feeYen === sameFee)) return format.yen(sameFee);
+    if (fees.length < distances.length || fees.includes(0)) return t('race.feeVaries');
+    return t('race.feeFrom', { fee: format.yen(Math.min(...fees)) });
+  }
+
+  const isLone = distances.length === 1;
   return (
     <FigureStrip
       figures={[
         {
-          label: t(distances.length > 1 ? 'race.longestDistance' : 'race.km'),
+          label: t(isLone ? 'common.fact.distance' : 'race.longestDistance'),
           value: kmFigure(longest.distanceKm),
           unit: 'km',
           accent: true,
         },
-        { label: t('race.fee'), value: format.yen(longest.feeYen) },
-        { label: t('race.timeLimit'), value: format.duration(longest.timeLimitMin) },
+        isLone
+          ? { label: t('race.timeLimit'), value: format.duration(longest.timeLimitMin) }
+          : { label: t('race.distanceCount'), value: String(distances.length) },
+        { label: t('common.fact.fee'), value: feeSummary(longest.feeYen) },
       ]}
     />
   );

@@ -12,7 +12,8 @@ export function RaceRailCard({ race, ...card }: ListingCardProps & { race: Race 
   const deadline = useRaceDeadline(race);
   const raceDay = useClock((now) => format.nearDate(race.raceDate, now));
   const kms = race.distances.map(({ distanceKm }) => distanceKm);
-  const distances = kms.length > 0 && format.kmRange(Math.min(...kms), Math.max(...kms));
+  const distances =
+    kms.length > 0 && format.range(format.distance(Math.min(...kms)), format.distance(Math.max(...kms)));
   const cover = (
     <RaceCover race={race} shape="card">
       <AppText variant="figure" color="onInk">

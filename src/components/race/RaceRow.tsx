@@ -67,7 +67,7 @@ function DistanceLine({ distance, marksFull }: { distance: RaceDistance; marksFu
   const format = useFormats();
   return (
     <Inline wrap>
-      <AppText variant="bodyBold">{format.km(distance.distanceKm)}</AppText>
+      <AppText variant="bodyBold">{format.distance(distance.distanceKm)}</AppText>
       {marksFull && distance.placesLeft === 0 && (
         <AppText variant="captionBold" color="error">
           {t('common.full')}

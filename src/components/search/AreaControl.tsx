@@ -10,14 +10,15 @@ import { OptionChips, type SearchControl } from './OptionChips';
 export function AreaControl({ unfolded, ...control }: SearchControl & { unfolded: boolean }) {
   const { t, language } = useTexts();
   const { search } = control;
-  const isPartlyChosen = JAPAN_REGIONS.some(
-    (region) =>
-      !regionOption(region).isOn(search) && prefectureOptions(region).some(({ isOn }) => isOn(search)),
-  );
-  const [showsPrefectures, setShowsPrefectures] = useState(unfolded || isPartlyChosen);
+  const [showsPrefectures, setShowsPrefectures] = useState(unfolded);
+  // Those chosen one by one stay in sight without the other forty, which would bury the rest of the sheet.
+  const chosenSingly = JAPAN_REGIONS.filter((region) => !regionOption(region).isOn(search))
+    .flatMap(prefectureOptions)
+    .filter(({ isOn }) => isOn(search));
+  const inSight = [...JAPAN_REGIONS.map(regionOption), ...(showsPrefectures ? [] : chosenSingly)];
   return (
     <Column gap="sm">
-      <OptionChips options={JAPAN_REGIONS.map(regionOption)} {...control} />
+      <OptionChips options={inSight} {...control} />
       {showsPrefectures ? (
         JAPAN_REGIONS.filter(({ prefectureCodes }) => prefectureCodes.length > 1).map((region) => (
           <Column key={region.key} gap="xs">

@@ -3,12 +3,12 @@ import { useWording } from '@/hooks/useSearch';
 import type { SearchResults } from '@/hooks/useSearchResults';
 import { linkTo } from '@/services/links';
 import { deleteSavedSearch, isSameSearch, saveSearch, useKeptSearches } from '@/stores/searches';
-import { SPACE, useAppTheme } from '@/theme';
+import { SPACE, TAP_TARGET, useAppTheme } from '@/theme';
 import { countLabel, isNarrowed, searchName, type Search } from '@/utils/search/search';
-import { AppText, Column, Grow, IconButton, Inline, NoticeBanner, useToasts } from '../common';
+import { AppText, Column, IconButton, Inline, NoticeBanner, useToasts } from '../common';
 import { useSharing } from '../web/useSharing';
 import type { SearchControl } from './OptionChips';
-import { SortChips } from './SortChips';
+import { SortButton } from './SortButton';
 
 /** The count, with what can be done to the search as a whole and what should be known about its results. */
 export function ResultsHead({ results, ...control }: SearchControl & { results: SearchResults }) {
@@ -19,28 +19,30 @@ export function ResultsHead({ results, ...control }: SearchControl & { results: 
   const { firstPage, items, isCatchingUp, answered } = results;
   return (
     <Column gap="sm">
-      <View>
-        <Inline gap="xs">
-          <Grow aria-live="polite">
-            <Inline>
-              {firstPage?.total !== undefined && (
-                <AppText role="heading" variant="heading" style={styles.count}>
-                  {countLabel(search.kind, firstPage.total, wording)}
-                </AppText>
-              )}
-              {isCatchingUp && <ActivityIndicator aria-hidden color={colors.textSecond} />}
-            </Inline>
-            {items.some(({ isSample }) => isSample) && (
-              <AppText variant="caption" color="textSecond">
-                {t('search.sampleNotice')}
+      <Inline wrap spread style={styles.head}>
+        <View aria-live="polite" style={styles.shrinks}>
+          <Inline>
+            {firstPage?.total !== undefined && (
+              <AppText role="heading" variant="heading" style={styles.shrinks}>
+                {countLabel(search.kind, firstPage.total, wording)}
               </AppText>
             )}
-          </Grow>
-          {isNarrowed(search) && <SaveButton search={search} />}
-          <ShareButton search={search} />
-        </Inline>
-        {items.length > 1 && <SortChips {...control} />}
-      </View>
+            {isCatchingUp && <ActivityIndicator aria-hidden color={colors.textSecond} />}
+          </Inline>
+          {items.some(({ isSample }) => isSample) && (
+            <AppText variant="caption" color="textSecond">
+              {t('search.sampleNotice')}
+            </AppText>
+          )}
+        </View>
+        {firstPage && (
+          <View style={styles.actions}>
+            {items.length > 1 && <SortButton {...control} />}
+            {isNarrowed(search) && <SaveButton search={search} />}
+            <ShareButton search={search} />
+          </View>
+        )}
+      </Inline>
       {firstPage?.approximate && (
         <NoticeBanner message={t('search.nearSpellings', { keyword: answered.q ?? '' })} />
       )}
@@ -53,9 +55,12 @@ function SaveButton({ search }: { search: Search }) {
   const toasts = useToasts();
   const isSaved = useKeptSearches(({ saved }) => saved.some((each) => isSameSearch(each, search)));
 
-  function toggle() {
-    (isSaved ? deleteSavedSearch : saveSearch)(search);
-    toasts.confirm(t(isSaved ? 'search.unsavedNow' : 'search.savedNow'));
+  async function toggle() {
+    if (isSaved) {
+      deleteSavedSearch(search);
+      toasts.confirm(t('search.unsavedNow'));
+    } else if (await saveSearch(search)) toasts.confirm(t('search.savedNow'));
+    else toasts.fail(t('common.notSaved'));
   }
 
   return (
@@ -74,11 +79,11 @@ function ShareButton({ search }: { search: Search }) {
   const title = format.joined(t(`common.searchKind.${search.kind}`), searchName(search, wording));
   // Whoever opens it should see these results, not those at a pace of their own.
   const share = useSharing(title, linkTo('Search', { ...search, myPace: undefined }));
-  return (
-    <View style={styles.lastButton}>
-      <IconButton icon="share-outline" label={t('search.share')} onPress={share} />
-    </View>
-  );
+  return <IconButton icon="share-outline" label={t('search.share')} onPress={share} />;
 }
 
-const styles = StyleSheet.create({ count: { flexShrink: 1 }, lastButton: { marginRight: -SPACE.sm } });
+const styles = StyleSheet.create({
+  head: { minHeight: TAP_TARGET, columnGap: 0, rowGap: 0 },
+  shrinks: { flexShrink: 1 },
+  actions: { flexDirection: 'row', flexShrink: 1, marginLeft: 'auto', marginRight: -SPACE.sm },
+});

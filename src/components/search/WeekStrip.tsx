@@ -1,11 +1,13 @@
-import { addDays, calendarDay } from '@domain/time';
+import { addDays, calendarDay, daysBetween } from '@domain/time';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 import { useWording } from '@/hooks/useSearch';
 import type { ResultsPage } from '@/hooks/useSearchResults';
 import { CORNER, SPACE, themedStyles } from '@/theme';
 import type { Wording } from '@/utils/search/filter';
 import { singleDay } from '@/utils/search/rangeFilters';
 import { apiQueryOf, countLabel } from '@/utils/search/search';
-import { AppText, Rail, Tappable, type ColorName } from '../common';
+import { AppText, Inline, Rail, Tappable, type ColorName } from '../common';
 import type { SearchControl } from './OptionChips';
 
 const DAYS_SHOWN = 8 * 7;
@@ -20,19 +22,37 @@ export function WeekStrip({ page, search, onChange }: SearchControl & { page: Re
   const { dateFrom, dateTo } = apiQueryOf(search, today);
   const isChosen = (date: string) =>
     !!(dateFrom ?? dateTo) && date >= (dateFrom ?? date) && date <= (dateTo ?? date);
+
+  // A day chosen elsewhere is brought into view. One that was pressed here is in view already.
+  const rail = useRef<ScrollView>(null);
+  const pressed = useRef<string>(undefined);
+  const [stripWidth, setStripWidth] = useState(0);
+  useEffect(() => {
+    const index = dateFrom ? daysBetween(today, dateFrom) : 0;
+    if (dateFrom && dateFrom !== pressed.current && index < DAYS_SHOWN)
+      rail.current?.scrollTo({ x: (Math.max(0, index - 2) * stripWidth) / DAYS_SHOWN, animated: false });
+  }, [dateFrom, today, stripWidth]);
+
+  function toggle(date: string) {
+    pressed.current = date;
+    onChange(singleDay(dateFrom === date && dateTo === date ? undefined : date));
+  }
+
   return (
-    <Rail gap="xs">
-      {Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(today, index)).map((date) => (
-        <Day
-          key={date}
-          date={date}
-          wording={wording}
-          count={page && (page.dayCounts?.[date] ?? 0)}
-          isHoliday={!!page?.holidays?.includes(date)}
-          isChosen={isChosen(date)}
-          onPress={() => onChange(singleDay(dateFrom === date && dateTo === date ? undefined : date))}
-        />
-      ))}
+    <Rail ref={rail}>
+      <Inline gap="xs" onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}>
+        {Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(today, index)).map((date) => (
+          <Day
+            key={date}
+            date={date}
+            wording={wording}
+            count={page && (page.dayCounts?.[date] ?? 0)}
+            isHoliday={!!page?.holidays?.includes(date)}
+            isChosen={isChosen(date)}
+            onPress={() => toggle(date)}
+          />
+        ))}
+      </Inline>
     </Rail>
   );
 }

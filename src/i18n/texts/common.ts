@@ -28,6 +28,10 @@ export const commonTexts = defineTexts({
   loading: { ja: '読み込み中', en: 'Loading' },
   offlineBar: { ja: 'オフラインです', en: "You're offline" },
   lastUpdated: { ja: '最終更新 {{time}}', en: 'Last updated {{time}}' },
+  notSaved: {
+    ja: '端末に保存できませんでした。空き容量を確認してください。',
+    en: "Couldn't save on this device. Free up some space and try again.",
+  },
   showMore: { ja: 'さらに表示', en: 'Show more' },
   moreFailed: { ja: '続きを読み込めませんでした', en: "Couldn't load more" },
   failure: {
@@ -85,6 +89,21 @@ export const commonTexts = defineTexts({
     enOne: 'Rated {{average}} in 1 review',
   },
   gain: { ja: '累積標高 {{metres}}', en: 'Elevation gain {{metres}}' },
+
+  fact: {
+    date: { ja: '開催日', en: 'Date' },
+    venue: { ja: '会場', en: 'Venue' },
+    station: { ja: '最寄駅', en: 'Nearest station' },
+    distance: { ja: '距離', en: 'Distance' },
+    fee: { ja: '参加料', en: 'Fee' },
+    capacity: { ja: '定員', en: 'Capacity' },
+  },
+  people: { ja: '{{count, number}}名', en: '{{count, number}} people', enOne: '1 person' },
+  presence: {
+    yes: { ja: 'あり', en: 'Yes' },
+    no: { ja: 'なし', en: 'No' },
+  },
+  japanTime: { ja: '日時はすべて日本時間です。', en: 'All times are Japan time.' },
 
   today: { ja: '本日', en: 'Today' },
   tomorrow: { ja: '明日', en: 'Tomorrow' },

@@ -13,12 +13,10 @@ export const courseTexts = defineTexts({
     why: { ja: 'おすすめの理由', en: 'Why we picked it' },
     none: { ja: 'おすすめコースはまだありません', en: 'No featured courses yet' },
   },
-  search: { ja: 'コースをさがす', en: 'Search courses' },
 
-  distance: { ja: '距離', en: 'Distance' },
   gain: { ja: '累積標高', en: 'Elevation gain' },
-  time: { ja: '予想タイム', en: 'At my pace' },
-  setPace: { ja: 'ペースを設定して予想タイムを見る', en: 'Set my pace to see the time' },
+  time: { ja: '所要時間', en: 'At my pace' },
+  setPace: { ja: 'ペースを設定して所要時間を見る', en: 'Set my pace to see the time' },
   changePace: { ja: 'マイペース {{pace}} を変更', en: 'Change my pace ({{pace}})' },
 
   profile: {
@@ -46,13 +44,8 @@ export const courseTexts = defineTexts({
   route: { ja: 'コース紹介', en: 'The route' },
   directions: { ja: '道順', en: 'Directions' },
   facilities: { ja: '設備', en: 'Facilities' },
-  presence: {
-    yes: { ja: 'あり', en: 'Yes' },
-    no: { ja: 'なし', en: 'No' },
-  },
   facts: { ja: 'コース情報', en: 'Course facts' },
-  station: { ja: '最寄駅', en: 'Nearest station' },
-  shape: { ja: '形状', en: 'Shape' },
+  shape: { ja: 'コースの形', en: 'Shape' },
   surface: { ja: '路面', en: 'Surface' },
   terrain: { ja: '起伏', en: 'Terrain' },
   lighting: { ja: '照明', en: 'Lighting' },

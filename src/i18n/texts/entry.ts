@@ -5,7 +5,7 @@ export const entryTexts = defineTexts({
   race: {
     enter: { ja: 'エントリーする', en: 'Enter' },
     again: { ja: '再エントリー', en: 'Enter again' },
-    submit: { ja: 'エントリーを確定する', en: 'Submit entry' },
+    submit: { ja: 'この内容でエントリー', en: 'Submit entry' },
     view: { ja: 'エントリーを確認', en: 'View entry' },
     entered: { ja: 'エントリー済みです', en: 'You have entered' },
     received: { ja: 'エントリーを受け付けました', en: 'Entry received' },
@@ -17,7 +17,7 @@ export const entryTexts = defineTexts({
   event: {
     enter: { ja: '申し込む', en: 'Apply' },
     again: { ja: 'もう一度申し込む', en: 'Apply again' },
-    submit: { ja: '申し込みを確定する', en: 'Submit application' },
+    submit: { ja: 'この内容で申し込む', en: 'Submit application' },
     view: { ja: '申し込みを確認', en: 'View application' },
     entered: { ja: '申し込み済みです', en: 'You have applied' },
     received: { ja: '申し込みを受け付けました', en: 'Application received' },
@@ -44,7 +44,7 @@ export const entryTexts = defineTexts({
   },
   notice: { ja: '主催者からのお知らせ', en: 'Notice from the organiser' },
   organiserSite: { ja: '主催者サイト', en: "Organiser's site" },
-  opensIn: { ja: '受付開始まで {{time}}', en: 'Opens in {{time}}' },
+  opensIn: { ja: '受付開始まであと{{time}}', en: 'Opens in {{time}}' },
   fullNow: { ja: '現在は満員です', en: 'No places are left at the moment' },
   lapsed: { ja: '前回の申し込みは支払期限切れです', en: 'Your earlier entry expired unpaid' },
 
@@ -159,12 +159,11 @@ export const entryTexts = defineTexts({
     en: 'Your place goes to somebody else, and you may not get it back.',
   },
   cancelYes: { ja: 'キャンセルする', en: 'Yes, cancel it' },
-  cancelNo: { ja: 'やめる', en: 'Keep it' },
+  cancelNo: { ja: 'キャンセルしない', en: 'Keep it' },
   missing: { ja: '申し込みが見つかりません', en: 'This entry was not found' },
   allEntries: { ja: '参加予定の一覧', en: 'All upcoming entries' },
   none: { ja: 'エントリーはまだありません', en: 'No entries yet' },
   noneComing: { ja: '参加予定はありません', en: 'Nothing coming up' },
   noneLead: { ja: '次に走る大会を見つけましょう。', en: 'Find your next race.' },
-  searchRaces: { ja: '大会をさがす', en: 'Search races' },
   ended: { ja: 'キャンセル・期限切れ', en: 'Cancelled and expired' },
 });

@@ -6,7 +6,6 @@ export const homeTexts = defineTexts({
     ja: '「サンプル」と表示されている情報は架空のものです。',
     en: 'Listings marked “Sample” are invented.',
   },
-  searchRaces: { ja: '大会をさがす', en: 'Search races' },
   section: {
     opening: { ja: 'まもなく受付開始', en: 'Opening soon' },
     closing: { ja: 'まもなく締切', en: 'Closing soon' },
@@ -26,7 +25,7 @@ export const homeTexts = defineTexts({
   regions: {
     title: { ja: 'マイエリア', en: 'Home regions' },
     choose: { ja: 'マイエリアを選ぶ', en: 'Choose home regions' },
-    andMore: { ja: '{{name}} ほか{{count}}件', en: '{{name}} +{{count}}' },
+    andMore: { ja: '{{name}} ほか{{count}}エリア', en: '{{name}} +{{count}}' },
     explanation: {
       ja: '選んだエリアの大会やおすすめを、ホームの先頭に表示します。',
       en: 'Races and picks in these regions come first on Home.',
@@ -78,7 +77,6 @@ export const homeTexts = defineTexts({
     search: { ja: '記事を検索', en: 'Search articles' },
     searchHint: { ja: 'キーワードで検索', en: 'Search by keyword' },
     noMatches: { ja: '該当する記事がありません', en: 'No matches' },
-    clearFilters: { ja: '条件をクリア', en: 'Clear filters' },
     approximate: { ja: '表記の近い記事を表示しています。', en: 'Showing similar spellings.' },
   },
   page: {

@@ -1,7 +1,6 @@
 import { defineTexts } from '../textTree';
 
 export const myTexts = defineTexts({
-  searchRaces: { ja: '大会をさがす', en: 'Search races' },
   openRace: { ja: '大会の情報を見る', en: 'View the race' },
   summary: {
     monthDistance: { ja: '{{month}}の走行距離', en: 'Distance in {{month}}' },
@@ -43,10 +42,14 @@ export const myTexts = defineTexts({
   },
   pass: {
     code: { ja: '受付用QRコード', en: 'Check-in QR code' },
-    bib: { ja: 'ナンバー', en: 'Bib' },
+    bib: { ja: 'ゼッケン番号', en: 'Bib' },
     initials: { ja: 'イニシャル', en: 'Initials' },
     hint: { ja: '受付でこの画面をご提示ください', en: 'Show this screen at the check-in desk' },
     cachedAt: { ja: '{{time}} に端末へ保存', en: 'Cached at {{time}}' },
+    unsaved: {
+      ja: 'パスを端末に保存できなかったため、オフラインでは表示できません。スクリーンショットを残してください。',
+      en: 'This pass could not be saved on this device, so it will not open offline. Take a screenshot.',
+    },
     connectOnce: {
       ja: 'パスを表示するには、一度オンラインにしてください',
       en: 'Connect once to load your pass',
@@ -64,7 +67,6 @@ export const myTexts = defineTexts({
     netShort: { ja: 'ネット', en: 'Net' },
     grossShort: { ja: 'グロス', en: 'Gross' },
     pace: { ja: '平均ペース', en: 'Average pace' },
-    distance: { ja: '距離', en: 'Distance' },
     finished: { ja: '完走', en: 'Finished' },
     unfinished: { ja: '未完走', en: 'Did not finish' },
     splits: { ja: '通過タイム', en: 'Splits' },
@@ -101,7 +103,7 @@ export const myTexts = defineTexts({
     stampSeal: { ja: '登城', en: '登城' },
   },
   settings: {
-    notifications: { ja: 'お知らせ', en: 'Notifications' },
+    notifications: { ja: '通知', en: 'Notifications' },
     topicDetail: {
       clip_entry_open: {
         ja: '24時間前（下書きがあれば10分前にも）',
@@ -109,7 +111,7 @@ export const myTexts = defineTexts({
       },
       clip_entry_close: { ja: '48時間前', en: '48 hours before' },
       payment_deadline: { ja: '72時間前と24時間前', en: '72 and 24 hours before' },
-      news: { ja: '公開後の同期時', en: 'At the next sync after they appear' },
+      news: { ja: '公開後、アプリが更新を確認したとき', en: 'When the app next checks for updates' },
     },
     topicsUnsent: {
       ja: '変更はこの端末に反映済みです。アカウントには接続できしだい保存します。',
@@ -154,7 +156,7 @@ export const myTexts = defineTexts({
     signOut: { ja: 'ログアウト', en: 'Sign out' },
     signOutTitle: { ja: 'ログアウトしますか？', en: 'Sign out of this device?' },
     signOutMessage: {
-      ja: 'この端末の受付パス、下書き、お知らせ、同期待ちの変更は削除されます。エントリーはアカウントに残ります。',
+      ja: 'この端末の受付パス、下書き、通知、同期待ちの変更は削除されます。エントリーはアカウントに残ります。',
       en: 'Passes, drafts, reminders and unsynced changes are removed from this device. Your entries stay in your account.',
     },
     signOutConfirm: { ja: 'ログアウトする', en: 'Yes, sign out' },

@@ -2,6 +2,10 @@ import { defineTexts } from '../textTree';
 
 export const searchTexts = defineTexts({
   kinds: { ja: 'さがす対象', en: 'What to search' },
+  start: {
+    races: { ja: '大会をさがす', en: 'Search races' },
+    courses: { ja: 'コースをさがす', en: 'Search courses' },
+  },
   keyword: { ja: 'キーワード', en: 'Keyword' },
   placeholder: {
     races: { ja: '大会名・地名', en: 'Race or place' },
@@ -21,10 +25,11 @@ export const searchTexts = defineTexts({
     en: 'Nothing matches “{{keyword}}” exactly. These are near spellings.',
   },
   sampleNotice: {
-    ja: '「サンプル」は架空のデータです',
+    ja: '「サンプル」は架空です',
     en: '“Sample” means invented',
   },
   sort: { ja: '並び順', en: 'Sort by' },
+  sortedBy: { ja: '並び順：{{order}}', en: 'Sort by: {{order}}' },
   bestMatch: { ja: '関連度順', en: 'Best match' },
   share: { ja: 'この検索を共有', en: 'Share this search' },
 
@@ -52,7 +57,7 @@ export const searchTexts = defineTexts({
   reset: { ja: 'リセット', en: 'Reset' },
   showCount: { ja: '{{results}}を表示', en: 'Show {{results}}' },
   showResults: { ja: '結果を表示', en: 'Show results' },
-  showNone: { ja: '該当なし・ヒントを見る', en: 'No matches: see what to loosen' },
+  showNone: { ja: '該当なし（条件を見直す）', en: 'No matches: see what to loosen' },
   checkRange: { ja: '「{{name}}」の範囲を確認してください', en: 'Check the range of “{{name}}”' },
   fixRange: { ja: '条件を直す', en: 'Change it' },
   byPrefecture: { ja: '都道府県から選ぶ', en: 'Choose prefectures' },
@@ -71,7 +76,7 @@ export const searchTexts = defineTexts({
     hasPlaces: { ja: '空きあり', en: 'Places left' },
     noDayBeforePickup: { ja: '前日受付なし', en: 'No day-before pickup' },
     canFinish: { ja: '完走できる', en: 'Can I finish?' },
-    myPace: { ja: '自分のペース', en: 'At my pace' },
+    myPace: { ja: 'マイペースに合う', en: 'At my pace' },
     days: { ja: '曜日', en: 'Days' },
     timeOfDay: { ja: '時間帯', en: 'Time of day' },
     level: { ja: 'レベル', en: 'Level' },
@@ -90,10 +95,10 @@ export const searchTexts = defineTexts({
       en: 'The bib comes by post or on race day',
     },
     canFinish: {
-      ja: '自分のペースで関門と制限時間に間に合う種目',
+      ja: 'マイペースで関門と制限時間に間に合う種目',
       en: 'Inside every gate and the time limit at my pace',
     },
-    myPace: { ja: '設定ペースが自分に合うイベント', en: 'Groups whose pace range includes mine' },
+    myPace: { ja: 'マイペースがペースの範囲に入るイベント', en: 'Groups whose pace range includes mine' },
     timeOfDay: {
       ja: '朝は{{daytime}}より前、夜は{{evening}}以降の開始',
       en: 'Morning starts before {{daytime}}, evening from {{evening}}',
@@ -160,7 +165,7 @@ export const searchTexts = defineTexts({
   holidayMark: { ja: '・祝', en: '•' },
 
   pace: {
-    title: { ja: '自分のペース', en: 'My pace' },
+    title: { ja: 'マイペース', en: 'My pace' },
     perKm: { ja: '1kmあたりのペース', en: 'Pace per km' },
     hint: {
       ja: 'この端末に保存され、大会・イベント・コースで共通に使われます。',

@@ -27,7 +27,7 @@ export const vocabularyTexts = defineTexts({
   },
   distanceBand: {
     under_10k: { ja: '10km未満', en: 'Under 10 km' },
-    '10k': { ja: '10km〜', en: '10K' },
+    '10k': { ja: '10km台', en: '10K' },
     half: { ja: 'ハーフ', en: 'Half' },
     '30k': { ja: '30km前後', en: '30K' },
     full: { ja: 'フル', en: 'Marathon' },

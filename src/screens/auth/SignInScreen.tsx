@@ -1,11 +1,20 @@
 import { useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, IconDisc, PillButton } from '@/components/common';
+import {
+  AppText,
+  Column,
+  Cover,
+  Grow,
+  IconDisc,
+  Inline,
+  NoticeBanner,
+  PillButton,
+} from '@/components/common';
 import { useTexts } from '@/i18n';
 import { useSession } from '@/stores/session';
 import { leaveSignIn, signInAtPortal, useSignIn } from '@/stores/signIn';
-import { GUTTER, SPACE, themedStyles } from '@/theme';
+import { GUTTER, SPACE } from '@/theme';
 
 const BENEFITS = [
   ['enter', 'flag'],
@@ -15,7 +24,6 @@ const BENEFITS = [
 
 export function SignInScreen() {
   const { t } = useTexts();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const lapsed = useSession(({ member, isExpired }) => (isExpired ? member : null));
   const { isFinishing, hasFailed } = useSignIn();
@@ -24,32 +32,30 @@ export function SignInScreen() {
 
   return (
     <ScrollView contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + GUTTER }]}>
-      <View style={styles.group}>
-        <AppText variant="title" role="heading">
-          {t(lapsed ? 'auth.expiredHeadline' : 'auth.headline')}
-        </AppText>
+      <Column gap="lg">
+        <Cover motif="road" seed="start" shape="hero">
+          <AppText variant="subtitle" color="onInk" role="heading">
+            {t(lapsed ? 'auth.expiredHeadline' : 'auth.headline')}
+          </AppText>
+        </Cover>
         <AppText color="textSecond">
           {lapsed ? t('auth.expiredLead', { email: lapsed.email }) : t('auth.lead')}
         </AppText>
-      </View>
+      </Column>
 
-      <View style={styles.benefits}>
+      <Column style={styles.benefits}>
         {BENEFITS.map(([benefit, icon]) => (
-          <View key={benefit} style={styles.benefit}>
+          <Inline key={benefit} gap="lg">
             <IconDisc name={icon} />
-            <AppText variant="bodyBold" style={styles.benefitText}>
-              {t(`auth.benefits.${benefit}`)}
-            </AppText>
-          </View>
+            <Grow>
+              <AppText variant="bodyBold">{t(`auth.benefits.${benefit}`)}</AppText>
+            </Grow>
+          </Inline>
         ))}
-      </View>
+      </Column>
 
-      <View style={styles.group}>
-        {hasFailed && (
-          <AppText variant="small" color="error" role="alert">
-            {t('auth.failed')}
-          </AppText>
-        )}
+      <Column>
+        {hasFailed && <NoticeBanner tone="error" message={t('auth.failed')} />}
         <PillButton
           size="large"
           label={t('auth.signIn')}
@@ -63,15 +69,12 @@ export function SignInScreen() {
           disabled={isFinishing}
           onPress={() => signInAtPortal('create')}
         />
-      </View>
+      </Column>
     </ScrollView>
   );
 }
 
-const useStyles = themedStyles(() => ({
-  page: { flexGrow: 1, padding: GUTTER, gap: SPACE.section },
-  group: { gap: SPACE.md },
-  benefits: { flexGrow: 1, gap: SPACE.xl },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  benefitText: { flex: 1 },
-}));
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: GUTTER, paddingTop: SPACE.md, gap: SPACE.xxl },
+  benefits: { flexGrow: 1 },
+});

@@ -3,7 +3,7 @@ import { AppText, Column, ScreenFrame } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { FeaturedCard } from '@/components/course/FeaturedCard';
 import { AreaChips, ThemeTiles } from '@/components/course/FeaturedChoices';
-import { NoCourses } from '@/components/course/NoCourses';
+import { SearchInstead } from '@/components/search/SearchInstead';
 import { useFeaturedCourses } from '@/hooks/useCourses';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
@@ -40,7 +40,7 @@ export function FeaturedScreen() {
         items={shown}
         renderItem={(course) => <FeaturedCard course={course} />}
         header={header}
-        empty={<NoCourses icon="ribbon-outline" title={t('course.featured.none')} />}
+        empty={<SearchInstead kind="courses" icon="ribbon-outline" title={t('course.featured.none')} />}
       />
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
 import { AppText, Column, IconButton, ScreenFrame } from '@/components/common';
 import { CourseRow } from '@/components/course/CourseRow';
-import { NoCourses } from '@/components/course/NoCourses';
+import { SearchInstead } from '@/components/search/SearchInstead';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
@@ -13,8 +13,9 @@ export function SavedCoursesScreen() {
   return (
     <ScreenFrame>
       {saved.length === 0 ? (
-        <NoCourses
-          icon="bookmark-outline"
+        <SearchInstead
+          kind="courses"
+          icon="heart-outline"
           title={t('course.saved.none')}
           message={t('course.saved.noneAdvice')}
         />

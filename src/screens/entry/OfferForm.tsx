@@ -57,9 +57,10 @@ export function OfferForm({ offer }: { offer: EntryOffer }) {
     return !firstProblem;
   }
 
-  function save() {
-    prepareDraft(offer, form.request);
-    if (check()) toasts.confirm(t('entry.draft.ready'));
+  async function save() {
+    const isComplete = check();
+    if (!(await prepareDraft(offer, form.request))) toasts.fail(t('common.notSaved'));
+    else if (isComplete) toasts.confirm(t('entry.draft.ready'));
     else toasts.fail(t('entry.draft.savedWithProblems'));
   }
 

@@ -1,30 +1,29 @@
-import { Column, EmptyNote, QueryView, ScreenFrame, TitledSection } from '@/components/common';
+import { Column, QueryView, ScreenFrame, TitledSection } from '@/components/common';
 import { EntryRow } from '@/components/entry/EntryRow';
+import { SearchInstead } from '@/components/search/SearchInstead';
 import { RowsSkeleton } from '@/components/skeleton/Skeletons';
 import { useClock } from '@/hooks/useClock';
 import { useEntries } from '@/hooks/useEntries';
 import { useTexts } from '@/i18n';
-import { openScreen } from '@/services/navigation';
-import type { ScreenProps } from '@/types/navigation';
 import { comingEntries, endedEntries } from '@/utils/entryTarget';
 
-export function UpcomingScreen(_props: ScreenProps<'Upcoming'>) {
+export function UpcomingScreen() {
   const { t } = useTexts();
   const query = useEntries();
   const coming = useClock((now) => comingEntries(query.data ?? [], now));
   const ended = useClock((now) => endedEntries(query.data ?? [], now));
 
   const none = (
-    <EmptyNote
+    <SearchInstead
+      kind="races"
       icon="flag"
       title={t(ended.length > 0 ? 'entry.noneComing' : 'entry.none')}
       message={t('entry.noneLead')}
-      action={{ label: t('entry.searchRaces'), onPress: () => openScreen('Search', { kind: 'races' }) }}
     />
   );
   return (
     <ScreenFrame onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<RowsSkeleton />} empty={none}>
+      <QueryView query={query} skeleton={<RowsSkeleton />}>
         {() => (
           <>
             {coming.length === 0 ? (

@@ -1,14 +1,13 @@
 import type { EventInDetail } from '@domain/schemas/details';
 import { AppText, QueryView, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
 import { CourseRow } from '@/components/course/CourseRow';
+import { CalendarAndShare } from '@/components/detail/ListingActions';
 import { RelatedEvents } from '@/components/detail/RelatedEvents';
 import { ApplyBar } from '@/components/entry/ApplyBar';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
 import { EventFacts } from '@/components/event/EventFacts';
 import { EventFigures, EventHero } from '@/components/event/EventHero';
-import { ClipButton } from '@/components/my/ClipButton';
-import { RaceRow } from '@/components/race/RaceRow';
-import { ShareAndCalendar } from '@/components/race/ShareAndCalendar';
+import { ClippableRaceRow } from '@/components/race/ClippableRaces';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
 import { useListingDetail } from '@/hooks/useListingDetail';
 import { useTexts } from '@/i18n';
@@ -40,7 +39,7 @@ function EventSections({ event }: { event: EventInDetail }) {
       <EventFigures event={event} />
       {!!event.description && <AppText selectable>{event.description}</AppText>}
       <EventFacts event={event} />
-      <ShareAndCalendar screen="Event" id={event.id} title={format.title(event)} />
+      <CalendarAndShare screen="Event" id={event.id} title={format.title(event)} />
       {course && (
         <TitledSection title={t('event.course')} icon="trail-sign" tone="success">
           <CourseRow course={course} onPress={() => openScreen('Course', { id: course.id })} />
@@ -48,11 +47,7 @@ function EventSections({ event }: { event: EventInDetail }) {
       )}
       {race && (
         <TitledSection title={t('event.race')} icon="flag">
-          <RaceRow
-            race={race}
-            onPress={() => openScreen('Race', { id: race.id })}
-            trailing={<ClipButton race={race} />}
-          />
+          <ClippableRaceRow race={race} />
         </TitledSection>
       )}
       <RelatedEvents title={t('event.otherDates')} events={event.otherDates} />

@@ -1,35 +1,34 @@
-import { useEffect, useState } from 'react';
 import type { ArticlePage } from '@domain/schemas/feed';
 import { MAX_KEYWORD_LENGTH } from '@domain/searchLimits';
 import { ArticleRow } from '@/components/article/ArticleRow';
 import { ChipRow, ChoiceChip, EmptyNote, NoticeBanner, ScreenFrame, SearchField } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
-import { SECTION_LOOKS } from '@/components/home/sections';
+import { HomeRegions } from '@/components/home/HomeRegions';
+import { EmptySection } from '@/components/home/SectionLists';
+import { useCachedFeed } from '@/hooks/useFeed';
 import { useFeedList } from '@/hooks/useFeedList';
+import { useTypedKeyword } from '@/hooks/useSearch';
 import { useTexts } from '@/i18n';
+import { useHomeArea } from '@/stores/homeArea';
 import type { ScreenProps } from '@/types/navigation';
-
-const TYPING_PAUSE_MS = 250;
+import { arrangedFor, withinArea } from '@/utils/feedSections';
 
 export function ArticlesScreen({ navigation, route }: ScreenProps<'Articles'>) {
   const { t } = useTexts();
   const { q = '', tag } = route.params ?? {};
-  const [typed, setTyped] = useState<string>();
-  useEffect(() => {
-    if (typed === undefined) return;
-    const timer = setTimeout(() => {
-      navigation.setParams({ q: typed.trim() });
-      setTyped(undefined);
-    }, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [navigation, typed]);
+  const keyword = useTypedKeyword(q, (typed) => navigation.setParams({ q: typed }));
+  const area = useHomeArea();
+  const onHome = useCachedFeed().data?.articles ?? [];
 
   const isFiltered = !!q || !!tag;
   const { query, items, firstPage } = useFeedList<ArticlePage>(
     '/articles',
     { q: q.slice(0, MAX_KEYWORD_LENGTH), tag },
-    isFiltered ? undefined : ({ articles }) => articles,
+    isFiltered ? undefined : (feed) => feed.articles,
   );
+  // The feed has brought those of the home regions, which may lie many pages down.
+  const leading = area.prefectureCodes.length > 0 ? arrangedFor(onHome, area) : [];
+  const articles = isFiltered ? items : [...leading, ...withinArea(items, area)];
   const offered = firstPage?.tags ?? [];
   const tags = tag && !offered.includes(tag) ? [tag, ...offered] : offered;
 
@@ -38,8 +37,8 @@ export function ArticlesScreen({ navigation, route }: ScreenProps<'Articles'>) {
       <SearchField
         label={t('home.article.search')}
         placeholder={t('home.article.searchHint')}
-        text={typed ?? q}
-        onChangeText={setTyped}
+        text={keyword.text}
+        onChangeText={keyword.type}
       />
       {tags.length > 0 && (
         <ChipRow>
@@ -60,22 +59,24 @@ export function ArticlesScreen({ navigation, route }: ScreenProps<'Articles'>) {
       icon="search"
       title={t('home.article.noMatches')}
       action={{
-        label: t('home.article.clearFilters'),
+        label: t('search.clearFilters'),
         onPress: () => navigation.setParams({ q: undefined, tag: undefined }),
       }}
     />
   ) : (
-    <EmptyNote {...SECTION_LOOKS.articles} title={t('home.nothing.articles')} />
+    <EmptySection section="articles" />
   );
   return (
     <ScreenFrame scrolls={false} top={filters}>
       <PagedList
         key={`${tag} ${q}`}
         query={query}
-        items={items}
+        items={articles}
         renderItem={(article) => <ArticleRow article={article} />}
         header={
-          firstPage?.approximate && <NoticeBanner tone="neutral" message={t('home.article.approximate')} />
+          isFiltered
+            ? firstPage?.approximate && <NoticeBanner message={t('home.article.approximate')} />
+            : area.prefectureCodes.length > 0 && <HomeRegions />
         }
         empty={empty}
       />

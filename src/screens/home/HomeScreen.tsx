@@ -4,12 +4,11 @@ import { Masthead } from '@/components/home/Masthead';
 import { RailsSkeleton } from '@/components/skeleton/Skeletons';
 import { useFeed } from '@/hooks/useFeed';
 import { refreshRoutes } from '@/services/apiQueries';
-import type { ScreenProps } from '@/types/navigation';
 
 /** The hero card is drawn from the member's entries and clips. */
 const refreshHome = () => refreshRoutes('/feed', '/me/entries', '/me/clips');
 
-export function HomeScreen(_props: ScreenProps<'Home'>) {
+export function HomeScreen() {
   const query = useFeed();
   return (
     <ScreenFrame

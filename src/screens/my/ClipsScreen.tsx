@@ -1,9 +1,9 @@
-import { EmptyNote, NoticeBanner, ScreenFrame } from '@/components/common';
+import { NoticeBanner, ScreenFrame } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { ClipRow } from '@/components/my/ClipRow';
+import { SearchInstead } from '@/components/search/SearchInstead';
 import { useClips } from '@/hooks/useClips';
 import { useTexts } from '@/i18n';
-import { openScreen } from '@/services/navigation';
 import { sendPendingClips, useClipSending } from '@/stores/clips';
 
 export function ClipsScreen() {
@@ -28,11 +28,11 @@ export function ClipsScreen() {
           )
         }
         empty={
-          <EmptyNote
+          <SearchInstead
+            kind="races"
             icon="bookmark"
             title={t('my.clips.empty')}
             message={t('my.clips.emptyHint')}
-            action={{ label: t('my.searchRaces'), onPress: () => openScreen('Search', { kind: 'races' }) }}
           />
         }
       />

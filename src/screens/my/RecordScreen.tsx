@@ -25,7 +25,7 @@ function RecordDetail({ record }: { record: RaceRecord }) {
   const finishSec = finished ? (netTimeSec ?? grossTimeSec) : null;
   const withoutTime = t(finished ? 'my.records.finished' : 'my.records.unfinished');
   const figures = [
-    { label: record.distanceLabel ?? t('my.records.distance'), value: format.km(distanceKm) },
+    { label: record.distanceLabel ?? t('common.fact.distance'), value: format.km(distanceKm) },
     netTimeSec && grossTimeSec && { label: t('my.records.gross'), value: format.stopwatch(grossTimeSec) },
     finishSec && { label: t('my.records.pace'), value: format.pace(finishSec / distanceKm) },
   ].filter((figure) => !!figure);

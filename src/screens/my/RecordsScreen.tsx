@@ -1,9 +1,9 @@
-import { EmptyNote, ScreenFrame } from '@/components/common';
+import { ScreenFrame } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { RecordRow } from '@/components/my/RecordRow';
+import { SearchInstead } from '@/components/search/SearchInstead';
 import { useRecords } from '@/hooks/useMyPages';
 import { useTexts } from '@/i18n';
-import { openScreen } from '@/services/navigation';
 
 export function RecordsScreen() {
   const { t } = useTexts();
@@ -15,11 +15,11 @@ export function RecordsScreen() {
         items={items}
         renderItem={(record) => <RecordRow record={record} />}
         empty={
-          <EmptyNote
+          <SearchInstead
+            kind="races"
             icon="stopwatch"
             title={t('my.records.empty')}
             message={t('my.records.emptyHint')}
-            action={{ label: t('my.searchRaces'), onPress: () => openScreen('Search', { kind: 'races' }) }}
           />
         }
       />

@@ -2,23 +2,22 @@ import { raceBarrier } from '@domain/entryBarrier';
 import type { RaceInDetail } from '@domain/schemas/details';
 import { ArticleRow } from '@/components/article/ArticleRow';
 import { AppText, QueryView, Rail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
+import { CalendarAndShare } from '@/components/detail/ListingActions';
 import { RelatedEvents } from '@/components/detail/RelatedEvents';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
 import { EnterBar } from '@/components/entry/EnterBar';
 import { ClipButton } from '@/components/my/ClipButton';
+import { ClippableRaceCard } from '@/components/race/ClippableRaces';
 import { DistanceCard } from '@/components/race/DistanceCard';
 import { FinishCheck } from '@/components/race/FinishCheck';
 import { RaceFacts } from '@/components/race/RaceFacts';
 import { RaceFigures, RaceHero } from '@/components/race/RaceHero';
-import { RaceRailCard } from '@/components/race/RaceRailCard';
-import { ShareAndCalendar } from '@/components/race/ShareAndCalendar';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
 import { useClock } from '@/hooks/useClock';
 import { useRunnerProfile } from '@/hooks/useEntryForm';
 import { useListingDetail } from '@/hooks/useListingDetail';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { openScreen } from '@/services/navigation';
 import type { ScreenProps } from '@/types/navigation';
 import { raceOffer } from '@/utils/entryOffer';
 
@@ -54,11 +53,7 @@ function RaceSections({ race }: { race: RaceInDetail }) {
         <TitledSection title={t('race.alternatives')} icon="swap-horizontal" tone="success">
           <Rail>
             {race.alternatives.map((other) => (
-              <RaceRailCard
-                key={other.id}
-                race={other}
-                onPress={() => openScreen('Race', { id: other.id })}
-              />
+              <ClippableRaceCard key={other.id} race={other} />
             ))}
           </Rail>
         </TitledSection>
@@ -76,7 +71,7 @@ function RaceSections({ race }: { race: RaceInDetail }) {
       </TitledSection>
       <FinishCheck race={race} />
       <RaceFacts race={race} />
-      <ShareAndCalendar screen="Race" id={race.id} title={format.name(race)} />
+      <CalendarAndShare screen="Race" id={race.id} title={format.name(race)} />
       <RelatedEvents title={t('race.events')} events={race.events} />
       {race.articles.length > 0 && (
         <TitledSection title={t('race.articles')} icon="newspaper" tone="neutral">

@@ -1,16 +1,8 @@
 import type { Team } from '@domain/schemas/team';
 import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Column,
-  Inline,
-  QueryView,
-  SampleNotice,
-  ScreenFrame,
-  TitledSection,
-} from '@/components/common';
+import { AppText, Column, QueryView, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
 import { FactTable } from '@/components/detail/FactTable';
-import { ShareButton } from '@/components/race/ShareAndCalendar';
+import { ListingActions } from '@/components/detail/ListingActions';
 import { JoinBar } from '@/components/team/JoinBar';
 import { TeamEmblem } from '@/components/team/TeamEmblem';
 import { useListingDetail } from '@/hooks/useListingDetail';
@@ -66,9 +58,7 @@ function TeamSections({ team }: { team: Team }) {
           <AppText selectable>{team.intro}</AppText>
         </TitledSection>
       )}
-      <Inline>
-        <ShareButton screen="Team" id={team.id} title={name} />
-      </Inline>
+      <ListingActions screen="Team" id={team.id} title={name} />
       {team.isSample && <SampleNotice />}
     </>
   );
