@@ -7,8 +7,8 @@ import { forGuests } from '@backend/http/routes';
 import { ENROLLED_PASSWORD } from '@backend/portal/accounts/accounts';
 import { recordPayment } from '@backend/services/entries/payments';
 import type { Site } from '@backend/services/site';
-import { idSchema, instantSchema } from '@domain/schemas/common';
-import { isoInstant } from '@domain/time';
+import { dateSchema, idSchema, instantSchema } from '@domain/schemas/common';
+import { isoInstant, startOfTokyoDay } from '@domain/time';
 import { faultSchema, type Faults } from './faults';
 import { loadFixtures } from './fixtures/loadFixtures';
 import { importControl } from './importControl';
@@ -20,6 +20,16 @@ interface ControlOptions {
   faults: Faults;
   empty(): Promise<void>;
 }
+
+/** An instant with its zone, epoch milliseconds, or a date, which stands for its start in Tokyo. */
+const momentSchema = z
+  .union([
+    instantSchema,
+    z.iso.datetime({ offset: true, precision: -1 }),
+    z.int().min(0).max(Date.UTC(9999, 0)),
+    dateSchema.transform(startOfTokyoDay),
+  ])
+  .transform(isoInstant);
 
 const MAX_CONTROL_BYTES = 256 * 1024 * 1024;
 
@@ -36,7 +46,7 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
     );
   }
 
-  const resetSchema = z.object({ fixtures: z.boolean().default(true), now: instantSchema.optional() });
+  const resetSchema = z.object({ fixtures: z.boolean().default(true), now: momentSchema.optional() });
   control('reset', resetSchema, async ({ fixtures, now }) => {
     faults.clear();
     clock.set(now ?? Date.now());
@@ -45,7 +55,7 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
     return time();
   });
 
-  control('clock', z.object({ now: instantSchema.or(z.int()) }), ({ now }) => {
+  control('clock', z.object({ now: momentSchema }), ({ now }) => {
     clock.set(now);
     return time();
   });
@@ -61,7 +71,7 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
     }
   });
 
-  control('pay', z.object({ entryId: idSchema, paidAt: instantSchema.optional() }), (report) =>
+  control('pay', z.object({ entryId: idSchema, paidAt: momentSchema.optional() }), (report) =>
     recordPayment(site, report),
   );
 

@@ -105,6 +105,11 @@ test('pay reports a payment by when it was made', async () => {
   expect(await entriesOf(member)).toMatchObject([{ status: 'paid', hasPass: true }]);
 });
 
+test.each(['2026-06-01', '2026-06-01T00:00+09:00', '2026-05-31T15:00:00Z', Date.UTC(2026, 4, 31, 15)])(
+  'the clock is set by %s',
+  async (now) => expect((await control('clock', { now })).body.now).toMatch(/^2026-05-31T15:00/),
+);
+
 test('listings adds rows as they are', async () => {
   await control('listings', { teams: [{ id: 'team-added', name: '走友会', prefectureCode: 2 }] });
   expect(await idsAt('/teams?prefecture=2')).toEqual(['team-added']);

@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
+import { freePort } from '@backend/core/network';
 import { readSettings } from '@backend/core/settings';
 import { buildServer } from '@backend/server';
 import { openSite } from '@backend/services/site';
@@ -10,21 +9,12 @@ import { loadFixtures } from './fixtures/loadFixtures';
 import { rememberNewSite } from './newSite';
 import { createSettableClock } from './settableClock';
 
-const LOOPBACK = '127.0.0.1';
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, LOOPBACK);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
-
 /** The real routes on an in-memory database, with fixtures and controls. Port 0 takes a free one. */
 export async function startStandin(options: { port: number; webRoot?: string }) {
   // Sign-in is bound to the site's address, so the port is settled before the site opens.
   const port = options.port || (await freePort());
-  const settings = readSettings({ PORT: String(port), LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent' });
+  const { LOG_LEVEL = 'silent', PORTAL_SECRET } = process.env;
+  const settings = readSettings({ PORT: String(port), LOG_LEVEL, PORTAL_SECRET });
   const clock = createSettableClock();
   const site = await openSite({ ...settings, isDemo: true, dataDir: null }, clock);
   const faults = createFaults();
@@ -36,7 +26,7 @@ export async function startStandin(options: { port: number; webRoot?: string }) 
   const empty = await rememberNewSite(site);
   await server.register(controlRoutes, { prefix: '/__control', site, clock, faults, empty });
   await loadFixtures(site);
-  await server.listen({ port, host: LOOPBACK });
+  await server.listen({ port, host: settings.host });
 
   return {
     url: settings.publicUrl,
