@@ -1,4 +1,5 @@
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgDatabase, PgQueryResultHKT, PgTable } from 'drizzle-orm/pg-core';
 import { packageFile } from '../core/packageFiles';
 
 type Rows<Row> = { rows: Row[] };
@@ -29,4 +30,16 @@ const ROWS_PER_STATEMENT = 500;
 /** Splits rows so that no statement passes PostgreSQL's limit on parameters. */
 export function* inChunks<Row>(rows: readonly Row[], size = ROWS_PER_STATEMENT): Generator<Row[]> {
   for (let start = 0; start < rows.length; start += size) yield rows.slice(start, start + size);
+}
+
+/** One parameter, however many values there are. */
+export const isAmong = (column: PgColumn, values: readonly unknown[]): SQL =>
+  sql`${column} = any(${sql.param(values)}::text[])`;
+
+export type TableWithId = PgTable & { id: PgColumn };
+
+export async function existingIds(db: Database, table: TableWithId, ids: string[]): Promise<Set<unknown>> {
+  if (ids.length === 0) return new Set();
+  const found = await db.select({ id: table.id }).from(table).where(isAmong(table.id, ids));
+  return new Set(found.map(({ id }) => id));
 }

@@ -2,7 +2,14 @@ import { lockCatalogue } from '../db/catalogueChanges';
 import { lendingConnection } from '../services/catalogue/lentConnection';
 import type { Site } from '../services/site';
 import { FileFault } from './faults';
-import type { ImportPlan, ParsedRow, PlanContext, SheetKind, SheetRow } from './kinds/sheetKind';
+import type {
+  ImportPlan,
+  ParsedRow,
+  PlanContext,
+  PlannedChange,
+  SheetKind,
+  SheetRow,
+} from './kinds/sheetKind';
 import { MAX_ERRORS } from './limits';
 import type { ImportOptions } from './options';
 import { parseRow } from './parseRow';
@@ -38,7 +45,7 @@ export type Outcome = Pick<ImportPlan, 'changes' | 'faults'> & { isRefused: bool
 export async function applyPlan(
   site: Site,
   makePlan: (context: PlanContext) => Promise<ImportPlan>,
-  { dryRun, skipInvalid, onProgress }: ImportOptions = {},
+  { dryRun, skipInvalid, onProgress, beforeCommit }: ImportOptions = {},
 ): Promise<Outcome> {
   const isRefused = ({ faults }: ImportPlan) => faults.length > 0 && !skipInvalid;
   const isWritten = (plan: ImportPlan) => !dryRun && !isRefused(plan);
@@ -51,7 +58,10 @@ export async function applyPlan(
         await planned.write((done, total) => onProgress?.({ stage: 'saving', done, total }));
       return planned;
     });
-    if (isWritten(made)) await made.announce?.();
+    if (isWritten(made)) {
+      await beforeCommit?.({ ...site, db: tx }, made.changes);
+      await made.announce?.();
+    }
     return made;
   });
   if (isWritten(plan)) await site.catalogue.refresh();
@@ -60,6 +70,12 @@ export async function applyPlan(
     faults: plan.faults.sort((a, b) => a.row - b.row),
     isRefused: isRefused(plan),
   };
+}
+
+export function countChanges(changes: PlannedChange[]) {
+  const count = (counted: PlannedChange['action']) =>
+    changes.filter(({ action }) => action === counted).length;
+  return { created: count('create'), updated: count('update'), unchanged: count('none') };
 }
 
 export function reportOf(
@@ -74,11 +90,8 @@ export function reportOf(
   }));
   if (isRefused) return refusedReport(errors);
   const made = changes.flatMap(({ action, ...change }) => (action === 'none' ? [] : { ...change, action }));
-  const created = made.filter(({ action }) => action === 'create').length;
   return {
-    created,
-    updated: made.length - created,
-    unchanged: changes.length - made.length,
+    ...countChanges(changes),
     isRefused,
     errors,
     unusedColumns: [],

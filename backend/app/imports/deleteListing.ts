@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { orNotFound, Refusal } from '../core/refusal';
 import { lockCatalogue, markChanged } from '../db/catalogueChanges';
 import type { Database } from '../db/database';
+import type { Runtime } from '../db/runtime';
 import { articles, courses, events, raceDistances, races, teams } from '../db/tables/catalogue';
 import { raceRecords } from '../db/tables/member';
 import { deleteBadgeDefinition } from '../services/badges/definitions';
@@ -28,15 +29,25 @@ async function isInUse(tx: Database, kind: ListingKindName, id: string, now: num
   return held.size > 0 || (await tx.$count(raceRecords, eq(raceRecords.raceId, id))) > 0;
 }
 
-export async function deleteListing(site: Site, kind: ListingKindName, id: string): Promise<void> {
+async function remove(tx: Database, kind: ListingKindName, id: string): Promise<void> {
+  if (kind === 'badges') return deleteBadgeDefinition(tx, id);
+  const catalogueKind = kind === 'picks' ? 'articles' : kind;
+  await tx.delete(TABLES[catalogueKind]).where(eq(TABLES[catalogueKind].id, id));
+  await markChanged(tx, catalogueKind, [id]);
+}
+
+export async function deleteListing(
+  site: Site,
+  kind: ListingKindName,
+  id: string,
+  beforeCommit?: (inTransaction: Runtime) => Promise<void>,
+): Promise<void> {
   await site.db.transaction(async (tx) => {
     await lockCatalogue(tx);
     orNotFound((await listingOf(kind).store.load(tx, [id]))[0]);
-    if (kind === 'badges') return deleteBadgeDefinition(tx, id);
     if (await isInUse(tx, kind, id, site.clock.now())) throw inUse();
-    const catalogueKind = kind === 'picks' ? 'articles' : kind;
-    await tx.delete(TABLES[catalogueKind]).where(eq(TABLES[catalogueKind].id, id));
-    await markChanged(tx, catalogueKind, [id]);
+    await remove(tx, kind, id);
+    await beforeCommit?.({ ...site, db: tx });
   });
   await site.catalogue.refresh();
 }

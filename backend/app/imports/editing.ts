@@ -1,14 +1,12 @@
 // What the back office's forms and lists call. A form is a sheet of one listing, and passes the same checks.
-import type { Language } from '@domain/vocabulary';
 import type { Site } from '../services/site';
 import { applyPlan, parseRows, reportOf } from './applyRows';
 import { meansUnknown, withoutSpaces } from './cells/cellType';
 import type { Cells } from './kinds/column';
 import { listingOf, type ListingKindName } from './kinds/kinds';
 import { freshId } from './listings/overlay';
+import type { ImportOptions } from './options';
 import type { ImportError } from './report';
-
-export { deleteListing } from './deleteListing';
 
 /** A row a distance for a race, else one row. */
 export const listingCells = async (site: Site, kind: ListingKindName, id: string): Promise<Cells[] | null> =>
@@ -21,7 +19,7 @@ export async function saveCells(
   site: Site,
   kind: ListingKindName,
   rows: Cells[],
-  { language, isNew }: { language: Language; isNew?: boolean },
+  { language, isNew, beforeCommit }: ImportOptions & { isNew?: boolean },
 ): Promise<{ id: string | null; errors: ImportError[] }> {
   const listing = listingOf(kind);
   // With an id on every row, a form never changes a namesake and its rows stay one listing.
@@ -31,13 +29,17 @@ export async function saveCells(
     listing,
     rows.map((cells, index) => ({ number: index + 1, cells: { ...cells, id } })),
   );
-  const outcome = await applyPlan(site, async (context) => {
-    const plan = await listing.plan(parsed, context);
-    if (isNew && plan.changes.some(({ action }) => action !== 'create')) {
-      plan.faults.push({ row: 1, key: 'id', messages: ID_IN_USE });
-    }
-    return plan;
-  });
+  const outcome = await applyPlan(
+    site,
+    async (context) => {
+      const plan = await listing.plan(parsed, context);
+      if (isNew && plan.changes.some(({ action }) => action !== 'create')) {
+        plan.faults.push({ row: 1, key: 'id', messages: ID_IN_USE });
+      }
+      return plan;
+    },
+    { beforeCommit },
+  );
   return { id: outcome.isRefused ? null : id, errors: reportOf(outcome, (key) => key, { language }).errors };
 }
 

@@ -1,4 +1,6 @@
 import type { Language } from '@domain/vocabulary';
+import type { Runtime } from '../db/runtime';
+import type { PlannedChange } from './kinds/sheetKind';
 import type { Progress } from './report';
 
 export interface ImportOptions {
@@ -10,4 +12,6 @@ export interface ImportOptions {
   /** Of the report's messages. English unless told. */
   language?: Language;
   onProgress?(progress: Progress): void;
+  /** Runs in the transaction that writes the changes, and not for a dry run or a refused file. */
+  beforeCommit?(inTransaction: Runtime, changes: PlannedChange[]): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import type { Bilingual } from '@domain/vocabulary';
-import { CellFault, meansUnknown, unreadable } from './cells/cellType';
+import { CellFault, meansUnknown, unreadable, withoutSpaces } from './cells/cellType';
 import { blankOf, type Column, type Values } from './kinds/column';
 import type { ParsedRow, SheetRow } from './kinds/sheetKind';
 
@@ -15,7 +15,8 @@ function parseCell(column: Column, text: string): unknown {
   }
   if (FORMULA_ERROR.test(text))
     unreadable('数式のエラーが残っています', "This is a formula's error, not a value");
-  return meansUnknown(text) ? blankOf(column) : column.cell.parse(text);
+  const isBlank = meansUnknown(text) || column.cell.blankSpellings?.test(withoutSpaces(text));
+  return isBlank ? blankOf(column) : column.cell.parse(text);
 }
 
 function quoting(text: string, { ja, en }: Bilingual): Bilingual {

@@ -30,13 +30,13 @@ export interface ImportReport {
 
 export const MAX_LISTED_CHANGES = 200;
 
-export const refusedReport = (errors: ImportError[], unusedColumns: string[] = []): ImportReport => ({
+export const refusedReport = (errors: ImportError[]): ImportReport => ({
   created: 0,
   updated: 0,
   unchanged: 0,
   isRefused: true,
   errors,
-  unusedColumns,
+  unusedColumns: [],
   changes: [],
 });
 

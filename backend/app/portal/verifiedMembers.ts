@@ -1,5 +1,5 @@
-import { and, sql } from 'drizzle-orm';
-import type { Database } from '../db/database';
+import { and } from 'drizzle-orm';
+import { isAmong, type Database } from '../db/database';
 import { users } from '../db/tables/accounts';
 
 /** Member ids by address. An address proves nothing until it is verified, so the others are left out. */
@@ -10,7 +10,7 @@ export async function verifiedMemberIds(
   const members = await db
     .select({ id: users.id, email: users.email })
     .from(users)
-    .where(and(users.emailVerified.getSQL(), sql`${users.email} = any(${sql.param(emails)}::text[])`));
+    .where(and(users.emailVerified.getSQL(), isAmong(users.email, emails)));
   return new Map(members.map(({ id, email }) => [email, id]));
 }
 

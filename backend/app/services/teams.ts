@@ -1,5 +1,4 @@
 import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
-import type { TeamRequestStatus } from '@domain/activity';
 import type { TeamRequest } from '@domain/schemas/member';
 import { isoInstant } from '@domain/time';
 import { orNotFound, Refusal } from '../core/refusal';
@@ -42,14 +41,7 @@ export const teamRequestsOf = (db: Database, userId: string): Promise<TeamReques
     .where(eq(teamRequests.userId, userId))
     .orderBy(...NEWEST_FIRST);
 
-interface TeamRequestFilter {
-  status?: TeamRequestStatus;
-  teamId?: string;
-  limit: number;
-  offset: number;
-}
-
-export const listTeamRequests = (db: Database, { status, teamId, limit, offset }: TeamRequestFilter) =>
+export const waitingTeamRequests = (db: Database, { limit, offset }: { limit: number; offset: number }) =>
   db
     .select({
       ...getTableColumns(teamRequests),
@@ -60,9 +52,7 @@ export const listTeamRequests = (db: Database, { status, teamId, limit, offset }
     .from(teamRequests)
     .innerJoin(teams, eq(teams.id, teamRequests.teamId))
     .innerJoin(users, eq(users.id, teamRequests.userId))
-    .where(
-      and(status && eq(teamRequests.status, status), teamId ? eq(teamRequests.teamId, teamId) : undefined),
-    )
+    .where(eq(teamRequests.status, 'requested'))
     .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .offset(offset);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { deleteListing, findListings, saveCells } from '@backend/imports/editing';
+import { deleteListing } from '@backend/imports/deleteListing';
+import { findListings, saveCells } from '@backend/imports/editing';
 import { entering } from '../entries/support';
 import { aCourse, aTeam, publish } from '../listings';
 import { siteUnderTest } from '../testSite';

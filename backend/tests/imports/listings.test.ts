@@ -35,6 +35,14 @@ describe('events', () => {
       ...rows,
     );
 
+  test('have no cap where a cut-down municipal list gives 0', async () => {
+    await load(
+      'events',
+      sheet('イベントID,名称,開始日,住所都道府県,定員', 'walk,健康ウォーク,2026-06-01,千葉県,0'),
+    );
+    expect((await get('/events/walk')).capacity).toBeNull();
+  });
+
   test('come from municipal lists, whose numbers repeat between publishers', async () => {
     const first = await load(
       'events',

@@ -42,6 +42,16 @@ test('a result becomes a record and earns badges, a new definition included', as
   expect((await get('/me/records', member)).items).toMatchObject([{ finished: false, netTimeSec: 13_512 }]);
 });
 
+test("a timer's marks for a runner without a time are no time", async () => {
+  const member = await context.member();
+  expect(await load('results', results(`${member.email},spring,10,リタイア,DNF,--:--:--,`))).toMatchObject({
+    created: 1,
+  });
+  expect((await get('/me/records', member)).items).toMatchObject([
+    { finished: false, netTimeSec: null, grossTimeSec: null },
+  ]);
+});
+
 test.each([
   ['2 大会ID', ['a@example.com,autumn,10,○,,,']],
   ['2 会員メール', ['nobody,spring,10,○,,,']],

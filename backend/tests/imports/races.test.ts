@@ -211,6 +211,25 @@ describe('distances', () => {
     ]);
   });
 
+  test('with entries are not guessed at when name and length point to different rows', async () => {
+    await load('races', races(raceRow('swap', '一般,10,4000,,,,'), raceRow('swap', '親子,5,2000,,,,')));
+    const race = await get('/races/swap');
+    const { reread } = await entered(race, { answers: { tshirtSize: 'M', estimatedFinishMin: 60 } });
+    const swapped = (id: string) =>
+      sheet(
+        '大会ID,大会名,開催日,都道府県,種目,距離km,種目ID',
+        `swap,入替,2026-11-01,富山,一般,15,${id}`,
+        ',,,,親子,10,',
+      );
+
+    const { errors } = await load('races', swapped(''));
+    expect(errors).toMatchObject([
+      { column: '種目', message: expect.stringContaining(race.distances[0].id) },
+    ]);
+    expect(await load('races', swapped(race.distances[0].id))).toMatchObject({ updated: 1 });
+    expect((await reread()).listing).toMatchObject({ distanceLabel: '一般', distanceKm: 15 });
+  });
+
   test('are not oversold when a cut meets a rush', async () => {
     await load('races', races(raceRow('rush', ',42.195,1000,7:00,9:00,50,')));
     const race = await get('/races/rush');

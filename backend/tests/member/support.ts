@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { markChanged } from '@backend/db/catalogueChanges';
 import { users } from '@backend/db/tables/accounts';
 import { races } from '@backend/db/tables/catalogue';
+import { entering } from '../entries/support';
 import { aRace, publish } from '../listings';
 
 export const PORTAL_SECRET = 'a-secret-for-tests-only';
@@ -24,11 +25,7 @@ export async function changeRace({ site }, { id }, changes) {
 export const setVerified = ({ site }, { id }, emailVerified: boolean) =>
   site.db.update(users).set({ emailVerified }).where(eq(users.id, id));
 
-export async function enter({ api }, member, race) {
-  const answers = { tshirtSize: 'M', estimatedFinishMin: 270 };
-  const body = { raceId: race.id, distanceId: race.distances[0].id, answers, agreedToTerms: true };
-  return (await api('POST /entries', { as: member, body })).body;
-}
+export const enter = async (context, member, race) => (await entering(context).enter(member, race)).body;
 
 export function signedCall({ clock }, kind: string, content, overrides = {}) {
   const { secret = PORTAL_SECRET, id = randomUUID(), time = Math.floor(clock.now() / 1000) } = overrides;

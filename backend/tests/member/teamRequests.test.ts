@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { decideTeamRequest, listTeamRequests } from '@backend/services/teams';
+import { decideTeamRequest, waitingTeamRequests } from '@backend/services/teams';
 import { aTeam, publish } from '../listings';
 import { siteUnderTest } from '../testSite';
 
@@ -28,7 +28,7 @@ it('lets a declined member ask again, and holds an editor to a decision', async 
   await decideTeamRequest(db, (await ask()).body.id, 'declined');
   const { id } = (await ask()).body;
   expect(
-    await listTeamRequests(db, { teamId: team.id, status: 'requested', limit: 10, offset: 0 }),
+    (await waitingTeamRequests(db, { limit: 10, offset: 0 })).filter(({ teamId }) => teamId === team.id),
   ).toMatchObject([{ id, teamName: team.name, memberEmail: member.email }]);
 
   await decideTeamRequest(db, id, 'accepted');

@@ -1,24 +1,19 @@
 import { afterEach, describe, expect, test } from 'vitest';
+import { entering } from '../entries/support';
 import { aRace, aTeam, publish } from '../listings';
 import { newBrowser, signedInBrowser } from '../portal/browser';
 import { siteUnderTest, TEST_NOW } from '../testSite';
-import { editorAt, enter, errorAt, postTargets } from './editor';
+import { editorAt, errorAt, postTargets } from './editor';
 
 const context = siteUnderTest();
 const editor = editorAt(context);
+const { enter, entered, openRace } = entering(context);
 afterEach(() => context.clock.freeze(TEST_NOW));
 
-async function anEntry(member?) {
-  const race = aRace();
-  await publish(context, { races: [race] });
-  const { as, entry } = await enter(context, race, member);
-  return {
-    race,
-    as,
-    entry,
-    paymentPage: `/office/payments?reference=${entry.paymentReference}`,
-    now: async () => (await context.api(`GET /entries/${entry.id}`, { as })).body,
-  };
+async function anEntry() {
+  const race = await openRace();
+  const { as, entry, reread: now } = await entered(race);
+  return { race, as, entry, now, paymentPage: `/office/payments?reference=${entry.paymentReference}` };
 }
 
 describe('payments', () => {
@@ -59,6 +54,21 @@ describe('payments', () => {
   });
 });
 
+test('an editor who cancels a race sees how much has been paid for it', async () => {
+  const race = await openRace();
+  const entries = [await entered(race), await entered(race), await entered(race), await entered(race)];
+  for (const { entry } of entries.slice(1))
+    await editor.edit(`/office/payments?reference=${entry.paymentReference}`);
+  await entries[1].cancel();
+  const held = 'Paid entries: 2, for ¥24,000 in all.';
+
+  const form = `/office/races/notice?id=${race.id}`;
+  expect((await editor.get(form)).text).toContain(held);
+  const warning = `${held} Cancelling or moving does not list them under Refunds.`;
+  expect((await editor.edit(form, { disruption: '中止' })).text).toContain(warning);
+  expect((await editor.get(`/office/races/entrants?id=${race.id}`)).text).toContain(warning);
+});
+
 test('a pass is valid once, then used, and cancelled with its entry', async () => {
   const { as, entry, paymentPage } = await anEntry();
   await editor.edit(paymentPage);
@@ -78,7 +88,7 @@ test('entrants are listed a page at a time and exported whole, names as text', a
   await publish(context, { races: [race] });
   const members = await context.site.portal.accounts.enrol(101);
   await context.site.db.execute(`update users set name = '=1+1' where id = '${members[0].id}'`);
-  await Promise.all(members.map((member) => enter(context, race, member)));
+  await Promise.all(members.map((member) => enter(member, race)));
 
   const first = await editor.get(`/office/races/entrants?id=${race.id}`);
   const second = await editor.get(first.html.match(/href="([^"]+cursor=[^"]+)"/)[1].replace('&amp;', '&'));

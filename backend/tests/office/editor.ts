@@ -58,10 +58,3 @@ export function editorAt(context) {
     },
   };
 }
-
-export async function enter(context, race, member?) {
-  const as = member ?? (await context.member());
-  const answers = { tshirtSize: 'M', estimatedFinishMin: 270 };
-  const body = { raceId: race.id, distanceId: race.distances[0].id, answers, agreedToTerms: true };
-  return { as, entry: (await context.api('POST /entries', { as, body })).body };
-}

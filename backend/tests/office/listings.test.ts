@@ -1,10 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { entering } from '../entries/support';
 import { aCourse, aDistance, anArticle, anEvent, aRace, aTeam, publish } from '../listings';
 import { siteUnderTest } from '../testSite';
-import { editorAt, enter, errorAt, fieldsOn } from './editor';
+import { editorAt, errorAt, fieldsOn } from './editor';
 
 const context = siteUnderTest();
 const editor = editorAt(context);
+const { attempt, entered } = entering(context);
 
 const NEW_RACE = {
   name: '若葉<b>マラソン',
@@ -97,8 +99,8 @@ describe("a race's form", () => {
 
   test('cannot delete what has entries, nor cut its capacity below them', async () => {
     const { race, form } = await aPublishedRace();
-    await enter(context, race);
-    await enter(context, race);
+    await entered(race);
+    await entered(race);
     expect(errorAt(await editor.edit(form, { '0.capacity': '1' }), '0.capacity')).toContain('2');
     expect((await editor.edit(form, { '0.remove': '○' })).status).toBe(400);
     expect((await editor.post(`/office/races/delete?id=${race.id}`, { sure: '○' })).text).toContain(
@@ -128,13 +130,13 @@ test('a race is withdrawn, still found in the office, published again and delete
 
 test('moving a race shows its notice on the entry, stops entries and is logged', async () => {
   const { race } = await aPublishedRace();
-  const { as, entry } = await enter(context, race);
+  const { as, entry } = await entered(race);
   const change = { disruption: '日程変更', raceDate: '2026-12-06', notice: '工事のため延期します' };
   await editor.edit(`/office/races/notice?id=${race.id}`, change);
 
   const { body } = await context.api(`GET /entries/${entry.id}`, { as });
   expect(body.listing).toMatchObject({ disruption: 'moved', date: '2026-12-06', notice: change.notice });
-  expect((await enter(context, race)).entry.code).toBe('not_open');
+  expect((await attempt(race)).body.code).toBe('not_open');
   expect((await editor.get('/office/log')).text).toContain(
     `${editor.account.email} Races Changed ${race.id} ${race.name}: Date, Cancelled or moved, Notice`,
   );

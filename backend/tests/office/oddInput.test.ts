@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { LISTING_KINDS } from '@backend/imports/kinds/kinds';
+import { entering } from '../entries/support';
 import { aCourse, aRace, publish } from '../listings';
 import { aNewcomer, authorizeUrl } from '../portal/app';
 import { newBrowser } from '../portal/browser';
 import { inbox } from '../portal/inbox';
 import { siteUnderTest } from '../testSite';
-import { editorAt, enter, fieldsOn } from './editor';
+import { editorAt, fieldsOn } from './editor';
 
 const context = siteUnderTest();
 const editor = editorAt(context);
@@ -32,7 +33,7 @@ let reference: string;
 beforeAll(async () => {
   const race = aRace({ id: 'race' });
   await publish(context, { races: [race], courses: [aCourse({ id: 'course' })] });
-  reference = (await enter(context, race)).entry.paymentReference;
+  reference = (await entering(context).entered(race)).entry.paymentReference;
 });
 
 /** Sends the sound values with some of them made odd. */

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { SHEET_KINDS } from '@backend/imports/kinds/kinds';
 import { MAX_FILE_BYTES } from '@backend/imports/limits';
+import { discardOldUploads } from '@backend/services/office/uploads';
 import { aCourse, aRace, publish } from '../listings';
-import { siteUnderTest } from '../testSite';
+import { siteUnderTest, TEST_NOW } from '../testSite';
 import { editorAt } from './editor';
 
 const context = siteUnderTest();
@@ -99,4 +100,16 @@ test('a missing, broken or oversized file is refused with its cause', async () =
   );
   expect(oversized.status).toBe(413);
   expect(oversized.text).toContain('32 MB');
+});
+
+test('an upload is discarded after a day', async () => {
+  const { url } = await uploadRaces('left,忘れ物マラソン,2026-11-01,東京,10,3000,');
+  const statusAt = async (now: string) => {
+    context.clock.freeze(now);
+    await discardOldUploads(context.site);
+    context.clock.freeze(TEST_NOW);
+    return (await editor.get(url)).status;
+  };
+  expect(await statusAt('2026-05-02T09:59:00+09:00')).toBe(200);
+  expect(await statusAt('2026-05-02T10:01:00+09:00')).toBe(404);
 });

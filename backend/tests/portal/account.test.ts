@@ -1,7 +1,8 @@
 import { afterEach, describe, expect, test } from 'vitest';
+import { exportSheet } from '@backend/imports/exportSheet';
 import { saveResults } from '@backend/portal/results';
+import { entering } from '../entries/support';
 import { aDistance, aRace, publish } from '../listings';
-import { enter } from '../office/editor';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { aNewcomer, theApp } from './app';
 import { newBrowser, signedInBrowser } from './browser';
@@ -9,6 +10,7 @@ import { inbox } from './inbox';
 
 const context = siteUnderTest();
 const app = theApp(context);
+const { attempt, enter } = entering(context);
 const { linkFor, mailsTo } = inbox();
 afterEach(() => context.clock.freeze(TEST_NOW));
 
@@ -157,13 +159,31 @@ test('deleting an account frees its place and its address, and ends its tokens',
   const [member, race] = [aNewcomer(), aRace({ distances: [aDistance({ capacity: 1 })] })];
   await publish(context, { races: [race] });
   const as = await app.signUp(member);
-  await enter(context, race, as);
+  await enter(as, race);
   await context.api('PUT /me/clips', { as, body: { raceId: race.id } });
-  expect((await enter(context, race)).entry.code).toBe('full');
+  expect((await attempt(race)).body.code).toBe('full');
 
   expect((await context.api('DELETE /me', { as })).status).toBe(204);
   expect(await app.isSignedIn(as)).toBe(false);
   expect((await app.refresh(as)).error).toBe('invalid_grant');
-  expect((await enter(context, race)).entry.status).toBe('pending_payment');
+  expect((await attempt(race)).body.status).toBe('pending_payment');
   expect((await context.api('GET /me/entries', { as: await app.signUp(member) })).body.items).toEqual([]);
 });
+
+test.each([
+  ['verified', true, false],
+  ['never verified', false, true],
+])(
+  'results from before an account whose address was %s, once it is deleted',
+  async (_, emailVerified, areKept) => {
+    const [member, race] = [aNewcomer(), aRace({ raceDate: '2026-03-01' })];
+    await publish(context, { races: [race] });
+    await saveResults(context.site.db, [
+      { email: member.email, raceId: race.id, distanceKm: 10, finished: true },
+    ]);
+    await context.site.portal.accounts.createAccount({ ...member, emailVerified });
+
+    expect((await context.api('DELETE /me', { as: await app.signIn(member) })).status).toBe(204);
+    expect(String(await exportSheet(context.site, 'results', 'csv')).includes(member.email)).toBe(areKept);
+  },
+);

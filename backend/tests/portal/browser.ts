@@ -1,7 +1,7 @@
 import { ENROLLED_PASSWORD } from '@backend/portal/accounts/accounts';
 
 const ENTITIES = { '&amp;': '&', '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#39;': "'" };
-export const unescaped = (markup: string) => markup.replace(/&[#\w]+;/g, (entity) => ENTITIES[entity]);
+const unescaped = (markup: string) => markup.replace(/&[#\w]+;/g, (entity) => ENTITIES[entity]);
 
 const visibleText = (markup: string) =>
   unescaped(markup.replace(/<head>.*<\/head>/s, '').replace(/<[^>]*>/g, ' ')).replace(/\s+/g, ' ');

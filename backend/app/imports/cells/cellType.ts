@@ -7,6 +7,8 @@ export interface CellType<Value = unknown> {
   hint?: Bilingual;
   /** What an empty or unknown cell stands for. Null unless told. */
   blank?: Value;
+  /** Further ways to leave this kind of cell blank, as `withoutSpaces` spells them. */
+  blankSpellings?: RegExp;
   /** Takes trimmed text that is not empty, and throws a CellFault. */
   parse(text: string): Value;
   format(value: Value): string;

@@ -37,17 +37,36 @@ export const yesOrNo = oneOf<boolean>([
   [false, ['なし', 'No', ...NO]],
 ]);
 
+export const TICKED = '○';
+
 /** Yes, or no when blank. */
 export const tick: CellType<boolean> = {
   control: 'checkbox',
   blank: false,
   parse: yesOrNo.parse,
-  format: (isTicked) => (isTicked ? '○' : ''),
+  format: (isTicked) => (isTicked ? TICKED : ''),
 };
 
 export const finishedOrNot = oneOf<boolean>([
   [true, ['完走', 'Finished', 'yes', ...YES]],
-  [false, ['未完走', 'Did not finish', 'no', 'DNF', 'DNS', 'DSQ', 'DQ', '棄権', '途中棄権', '失格', ...NO]],
+  [
+    false,
+    [
+      '未完走',
+      'Did not finish',
+      'no',
+      'DNF',
+      'DNS',
+      'DSQ',
+      'DQ',
+      '棄権',
+      '途中棄権',
+      'リタイア',
+      '欠場',
+      '失格',
+      ...NO,
+    ],
+  ],
 ]);
 
 const PREFECTURE_CODES = new Map(

@@ -98,6 +98,7 @@ export const minutes: CellType<number> = {
 export const finishTime: CellType<number> = {
   control: 'text',
   hint: { ja: '時:分:秒（例: 3:45:12、0:48:30）', en: 'h:mm:ss, such as 3:45:12 or 0:48:30' },
+  blankSpellings: /^(dnf|dns|dsq|dq|[-:]+)$/,
   parse(text) {
     // Road times are rounded up to the second.
     const seconds = Math.ceil(readDuration(withoutSpaces(text), 60));

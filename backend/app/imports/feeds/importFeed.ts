@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Database } from '../../db/database';
+import { isAmong, type Database } from '../../db/database';
 import { feedItems } from '../../db/tables/catalogue';
 import type { Site } from '../../services/site';
 import { applyPlan, headersOf, parseRows, reportOf } from '../applyRows';
 import { articleKind } from '../kinds/articles';
 import { cellsOf, type Cells } from '../kinds/column';
 import type { ImportPlan, ParsedRow, PlanContext } from '../kinds/sheetKind';
-import { isAmong, upsert } from '../listings/tableStore';
+import { upsert } from '../listings/tableStore';
 import type { ImportOptions } from '../options';
 import type { ImportReport } from '../report';
 import { readFeed, type FeedItem } from './readFeed';

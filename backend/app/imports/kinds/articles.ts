@@ -1,6 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 import { isoInstant } from '@domain/time';
 import { PICK_TARGETS } from '@domain/vocabulary';
+import { existingIds } from '../../db/database';
 import { articles, courses, events, races } from '../../db/tables/catalogue';
 import { choice } from '../cells/choices';
 import { closingMoment, openingMoment } from '../cells/dates';
@@ -8,7 +9,7 @@ import { wholeNumber } from '../cells/numbers';
 import { identifier, line, listOf, paragraphs, webAddress } from '../cells/text';
 import { refuse, type Draft } from '../listings/draft';
 import { listingKind, type ListingRules } from '../listings/listingKind';
-import { checkReferences, existingIds } from '../listings/references';
+import { checkReferences } from '../listings/references';
 import { tableStore } from '../listings/tableStore';
 import { column, listColumns, type ColumnsOf } from './column';
 import { housekeepingColumns, idColumn, imageColumn } from './sharedColumns';

@@ -1,4 +1,4 @@
-import type { Bilingual, Language } from '@domain/vocabulary';
+import type { Bilingual } from '@domain/vocabulary';
 import type { CellType } from '../cells/cellType';
 
 /** One field as sheets and forms know it. It answers to `ja`, `en`, its aliases and its key. */
@@ -29,8 +29,6 @@ export const column = <Value>(
 
 export const listColumns = <Row>(columns: ColumnsOf<Row>): Column[] =>
   Object.entries<Omit<Column, 'key'>>(columns).map(([key, described]) => ({ key, ...described }));
-
-export const labelOf = (column: Column, language: Language): string => column[language];
 
 export const blankOf = ({ cell }: Column): unknown => cell.blank ?? null;
 

@@ -1,6 +1,7 @@
 import { tokyoDate } from '@domain/time';
 import { courses, events, races } from '../../db/tables/catalogue';
 import { eventPool, lockHeldPlaces } from '../../services/entries/places';
+import { movePaymentDeadlines, type MovedListing } from '../../services/paymentDeadlines';
 import { orElse } from '../cells/cellType';
 import { choice, yesOrNo } from '../cells/choices';
 import { calendarDate, closingMoment } from '../cells/dates';
@@ -9,7 +10,7 @@ import { identifier, line, paragraphs } from '../cells/text';
 import { endingTime, pace, timeOfDay } from '../cells/times';
 import { belowPlacesHeld, cutsCapacity } from '../listings/capacity';
 import { refuse, type Draft } from '../listings/draft';
-import { listingKind } from '../listings/listingKind';
+import { listingKind, type ListingStore } from '../listings/listingKind';
 import { checkReferences } from '../listings/references';
 import { tableStore } from '../listings/tableStore';
 import { column, listColumns } from './column';
@@ -116,14 +117,31 @@ function check(draft: Draft<EventRow>) {
   }
 }
 
+const isMoved = ({ stored, record }: Draft<EventRow>) =>
+  stored !== undefined && (stored.startDate !== record.startDate || stored.startTime !== record.startTime);
+
+const eventsAlone = tableStore('events', events, { order: [events.startDate, events.startTime] });
+
+const store: ListingStore<EventRow> = {
+  ...eventsAlone,
+  async save(tx, drafts, now) {
+    await eventsAlone.save(tx, drafts, now);
+    const moved = drafts.filter(isMoved).map(({ record: { id, startDate, startTime } }): MovedListing => ({
+      kind: 'event',
+      id,
+      date: startDate,
+      startTime,
+    }));
+    await movePaymentDeadlines(tx, moved, now);
+  },
+};
+
+/** Also takes the locks under which the deadlines of a moved event are saved. */
 async function checkApplications(drafts: Draft<EventRow>[], { tx, now }: PlanContext) {
   const cut = drafts.filter(({ stored, record }) => cutsCapacity(stored, record));
-  if (cut.length === 0) return;
-  const held = await lockHeldPlaces(
-    tx,
-    { distanceIds: [], eventIds: cut.map(({ record }) => record.id) },
-    now,
-  );
+  const eventIds = [...cut, ...drafts.filter(isMoved)].map(({ record }) => record.id);
+  if (eventIds.length === 0) return;
+  const held = await lockHeldPlaces(tx, { distanceIds: [], eventIds }, now);
   for (const draft of cut) {
     const problem = belowPlacesHeld(draft.record, held.get(eventPool(draft.record.id)));
     if (problem) refuse(draft, 'capacity', problem);
@@ -134,7 +152,7 @@ export const eventKind = listingKind<EventRow>({
   title: { ja: 'イベント', en: 'Events' },
   columns,
   foreignLayout: municipalEvents,
-  store: tableStore('events', events, { order: [events.startDate, events.startTime] }),
+  store,
   nameKey: 'title',
   identity: ['title', 'startDate', 'prefectureCode'],
   tieBreak: 'startTime',

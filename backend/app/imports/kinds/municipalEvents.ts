@@ -9,7 +9,9 @@ const DEADLINE_TIMES = ['申込期限時刻', '参加申込終了時間'];
  */
 export const municipalEvents: ForeignLayout = {
   isUsedBy: (hasHeader) =>
-    ['都道府県コード又は市区町村コード', '全国地方公共団体コード', '料金(基本)'].some(hasHeader),
+    ['都道府県コード又は市区町村コード', '全国地方公共団体コード', '住所都道府県', '料金(基本)'].some(
+      hasHeader,
+    ),
   extraHeaders: ['概要', ...DEADLINE_TIMES],
   translate(cells, extra) {
     const translated = { ...cells };

@@ -1,10 +1,11 @@
+import { existingIds, isAmong } from '../../db/database';
 import { raceDistances, races } from '../../db/tables/catalogue';
 import { distancePool, lockHeldPlaces } from '../../services/entries/places';
+import { movePaymentDeadlines, type MovedListing } from '../../services/paymentDeadlines';
 import { belowPlacesHeld, cutsCapacity } from '../listings/capacity';
 import { refuse, type Draft } from '../listings/draft';
 import type { ListingStore } from '../listings/listingKind';
-import { existingIds } from '../listings/references';
-import { isAmong, tableStore, upsert } from '../listings/tableStore';
+import { tableStore, upsert } from '../listings/tableStore';
 import { groupedBy } from '../slices';
 import type { WithDistances } from './mergeDistances';
 import type { DistanceRow } from './raceDistances';
@@ -20,6 +21,19 @@ const droppedDistances = ({ stored, record }: Draft<RaceRow>) =>
 
 const cutDistances = ({ stored, record }: Draft<RaceRow>) =>
   record.distances.filter((distance) => cutsCapacity(counterpart(distance, stored), distance));
+
+/** Kept its id by its length while its name went to another row, so that either could be the one meant. */
+const doubtfulDistances = ({ stored, record, rows }: Draft<RaceRow>) =>
+  stored?.distances.filter((before) => {
+    const after = counterpart(before, record);
+    const isNamedById = rows.some(({ values }) => values.distanceId === before.distanceId);
+    const takesItsName = (other: DistanceRow) =>
+      other.label === before.label && counterpart(other, stored)?.label !== before.label;
+    return after && after.label !== before.label && !isNamedById && record.distances.some(takesItsName);
+  }) ?? [];
+
+const isMoved = ({ stored, record }: Draft<RaceRow>) =>
+  stored !== undefined && stored.raceDate !== record.raceDate;
 
 const idOf = ({ distanceId }: DistanceRow) => distanceId;
 
@@ -43,8 +57,8 @@ export const raceStore: ListingStore<RaceRow> = {
       })),
     }));
   },
-  async save(tx, drafts) {
-    await racesAlone.save(tx, drafts);
+  async save(tx, drafts, now) {
+    await racesAlone.save(tx, drafts, now);
     await tx
       .delete(raceDistances)
       .where(isAmong(raceDistances.id, drafts.flatMap(droppedDistances).map(idOf)));
@@ -57,6 +71,13 @@ export const raceStore: ListingStore<RaceRow> = {
       })),
     );
     await upsert(tx, raceDistances, distances);
+    const moved = drafts.filter(isMoved).map(({ record: { id, raceDate } }): MovedListing => ({
+      kind: 'race',
+      id,
+      date: raceDate,
+      startTime: null,
+    }));
+    await movePaymentDeadlines(tx, moved, now);
   },
 };
 
@@ -91,9 +112,14 @@ export async function checkDistanceIds(drafts: Draft<RaceRow>[], { tx }: PlanCon
   }
 }
 
+/** Also takes the locks under which the deadlines of a moved race are saved. */
 export async function checkEntries(drafts: Draft<RaceRow>[], { tx, now }: PlanContext): Promise<void> {
   const distanceIds = drafts
-    .flatMap((draft) => [...droppedDistances(draft), ...cutDistances(draft)])
+    .flatMap((draft) =>
+      isMoved(draft)
+        ? (draft.stored?.distances ?? [])
+        : [...droppedDistances(draft), ...cutDistances(draft), ...doubtfulDistances(draft)],
+    )
     .map(idOf);
   if (distanceIds.length === 0) return;
   const held = await lockHeldPlaces(tx, { distanceIds, eventIds: [] }, now);
@@ -103,6 +129,13 @@ export async function checkEntries(drafts: Draft<RaceRow>[], { tx, now }: PlanCo
       refuse(draft, 'distanceKm', {
         ja: `「${label}」には申込があるため、削除できません。この種目の行を残してください`,
         en: `"${label}" has entries and cannot be dropped. Keep its row`,
+      });
+    }
+    for (const { distanceId, label } of doubtfulDistances(draft)) {
+      if (!held.has(distancePool(distanceId))) continue;
+      refuse(draft, 'label', {
+        ja: `「${label}」には申込があり、どの行に引き継ぐか判断できません。その行の種目IDに ${distanceId} と書いてください`,
+        en: `"${label}" has entries, and two rows could be it. Write ${distanceId} under 種目ID (Distance ID) in the one that is`,
       });
     }
     for (const distance of cutDistances(draft)) {

@@ -1,4 +1,5 @@
 import type { Split } from '@domain/schemas/member';
+import { isAmong } from '../../db/database';
 import { races } from '../../db/tables/catalogue';
 import { raceRecords } from '../../db/tables/member';
 import { saveResults } from '../../portal/results';
@@ -10,7 +11,6 @@ import { distanceAndTime, finishTime } from '../cells/times';
 import { refuse, type Draft } from '../listings/draft';
 import { listingKind } from '../listings/listingKind';
 import { checkReferences } from '../listings/references';
-import { isAmong } from '../listings/tableStore';
 import { column, listColumns } from './column';
 import { memberColumn } from './sharedColumns';
 

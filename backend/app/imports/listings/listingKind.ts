@@ -9,7 +9,7 @@ export interface ListingStore<Row> {
   /** The id and the given fields of every listing, in the order of an export. `near` may narrow them. */
   outline(db: Database, keys: readonly string[], near?: Values[]): Promise<(Listing & Values)[]>;
   load(db: Database, ids: string[]): Promise<Row[]>;
-  save(tx: Database, drafts: Draft<Row>[]): Promise<void>;
+  save(tx: Database, drafts: Draft<Row>[], now: number): Promise<void>;
   announce?(tx: Database, ids: string[]): Promise<void>;
 }
 

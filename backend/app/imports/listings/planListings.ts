@@ -79,7 +79,7 @@ export async function planListings<Row extends Listing>(
   return {
     changes: sound.map((draft) => changeOf(draft, rules.nameKey)),
     faults: drafts.flatMap(({ faults }) => faults),
-    write: (onDone) => inSlices(changed, (slice) => store.save(tx, slice), onDone),
+    write: (onDone) => inSlices(changed, (slice) => store.save(tx, slice, now), onDone),
     async announce() {
       if (changed.length > 0)
         await store.announce?.(

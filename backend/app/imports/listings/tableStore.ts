@@ -1,20 +1,15 @@
 import { and, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { markChanged } from '../../db/catalogueChanges';
-import type { Database } from '../../db/database';
+import { isAmong, type Database, type TableWithId } from '../../db/database';
 import type { CatalogueKind } from '../../db/tables/catalogue';
 import type { Values } from '../kinds/column';
 import type { Listing } from './draft';
 import type { ListingStore } from './listingKind';
 
-export type ListingTable = PgTable & { id: PgColumn };
-
-export const isAmong = (column: PgColumn, values: readonly unknown[]): SQL =>
-  sql`${column} = any(${sql.param(values)}::text[])`;
-
 /** The rows travel as one JSON value, which is many times quicker than a parameter a cell. */
-export async function upsert(tx: Database, table: ListingTable, records: readonly object[]): Promise<void> {
+export async function upsert(tx: Database, table: TableWithId, records: readonly object[]): Promise<void> {
   const fields = Object.keys(getTableColumns(table)).filter((key) => key in (records[0] ?? {}));
   if (fields.length === 0) return;
   const names = fields.map((key) => [key, toSnakeCase(key)] as const);
@@ -34,12 +29,12 @@ interface TableOptions {
   scope?: SQL;
 }
 
-export function tableStore<Table extends ListingTable>(
+export function tableStore<Table extends TableWithId>(
   kind: CatalogueKind,
   table: Table,
   { order, scope }: TableOptions,
 ): ListingStore<Table['$inferSelect']> {
-  const source: ListingTable = table;
+  const source: TableWithId = table;
   const fields = Object.entries(getTableColumns(source));
   return {
     async outline(db, keys) {

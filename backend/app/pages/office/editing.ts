@@ -15,6 +15,7 @@ import { LONG_FORM, officePath, sectionName, sendOfficePage } from './frame';
 import { ACTIONS, deletion, listingActions } from './listingActions';
 import { listingFields, refusedForm, rowsOf, valuesOf, withAnotherPart } from './listingForm';
 import { describeChange, nameOf, storedRows, versionOf } from './storedListing';
+import { takesEntries, takingsNotice } from './takings';
 
 /** What cancelling or moving a race or an event touches. */
 const NOTICE_KEYS = [
@@ -56,15 +57,24 @@ async function saveForm(site: Site, reply: FastifyReply, { kind, columns, stored
   }
 
   const rows = rowsOf(columns, values).map((cells) => (stored ? { ...cells, id: stored.id } : cells));
-  const { id, errors } = await saveCells(site, kind, rows, { language, isNew: !stored });
+  const { id, errors } = await saveCells(site, kind, rows, {
+    language,
+    isNew: !stored,
+    async beforeCommit(inTransaction, [change]) {
+      if (!change || change.action === 'none') return;
+      const { action, id: subject } = change;
+      await logChange(inTransaction, userId, {
+        action,
+        section: kind,
+        subject,
+        detail: describeChange(kind, change),
+      });
+    },
+  });
   if (id === null) {
     reply.status(400);
     return show(refusedForm(say, columns, values, errors));
   }
-
-  const saved = await storedRows(site, kind, id);
-  const detail = stored ? describeChange(kind, stored.rows, saved) : nameOf(kind, saved);
-  await logChange(site, userId, { action: stored ? 'update' : 'create', section: kind, subject: id, detail });
   return reply.redirect(officePath(`${kind}/edit`, { id, done: 'saved' }), 303);
 }
 
@@ -86,6 +96,7 @@ async function storedListingForm(
 ) {
   const say = sayIn(reply.request.language);
   const rows = await storedRows(site, kind, id);
+  const takings = await takingsNotice(site, say, kind, rows);
   const all = listingOf(kind).columns;
   const columns =
     page === 'notice'
@@ -94,11 +105,11 @@ async function storedListingForm(
   const show = (form: FormState) => {
     const fields = postForm('', listingFields(say, columns, form));
     if (page === 'notice')
-      return sendOfficePage(reply, kind, fields, `${say(ACTIONS.notice)}: ${nameOf(kind, rows)}`);
+      return sendOfficePage(reply, kind, [takings, fields], `${say(ACTIONS.notice)}: ${nameOf(kind, rows)}`);
     return sendOfficePage(
       reply,
       kind,
-      [listingActions(say, kind, rows), fields, deletion(say, kind, id)],
+      [listingActions(say, kind, rows), takings, fields, deletion(say, kind, id)],
       nameOf(kind, rows),
     );
   };
@@ -119,8 +130,7 @@ export const editingPages: Routes = async (server, { site }) => {
     );
 
     const schema = { querystring: idParams };
-    const canBeCalledOff = listingOf(kind).columns.some(({ key }) => key === 'disruption');
-    for (const page of canBeCalledOff ? ['edit', 'notice'] : ['edit']) {
+    for (const page of takesEntries(kind) ? ['edit', 'notice'] : ['edit']) {
       server.get(`/${kind}/${page}`, { config: forEditors, schema }, async ({ query }, reply) => {
         const { columns, stored, show } = await storedListingForm(site, reply, kind, query.id, page);
         return show({

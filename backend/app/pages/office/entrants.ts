@@ -17,6 +17,7 @@ import {
   sheetLinks,
 } from './frame';
 import { nameOf, storedRows } from './storedListing';
+import { enteredListing, takingsNotice } from './takings';
 
 export const ENTRANTS = { ja: '申込者', en: 'Entrants' };
 
@@ -30,20 +31,22 @@ const LISTED: Record<'races' | 'events', EntrantFact[]> = {
 export const entrantPages: Routes = async (server, { site }) => {
   for (const kind of ['races', 'events'] as const) {
     const entrantsOf = (id: string, limit: number, cursor?: string) =>
-      listEntrants(site, kind === 'races' ? { raceId: id } : { eventId: id }, { limit, cursor });
+      listEntrants(site, enteredListing(kind, id), { limit, cursor });
 
     server.get(
       `/${kind}/entrants`,
       { config: forEditors, schema: { querystring: idParams.extend({ cursor: idSchema.optional() }) } },
       async ({ query: { id, cursor }, language }, reply) => {
         const say = sayIn(language);
-        const title = `${say(ENTRANTS)}: ${nameOf(kind, await storedRows(site, kind, id))}`;
+        const listing = await storedRows(site, kind, id);
+        const title = `${say(ENTRANTS)}: ${nameOf(kind, listing)}`;
         const { items, nextCursor } = await entrantsOf(id, ROWS_A_PAGE, cursor);
         const rows = items.map((entrant) => [
           link(officePath('payments', { reference: entrant.paymentReference }), entrant.paymentReference),
           ...factValues(say, LISTED[kind], entrant),
         ]);
         const body = [
+          await takingsNotice(site, say, kind, listing),
           row(sheetLinks(say({ ja: '書き出し', en: 'Export' }), `${kind}/entrants/export`, { id })),
           rows.length > 0
             ? table(title, factLabels(say, ['reference', ...LISTED[kind]]), rows)

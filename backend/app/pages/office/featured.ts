@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idParams, textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
+import { TICKED } from '../../imports/cells/choices';
 import { findListings } from '../../imports/editing';
 import { importFile } from '../../imports/importFile';
 import { writeSheet } from '../../imports/sheets/writeSheet';
@@ -12,7 +13,6 @@ import { sayIn, type Say } from '../kit/language';
 import { button, link, notice, row, table } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
 import { officePath, sectionName, sendOfficePage } from './frame';
-import { TICKED } from './listingForm';
 import { nameOf, refuseOnError, storedRows } from './storedListing';
 
 const MOVES = {
@@ -113,10 +113,14 @@ export const featuredPages: Routes = async (server, { site }) => {
       ];
       if (!ids.includes(query.id)) rows.push([query.id, '', '']);
       const sheet = { name: 'featured.csv', bytes: await writeSheet(rows, 'csv') };
-      refuseOnError(await importFile(site, 'courses', sheet, { language }));
-
       const detail = `${name} → ${ids.indexOf(query.id) + 1 || '—'}`;
-      await logChange(site, userId, { action: 'update', section: 'featured', subject: query.id, detail });
+      const change = { action: 'update', section: 'featured', subject: query.id, detail } as const;
+      refuseOnError(
+        await importFile(site, 'courses', sheet, {
+          language,
+          beforeCommit: (inTransaction) => logChange(inTransaction, userId, change),
+        }),
+      );
       return reply.redirect(officePath('featured', { done: 'saved' }), 303);
     },
   );

@@ -23,7 +23,7 @@ const DESK_SECTIONS = {
 };
 
 /** By their paths under /office, in the menu's order. */
-export const SECTIONS: Record<string, Bilingual> = {
+const SECTIONS: Record<string, Bilingual> = {
   ...Object.fromEntries(SHEET_KINDS.map((kind) => [kind, sheetOf(kind).title])),
   ...DESK_SECTIONS,
 };

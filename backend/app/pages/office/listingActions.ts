@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { deleteListing, saveCells } from '../../imports/editing';
+import { TICKED } from '../../imports/cells/choices';
+import { deleteListing } from '../../imports/deleteListing';
+import { saveCells } from '../../imports/editing';
 import type { Cells } from '../../imports/kinds/column';
 import { LISTING_KINDS, listingOf, type ListingKindName } from '../../imports/kinds/kinds';
 import { logChange } from '../../services/office/changeLog';
@@ -12,8 +14,8 @@ import { button, linkButton, row, tag } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
 import { ENTRANTS } from './entrants';
 import { officePath } from './frame';
-import { TICKED } from './listingForm';
 import { nameOf, refuseOnError, storedRows } from './storedListing';
+import { takesEntries } from './takings';
 
 export const ACTIONS = {
   create: { ja: '新規作成', en: 'New' },
@@ -35,7 +37,6 @@ const AS_PICK_TARGET: Partial<Record<ListingKindName, string>> = {
   articles: '記事',
 };
 
-export const takesEntries = (kind: ListingKindName) => kind === 'races' || kind === 'events';
 const canBeWithdrawn = (kind: ListingKindName) =>
   listingOf(kind).columns.some(({ key }) => key === 'withdrawn');
 
@@ -85,8 +86,9 @@ export const listingActionPages: Routes = async (server, { site }) => {
       { config: forEditors, schema: { ...schema, body: z.object({ sure: z.literal(TICKED) }) } },
       async ({ query: { id }, userId }, reply) => {
         const detail = nameOf(kind, await storedRows(site, kind, id));
-        await deleteListing(site, kind, id);
-        await logChange(site, userId, { action: 'delete', section: kind, subject: id, detail });
+        await deleteListing(site, kind, id, (inTransaction) =>
+          logChange(inTransaction, userId, { action: 'delete', section: kind, subject: id, detail }),
+        );
         return reply.redirect(officePath(kind, { done: 'deleted' }), 303);
       },
     );
@@ -98,8 +100,13 @@ export const listingActionPages: Routes = async (server, { site }) => {
         async ({ query: { id }, userId, language }, reply) => {
           const detail = nameOf(kind, await storedRows(site, kind, id));
           const withdrawn = action === 'withdraw' ? TICKED : '';
-          refuseOnError(await saveCells(site, kind, [{ id, withdrawn }], { language }));
-          await logChange(site, userId, { action, section: kind, subject: id, detail });
+          refuseOnError(
+            await saveCells(site, kind, [{ id, withdrawn }], {
+              language,
+              beforeCommit: (inTransaction) =>
+                logChange(inTransaction, userId, { action, section: kind, subject: id, detail }),
+            }),
+          );
           return reply.redirect(officePath(`${kind}/edit`, { id, done: 'saved' }), 303);
         },
       );

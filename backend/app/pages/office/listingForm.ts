@@ -1,4 +1,5 @@
 // A form is a sheet of one listing. Its fields are named by column key, and a distance's as `0.feeYen`, `1.feeYen`.
+import { TICKED } from '../../imports/cells/choices';
 import type { Cells, Column } from '../../imports/kinds/column';
 import { MAX_DISTANCES_A_RACE } from '../../imports/limits';
 import type { ImportError } from '../../imports/report';
@@ -11,7 +12,6 @@ import { SAVE } from './frame';
 
 type Values = FormState['values'];
 
-export const TICKED = '○';
 const DISTANCE_ID = 'distanceId';
 
 const fieldName = ({ key, isPart }: Column, part: number) => (isPart ? `${part}.${key}` : key);

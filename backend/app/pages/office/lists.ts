@@ -11,8 +11,9 @@ import { link, linkButton, notice, row, table, tag } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
 import { ENTRANTS } from './entrants';
 import { nextPageLink, officePath, pageQuery, sectionName, sendOfficePage } from './frame';
-import { ACTIONS, takesEntries, WITHDRAWN } from './listingActions';
+import { ACTIONS, WITHDRAWN } from './listingActions';
 import { IMPORT_AND_EXPORT } from './sheets';
+import { takesEntries } from './takings';
 
 /** A list shows those of these that its kind has. */
 const LISTED_KEYS = [

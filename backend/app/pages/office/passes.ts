@@ -4,7 +4,7 @@ import { textUpTo } from '@domain/schemas/common';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
 import { checkPass, type PassCheck } from '../../services/entries/passes';
-import { logChange } from '../../services/office/changeLog';
+import { actAsEditor } from '../../services/office/changeLog';
 import { field, postForm } from '../kit/forms';
 import { sayIn } from '../kit/language';
 import { button, card, notice, row } from '../kit/parts';
@@ -50,11 +50,17 @@ export const passPages: Routes = async (server, { site }) => {
     '/passes',
     { config: forEditors, schema: { body: z.object({ code: textUpTo(5000) }) } },
     async ({ body, userId }, reply) => {
-      const check = await checkPass(site, body.code);
-      if (check.verdict === 'valid' && check.entrant) {
-        const subject = check.entrant.paymentReference;
-        await logChange(site, userId, { action: 'check_in', section: 'passes', subject });
-      }
+      const check = await actAsEditor(
+        site,
+        userId,
+        (inTransaction) => checkPass(inTransaction, body.code),
+        ({ verdict, entrant }) =>
+          verdict === 'valid' && {
+            action: 'check_in',
+            section: 'passes',
+            subject: entrant?.paymentReference ?? '',
+          },
+      );
       return showDesk(reply, check);
     },
   );

@@ -6,7 +6,7 @@ import { invalidInput, orNotFound } from '../../core/refusal';
 import type { Routes } from '../../http/routes';
 import { findByReference, type Entrant } from '../../services/entries/entrants';
 import { recordPayment } from '../../services/entries/payments';
-import { logChange } from '../../services/office/changeLog';
+import { actAsEditor } from '../../services/office/changeLog';
 import { yen } from '../kit/format';
 import { field, postForm, searchForm } from '../kit/forms';
 import { sayIn, type Say } from '../kit/language';
@@ -126,13 +126,18 @@ export const paymentPages: Routes = async (server, { site }) => {
         // The form has whole minutes.
         const isPossible = paidAt > epochMs(createdAt) - MINUTE_MS && paidAt <= site.clock.now();
         if (!isPossible) throw invalidInput('paidAt', FAULTS.paidAt);
-        const { outcome, isRepeat } = await recordPayment(site, {
-          entryId,
-          amountYen,
-          paidAt: isoInstant(paidAt),
-        });
-        const change = { section: 'payments', subject: reference, detail: yen(amountYen) };
-        if (!isRepeat) await logChange(site, userId, { action: 'confirm_payment', ...change });
+        const { outcome } = await actAsEditor(
+          site,
+          userId,
+          (inTransaction) => recordPayment(inTransaction, { entryId, amountYen, paidAt: isoInstant(paidAt) }),
+          ({ isRepeat }) =>
+            !isRepeat && {
+              action: 'confirm_payment',
+              section: 'payments',
+              subject: reference,
+              detail: yen(amountYen),
+            },
+        );
         return reply.redirect(officePath('payments', { reference, outcome }), 303);
       },
     });

@@ -3,7 +3,7 @@ import { idParams, idSchema } from '@domain/schemas/common';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
 import { listRefundsDue, settleRefund, type RefundDue } from '../../services/entries/refunds';
-import { logChange } from '../../services/office/changeLog';
+import { actAsEditor } from '../../services/office/changeLog';
 import { timestampText, yen } from '../kit/format';
 import { postForm } from '../kit/forms';
 import { sayIn } from '../kit/language';
@@ -62,13 +62,12 @@ export const refundPages: Routes = async (server, { site }) => {
     '/refunds',
     { config: forEditors, schema: { querystring: idParams.extend({ reference: idSchema }) } },
     async ({ query: { id, reference }, userId }, reply) => {
-      await settleRefund(site, id);
-      await logChange(site, userId, {
-        action: 'settle_refund',
-        section: 'refunds',
-        subject: reference,
-        detail: id,
-      });
+      await actAsEditor(
+        site,
+        userId,
+        (inTransaction) => settleRefund(inTransaction, id),
+        () => ({ action: 'settle_refund', section: 'refunds', subject: reference, detail: id }),
+      );
       return reply.redirect(officePath('refunds', { done: 'saved' }), 303);
     },
   );

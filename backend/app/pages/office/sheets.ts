@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { idSchema } from '@domain/schemas/common';
 import { invalidInput, Refusal } from '../../core/refusal';
 import type { Routes } from '../../http/routes';
+import { TICKED } from '../../imports/cells/choices';
 import { exportSheet, templateSheet } from '../../imports/exportSheet';
 import { tooLarge } from '../../imports/faults';
 import type { ImportKind } from '../../imports/importFile';
@@ -53,7 +54,7 @@ function columnGuide(say: Say, kind: SheetKindName) {
   const rows = sheetOf(kind).columns.map(({ ja, en, required, cell, hint = cell.hint }) => {
     const choices = cell.options?.slice(0, 6).map(({ label }) => say(label)) ?? [];
     const more = choices.length < (cell.options?.length ?? 0) ? ' …' : '';
-    const help = hint ? say(hint) : choices.join(' / ') + more || (cell.control === 'checkbox' && '○');
+    const help = hint ? say(hint) : choices.join(' / ') + more || (cell.control === 'checkbox' && TICKED);
     return [ja, en, required && say(WORDS.required), html`<span class="muted">${help}</span>`];
   });
   return [html`<h2>${say(WORDS.columns)}</h2>`, table(say(WORDS.columns), COLUMN_HEADINGS.map(say), rows)];

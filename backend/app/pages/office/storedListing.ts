@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
 import type { Bilingual, Language } from '@domain/vocabulary';
 import { orNotFound, Refusal } from '../../core/refusal';
 import { listingCells } from '../../imports/editing';
 import type { Cells } from '../../imports/kinds/column';
 import { listingOf, type ListingKindName } from '../../imports/kinds/kinds';
+import type { PlannedChange } from '../../imports/kinds/sheetKind';
 import type { ImportError } from '../../imports/report';
 import type { Site } from '../../services/site';
 
@@ -18,13 +18,10 @@ export const nameOf = (kind: ListingKindName, [cells]: Cells[]) => cells?.[listi
 export const versionOf = (rows: Cells[]) => createHash('sha256').update(JSON.stringify(rows)).digest('hex');
 
 /** For the log: the listing's name and the columns that differ. */
-export function describeChange(kind: ListingKindName, before: Cells[], after: Cells[]): Bilingual {
-  const changed = listingOf(kind).columns.filter(({ key, isPart }) => {
-    const cellsOf = (rows: Cells[]) => rows.slice(0, isPart ? undefined : 1).map((cells) => cells[key]);
-    return !isDeepStrictEqual(cellsOf(before), cellsOf(after));
-  });
+export function describeChange(kind: ListingKindName, { name, changedKeys }: PlannedChange): Bilingual {
+  const changed = listingOf(kind).columns.filter(({ key }) => changedKeys.includes(key));
   const describe = (language: Language) =>
-    `${nameOf(kind, after)}: ${changed.map((column) => column[language]).join(', ') || '—'}`;
+    changed.length > 0 ? `${name}: ${changed.map((column) => column[language]).join(', ')}` : name;
   return { ja: describe('ja'), en: describe('en') };
 }
 

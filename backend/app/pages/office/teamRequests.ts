@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { logChange } from '../../services/office/changeLog';
-import { decideTeamRequest, listTeamRequests } from '../../services/teams';
+import { actAsEditor } from '../../services/office/changeLog';
+import { decideTeamRequest, waitingTeamRequests } from '../../services/teams';
 import { timestampText } from '../kit/format';
 import { postForm } from '../kit/forms';
 import { sayIn } from '../kit/language';
@@ -27,7 +27,7 @@ export const teamRequestPages: Routes = async (server, { site }) => {
     async ({ query: { page }, language }, reply) => {
       const say = sayIn(language);
       const paging = { limit: ROWS_A_PAGE + 1, offset: (page - 1) * ROWS_A_PAGE };
-      const waiting = await listTeamRequests(site.db, { status: 'requested', ...paging });
+      const waiting = await waitingTeamRequests(site.db, paging);
       const rows = waiting
         .slice(0, ROWS_A_PAGE)
         .map(({ id, teamName, memberName, memberEmail, createdAt }) => [
@@ -56,13 +56,12 @@ export const teamRequestPages: Routes = async (server, { site }) => {
     '/team-requests',
     { config: forEditors, schema: { querystring: idParams, body: decision } },
     async ({ query: { id }, body: { status }, userId }, reply) => {
-      const { teamId } = await decideTeamRequest(site.db, id, status);
-      await logChange(site, userId, {
-        action: status,
-        section: 'team-requests',
-        subject: teamId,
-        detail: id,
-      });
+      await actAsEditor(
+        site,
+        userId,
+        ({ db }) => decideTeamRequest(db, id, status),
+        ({ teamId }) => ({ action: status, section: 'team-requests', subject: teamId, detail: id }),
+      );
       return reply.redirect(officePath('team-requests', { done: 'saved' }), 303);
     },
   );

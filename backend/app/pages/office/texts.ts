@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { logChange } from '../../services/office/changeLog';
+import { actAsEditor } from '../../services/office/changeLog';
 import { readOperatorTexts, writeOperatorTexts } from '../../services/operatorTexts';
 import { grouped } from '../kit/format';
 import { field, postForm } from '../kit/forms';
@@ -57,11 +57,16 @@ export const textPages: Routes = async (server, { site }) => {
       faults: { termsJa: fault, termsEn: fault, paymentJa: fault, paymentEn: fault },
       show: (form) => showTexts(reply, form),
       async act({ termsJa, termsEn, paymentJa, paymentEn }) {
-        await writeOperatorTexts(site.db, {
+        const texts = {
           terms: { ja: termsJa, en: termsEn },
           paymentInstructions: { ja: paymentJa, en: paymentEn },
-        });
-        await logChange(site, request.userId, { action: 'update', section: 'texts', subject: '' });
+        };
+        await actAsEditor(
+          site,
+          request.userId,
+          ({ db }) => writeOperatorTexts(db, texts),
+          () => ({ action: 'update', section: 'texts', subject: '' }),
+        );
         return reply.redirect(officePath('texts', { done: 'saved' }), 303);
       },
     }),

@@ -2,6 +2,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
+import { countChanges } from '../../imports/applyRows';
 import { IMPORT_KINDS, importFile } from '../../imports/importFile';
 import type { ImportOptions } from '../../imports/options';
 import type { ImportReport } from '../../imports/report';
@@ -114,13 +115,17 @@ export const uploadPages: Routes = async (server, { site }) => {
     const { id, bytes, fileName } = upload;
     if (!bytes || !(await claimUpload(site, id))) return reply.redirect(officePath(`uploads/${id}`), 303);
 
-    const skipInvalid = Boolean(typedValues(request).skipInvalid);
-    return importWithProgress(site, reply, { ...upload, bytes }, { skipInvalid }, async (report) => {
+    const applying: ImportOptions = {
+      skipInvalid: Boolean(typedValues(request).skipInvalid),
+      beforeCommit(inTransaction, changes) {
+        const { created, updated } = countChanges(changes);
+        const detail = { ja: `新規${created}件、変更${updated}件`, en: `${created} new, ${updated} changed` };
+        const change = { action: 'import', section: sectionOf(upload), subject: fileName, detail } as const;
+        return logChange(inTransaction, request.userId, change);
+      },
+    };
+    return importWithProgress(site, reply, { ...upload, bytes }, applying, async (report) => {
       await keepReport(site, id, report);
-      const { created, updated } = report;
-      const detail = { ja: `新規${created}件、変更${updated}件`, en: `${created} new, ${updated} changed` };
-      const change = { action: 'import', section: sectionOf(upload), subject: fileName, detail } as const;
-      if (!report.isRefused) await logChange(site, request.userId, change);
       return resultOf(sayIn(request.language), upload, report);
     });
   });

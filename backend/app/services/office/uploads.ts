@@ -10,10 +10,9 @@ export type Upload = Omit<Stored, 'content'> & { bytes: Buffer | null };
 
 type NewUpload = Pick<Stored, 'editorId' | 'kind' | 'courseId' | 'fileName'> & { bytes: Buffer };
 
-/** Returns its id. Uploads that are over a day old go. */
+/** Returns its id. */
 export async function keepUpload({ db, clock }: Runtime, { bytes, ...upload }: NewUpload): Promise<string> {
   const id = randomUUID();
-  await db.delete(uploads).where(lt(uploads.uploadedAt, isoInstant(clock.now() - DAY_MS)));
   await db
     .insert(uploads)
     .values({ ...upload, id, content: bytes.toString('base64'), uploadedAt: isoInstant(clock.now()) });
@@ -38,4 +37,9 @@ export async function claimUpload({ db }: Runtime, id: string): Promise<boolean>
 
 export async function keepReport({ db }: Runtime, id: string, report: object): Promise<void> {
   await db.update(uploads).set({ report }).where(eq(uploads.id, id));
+}
+
+/** A file or its report can hold members' addresses, so neither is kept for more than a day. */
+export async function discardOldUploads({ db, clock }: Runtime): Promise<void> {
+  await db.delete(uploads).where(lt(uploads.uploadedAt, isoInstant(clock.now() - DAY_MS)));
 }

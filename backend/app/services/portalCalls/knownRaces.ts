@@ -1,14 +1,11 @@
-import { inArray } from 'drizzle-orm';
 import { Refusal } from '../../core/refusal';
-import type { Database } from '../../db/database';
+import { existingIds, type Database } from '../../db/database';
 import { races } from '../../db/tables/catalogue';
 
 /** Refuses a whole batch for its first item whose race is not in the catalogue. */
 export async function refuseUnknownRaces(db: Database, items: readonly { raceId: string }[]): Promise<void> {
   const ids = items.map(({ raceId }) => raceId);
-  const known = new Set(
-    (await db.select({ id: races.id }).from(races).where(inArray(races.id, ids))).map(({ id }) => id),
-  );
+  const known = await existingIds(db, races, ids);
   const index = ids.findIndex((id) => !known.has(id));
   if (index < 0) return;
   throw new Refusal(

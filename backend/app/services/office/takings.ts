@@ -1,0 +1,14 @@
+import { and, count, eq, isNull, sum } from 'drizzle-orm';
+import type { Runtime } from '../../db/runtime';
+import { entries, payments } from '../../db/tables/entries';
+import { rosterOf } from '../entries/rosters';
+
+/** The money that is held for a race's or an event's paid entries. What is already owed back is left out. */
+export async function takingsOf({ db }: Runtime, listing: { raceId: string } | { eventId: string }) {
+  const [takings] = await db
+    .select({ paidEntries: count(), paidYen: sum(payments.amountYen) })
+    .from(payments)
+    .innerJoin(entries, eq(entries.id, payments.entryId))
+    .where(and(eq(entries.rosterId, rosterOf(listing)), isNull(payments.refundReason)));
+  return { paidEntries: takings?.paidEntries ?? 0, paidYen: Number(takings?.paidYen ?? 0) };
+}
