@@ -1,4 +1,5 @@
 import { use } from 'react';
+import { SERVICE_WORKER_PATH } from '@domain/serverPaths';
 
 type LaterScreens = typeof import('./laterScreens');
 
@@ -9,7 +10,11 @@ const downloaded = () => (download ??= import('./laterScreens').then((loaded) =>
 
 export const useLaterScreens = (): LaterScreens => screens ?? use(downloaded());
 
-/** Fetches them once Home is up, so that they open at once and also offline. */
+/** Fetches them once Home is up, so that they open at once, and then has the browser keep the app for use offline. */
 export function prefetchLaterScreens(): void {
-  setTimeout(() => downloaded().catch(() => (download = undefined)), 300);
+  setTimeout(async () => {
+    await downloaded().catch(() => (download = undefined));
+    // Only a build has the worker, and only a secure page may use one. The app runs the same without it.
+    if (!__DEV__) await navigator.serviceWorker?.register(SERVICE_WORKER_PATH).catch(() => undefined);
+  }, 300);
 }

@@ -1,10 +1,10 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 import { z } from 'zod';
+import { isServerPath, SERVICE_WORKER_PATH } from '@domain/serverPaths';
 import { notFound } from '../core/refusal';
 import { forGuests } from '../http/routes';
 
-const SERVER_PATHS = /^(api|portal|office)(\/|$)/;
 const FILE_PATHS = /^(_expo|assets)\/|^favicon\.ico$/;
 const pathParams = z.object({ '*': z.string() });
 
@@ -14,7 +14,8 @@ export const webAppPages: FastifyPluginAsync<{ root: string }> = async (server, 
 
   server.get('/*', { config: forGuests }, (request, reply) => {
     const path = pathParams.parse(request.params)['*'];
-    if (SERVER_PATHS.test(path)) throw notFound();
+    if (isServerPath(`/${path}`)) throw notFound();
+    if (`/${path}` === SERVICE_WORKER_PATH) return reply.sendFile(path, { maxAge: 0 });
     // Files carry a hash of their content in their names.
     if (FILE_PATHS.test(path)) return reply.sendFile(path, { immutable: path.includes('/'), maxAge: '30d' });
     return reply.sendFile('index.html', { maxAge: 0 });
