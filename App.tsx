@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { OfflineBar, ToastHost } from '@/components/common';
+import { OfflineBar, ReaderSettings, ToastHost } from '@/components/common';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
@@ -34,7 +34,7 @@ function OfflineNotice() {
   return <OfflineBar visible={!useIsOnline()} />;
 }
 
-export function App() {
+function AppWindow() {
   const styles = useStyles();
   const isReady = useIsReady();
   return (
@@ -53,6 +53,14 @@ export function App() {
         )}
       </SafeAreaProvider>
     </View>
+  );
+}
+
+export function App() {
+  return (
+    <ReaderSettings>
+      <AppWindow />
+    </ReaderSettings>
   );
 }
 

@@ -14,6 +14,7 @@
       }
       body {
         overflow: hidden;
+        line-break: strict;
       }
       #root {
         display: flex;

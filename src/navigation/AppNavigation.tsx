@@ -2,7 +2,7 @@ import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { ClipRefusals } from '@/components/my/ClipRefusals';
+import { BackgroundFailures } from '@/components/my/BackgroundFailures';
 import { SCREEN_NAMES, SCREENS } from '@/config/screens';
 import { useMemberSync } from '@/hooks/useMemberSync';
 import { useTexts } from '@/i18n';
@@ -38,7 +38,7 @@ const navigationTheme = ({ scheme, colors }: AppTheme): Theme => ({
 /** A component of its own, so that what it follows does not re-render the navigators. */
 function MemberSync() {
   useMemberSync();
-  return <ClipRefusals />;
+  return <BackgroundFailures />;
 }
 
 function handleReady(): void {

@@ -3,11 +3,10 @@ import { Component, type ReactNode } from 'react';
 import { EmptyNote, ScreenFrame } from '@/components/common';
 import { translator } from '@/i18n';
 import { reportCrash } from '@/services/crashReports';
-import { deviceStorage } from '@/services/deviceStorage';
+import { discardStoredReplies } from '@/stores/startup';
 
-// If a damaged copy of the catalogue caused the crash, it would cause it again.
 async function restart(): Promise<void> {
-  await deviceStorage.removeItem('device/queries');
+  await discardStoredReplies();
   await reloadAppAsync();
 }
 
@@ -18,6 +17,8 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { hasCrash
 
   override componentDidCatch(error: Error): void {
     reportCrash(error);
+    // If a damaged stored reply caused the crash, it would cause it again at the next launch.
+    void discardStoredReplies();
   }
 
   override render(): ReactNode {

@@ -1,3 +1,4 @@
+export * from './textSize';
 export * from './themes';
 export * from './tokens';
 export * from './typography';

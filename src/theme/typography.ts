@@ -1,4 +1,5 @@
 import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { scaledType } from './textSize';
 
 /** A family a weight, because Android ignores `fontWeight` for bundled fonts. */
 export const FONT_NAMES = { regular: 'NotoSansJP-Regular', heavy: 'NotoSansJP-ExtraBold' } as const;
@@ -36,3 +37,9 @@ export const TYPE_SCALE = StyleSheet.create({
   hero: face('heavy', 48, 58),
 });
 export type TypeVariant = keyof typeof TYPE_SCALE;
+
+export const MAX_TEXT_GROWTH = 2;
+
+// Safari zooms the page in on any smaller input.
+const input = { fontFamily: FONT_FAMILY.regular, fontSize: 16 };
+export const INPUT_TYPE = { ...input, ...scaledType(input, MAX_TEXT_GROWTH) };

@@ -1,7 +1,10 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { APP_THEMES, type AppTheme } from './themes';
 
-export const useAppTheme = (): AppTheme => APP_THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+export const AppThemeContext = createContext<AppTheme>(APP_THEMES.light);
+
+export const useAppTheme = (): AppTheme => use(AppThemeContext);
 
 /** Makes a hook that returns the styles for the current scheme. Each scheme's are built once, on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { FontDisplay, useFonts } from 'expo-font';
 import { FONT_NAMES } from './typography';
 
@@ -5,6 +6,7 @@ import { FONT_NAMES } from './typography';
 export function useBundledFonts(): boolean {
   const display = FontDisplay.SWAP;
   useFonts({
+    ...Ionicons.font,
     [FONT_NAMES.regular]: { uri: require('../../assets/fonts/NotoSansJP-Regular.woff2'), display },
     [FONT_NAMES.heavy]: { uri: require('../../assets/fonts/NotoSansJP-ExtraBold.woff2'), display },
   });

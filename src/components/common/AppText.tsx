@@ -1,5 +1,12 @@
 import { Text, type TextProps } from 'react-native';
-import { TYPE_SCALE, useAppTheme, type AppTheme, type TypeVariant } from '@/theme';
+import {
+  MAX_TEXT_GROWTH,
+  scaledType,
+  TYPE_SCALE,
+  useAppTheme,
+  type AppTheme,
+  type TypeVariant,
+} from '@/theme';
 
 export type ColorName = keyof AppTheme['colors'];
 
@@ -10,15 +17,23 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Large type grows less with the system's text size, as the platforms' own does. */
-const growthLimit = (fontSize: number) => Math.max(1.2, Math.min(2, 38 / fontSize));
+const growthLimit = (fontSize: number) => Math.max(1.2, Math.min(MAX_TEXT_GROWTH, 38 / fontSize));
 
 export function AppText({ variant = 'body', color = 'text', centered, style, ...rest }: AppTextProps) {
   const { colors } = useAppTheme();
   const face = TYPE_SCALE[variant];
+  const limit = rest.maxFontSizeMultiplier ?? growthLimit(face.fontSize);
   return (
     <Text
-      maxFontSizeMultiplier={growthLimit(face.fontSize)}
-      style={[face, { color: colors[color] }, centered && { textAlign: 'center' }, style]}
+      maxFontSizeMultiplier={limit}
+      lineBreakStrategyIOS="standard"
+      style={[
+        face,
+        scaledType(face, limit),
+        { color: colors[color] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useAppTheme, type Tone } from '@/theme';
 import type { ColorName } from './AppText';
 
@@ -13,12 +13,20 @@ interface IconProps {
   tone?: Tone;
 }
 
-/** Always decoration: the control or the text beside it carries the name. */
+/**
+ * Always decoration: the control or the text beside it carries the name. Its font loads with the app's own, so it is
+ * a plain text; the library's component would look the font up again for each icon.
+ */
 export function Icon({ name, size = 20, color = 'text', tone }: IconProps) {
   const { colors, tones } = useAppTheme();
   return (
     <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={tone ? tones[tone].text : colors[color]} />
+      <Text
+        allowFontScaling={false}
+        style={[styles.glyph, { fontSize: size, color: tone ? tones[tone].text : colors[color] }]}
+      >
+        {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      </Text>
     </View>
   );
 }
@@ -33,4 +41,7 @@ export function IconDisc({ name, size = 36, tone = 'brand' }: Omit<IconProps, 'c
   );
 }
 
-const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { FONT_FAMILY, SPACE, themedStyles, useAppTheme } from '@/theme';
+import { INPUT_TYPE, MAX_TEXT_GROWTH, SPACE, themedStyles, useAppTheme } from '@/theme';
 import { useFieldStyles } from './FieldFrame';
 
 /** No `value` and no `maxLength`: either breaks Japanese composition on iOS. */
@@ -40,7 +40,7 @@ export function InputBox({
         placeholderTextColor={colors.textSecond}
         selectionColor={colors.brand}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_GROWTH}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -65,9 +65,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: SPACE.sm,
     paddingLeft: 0,
     paddingRight: SPACE.sm,
-    fontFamily: FONT_FAMILY.regular,
-    // Safari zooms the page in on any smaller input.
-    fontSize: 16,
+    ...INPUT_TYPE,
     includeFontPadding: false,
     color: colors.text,
     // The box shows the focus instead.

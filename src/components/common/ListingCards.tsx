@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles } from '@/theme';
+import { View } from 'react-native';
+import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles, useFontScale } from '@/theme';
 import { AppText } from './AppText';
 import { cardSurface, Grow, Inline } from './Layout';
 import { Tappable } from './Tappable';
@@ -70,7 +70,7 @@ export function RailCard({
   children,
 }: PropsWithChildren<RailCardProps>) {
   const styles = useStyles();
-  const width = RAIL_CARD_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 1.4);
+  const width = RAIL_CARD_WIDTH * Math.min(Math.max(useFontScale(), 1), 1.4);
   return (
     <View>
       <Tappable onPress={onPress} style={[styles.card, { width }]}>

@@ -8,5 +8,14 @@ export function LongList<Line>({ ref, getItemType, ...list }: LongListProps<Line
   useImperativeHandle(ref, () => ({
     scrollToTop: () => flatList.current?.scrollToOffset({ offset: 0, animated: false }),
   }));
-  return <FlatList ref={flatList} initialNumToRender={8} windowSize={7} {...list} />;
+  return (
+    <FlatList
+      ref={flatList}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
+      windowSize={5}
+      {...list}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { GUTTER, SPACE } from '@/theme';
@@ -25,6 +25,7 @@ interface PagedListProps<Item> {
   query: PagedQuery;
   /** The items of all the pages so far. */
   items: readonly Item[];
+  /** While it stays the same function, a row renders again only when its item changes. */
   renderItem: (item: Item) => ReactElement;
   /** The heading that an item stands under; a new one is drawn wherever it changes. */
   groupOf?: (item: Item) => string;
@@ -48,6 +49,13 @@ function linesOf<Item extends { id: string }>(items: readonly Item[], groupOf?: 
   return lines;
 }
 
+function ItemRow<Item>({ item, renderItem }: { item: Item; renderItem: (item: Item) => ReactElement }) {
+  return renderItem(item);
+}
+
+// A list renders all its mounted lines again at each step of a scroll.
+const Row = memo(ItemRow) as typeof ItemRow;
+
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, items, renderItem, groupOf, header, empty, skeleton = <RowsSkeleton />, listRef } = props;
   const refreshControl = usePullToRefresh(query.refetch);
@@ -66,7 +74,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       renderItem={({ item: line }) => (
         <View style={styles.line}>
           {'item' in line ? (
-            renderItem(line.item)
+            <Row item={line.item} renderItem={renderItem} />
           ) : (
             <AppText role="heading" aria-level={2} variant="heading" style={styles.heading}>
               {line.heading}

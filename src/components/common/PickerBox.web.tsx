@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useTexts } from '@/i18n';
-import { FONT_FAMILY, SPACE, TAP_TARGET, useAppTheme } from '@/theme';
+import { INPUT_TYPE, SPACE, TAP_TARGET, useAppTheme } from '@/theme';
 import { useFieldStyles } from './FieldFrame';
 import { IconButton } from './IconButton';
 import type { PickerBoxProps } from './pickerProps';
@@ -22,13 +22,12 @@ export function PickerBox({ mode, label, value, onChange, invalid }: PickerBoxPr
         style={{
           flex: 1,
           minWidth: 0,
-          height: TAP_TARGET,
+          minHeight: TAP_TARGET,
           padding: 0,
           marginRight: value ? 0 : SPACE.md,
           border: 0,
           background: 'none',
-          fontFamily: FONT_FAMILY.regular,
-          fontSize: 16,
+          ...INPUT_TYPE,
           color: value ? colors.text : colors.textSecond,
           colorScheme: scheme,
         }}

@@ -1,11 +1,19 @@
-import type { PropsWithChildren } from 'react';
+import { Children, useDeferredValue, type PropsWithChildren, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER, SPACE } from '@/theme';
+import { COLUMN_WIDTH, GUTTER, RAIL_CARD_WIDTH, SPACE } from '@/theme';
+
+interface RailProps {
+  gap?: keyof typeof SPACE;
+  ref?: Ref<ScrollView>;
+}
+
+const CARDS_IN_VIEW = Math.ceil(COLUMN_WIDTH / RAIL_CARD_WIDTH);
 
 /** Scrolls sideways, running out through the gutter to the screen's edges. */
-export function Rail({ gap = 'md', children }: PropsWithChildren<{ gap?: keyof typeof SPACE }>) {
+export function Rail({ gap = 'md', ref, children }: PropsWithChildren<RailProps>) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -15,6 +23,12 @@ export function Rail({ gap = 'md', children }: PropsWithChildren<{ gap?: keyof t
       {children}
     </ScrollView>
   );
+}
+
+/** A rail that paints the cards in view first, and adds the others once the screen is up. */
+export function CardRail({ children }: PropsWithChildren) {
+  const shown = useDeferredValue(Infinity, CARDS_IN_VIEW);
+  return <Rail>{Children.toArray(children).slice(0, shown)}</Rail>;
 }
 
 const styles = StyleSheet.create({

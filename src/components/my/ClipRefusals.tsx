@@ -1,1 +1,0 @@
-export { BackgroundFailures as ClipRefusals } from './BackgroundFailures';

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import type { Language } from '@domain/vocabulary';
+
+export const LanguageContext = createContext<Language | undefined>(undefined);
