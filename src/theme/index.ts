@@ -3,3 +3,4 @@ export * from './themes';
 export * from './tokens';
 export * from './typography';
 export * from './useAppTheme';
+export * from './useIsCramped';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { CORNER, HERO_HEIGHT, SPACE } from '@/theme';
+import { CORNER, HERO_HEIGHT, SPACE, useIsCramped } from '@/theme';
 import { COVER_SHADE } from '@/theme/coverColors';
 import { CoverArt, type CoverArtProps } from './cover/CoverArt';
 
@@ -14,15 +14,17 @@ interface CoverProps extends CoverArtProps {
 
 /** Children are laid over it at the top left, and are written in `onInk`. */
 export function Cover({ shape, imageUrl, children, ...art }: PropsWithChildren<CoverProps>) {
+  // Large text reaches the drawing's sun.
+  const isCramped = useIsCramped();
   return (
     <View style={[styles.cover, styles[shape]]}>
       <CoverArt {...art} />
       {!!imageUrl && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image key={imageUrl} source={{ uri: imageUrl }} style={StyleSheet.absoluteFill} />
-          {!!children && <View style={[StyleSheet.absoluteFill, styles.shade]} />}
         </View>
       )}
+      {!!children && (!!imageUrl || isCramped) && <View style={[StyleSheet.absoluteFill, styles.shade]} />}
       {children}
     </View>
   );

@@ -2,7 +2,7 @@ import { calendarDay, tokyoDate } from '@domain/time';
 import { View } from 'react-native';
 import { useClock } from '@/hooks/useClock';
 import { useFormats } from '@/i18n/formats';
-import { CORNER, SPACE, themedStyles } from '@/theme';
+import { CORNER, SPACE, themedStyles, useIsCramped } from '@/theme';
 import { AppText, type ColorName } from './AppText';
 
 /** As on a Japanese calendar: Sunday in red and Saturday in blue. */
@@ -12,10 +12,11 @@ const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
 export function DateBlock({ date }: { date: string }) {
   const styles = useStyles();
   const format = useFormats();
+  const isCramped = useIsCramped();
   const day = calendarDay(date);
   const isThisYear = useClock((now) => tokyoDate(now).startsWith(String(day.year())));
   return (
-    <View role="img" aria-label={format.date(date)} style={styles.leaf}>
+    <View role="img" aria-label={format.date(date)} style={[styles.leaf, isCramped && styles.inOneLine]}>
       {!isThisYear && (
         <AppText variant="caption" color="textSecond">
           {day.year()}
@@ -40,6 +41,13 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: SPACE.xs,
     borderRadius: CORNER.thumb,
     backgroundColor: colors.fill,
+  },
+  inOneLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
   },
   numeral: { marginTop: -SPACE.xs, marginBottom: -2 },
 }));

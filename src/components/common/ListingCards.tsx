@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles, useFontScale } from '@/theme';
+import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles, useFontScale, useIsCramped } from '@/theme';
 import { AppText } from './AppText';
-import { cardSurface, Grow, Inline } from './Layout';
+import { cardSurface, Inline } from './Layout';
 import { Tappable } from './Tappable';
 
 export interface ListingCardProps {
@@ -28,12 +28,13 @@ export function ListingRow({
   children,
 }: PropsWithChildren<ListingRowProps>) {
   const styles = useStyles();
-  const clearOfTrailing = !!trailing && styles.besideTrailing;
+  const isCramped = useIsCramped();
+  const clearOfTrailing = !!trailing && !isCramped && styles.besideTrailing;
   return (
     <View>
-      <Tappable onPress={onPress} style={styles.row}>
+      <Tappable onPress={onPress} style={[styles.row, isCramped && styles.stacked]}>
         {leading}
-        <Grow style={styles.lines}>
+        <View style={[styles.lines, isCramped ? styles.below : styles.beside]}>
           {!!tags && (
             <Inline gap="xs" wrap style={clearOfTrailing}>
               {tags}
@@ -43,12 +44,15 @@ export function ListingRow({
             {title}
           </AppText>
           {children}
-        </Grow>
+        </View>
       </Tappable>
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
+
+/** Any wider, and the next card would not show at the edge of a small phone. */
+const MAX_CARD_GROWTH = 1.3;
 
 interface RailCardProps extends ListingCardProps {
   /** A `Cover` of the shape `card`. */
@@ -70,7 +74,8 @@ export function RailCard({
   children,
 }: PropsWithChildren<RailCardProps>) {
   const styles = useStyles();
-  const width = RAIL_CARD_WIDTH * Math.min(Math.max(useFontScale(), 1), 1.4);
+  const fontScale = useFontScale();
+  const width = RAIL_CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CARD_GROWTH);
   return (
     <View>
       <Tappable onPress={onPress} style={[styles.card, { width }]}>
@@ -81,7 +86,7 @@ export function RailCard({
               {lead}
             </AppText>
           )}
-          <AppText variant="bodyBold" numberOfLines={2}>
+          <AppText variant="bodyBold" numberOfLines={fontScale > MAX_CARD_GROWTH ? 3 : 2}>
             {title}
           </AppText>
           {children}
@@ -97,6 +102,9 @@ export function RailCard({
 
 const useStyles = themedStyles((theme) => ({
   row: { ...cardSurface(theme), flexDirection: 'row', alignItems: 'flex-start', gap: 14, padding: 14 },
+  stacked: { flexDirection: 'column' },
+  beside: { flex: 1, minWidth: 0 },
+  below: { alignSelf: 'stretch' },
   lines: { gap: SPACE.xs },
   besideTrailing: { paddingRight: TAP_TARGET - SPACE.lg },
   trailing: { position: 'absolute', top: SPACE.xs, right: 2 },

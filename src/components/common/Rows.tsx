@@ -1,6 +1,6 @@
 import { Children, Fragment, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE, type Tone } from '@/theme';
+import { SPACE, useIsCramped, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Grow, Inline, Panel, Rule } from './Layout';
@@ -31,9 +31,10 @@ interface FactRowProps {
 }
 
 export function FactRow({ label, value, icon, muted }: FactRowProps) {
+  const isCramped = useIsCramped();
   return (
-    <View accessible style={[styles.row, styles.fact]}>
-      <Inline style={styles.factLabel}>
+    <View accessible style={isCramped ? styles.stackedFact : [styles.row, styles.fact]}>
+      <Inline style={!isCramped && styles.factLabel}>
         {icon && <Icon name={icon} size={16} color="textSecond" />}
         <Grow>
           <AppText variant="small" color="textSecond">
@@ -41,11 +42,9 @@ export function FactRow({ label, value, icon, muted }: FactRowProps) {
           </AppText>
         </Grow>
       </Inline>
-      <Grow>
-        <AppText selectable color={muted ? 'textSecond' : 'text'}>
-          {value}
-        </AppText>
-      </Grow>
+      <AppText selectable color={muted ? 'textSecond' : 'text'} style={!isCramped && styles.factValue}>
+        {value}
+      </AppText>
     </View>
   );
 }
@@ -61,11 +60,12 @@ interface LinkRowProps extends LabelledAction {
 }
 
 export function LinkRow({ label, detail, value, icon, tone, external, onPress }: LinkRowProps) {
+  const isCramped = useIsCramped();
   return (
     <Tappable role={external ? 'link' : 'button'} onPress={onPress} style={styles.row}>
-      {icon && <IconDisc name={icon} tone={tone} />}
-      <RowCaption label={label} detail={detail} />
-      {!!value && (
+      {icon && !isCramped && <IconDisc name={icon} tone={tone} />}
+      <RowCaption label={label} detail={isCramped ? [value, detail].filter(Boolean).join('\n') : detail} />
+      {!!value && !isCramped && (
         <AppText variant="smallBold" color="textSecond" style={styles.linkValue}>
           {value}
         </AppText>
@@ -95,5 +95,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
   fact: { alignItems: 'flex-start' },
   factLabel: { width: '36%', paddingTop: 2 },
+  factValue: { flex: 1 },
+  stackedFact: { paddingVertical: SPACE.md },
   linkValue: { maxWidth: '40%' },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTexts } from '@/i18n';
-import { SPACE, type Tone } from '@/theme';
+import { SPACE, useIsCramped, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Column, Grow, Inline } from './Layout';
@@ -16,9 +16,10 @@ interface SectionHeadProps {
 
 export function SectionHead({ title, icon, tone, onSeeAll }: SectionHeadProps) {
   const { t } = useTexts();
+  const isCramped = useIsCramped();
   return (
     <Inline>
-      {icon && <IconDisc name={icon} tone={tone} size={28} />}
+      {icon && !isCramped && <IconDisc name={icon} tone={tone} size={28} />}
       <Grow>
         <AppText role="heading" aria-level={2} variant="heading">
           {title}
@@ -26,10 +27,12 @@ export function SectionHead({ title, icon, tone, onSeeAll }: SectionHeadProps) {
       </Grow>
       {onSeeAll && (
         <Tappable aria-label={t('common.seeAllOf', { title })} onPress={onSeeAll} style={styles.seeAll}>
-          <AppText variant="small" color="textSecond">
-            {t('common.seeAll')}
-          </AppText>
-          <Icon name="chevron-forward" size={14} color="textSecond" />
+          {!isCramped && (
+            <AppText variant="small" color="textSecond">
+              {t('common.seeAll')}
+            </AppText>
+          )}
+          <Icon name="chevron-forward" size={isCramped ? 28 : 14} color="textSecond" />
         </Tappable>
       )}
     </Inline>
@@ -46,5 +49,11 @@ export function TitledSection({ children, ...head }: PropsWithChildren<SectionHe
 }
 
 const styles = StyleSheet.create({
-  seeAll: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -SPACE.sm },
+  seeAll: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    marginVertical: -SPACE.sm,
+  },
 });

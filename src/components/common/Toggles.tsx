@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CORNER, SPACE, themedStyles } from '@/theme';
+import { CORNER, SPACE, themedStyles, useIsCramped } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, IconDisc, type IconName } from './Icon';
 import { Grow, Inline } from './Layout';
@@ -39,6 +39,7 @@ export function SwitchRow({
   ...caption
 }: ToggleProps & { icon?: IconName; bold?: boolean }) {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Tappable
       role="switch"
@@ -47,7 +48,7 @@ export function SwitchRow({
       onPress={() => onChange(!checked)}
       style={styles.row}
     >
-      {icon && <IconDisc name={icon} />}
+      {icon && !isCramped && <IconDisc name={icon} />}
       <RowCaption {...caption} />
       <View style={[styles.track, checked && styles.trackOn, disabled && styles.dimmed]}>
         <View style={styles.knob} />
