@@ -4,6 +4,7 @@ import { API_PREFIX, apiRoutes } from './api/routes';
 import { packageFile } from './core/packageFiles';
 import { notFound } from './core/refusal';
 import { guardRoutes } from './http/access';
+import { allowEmptyJsonBodies } from './http/jsonBodies';
 import { preferredLanguage } from './http/language';
 import { limitRates, MAX_BODY_BYTES } from './http/limits';
 import { refuseAsJson } from './http/refusals';
@@ -41,6 +42,7 @@ export async function buildServer(site: Site, options: ServerOptions = {}): Prom
       return preferredLanguage(this.headers['accept-language']);
     },
   });
+  allowEmptyJsonBodies(server);
   server.setErrorHandler(refuseAsJson);
   server.setNotFoundHandler(() => {
     throw notFound();

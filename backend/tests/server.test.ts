@@ -25,3 +25,12 @@ test('an unknown route is refused in the language asked for', async () => {
     body: { code: 'not_found', message: '見つかりませんでした' },
   });
 });
+
+test('an empty body that is said to be JSON counts as no body', async () => {
+  const options = { as: await context.member(), headers: { 'content-type': 'application/json' } };
+  expect((await context.api('POST /entries/none/cancel', options)).status).toBe(404);
+  expect((await context.api('POST /entries', options)).body).toMatchObject({
+    code: 'invalid',
+    field: 'body',
+  });
+});

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal, signInNeeded } from '../core/refusal';
 import type { Site } from '../services/site';
 
-export const bearerToken = (request: FastifyRequest): string | undefined =>
+const bearerToken = (request: FastifyRequest): string | undefined =>
   request.headers.authorization?.match(/^Bearer (\S{1,500})$/i)?.[1];
 
 const editorsOnly = () =>

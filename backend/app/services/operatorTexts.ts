@@ -9,7 +9,7 @@ export interface OperatorTexts {
   paymentInstructions: Bilingual;
 }
 
-const INITIAL_TEXTS: OperatorTexts = {
+export const INITIAL_TEXTS: OperatorTexts = {
   terms: {
     ja: [
       '体調を整え、主催者の指示と交通ルールを守って参加します。',
@@ -28,9 +28,10 @@ const INITIAL_TEXTS: OperatorTexts = {
   },
 };
 
-const KEY = 'operatorTexts';
+export const OPERATOR_TEXTS_KEY = 'operatorTexts';
 
 export const readOperatorTexts = async (db: Database): Promise<OperatorTexts> =>
-  (await readSiteValue<OperatorTexts>(db, KEY)) ?? INITIAL_TEXTS;
+  (await readSiteValue<OperatorTexts>(db, OPERATOR_TEXTS_KEY)) ?? INITIAL_TEXTS;
 
-export const writeOperatorTexts = (db: Database, texts: OperatorTexts) => writeSiteValue(db, KEY, texts);
+export const writeOperatorTexts = (db: Database, texts: OperatorTexts) =>
+  writeSiteValue(db, OPERATOR_TEXTS_KEY, texts);

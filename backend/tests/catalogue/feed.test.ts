@@ -81,6 +81,17 @@ test('the feed is a 304 until a place is taken, and a full race then goes last',
   expect((await again()).body.closingSoon).toMatchObject([{ id: 'roomy' }, { id: 'small', isFull: true }]);
 });
 
+test('a full race that was crowded out of the feed comes back when a place is freed', async () => {
+  const crowded = aRace({ id: 'crowded', entryClosesAt: inDays(1), distances: [aDistance({ capacity: 1 })] });
+  const roomy = Array.from({ length: 30 }, () => aRace({ entryClosesAt: inDays(2) }));
+  await listOnly({ races: [crowded, ...roomy] });
+  const { cancel } = await entered(crowded);
+  expect((await sections()).closingSoon).not.toContain('crowded');
+
+  await cancel();
+  expect((await sections()).closingSoon[0]).toBe('crowded');
+});
+
 test('nothing shows outside its period, or when its target is withdrawn, cancelled or over', async () => {
   const pointingTo = (targetKind: string, targetId: string) =>
     aPick(`to-${targetId}`, { targetKind, targetId });

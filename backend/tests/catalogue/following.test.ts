@@ -4,6 +4,7 @@ import { markChanged } from '@backend/db/catalogueChanges';
 import { insertListings } from '@backend/db/listings';
 import { raceDistances, races, teams } from '@backend/db/tables/catalogue';
 import { MAX_CHANGES_AWAITED } from '@backend/services/catalogue/following';
+import { ROWS_AT_A_TIME } from '@backend/services/catalogue/rows';
 import { aRace, aTeam } from '../listings';
 import { siteUnderTest } from '../testSite';
 import { browsing } from './support';
@@ -56,4 +57,15 @@ test('search answers from the old copy while a very large change is read, and th
   expect((await get('/teams')).total).toBe(1);
   await context.site.catalogue.refresh();
   expect((await get('/teams')).total).toBe(ids.length + 1);
+});
+
+test('search answers while this process takes in its own import, and has all of it once that is done', async () => {
+  const { total } = await get('/races');
+  const imported = Array.from({ length: 4 * ROWS_AT_A_TIME }, () => aRace({ distances: [] }));
+  await insertListings(context.site.db, { races: imported });
+
+  const refreshing = context.site.catalogue.refresh();
+  expect((await get('/races')).total).toBeLessThan(total + imported.length);
+  await refreshing;
+  expect((await get('/races')).total).toBe(total + imported.length);
 });

@@ -257,6 +257,7 @@ export const NEAR_CASES = [
   ['fukuchiyana', 'fukuchiyama'],
   ['hakodate marathn', 'hakodate'],
   ['アクアライソ', 'aqualine'],
+  ['八王子駅ソ', 'hachioji'],
   ['福地山マラソン', 'fukuchiyama'],
   ['松坂マラソン', 'matsusaka'],
   ['函館ハーフマラソン', 'hakodate'],

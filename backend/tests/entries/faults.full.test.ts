@@ -30,7 +30,8 @@ async function serve(env) {
   const server = await startServerProcess(env);
   const client = httpClient(server.url, 64);
   onTestFinished(async () => void (await Promise.all([client.close(), server.stop('SIGKILL')])));
-  const send = (call) => client.send(call).then((reply) => ({ ...reply, body: JSON.parse(reply.text) }));
+  const send = (call) =>
+    client.send(call).then((reply) => Object.assign(reply, { body: JSON.parse(reply.text) }));
   return { ...server, send };
 }
 

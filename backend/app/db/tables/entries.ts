@@ -14,9 +14,14 @@ export const rosters = pgTable('rosters', {
   lastBib: integer().notNull().default(0),
 });
 
-/** The places of one race distance or one event. It has a row from its first entry on. */
+/**
+ * The places of one race distance or one event. It has a row from its first entry on, whose foreign key keeps the
+ * listing from being deleted. On `entries` that key would be checked again for each entry of a rush.
+ */
 export const pools = pgTable('pools', {
   id: text().primaryKey(),
+  distanceId: text().references(() => raceDistances.id),
+  eventId: text().references(() => events.id),
   /** Its entries that are stored as paid or pending, overdue ones included. */
   held: integer().notNull().default(0),
 });
@@ -35,10 +40,9 @@ export const entries = pgTable(
     userId: text().references(() => users.id, { onDelete: 'set null' }),
     rosterId: text().notNull(),
     poolId: text().notNull(),
-    /** The distance's key keeps the race from being deleted; a second one would be checked for each entry. */
     raceId: text(),
-    distanceId: text().references(() => raceDistances.id),
-    eventId: text().references(() => events.id),
+    distanceId: text(),
+    eventId: text(),
     /** Still pending for a while after its deadline: read it through `entryStatusAt`. */
     status: text({ enum: ENTRY_STATUSES }).notNull(),
     feeYen: integer().notNull(),

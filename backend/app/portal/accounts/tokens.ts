@@ -1,36 +1,32 @@
 // The sign-in library stamps sessions and tokens with the system's time, so they are judged by it and not by the
 // site's clock, which a test may set.
-import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { hash, randomBytes } from 'node:crypto';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { batched } from '../../core/batching';
 import type { Database } from '../../db/database';
+import { prepared, send } from '../../db/pipelined';
 import { accessTokens, portalSessions, refreshTokens } from '../../db/tables/accounts';
 
 export const randomToken = () => randomBytes(24).toString('base64url');
 
 /** The form in which a token is stored. */
-export const digest = (token: string) => createHash('sha256').update(token).digest('base64url');
+export const digest = (token: string) => hash('sha256', token, 'base64url');
+
+const READ_HOLDERS = prepared(
+  'read_token_holders',
+  sql`
+    select token, user_id as "userId" from access_tokens
+    where token = any(${sql.placeholder('digests')}::text[]) and expires_at > now() and revoked is null`,
+);
 
 /** One query for all the requests that arrive together. Nothing is cached, so a revocation holds at once. */
-export function createTokenLookup(db: Database): (token: string) => Promise<string | null> {
-  const query = db
-    .select({ token: accessTokens.token, userId: accessTokens.userId })
-    .from(accessTokens)
-    .where(
-      and(
-        sql`${accessTokens.token} = any(${sql.placeholder('digests')}::text[])`,
-        gt(accessTokens.expiresAt, sql`now()`),
-        isNull(accessTokens.revoked),
-      ),
-    )
-    .prepare('');
-
-  return batched(async (tokens: string[]) => {
+export const createTokenLookup = (db: Database): ((token: string) => Promise<string | null>) =>
+  batched(async (tokens: string[]) => {
     const digests = tokens.map(digest);
-    const holders = new Map((await query.execute({ digests })).map(({ token, userId }) => [token, userId]));
+    const rows = await send<{ token: string; userId: string }>(db, READ_HOLDERS, { digests });
+    const holders = new Map(rows.map(({ token, userId }) => [token, userId]));
     return digests.map((token) => holders.get(token) ?? null);
   });
-}
 
 /**
  * Ends the one sign-in that a token of either kind belongs to. The library's own revocation is not used: repeated

@@ -20,7 +20,7 @@ export interface Catalogue {
   refresh(): Promise<void>;
   /** Makes a reply from the catalogue as it is now. `compose` may run twice; places left are filled in after it. */
   read<Reply>(compose: Compose<Reply>, needs?: Needs): Promise<Reply>;
-  /** `stillHolds` tells whether the listings and places behind the reply are unchanged. Time is the caller's to watch. */
+  /** `stillHolds` tells whether the listings, and the places shown or watched, are unchanged. It ignores time. */
   readToKeep<Reply>(
     compose: Compose<Reply>,
     needs?: Needs,
@@ -52,35 +52,45 @@ export function createCatalogue(runtime: Runtime): Catalogue {
   const { lastCopy, currentCopy, refresh } = followCatalogue(runtime);
   const { readFacts, readFullPools } = createFactReaders(runtime);
 
-  const readToKeep: Catalogue['readToKeep'] = async (compose, needs) => {
-    const readFull = async () => (needs?.fullPools ? readFullPools() : new Set<string>());
-    const full = await readFull();
+  const readFull = async (needs?: Needs) => (needs?.fullPools ? readFullPools() : new Set<string>());
+
+  async function composeNow<Reply>(compose: Compose<Reply>, full: ReadonlySet<string>) {
     const now = runtime.clock.now();
 
     async function composeFrom({ shelves, revision }: Copy) {
       const scene = { ...shelves, now, today: dayNumber(tokyoDate(now)), fullPools: full };
       const show = new Presenter(runtime.settings.publicUrl, scene);
       const reply = compose(scene, show);
-      const { poolIds } = show;
-      const facts = await readFacts(poolIds);
+      const facts = await readFacts(show.poolIds);
       show.fillInPlaces(facts.held);
-
-      async function stillHolds(): Promise<boolean> {
-        const [later, laterFull] = await Promise.all([readFacts(poolIds), readFull()]);
-        const arePlacesSame = poolIds.every((pool) => later.held.get(pool) === facts.held.get(pool));
-        return later.revision === revision && arePlacesSame && isDeepStrictEqual(laterFull, full);
-      }
-      return { reply, stillHolds, wasCurrent: facts.revision === revision };
+      return { reply, revision, facts, poolIds: show.poolIds };
     }
 
     // The catalogue has seldom changed, so the reply is composed first and checked while its places are read.
     // A refusal is not believed either until the copy is known to be current: the listing may be new.
     const copy = lastCopy();
     const hopeful = copy && (await composeFrom(copy).catch(ignoreRefusal));
-    return hopeful?.wasCurrent ? hopeful : composeFrom(await currentCopy());
-  };
+    return hopeful && hopeful.revision === hopeful.facts.revision
+      ? hopeful
+      : composeFrom(await currentCopy());
+  }
 
-  const read: Catalogue['read'] = async (compose, needs) => (await readToKeep(compose, needs)).reply;
+  const read: Catalogue['read'] = async (compose, needs) =>
+    (await composeNow(compose, await readFull(needs))).reply;
+
+  const readToKeep: Catalogue['readToKeep'] = async (compose, needs) => {
+    const full = await readFull(needs);
+    const { reply, revision, facts, poolIds } = await composeNow(compose, full);
+    // A pool may have filled or opened between the two reads, which no later count of its places would show.
+    const didReadsAgree = isDeepStrictEqual(await readFull(needs), full);
+
+    async function stillHolds(): Promise<boolean> {
+      if (!didReadsAgree) return false;
+      const later = await readFacts(poolIds);
+      return later.revision === revision && poolIds.every((pool) => later.held[pool] === facts.held[pool]);
+    }
+    return { reply, stillHolds };
+  };
 
   return {
     refresh,

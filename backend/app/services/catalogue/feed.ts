@@ -4,6 +4,7 @@ import { CLOSING_SOON_DAYS, OPENING_SOON_DAYS } from '@domain/entryWindow';
 import type { Feed } from '@domain/schemas/feed';
 import { DAY_MS, endOfTokyoDay, tokyoDate } from '@domain/time';
 import { batched } from '../../core/batching';
+import { narrowed } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
 import { articleFilters, homeFirst, newestFirst, pickFilters, pickOrder } from './kinds/articles';
@@ -18,17 +19,21 @@ const MAX_FEEDS_KEPT = 200;
 type Home = readonly number[] | undefined;
 
 /** The home prefectures first, then what has places left, then the nearest instant. */
-function raceSection(scene: Scene, soon: 'opening' | 'closing', home: Home) {
+function raceSection(scene: Scene, show: Presenter, soon: 'opening' | 'closing', home: Home) {
   const { races } = scene;
   const isHome = races.columns.oneOf('prefecture', home);
   const hasRoom = races.somePart([isNotFull(scene)]);
   const isFull = (slot: number) => races.firstPartOf(slot + 1) > races.firstPartOf(slot) && !hasRoom?.(slot);
   const [instant] = raceOrder(scene, { soon });
+  const slots = narrowed(races.listedSlots(), raceFilters(scene, { soon }));
+  // A full race that did not make the section would, if a place were freed.
+  for (const slot of slots.filter(isFull)) show.watch(races.rowAt(slot));
   return firstRows(races, {
-    filters: raceFilters(scene, { soon }),
+    slots,
+    filters: [],
     order: [(slot) => (isHome?.(slot) ? 0 : 2) + Number(isFull(slot)), instant],
     count: FEED_SECTION_SIZE,
-  });
+  }).map((race) => show.race(race));
 }
 
 function newsSections(scene: Scene, show: Presenter, home: Home): Pick<Feed, 'picks' | 'articles'> {
@@ -50,8 +55,8 @@ function newsSections(scene: Scene, show: Presenter, home: Home): Pick<Feed, 'pi
 }
 
 const composeFeed = (scene: Scene, show: Presenter, home: Home): Feed => ({
-  openingSoon: raceSection(scene, 'opening', home).map((race) => show.race(race)),
-  closingSoon: raceSection(scene, 'closing', home).map((race) => show.race(race)),
+  openingSoon: raceSection(scene, show, 'opening', home),
+  closingSoon: raceSection(scene, show, 'closing', home),
   ...newsSections(scene, show, home),
 });
 

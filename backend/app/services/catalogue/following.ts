@@ -50,13 +50,19 @@ async function readCopy(db: Database): Promise<Copy> {
   return { revision, shelves };
 }
 
-async function applyChanges(db: Database, shelves: Shelves, changes: { kind: CatalogueKind; id: string }[]) {
+async function applyChanges(
+  db: Database,
+  copy: Copy,
+  changes: { kind: CatalogueKind; id: string }[],
+  revision: number,
+) {
   for (const kind of CATALOGUE_KINDS) {
     const changedIds = changes.filter((change) => change.kind === kind).map(({ id }) => id);
     for (const ids of inChunks(changedIds, ROWS_AT_A_TIME)) {
-      await shelve(shelves, kind, await readRows(db, kind, { ids }), ids);
+      await shelve(copy.shelves, kind, await readRows(db, kind, { ids }), ids);
     }
   }
+  copy.revision = revision;
 }
 
 const isMostlyEmptySlots = (shelves: Shelves): boolean =>
@@ -70,6 +76,10 @@ export function followCatalogue({ db, log }: Runtime) {
   let nextCopy: Copy | undefined;
   let building: Promise<void> | undefined;
   let isFarBehind = false;
+  let refreshes = 0;
+  let ownImport: Promise<void> | undefined;
+
+  const warn = (err: unknown) => log.warn({ err }, 'the catalogue could not be read again');
 
   function buildNextCopy(): void {
     if (building) return;
@@ -79,10 +89,11 @@ export function followCatalogue({ db, log }: Runtime) {
         building = undefined;
         isFarBehind = false;
       });
-    building.catch((err: unknown) => log.warn({ err }, 'the catalogue could not be read again'));
+    building.catch(warn);
   }
 
   async function catchUp(): Promise<Copy> {
+    if (ownImport && copy) return copy;
     copy = nextCopy ?? copy ?? (await readCopy(db));
     nextCopy = undefined;
     if (isFarBehind) return copy;
@@ -98,8 +109,14 @@ export function followCatalogue({ db, log }: Runtime) {
     if (revision < copy.revision) copy = await readCopy(db);
     else if (changes.length > MAX_CHANGES_AWAITED) isFarBehind = true;
     else {
-      await applyChanges(db, copy.shelves, changes);
-      copy.revision = revision;
+      const applying = applyChanges(db, copy, changes, revision);
+      // Nobody has been told yet that this process's own import is done, so requests need not wait for it.
+      if (refreshes > 0 && changes.length > ROWS_AT_A_TIME) {
+        ownImport = applying.finally(() => (ownImport = undefined));
+        ownImport.catch(warn);
+        return copy;
+      }
+      await applying;
     }
     if (isFarBehind || isMostlyEmptySlots(copy.shelves)) buildNextCopy();
     return copy;
@@ -117,7 +134,12 @@ export function followCatalogue({ db, log }: Runtime) {
     currentCopy: (): Promise<Copy> => check(),
 
     async refresh(): Promise<void> {
-      for (await check(); isFarBehind; await check()) await building;
+      refreshes += 1;
+      try {
+        for (await check(); isFarBehind || ownImport; await check()) await (ownImport ?? building);
+      } finally {
+        refreshes -= 1;
+      }
     },
   };
 }

@@ -10,6 +10,7 @@ import { terrainOf } from '@domain/terrain';
 import { isoInstant, tokyoInstant } from '@domain/time';
 import { distancePool, eventPool } from '../entries/places';
 import { targetOf } from './kinds/articles';
+import type { LiveFacts } from './liveFacts';
 import type { ArticleRow, CourseRow, DistanceRow, EventRow, RaceRow, TeamRow } from './rows';
 import type { Scene } from './shelves';
 
@@ -44,6 +45,8 @@ interface Capped {
 }
 
 export class Presenter {
+  /** The pools of everything with a capacity that was shown or watched. */
+  readonly poolIds: string[] = [];
   private readonly capped: { pool: string; item: Capped }[] = [];
   private readonly races: { race: Race; allDistances: RaceDistance[] }[] = [];
 
@@ -132,14 +135,14 @@ export class Presenter {
     };
   }
 
-  /** The pools of everything that was shown and has a capacity. */
-  get poolIds(): string[] {
-    return this.capped.map(({ pool }) => pool);
+  /** For a race that is not shown, but whose places have decided what is. */
+  watch({ distances }: RaceRow): void {
+    this.poolIds.push(...distances.map(({ id }) => distancePool(id)));
   }
 
-  fillInPlaces(held: ReadonlyMap<string, number>): void {
+  fillInPlaces(held: LiveFacts['held']): void {
     for (const { pool, item } of this.capped) {
-      item.placesLeft = Math.max((item.capacity ?? 0) - (held.get(pool) ?? 0), 0);
+      item.placesLeft = Math.max((item.capacity ?? 0) - (held[pool] ?? 0), 0);
     }
     for (const { race, allDistances } of this.races) {
       race.isFull = allDistances.length > 0 && allDistances.every(({ placesLeft }) => placesLeft === 0);
@@ -147,7 +150,9 @@ export class Presenter {
   }
 
   private counted<Item extends Capped>(pool: string, item: Item): Item {
-    if (item.capacity !== null) this.capped.push({ pool, item });
+    if (item.capacity === null) return item;
+    this.capped.push({ pool, item });
+    this.poolIds.push(pool);
     return item;
   }
 }

@@ -1,5 +1,5 @@
-import { asc, gt, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/database';
+import { asc, gt } from 'drizzle-orm';
+import { isAmong, type Database } from '../../db/database';
 import {
   articles,
   courses,
@@ -30,9 +30,6 @@ const TABLES = { races, events, courses, teams, articles };
 
 /** Small enough that indexing them holds up other requests for only a moment. */
 export const ROWS_AT_A_TIME = 500;
-
-const isAmong = (column: unknown, ids: readonly string[]): SQL =>
-  sql`${column} = any(${sql.param(ids)}::text[])`;
 
 async function withDistances(tx: Database, rows: { id: string }[]) {
   const byId = new Map(rows.map((row) => [row.id, { ...row, distances: [] as DistanceRow[] }]));

@@ -17,13 +17,15 @@ const STORE = prepared(
     ), added as (
       insert into entries (${COLUMN_NAMES})
       select * from json_to_recordset(${sql.placeholder('rows')}::json) as given (${RECORD_TYPE})
-      returning user_id, roster_id, pool_id, bib_number, answers ->> 'tshirtSize' as tshirt_size, runner
+      returning user_id, roster_id, pool_id, distance_id, event_id, bib_number,
+        answers ->> 'tshirtSize' as tshirt_size, runner
     ), terms as (
       insert into agreed_terms (id, wording)
       select key, value from json_each_text(${sql.placeholder('wordings')}::json) order by key
       on conflict do nothing
     ), places as (
-      insert into pools (id, held) select pool_id, count(*) from added group by pool_id
+      insert into pools (id, distance_id, event_id, held)
+      select pool_id, distance_id, event_id, count(*) from added group by pool_id, distance_id, event_id
       on conflict (id) do update set held = pools.held + excluded.held
     ), bibs as (
       update rosters set last_bib = issued.last_bib

@@ -6,10 +6,10 @@ import type { EntryListing, EntryRequest } from '@domain/schemas/entry';
 import { isoInstant } from '@domain/time';
 import type { Bilingual, EntryStatus, Language } from '@domain/vocabulary';
 import type { Database } from '../../db/database';
-import { prepared, send } from '../../db/pipelined';
-import { readOperatorTexts } from '../operatorTexts';
+import { prepared, send, sendForRow } from '../../db/pipelined';
+import { INITIAL_TEXTS, OPERATOR_TEXTS_KEY, type OperatorTexts } from '../operatorTexts';
 import { EVENT_LISTING, RACE_LISTING } from './entryListings';
-import { expireOverdue, rosterLocking, rostersOfListings } from './rosters';
+import { expireOverdue, isOverdue, rosterLocking, rostersOfListings } from './rosters';
 
 export interface Application {
   userId: string;
@@ -61,47 +61,55 @@ const EVENT_IDS = sql.placeholder('eventIds');
 // A member's row keeps one key from being used for two races at once, and the account from going meanwhile.
 const LOCK_MEMBERS = prepared(
   'lock_members',
-  sql`select id from users where id = any(${USER_IDS}::text[]) order by id for no key update`,
+  sql`
+    select coalesce(json_agg(id), '[]') as "memberIds"
+    from (select id from users where id = any(${USER_IDS}::text[]) order by id for no key update) as locked`,
 );
 
 const LOCK_ROSTERS = prepared('lock_rosters', rosterLocking(rostersOfListings(DISTANCE_IDS, EVENT_IDS)));
 
-const READ_OFFERS = prepared(
-  'read_offers',
-  sql`
-    select row_to_json(counted) as offer, exists (
-      select from (
-        select roster_id from entries
-        where status = 'pending_payment' and payment_deadline < ${sql.placeholder('now')} offset 0
-      ) as overdue where roster_id = "rosterId"
-    ) as "hasOverdue"
-    from (
-      select *,
-        coalesce((select held from pools where id = "poolId"), 0) as held,
-        (select last_bib from rosters where id = "rosterId") as "lastBib"
-      from (
-        select 'race:' || races.id as "rosterId", 'distance:' || race_distances.id as "poolId",
-          ${RACE_LISTING} as listing, fee_yen as "feeYen", false as "paysAtVenue", capacity, terms, withdrawn,
-          entered_elsewhere as "enteredElsewhere",
-          entry_opens_at as "entryOpensAt", entry_closes_at as "entryClosesAt",
-          json_build_object('timeLimitMin', time_limit_min, 'asksRunnerDetails', asks_runner_details) as asked
-        from race_distances join races on races.id = race_id
-        where race_distances.id = any(${DISTANCE_IDS}::text[])
-        union all
-        select 'event:' || id, 'event:' || id,
-          ${EVENT_LISTING}, fee_yen, payment is not distinct from 'at_venue', capacity, terms, withdrawn,
-          false, null, application_deadline, null
-        from events where id = any(${EVENT_IDS}::text[])
-      ) as listed
-    ) as counted`,
-);
+const OFFERS = sql`
+  select *,
+    coalesce((select held from pools where id = "poolId"), 0) as held,
+    (select last_bib from rosters where id = "rosterId") as "lastBib"
+  from (
+    select 'race:' || races.id as "rosterId", 'distance:' || race_distances.id as "poolId",
+      ${RACE_LISTING} as listing, fee_yen as "feeYen", false as "paysAtVenue", capacity, terms, withdrawn,
+      entered_elsewhere as "enteredElsewhere",
+      entry_opens_at as "entryOpensAt", entry_closes_at as "entryClosesAt",
+      json_build_object('timeLimitMin', time_limit_min, 'asksRunnerDetails', asks_runner_details) as asked
+    from race_distances join races on races.id = race_id
+    where race_distances.id = any(${DISTANCE_IDS}::text[])
+    union all
+    select 'event:' || id, 'event:' || id,
+      ${EVENT_LISTING}, fee_yen, payment is not distinct from 'at_venue', capacity, terms, withdrawn,
+      false, null, application_deadline, null
+    from events where id = any(${EVENT_IDS}::text[])
+  ) as listed`;
 
-const READ_EARLIER = prepared(
-  'read_earlier_entries',
+const EARLIER_ENTRIES = sql`
+  select id, user_id as "userId", roster_id as "rosterId", status,
+    idempotency_key as "idempotencyKey", request_hash as "requestHash"
+  from entries where user_id = any(${USER_IDS}::text[])`;
+
+type StoredState = Pick<DeskState, 'offers' | 'earlier'> & {
+  texts: OperatorTexts | null;
+  hasOverdue: boolean;
+};
+
+// `offset 0` makes it look among the few overdue entries, and not among all those of the rosters.
+const READ_STATE = prepared(
+  'read_desk_state',
   sql`
-    select id, user_id as "userId", roster_id as "rosterId", status,
-      idempotency_key as "idempotencyKey", request_hash as "requestHash"
-    from entries where user_id = any(${USER_IDS}::text[])`,
+    with offers as (${OFFERS})
+    select
+      (select coalesce(json_agg(offers), '[]') from offers) as offers,
+      (select coalesce(json_agg(earlier), '[]') from (${EARLIER_ENTRIES}) as earlier) as earlier,
+      (select value from site_values where key = ${OPERATOR_TEXTS_KEY}) as texts,
+      exists (
+        select from (select roster_id from entries where ${isOverdue(sql.placeholder('now'))} offset 0) as overdue
+        where roster_id in (select "rosterId" from offers)
+      ) as "hasOverdue"`,
 );
 
 const distinct = (ids: (string | undefined)[]) => [...new Set(ids)].filter((id) => id !== undefined);
@@ -113,15 +121,13 @@ export async function lockDeskState(tx: Database, batch: Application[], now: num
     eventIds: distinct(batch.map(({ request }) => request.eventId)),
     now: isoInstant(now),
   };
-  const [members, , offered, earlier, { terms }] = await Promise.all([
-    send<{ id: string }>(tx, LOCK_MEMBERS, values),
+  const [{ memberIds }, , { offers, earlier, texts, hasOverdue }] = await Promise.all([
+    sendForRow<Pick<DeskState, 'memberIds'>>(tx, LOCK_MEMBERS, values),
     send(tx, LOCK_ROSTERS, values),
-    send<{ offer: Offer; hasOverdue: boolean }>(tx, READ_OFFERS, values),
-    send<EarlierEntry>(tx, READ_EARLIER, values),
-    readOperatorTexts(tx),
+    sendForRow<StoredState>(tx, READ_STATE, values),
   ]);
 
-  if (offered.some(({ hasOverdue }) => hasOverdue)) {
+  if (hasOverdue) {
     await expireOverdue(
       tx,
       rostersOfListings(sql.param(values.distanceIds), sql.param(values.eventIds)),
@@ -129,10 +135,5 @@ export async function lockDeskState(tx: Database, batch: Application[], now: num
     );
     return lockDeskState(tx, batch, now);
   }
-  return {
-    memberIds: members.map(({ id }) => id),
-    offers: offered.map(({ offer }) => offer),
-    earlier,
-    operatorTerms: terms,
-  };
+  return { memberIds, offers, earlier, operatorTerms: (texts ?? INITIAL_TEXTS).terms };
 }

@@ -1,8 +1,7 @@
 // Every change to entries is made under the lock of their roster: the race, with all its distances, or the event.
-import { and, eq, lt, sql, type Param, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, sql, type Param, type Placeholder, type SQL } from 'drizzle-orm';
 import { isoInstant } from '@domain/time';
 import type { Database } from '../../db/database';
-import { entries } from '../../db/tables/entries';
 
 export const rosterOf = ({ raceId, eventId }: { raceId?: string | null; eventId?: string | null }): string =>
   eventId ? `event:${eventId}` : `race:${raceId}`;
@@ -39,8 +38,9 @@ export async function endEntries(tx: Database, status: 'expired' | 'cancelled', 
     where pools.id = freed.pool_id`);
 }
 
-export const isOverdue = (now: number) =>
-  and(eq(entries.status, 'pending_payment'), lt(entries.paymentDeadline, isoInstant(now)));
+/** The status is spelt out, since a plan that is kept can use the partial index only so. */
+export const isOverdue = (now: number | Placeholder) =>
+  sql`status = 'pending_payment' and payment_deadline < ${typeof now === 'number' ? isoInstant(now) : now}`;
 
 /** Must come before a place is given away: a clock that is behind would else see its old holder as pending. */
 export const expireOverdue = (tx: Database, selectRosterIds: SQL, now: number) =>

@@ -23,6 +23,9 @@ export interface KeywordMatch {
   isApproximate: boolean;
 }
 
+/** With fewer characters before it, a keyword's last is too much of its meaning to be taken for a slip. */
+const SHORTEST_STEM = 4;
+
 /**
  * The listings of one kind, indexed for search. Each has a numbered slot in the columns and the keyword index. A
  * changed listing takes a new slot and leaves its old one empty; a withdrawn one has none.
@@ -100,10 +103,14 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
     return this.filled(this.links.get(link) ?? []);
   }
 
-  /** The exact matches, or where there is none the near spellings. */
+  /** The exact matches; failing those the near spellings; failing those the matches without the last character. */
   matching(keyword: string): KeywordMatch {
     const exact = this.scored(keyword, false);
-    return exact.slots.length > 0 ? exact : this.scored(keyword, true);
+    if (exact.slots.length > 0) return exact;
+    const near = this.scored(keyword, true);
+    const stem = [...keyword].slice(0, -1);
+    if (near.slots.length > 0 || stem.length < SHORTEST_STEM) return near;
+    return { ...this.scored(stem.join(''), false), isApproximate: true };
   }
 
   scored(keyword: string, allowsSlips: boolean): KeywordMatch {
