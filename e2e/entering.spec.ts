@@ -73,6 +73,20 @@ test('check 5: a guest signs up, enters, sees the entry in Upcoming, pays and ca
   await expect(shown(page, 'Refund due: ¥12,000')).toBeVisible();
 });
 
+test('a race of several distances gives its lowest fee, and one that is over reads Closed', async ({
+  page,
+  standin,
+}) => {
+  await page.goto('/races/race-open');
+  await expect(shown(page, '¥4,000+')).toBeVisible();
+
+  await page.goto('/races/race-unannounced');
+  await expect(shown(page, 'Not announced')).toBeVisible();
+  await standin.setClock('2028-01-01T00:00:00Z');
+  await page.reload();
+  await expect(shown(page, 'Closed')).toBeVisible();
+});
+
 test('detail works out the margins, and gives a calendar file', async ({ page }) => {
   await page.goto('/races/race-open');
   await button(page, 'Set my pace').click();

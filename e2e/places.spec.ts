@@ -49,6 +49,19 @@ test('the GPX downloads', async ({ page, standin }) => {
   expect((await download).suggestedFilename()).toBe('Ishikari-Riverbank.gpx');
 });
 
+test('a course that the device has no room for is not called saved', async ({ page }) => {
+  await page.goto('/courses/course-night-loop');
+  await expect(button(page, /Toyosu Meadow Loop/)).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Save course').click();
+  await expect(page.getByText(/^Couldn't save on this device/)).toBeVisible();
+  await expect(button(page, 'Save course')).toBeVisible();
+});
+
 test('a saved course opens after a restart with the server out of reach', async ({ page }) => {
   await page.goto('/courses/course-night-loop');
   await expect(button(page, /Toyosu Meadow Loop/)).toBeVisible();

@@ -48,6 +48,20 @@ test('check 2: Tokyo and a fee of up to ¥5,000 list only that, and the address 
   await expect(count(page, '2 races')).toBeVisible();
 });
 
+test('the week strip scrolls to a far-off day that a link has chosen', async ({ page }) => {
+  await page.goto('/search?kind=events&dateFrom=2026-06-10&dateTo=2026-06-10');
+  await expect(page.getByRole('checkbox', { name: /^Wed, Jun 10/, checked: true })).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('the filter sheet shows a chosen prefecture without unfolding the others', async ({ page }) => {
+  await page.goto('/search?prefecture=13');
+  await button(page, 'Filters, 1 set').click();
+  await expect(page.getByRole('checkbox', { name: 'Tokyo' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Chiba' })).toHaveCount(0);
+});
+
 test('a beginner finds a weeknight session in Tokyo at 7:30/km, with room, under ¥1,500, and holds a place', async ({
   page,
   standin,

@@ -2,7 +2,9 @@ import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@domain/vocabulary';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { use } from 'react';
+import { initReactI18next } from 'react-i18next';
+import { LanguageContext } from './languageContext';
 import { authTexts } from './texts/auth';
 import { commonTexts } from './texts/common';
 import { courseTexts } from './texts/course';
@@ -54,8 +56,8 @@ void translator.use(initReactI18next).init({
 
 export const currentLanguage = (): Language => asLanguage(translator.language);
 
+const textsFor = (language: Language) => ({ t: translator.getFixedT(language), language });
+const TEXTS_IN = { ja: textsFor('ja'), en: textsFor('en') };
+
 /** The texts, and the language that they are in. The caller renders again when it changes. */
-export function useTexts() {
-  const { t } = useTranslation(undefined, { i18n: translator });
-  return { t, language: currentLanguage() };
-}
+export const useTexts = () => TEXTS_IN[use(LanguageContext) ?? currentLanguage()];

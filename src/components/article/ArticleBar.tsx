@@ -23,7 +23,7 @@ export function ArticleBar({ article, page }: { article: Article; page?: ShownPa
   return (
     <Inline gap="xs">
       {page?.goBack && (
-        <IconButton icon="arrow-undo-outline" label={t('home.page.previous')} onPress={page.goBack} />
+        <IconButton icon="arrow-undo-outline" label={t('common.page.previous')} onPress={page.goBack} />
       )}
       <Grow>
         <Inline>
@@ -39,7 +39,7 @@ export function ArticleBar({ article, page }: { article: Article; page?: ShownPa
       <IconButton icon="share-outline" label={t('common.share')} onPress={share} />
       <IconButton
         icon="open-outline"
-        label={t('home.page.openInBrowser')}
+        label={t('common.page.openInBrowser')}
         onPress={() => readInBrowser(article, page?.url)}
       />
       <Sheet visible={showsBrief} title={t('home.article.about')} onClose={closeBrief}>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SPACE } from '@/theme';
-import { AppText, Grow, Inline, Panel } from '../common';
+import { AppText, Inline, Panel } from '../common';
+import { CaptionedFigure } from '../detail/CaptionedFigure';
 import { AXIS_WIDTH, ProfilePlot } from './ProfilePlot';
 import { useScrubbing } from './useScrubbing';
 
@@ -57,16 +58,11 @@ function Readout({ km, metres, gradient }: ProfilePoint) {
     [t('course.profile.position'), format.km(km)],
     [t('course.profile.height'), format.metres(metres)],
     [t('course.profile.gradient'), `${gradient > 0 ? '+' : ''}${gradient.toFixed(1)}%`],
-  ];
+  ] as const;
   return (
     <Inline aria-hidden>
       {figures.map(([label, value]) => (
-        <Grow key={label}>
-          <AppText variant="caption" color="textSecond">
-            {label}
-          </AppText>
-          <AppText variant="heading">{value}</AppText>
-        </Grow>
+        <CaptionedFigure key={label} label={label} value={value} variant="heading" style={styles.reading} />
       ))}
     </Inline>
   );
@@ -74,6 +70,7 @@ function Readout({ km, metres, gradient }: ProfilePoint) {
 
 const styles = StyleSheet.create({
   panel: { padding: SPACE.lg },
+  reading: { flex: 1 },
   plot: { marginLeft: AXIS_WIDTH, marginTop: SPACE.xxl, userSelect: 'none' },
   distances: { marginLeft: AXIS_WIDTH },
 });

@@ -1,11 +1,11 @@
 import type { Course } from '@domain/schemas/course';
 import { openScreen } from '@/services/navigation';
-import { Rail } from '../common';
+import { CardRail } from '../common';
 import { CourseRailCard } from './CourseRailCard';
 
 export function CourseRail({ courses }: { courses: readonly Course[] }) {
   return (
-    <Rail>
+    <CardRail>
       {courses.map((course) => (
         <CourseRailCard
           key={course.id}
@@ -13,6 +13,6 @@ export function CourseRail({ courses }: { courses: readonly Course[] }) {
           onPress={() => openScreen('Course', { id: course.id })}
         />
       ))}
-    </Rail>
+    </CardRail>
   );
 }

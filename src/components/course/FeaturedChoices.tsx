@@ -6,8 +6,7 @@ import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { CORNER, themedStyles } from '@/theme';
 import { coursesInView, type CollectionView } from '@/utils/featuredCollection';
-import { AppText, Cover, Icon, Inline, Rail, Tappable, TitledSection } from '../common';
-import { RadioChips } from '../common/RadioChips';
+import { AppText, Cover, Icon, Inline, Rail, Tappable, RadioChips, TitledSection } from '../common';
 import { THEME_MOTIFS } from './CourseCover';
 
 interface ChoicesProps {

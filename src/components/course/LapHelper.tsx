@@ -5,8 +5,7 @@ import { useState } from 'react';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { usePreferences } from '@/stores/preferences';
-import { AppText, Panel, TitledSection } from '../common';
-import { RadioChips } from '../common/RadioChips';
+import { AppText, Panel, RadioChips, TitledSection } from '../common';
 
 const TARGETS_KM = [3, 5, 10, 15, HALF_MARATHON_KM, 30, MARATHON_KM];
 const USUAL_TARGET_KM = 10;

@@ -11,6 +11,11 @@ interface DetailHeadProps {
   place: string;
 }
 
+const EMS_IN_A_TITLE_LINE = 12;
+
+/** A Latin letter is about half as wide as a Japanese one. */
+const widthInEms = (text: string) => text.length - (text.match(/[ -~]/g)?.length ?? 0) / 2;
+
 /** The top of a race's, an event's or a course's detail. */
 export function DetailHead(props: PropsWithChildren<DetailHeadProps>) {
   const { cover, tags, name, japaneseName, place, children } = props;
@@ -21,7 +26,11 @@ export function DetailHead(props: PropsWithChildren<DetailHeadProps>) {
         <Inline gap="xs" wrap>
           {tags}
         </Inline>
-        <AppText role="heading" variant={name.length > 24 ? 'subtitle' : 'title'} selectable>
+        <AppText
+          role="heading"
+          variant={widthInEms(name) > EMS_IN_A_TITLE_LINE ? 'subtitle' : 'title'}
+          selectable
+        >
           {name}
         </AppText>
         {name !== japaneseName && <AppText color="textSecond">{japaneseName}</AppText>}

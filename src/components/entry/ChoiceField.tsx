@@ -1,5 +1,4 @@
-import { FieldFrame, type FieldTexts } from '../common';
-import { RadioChips, type RadioChipsProps } from '../common/RadioChips';
+import { FieldFrame, RadioChips, type FieldTexts, type RadioChipsProps } from '../common';
 
 export function ChoiceField<Value>({ error, hint, ...chips }: FieldTexts & RadioChipsProps<Value>) {
   return (

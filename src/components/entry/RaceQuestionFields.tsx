@@ -13,6 +13,8 @@ export function RaceQuestionFields({ race, form, errors }: FormSectionProps & { 
   const format = useFormats();
   const { distance: chosen, request, change } = form;
   const limit = chosen?.timeLimitMin;
+  const finishMin = request.answers?.estimatedFinishMin;
+  const finishError = errors['answers.estimatedFinishMin'];
   const detailOf = ({ label, distanceKm, placesLeft }: RaceDistance) =>
     format.joined(
       !isJustKm({ label, distanceKm }) && format.km(distanceKm),
@@ -53,8 +55,8 @@ export function RaceQuestionFields({ race, form, errors }: FormSectionProps & { 
           units="h:mm"
           label={t('entry.form.finishTime')}
           hint={limit ? t('entry.form.finishHint', { limit: format.duration(limit) }) : undefined}
-          error={errors['answers.estimatedFinishMin']}
-          defaultValue={request.answers?.estimatedFinishMin}
+          error={finishError && !limit && !finishMin ? t('entry.form.finishMissing') : finishError}
+          defaultValue={finishMin}
           onChange={(minutes) => change({ estimatedFinishMin: minutes ?? undefined })}
         />
       </FieldAnchor>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { openScreen } from '@/services/navigation';
 import { narrowHome, useHomeArea } from '@/stores/homeArea';
-import { NoticeBanner, Rail, TitledSection } from '../common';
+import { NoticeBanner, CardRail, TitledSection } from '../common';
 import { SECTION_LOOKS, type HomeSection } from './sections';
 
 /** The feed holds more, which move up as these leave. */
@@ -43,11 +43,11 @@ export function FeedRail<Item extends { id: string }>({ section, items, renderCa
     >
       <View testID={`${section}-rail`}>
         {/* Other regions put other cards first, so the rail returns to its start. */}
-        <Rail key={prefectureCodes.join()}>
+        <CardRail key={prefectureCodes.join()}>
           {items.slice(0, CARDS_SHOWN).map((item) => (
             <Fragment key={item.id}>{renderCard(item)}</Fragment>
           ))}
-        </Rail>
+        </CardRail>
       </View>
     </TitledSection>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { tokyoDate } from '@domain/time';
-import { ConfirmDialog, FactRow, LinkRow, NoticeBanner, RowGroup, useToasts } from '@/components/common';
 import { useAccount, useAccountDeletion, useVerificationMail } from '@/hooks/useMyPages';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
@@ -9,6 +8,7 @@ import { openScreen } from '@/services/navigation';
 import { leaveDevice } from '@/stores/account';
 import { useSession, type Identity } from '@/stores/session';
 import { hasStatus } from '@/types/callError';
+import { ConfirmDialog, FactRow, LinkRow, NoticeBanner, RowGroup, useToasts } from '../common';
 
 export function AccountStatus({ member }: { member: Identity }) {
   const { t } = useTexts();

@@ -4,11 +4,11 @@ import type { BadgeKind } from '@domain/badges';
 import type { Badge } from '@domain/schemas/member';
 import { tokyoDate } from '@domain/time';
 import type { RaceCategory } from '@domain/vocabulary';
-import { AppText, Icon, Tappable, type IconName } from '@/components/common';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
 import { CORNER, SPACE, themedStyles, useFontScale } from '@/theme';
+import { AppText, Icon, Tappable, type IconName } from '../common';
 import { CastleStamp } from './CastleStamp';
 
 const KIND_ICONS: Partial<Record<BadgeKind, IconName>> = { prefecture_all: 'earth', castle_title: 'ribbon' };

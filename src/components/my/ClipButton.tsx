@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 import type { Race } from '@domain/schemas/race';
-import { IconButton } from '@/components/common';
 import { useIsClipped } from '@/hooks/useClips';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { haptics } from '@/services/haptics';
 import { clipRace, unclipRace } from '@/stores/clips';
+import { IconButton } from '../common';
 
 interface ClipButtonProps extends Pick<ComponentProps<typeof IconButton>, 'size' | 'filled'> {
   race: Race;

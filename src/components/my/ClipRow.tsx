@@ -1,8 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView, Swipeable } from 'react-native-gesture-handler';
-import { AppText, Icon, IconButton, Inline, StatusTag, useToasts } from '@/components/common';
-import { RaceRow } from '@/components/race/RaceRow';
 import type { ShownClip } from '@/hooks/useClips';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
@@ -10,6 +8,8 @@ import { haptics } from '@/services/haptics';
 import { openScreen } from '@/services/navigation';
 import { unclipRace } from '@/stores/clips';
 import { CORNER, SPACE, themedStyles } from '@/theme';
+import { AppText, Icon, IconButton, Inline, StatusTag, useToasts } from '../common';
+import { RaceRow } from '../race/RaceRow';
 
 const SWIPE_WIDTH = 120;
 

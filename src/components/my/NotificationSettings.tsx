@@ -1,16 +1,9 @@
 import { TOPIC_KEYS, type TopicKey } from '@domain/vocabulary';
-import {
-  AppText,
-  NoticeBanner,
-  RowGroup,
-  SwitchRow,
-  TitledSection,
-  type IconName,
-} from '@/components/common';
 import { useTexts } from '@/i18n';
 import { pushGateway } from '@/services/pushGateway';
 import { askPermission, usePermission } from '@/stores/notificationPermission';
 import { chooseTopic, isTopicOn, useTopics } from '@/stores/topics';
+import { AppText, NoticeBanner, RowGroup, SwitchRow, TitledSection, type IconName } from '../common';
 
 const TOPIC_ICONS: Record<TopicKey, IconName> = {
   clip_entry_open: 'flag',

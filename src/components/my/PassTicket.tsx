@@ -1,13 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { AppText, Column, FigureStrip, IconLine, NoticeBanner } from '@/components/common';
-import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
 import { useIsPassUnsaved, useScannableScreen } from '@/hooks/usePass';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import type { KeptPass } from '@/services/passes';
 import { CORNER, GUTTER, themedStyles } from '@/theme';
 import { PASS_COLORS } from '@/theme/printColors';
+import { AppText, Column, FigureStrip, IconLine, NoticeBanner } from '../common';
+import { DisruptionNotice } from '../entry/DisruptionNotice';
 
 const LARGEST_CODE = 320;
 /** Of the code's side: at least the four modules that scanners need, for a code of 29 or more. */

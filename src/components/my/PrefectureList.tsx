@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { JAPAN_REGIONS, prefectureOf } from '@domain/prefectures';
-import { AppText, Column, Icon, Inline } from '@/components/common';
 import { useTexts } from '@/i18n';
 import { CORNER, SPACE, themedStyles } from '@/theme';
+import { AppText, Column, Icon, Inline } from '../common';
 
 /** All 47 from north to south, region by region. */
 export function PrefectureList({ covered }: { covered: number[] }) {

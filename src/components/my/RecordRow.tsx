@@ -1,9 +1,9 @@
-import { View } from 'react-native';
 import type { RaceRecord } from '@domain/schemas/member';
-import { AppText, DateBlock, IconLine, Inline, ListingRow, StatusTag } from '@/components/common';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
+import { DateBlock, IconLine, Inline, ListingRow, StatusTag } from '../common';
+import { CaptionedFigure } from '../detail/CaptionedFigure';
 
 export function RecordRow({ record }: { record: RaceRecord }) {
   const { t } = useTexts();
@@ -26,14 +26,13 @@ export function RecordRow({ record }: { record: RaceRecord }) {
         {times.map(
           ({ label, seconds, color }) =>
             seconds !== null && (
-              <View key={label}>
-                <AppText variant="caption" color="textSecond">
-                  {label}
-                </AppText>
-                <AppText variant="figure" color={color}>
-                  {format.stopwatch(seconds)}
-                </AppText>
-              </View>
+              <CaptionedFigure
+                key={label}
+                label={label}
+                value={format.stopwatch(seconds)}
+                variant="figure"
+                color={color}
+              />
             ),
         )}
       </Inline>

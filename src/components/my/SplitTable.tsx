@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { Split } from '@domain/schemas/member';
-import { AppText, RowGroup } from '@/components/common';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SPACE } from '@/theme';
+import { AppText, RowGroup } from '../common';
 
 function Line({ cells, isHead }: { cells: string[]; isHead?: boolean }) {
   return (

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { ActivitySummary } from '@domain/schemas/member';
 import { tokyoMonth } from '@domain/time';
-import { AppText, Column, Inline, Panel } from '@/components/common';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SPACE } from '@/theme';
+import { AppText, Column, Inline, Panel } from '../common';
 
 function SmallFigure({ label, value, gilded }: { label: string; value: string; gilded?: boolean }) {
   return (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { AppText, Panel } from '@/components/common';
 import { useTexts } from '@/i18n';
 import { CORNER, themedStyles } from '@/theme';
+import { AppText, Panel } from '../common';
 
 interface TallyProps {
   label: string;

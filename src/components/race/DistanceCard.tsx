@@ -6,18 +6,13 @@ import { SPACE } from '@/theme';
 import { isJustKm } from '@/utils/entryOffer';
 import { hasFewPlaces } from '@/utils/places';
 import { AppText, Column, Inline, Panel, Rule, StatusTag } from '../common';
+import { CaptionedFigure } from '../detail/CaptionedFigure';
 
 function Figure({ label, value }: { label: string; value: string | null }) {
   const { t } = useTexts();
+  const type = value === null ? ({ color: 'textSecond' } as const) : ({ variant: 'bodyBold' } as const);
   return (
-    <View accessible style={styles.figure}>
-      <AppText variant="caption" color="textSecond">
-        {label}
-      </AppText>
-      <AppText variant={value === null ? 'body' : 'bodyBold'} color={value === null ? 'textSecond' : 'text'}>
-        {value ?? t('common.undecided')}
-      </AppText>
-    </View>
+    <CaptionedFigure label={label} value={value ?? t('common.undecided')} style={styles.figure} {...type} />
   );
 }
 

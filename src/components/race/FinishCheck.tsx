@@ -1,12 +1,21 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cutoffsOf, finishOutlook, type CutoffOutlook, type FinishOutlook } from '@domain/finishing';
 import type { Race } from '@domain/schemas/race';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { usePreferences } from '@/stores/preferences';
-import { AppText, Grow, Inline, NoticeBanner, Panel, PillButton, Rule, TitledSection } from '../common';
-import { RadioChips } from '../common/RadioChips';
+import {
+  AppText,
+  Grow,
+  Inline,
+  NoticeBanner,
+  Panel,
+  PillButton,
+  Rule,
+  RadioChips,
+  TitledSection,
+} from '../common';
 import { PaceSheet } from '../pace/PaceSheet';
 
 /** "Can I finish?": the runner's margin at each gate and at the finish. */
@@ -111,9 +120,11 @@ function CutoffLine({ cutoff: { km, closesAt, limitMin, marginSec } }: { cutoff:
             : t('race.finish.limit', { time: format.duration(limitMin) })}
         </AppText>
       </Grow>
-      <AppText variant="bodyBold" color={isLate ? 'error' : 'success'} style={{ maxWidth: '55%' }}>
+      <AppText variant="bodyBold" color={isLate ? 'error' : 'success'} style={styles.margin}>
         {t(isLate ? 'race.finish.behind' : 'race.finish.ahead', { time })}
       </AppText>
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ margin: { maxWidth: '55%', textAlign: 'right' } });

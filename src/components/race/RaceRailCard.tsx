@@ -1,19 +1,27 @@
 import type { Race } from '@domain/schemas/race';
 import { useClock } from '@/hooks/useClock';
+import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { AppText, IconLine, RailCard, type ListingCardProps } from '../common';
 import { RaceCover } from './RaceCover';
 import { RaceTags } from './RaceTags';
 import { useRaceDeadline } from './useRaceStatus';
 
+/** More would not fit on one line. */
+const DISTANCES_NAMED = 2;
+
 /** Leads with the time left until entry opens or closes, and otherwise with the race's day. */
 export function RaceRailCard({ race, ...card }: ListingCardProps & { race: Race }) {
+  const { t } = useTexts();
   const format = useFormats();
   const deadline = useRaceDeadline(race);
   const raceDay = useClock((now) => format.nearDate(race.raceDate, now));
-  const kms = race.distances.map(({ distanceKm }) => distanceKm);
-  const distances =
-    kms.length > 0 && format.range(format.distance(Math.min(...kms)), format.distance(Math.max(...kms)));
+  const kms = [...new Set(race.distances.map(({ distanceKm }) => distanceKm))].sort((a, b) => b - a);
+  const named = kms.length > DISTANCES_NAMED ? kms.slice(0, 1) : kms;
+  const distances = format.joined(
+    ...named.map(format.distance),
+    named.length < kms.length && t('common.moreDistances', { count: kms.length - named.length }),
+  );
   const cover = (
     <RaceCover race={race} shape="card">
       <AppText variant="figure" color="onInk">

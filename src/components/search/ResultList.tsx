@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useWording } from '@/hooks/useSearch';
 import type { Listing, SearchResults } from '@/hooks/useSearchResults';
 import { openScreen } from '@/services/navigation';
@@ -31,10 +31,16 @@ export function ResultList({ results, chips, onShow, onOpenFilter, ...control }:
   const searchKey = JSON.stringify(search);
   useEffect(() => list.current?.scrollToTop(), [searchKey]);
 
-  function open({ id }: Listing) {
-    rememberKeyword(answered.q);
-    openScreen(view.detailScreen, { id });
-  }
+  const renderItem = useCallback(
+    (item: Listing) => {
+      const open = () => {
+        rememberKeyword(answered.q);
+        openScreen(view.detailScreen, { id: item.id });
+      };
+      return view.row(item, open, answered);
+    },
+    [view, answered],
+  );
 
   const refusal = problem && (
     <NoticeBanner
@@ -50,7 +56,7 @@ export function ResultList({ results, chips, onShow, onOpenFilter, ...control }:
       listRef={list}
       query={problem ? { ...query, hasNextPage: false, refetch: () => undefined } : query}
       items={problem ? [] : items}
-      renderItem={(item) => view.row(item, () => open(item), answered)}
+      renderItem={renderItem}
       groupOf={(item) => view.headingOf?.(item, answered, wording) ?? ''}
       header={
         <>

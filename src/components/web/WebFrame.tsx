@@ -111,11 +111,11 @@ function Unframed({ url, children }: WebFrameProps) {
       {isWebAddress(url) ? (
         <EmptyNote
           icon="open-outline"
-          title={t('home.page.opensElsewhere')}
-          action={{ label: t('home.page.openInTab'), onPress: () => openInBrowser(url) }}
+          title={t('common.page.opensElsewhere')}
+          action={{ label: t('common.page.openInTab'), onPress: () => openInBrowser(url) }}
         />
       ) : (
-        <EmptyNote icon="alert-circle-outline" tone="error" title={t('home.page.badAddress')} />
+        <EmptyNote icon="alert-circle-outline" tone="error" title={t('common.page.badAddress')} />
       )}
       {children}
     </InPlaceOfPage>

@@ -9,7 +9,7 @@ export function useSharing(title: string, url: string): () => void {
   const toasts = useToasts();
   return () =>
     void shareLink(title, url).then(
-      (outcome) => outcome === 'copied' && toasts.confirm(t('home.page.linkCopied')),
+      (outcome) => outcome === 'copied' && toasts.confirm(t('common.page.linkCopied')),
       (error: unknown) => toasts.fail(failureLine(error)),
     );
 }

@@ -57,6 +57,13 @@ export const commonTexts = defineTexts({
         en: 'The server may be busy. Please try again.',
       },
     },
+    missing: {
+      title: { ja: '見つかりません', en: 'Not found' },
+      advice: {
+        ja: '掲載が終了したか、リンクが正しくない可能性があります。',
+        en: 'It may have been removed, or the link may be wrong.',
+      },
+    },
     other: {
       line: {
         ja: 'エラーが発生しました。しばらくしてから、もう一度お試しください。',
@@ -65,6 +72,15 @@ export const commonTexts = defineTexts({
       title: { ja: '読み込めませんでした', en: "Couldn't load this" },
       advice: { ja: 'しばらくしてから、もう一度お試しください。', en: 'Please try again in a moment.' },
     },
+  },
+
+  page: {
+    previous: { ja: '前のページ', en: 'Previous page' },
+    openInBrowser: { ja: 'ブラウザで開く', en: 'Open in browser' },
+    opensElsewhere: { ja: 'このページは新しいタブで開きます', en: 'This page opens in a new tab' },
+    openInTab: { ja: '新しいタブで開く', en: 'Open in a new tab' },
+    linkCopied: { ja: 'リンクをコピーしました', en: 'Link copied' },
+    badAddress: { ja: 'このアドレスは開けません', en: "This address can't be opened" },
   },
 
   sample: { ja: 'サンプル', en: 'Sample' },

@@ -5,7 +5,7 @@ export const entryTexts = defineTexts({
   race: {
     enter: { ja: 'エントリーする', en: 'Enter' },
     again: { ja: '再エントリー', en: 'Enter again' },
-    submit: { ja: 'この内容でエントリー', en: 'Submit entry' },
+    submit: { ja: 'エントリーを確定する', en: 'Submit entry' },
     view: { ja: 'エントリーを確認', en: 'View entry' },
     entered: { ja: 'エントリー済みです', en: 'You have entered' },
     received: { ja: 'エントリーを受け付けました', en: 'Entry received' },
@@ -17,7 +17,7 @@ export const entryTexts = defineTexts({
   event: {
     enter: { ja: '申し込む', en: 'Apply' },
     again: { ja: 'もう一度申し込む', en: 'Apply again' },
-    submit: { ja: 'この内容で申し込む', en: 'Submit application' },
+    submit: { ja: '申し込みを確定する', en: 'Submit application' },
     view: { ja: '申し込みを確認', en: 'View application' },
     entered: { ja: '申し込み済みです', en: 'You have applied' },
     received: { ja: '申し込みを受け付けました', en: 'Application received' },
@@ -60,7 +60,7 @@ export const entryTexts = defineTexts({
     ready: { ja: '下書きを保存しました（未エントリー）', en: 'Draft saved. You have not entered yet' },
     savedWithProblems: {
       ja: '下書きを保存しました。入力内容をご確認ください',
-      en: 'Draft saved. Some fields still need you',
+      en: 'Draft saved. Please check the marked fields',
     },
     discard: { ja: '下書きを削除', en: 'Discard draft' },
     discardYes: { ja: '削除する', en: 'Discard' },
@@ -73,6 +73,7 @@ export const entryTexts = defineTexts({
     shirt: { ja: 'Tシャツのサイズ', en: 'T-shirt size' },
     finishTime: { ja: '予想タイム', en: 'Estimated finish time' },
     finishHint: { ja: '制限時間は{{limit}}です', en: 'The time limit is {{limit}}' },
+    finishMissing: { ja: '予想タイムを入力してください', en: 'Enter your estimated finish time' },
     runner: { ja: '参加者情報', en: 'Runner details' },
     runnerLead: {
       ja: '入力内容は保存され、次回から自動で入力されます。',

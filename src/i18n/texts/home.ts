@@ -79,12 +79,4 @@ export const homeTexts = defineTexts({
     noMatches: { ja: '該当する記事がありません', en: 'No matches' },
     approximate: { ja: '表記の近い記事を表示しています。', en: 'Showing similar spellings.' },
   },
-  page: {
-    previous: { ja: '前のページ', en: 'Previous page' },
-    openInBrowser: { ja: 'ブラウザで開く', en: 'Open in browser' },
-    opensElsewhere: { ja: 'このページは新しいタブで開きます', en: 'This page opens in a new tab' },
-    openInTab: { ja: '新しいタブで開く', en: 'Open in a new tab' },
-    linkCopied: { ja: 'リンクをコピーしました', en: 'Link copied' },
-    badAddress: { ja: 'このアドレスは開けません', en: "This address can't be opened" },
-  },
 });

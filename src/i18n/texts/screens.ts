@@ -19,7 +19,7 @@ export const screenTexts = defineTexts({
   Entry: { ja: 'エントリー詳細', en: 'Entry' },
   Pay: { ja: 'お支払い', en: 'Payment' },
   Pass: { ja: '受付パス', en: 'Check-in pass' },
-  My: { ja: 'マイページ', en: 'My' },
+  My: { ja: 'マイページ', en: 'My page' },
   Records: { ja: '大会記録', en: 'Race records' },
   Record: { ja: '記録の詳細', en: 'Record' },
   Clips: { ja: 'クリップ', en: 'Clips' },

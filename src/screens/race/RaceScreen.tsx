@@ -1,7 +1,7 @@
 import { raceBarrier } from '@domain/entryBarrier';
 import type { RaceInDetail } from '@domain/schemas/details';
 import { ArticleRow } from '@/components/article/ArticleRow';
-import { AppText, QueryView, Rail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
+import { AppText, QueryView, CardRail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
 import { CalendarAndShare } from '@/components/detail/ListingActions';
 import { RelatedEvents } from '@/components/detail/RelatedEvents';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
@@ -51,11 +51,11 @@ function RaceSections({ race }: { race: RaceInDetail }) {
       <RaceFigures race={race} />
       {race.alternatives.length > 0 && (
         <TitledSection title={t('race.alternatives')} icon="swap-horizontal" tone="success">
-          <Rail>
+          <CardRail>
             {race.alternatives.map((other) => (
               <ClippableRaceCard key={other.id} race={other} />
             ))}
-          </Rail>
+          </CardRail>
         </TitledSection>
       )}
       {!!race.description && <AppText selectable>{race.description}</AppText>}
