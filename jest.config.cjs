@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Far from Tokyo, and with daylight saving, so that any use of the device's zone shows.
 process.env.TZ = 'America/Los_Angeles';
 
@@ -21,6 +23,8 @@ function projectFor(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 90_000,
-  // The query cache's five-minute clean-up timers would hold the process open.
-  forceExit: true,
+  // A test spends much of its time waiting for the stand-in, so two cores also take two workers.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // Node frees little of a finished file's modules, and a worker that ran them all would exhaust its heap.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -38,9 +38,7 @@ export function useClips({ quiet = false } = {}) {
       if (!wish.isClipped) shown.delete(id);
       else shown.set(id, { ...clip, hasDraft: wish.hasDraft ?? clip.hasDraft, isPending: true });
     }
-    return [...shown.values()].sort(
-      (a, b) => a.race.raceDate.localeCompare(b.race.raceDate) || a.id.localeCompare(b.id),
-    );
+    return [...shown.values()].sort((a, b) => (a.race.raceDate + a.id < b.race.raceDate + b.id ? -1 : 1));
   }, [listed, wishes]);
 
   return { query, clips, pendingCount: Object.keys(wishes).length };

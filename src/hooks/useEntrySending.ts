@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import type { EntryRequest } from '@domain/schemas/entry';
 import { MINUTE_MS } from '@domain/time';
+import { currentCredentials } from '@/services/credentials';
 import { network } from '@/services/network';
 import { serverNow } from '@/services/serverClock';
 import { submitEntry } from '@/stores/entrySubmission';
@@ -53,11 +54,14 @@ export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) 
   function send(request: EntryRequest) {
     if (run.current) return;
     const thisRun = (run.current = {});
+    const sender = currentCredentials();
 
     function attemptAt(attempt: number, pause: { error: unknown; until: number }) {
       setSending({ step: 'waiting', ...pause });
       timer.current = setTimeout(() => {
-        if (!network.getState().isOnline) fail(new CallError('offline'));
+        // A form in a hidden tab is frozen, so a sign-out does not unmount it.
+        if (sender !== currentCredentials()) fail(new CallError('dropped'));
+        else if (!network.getState().isOnline) fail(new CallError('offline'));
         // The app was suspended, and the runner may have changed their mind since.
         else if (serverNow() > pause.until + MINUTE_MS) fail(pause.error);
         else void attemptNow(attempt);

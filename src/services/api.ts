@@ -15,7 +15,7 @@ export interface ApiAddress {
   query?: Record<string, string | number | boolean | undefined>;
 }
 
-export interface ApiCall extends ApiAddress {
+interface ApiCall extends ApiAddress {
   body?: unknown;
   headers?: Record<string, string>;
   onHeaders?: (replyHeaders: Headers) => void;
@@ -77,13 +77,15 @@ async function sendAs(credentials: Credentials | undefined, method: Method, rout
 /** Calls the API and resolves to the reply's text. Rejects only with a CallError. */
 export async function callApiForText(method: Method, route: ApiRoute, call: ApiCall = {}): Promise<string> {
   const credentials = currentCredentials();
-  const sentAt = Date.now();
+  // Unlike the device's clock, this cannot be set back.
+  const sentAt = performance.now();
   try {
     return await sendAs(credentials, method, route, call).finally(() => {
       if (isMemberRoute(route) && credentials !== currentCredentials()) throw new CallError('dropped');
     });
   } catch (error) {
-    if (credentials && hasStatus(error, 401)) expiryListener?.({ quiet: call.quiet ?? false, sentAt });
+    const isStillIn = credentials && credentials === currentCredentials();
+    if (isStillIn && hasStatus(error, 401)) expiryListener?.({ quiet: call.quiet ?? false, sentAt });
     if (error instanceof CallError) reportFailedCall(`${method} ${route}`, error);
     throw error;
   }

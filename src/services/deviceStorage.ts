@@ -1,16 +1,44 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { createStore } from 'zustand';
 
 /** Raise this when stored data changes shape, and convert the older keys in `load`. */
 const FORMAT_PREFIX = 'v1/';
 
-export type StorageScope = 'device' | 'member';
-export type StorageKey = `${StorageScope}/${string}`;
+/** Android writes a row of over 2 MB without complaint, and then cannot read it. */
+export const MAX_ROW_BYTES = 1_900_000;
 
-let rows = new Map<string, string>();
-let isComplete = false;
+export type StorageKey = `${'device' | 'member'}/${string}`;
 
-const ignoreFailure = () => undefined;
+/** Null stands for a row that is there and could not be read. */
+let rows = new Map<StorageKey, string | null>();
+let isListed = false;
+const lastWrites = new Map<StorageKey, Promise<boolean>>();
+
+/** The rows that only memory holds, because the device refused them. */
+export const unsavedRows = createStore(() => ({ keys: [] as StorageKey[] }));
+
+function markUnsaved(key: StorageKey, isUnsaved: boolean): void {
+  const { keys } = unsavedRows.getState();
+  if (keys.includes(key) === isUnsaved) return;
+  unsavedRows.setState({ keys: isUnsaved ? [...keys, key] : keys.filter((other) => other !== key) });
+}
+
+export const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
+
+async function write(key: StorageKey, text: string): Promise<boolean> {
+  const isStored =
+    bytesOf(text) <= MAX_ROW_BYTES &&
+    (await AsyncStorage.setItem(FORMAT_PREFIX + key, text).then(
+      () => true,
+      () => false,
+    ));
+  if (rows.get(key) === text) markUnsaved(key, !isStored);
+  return isStored;
+}
+
+const ourKey = (key: string | null) =>
+  key?.startsWith(FORMAT_PREFIX) ? (key.slice(FORMAT_PREFIX.length) as StorageKey) : undefined;
 
 /**
  * Text kept on the device. It is read once at launch and served from memory, so reads are immediate, and storage
@@ -18,40 +46,48 @@ const ignoreFailure = () => undefined;
  */
 export const deviceStorage = {
   async load(): Promise<void> {
-    const loaded = new Map<string, string>();
-    isComplete = true;
-    const noteFailure = () => {
-      isComplete = false;
-      return null;
-    };
-    const keys = (await AsyncStorage.getAllKeys().catch(noteFailure)) ?? [];
+    const listed = await AsyncStorage.getAllKeys().catch(() => undefined);
     // One by one, because a single unreadable row fails a whole multiGet.
-    const reads = keys
-      .filter((key) => key.startsWith(FORMAT_PREFIX))
-      .map(async (key) => {
-        const text = await AsyncStorage.getItem(key).catch(noteFailure);
-        if (text !== null) loaded.set(key.slice(FORMAT_PREFIX.length), text);
-      });
-    await Promise.all(reads);
-    rows = loaded;
+    const reads = (listed ?? [])
+      .flatMap((key) => ourKey(key) ?? [])
+      .map(async (key) => [key, await AsyncStorage.getItem(FORMAT_PREFIX + key).catch(() => null)] as const);
+    rows = new Map(await Promise.all(reads));
+    isListed = listed !== undefined;
+    lastWrites.clear();
+    unsavedRows.setState({ keys: [] });
   },
 
-  /** False where something may be stored that could not be read. */
-  isComplete: () => isComplete,
+  /** Whether the row may be there although `getItem` has nothing. */
+  isUnreadable: (key: StorageKey): boolean => !isListed || rows.get(key) === null,
 
-  getItem: (key: string): string | null => rows.get(key) ?? null,
+  keysUnder: (prefix: StorageKey): StorageKey[] => [...rows.keys()].filter((key) => key.startsWith(prefix)),
 
-  async setItem(key: string, text: string): Promise<void> {
-    if (rows.get(key) === text) return;
+  getItem: (key: StorageKey): string | null => rows.get(key) ?? null,
+
+  /** Never rejects: `isStored` tells how it went. */
+  async setItem(key: StorageKey, text: string): Promise<void> {
+    if (rows.get(key) === text && !unsavedRows.getState().keys.includes(key)) return;
     rows.set(key, text);
-    await AsyncStorage.setItem(FORMAT_PREFIX + key, text).catch(ignoreFailure);
+    const writing = write(key, text);
+    lastWrites.set(key, writing);
+    await writing;
   },
 
-  async removeItem(key: string): Promise<void> {
+  /** Whether the device has taken what was last set. */
+  isStored: async (key: StorageKey): Promise<boolean> => lastWrites.get(key) ?? true,
+
+  async removeItem(key: StorageKey): Promise<void> {
     rows.delete(key);
-    await AsyncStorage.removeItem(FORMAT_PREFIX + key).catch(ignoreFailure);
+    lastWrites.delete(key);
+    markUnsaved(key, false);
+    await AsyncStorage.removeItem(FORMAT_PREFIX + key).catch(() => undefined);
   },
 };
+
+/** The runner may have made room since. */
+export function retryUnsavedRows(): void {
+  for (const key of unsavedRows.getState().keys) void deviceStorage.setItem(key, rows.get(key) ?? '');
+}
 
 export function parseJson(text: string | null): unknown {
   try {
@@ -67,14 +103,22 @@ export const writeStored = (key: StorageKey, value: unknown) =>
   deviceStorage.setItem(key, JSON.stringify(value));
 
 export function eraseMemberStorage(): void {
-  for (const key of [...rows.keys()]) if (key.startsWith('member/')) void deviceStorage.removeItem(key);
+  for (const key of deviceStorage.keysUnder('member/')) void deviceStorage.removeItem(key);
 }
 
-/** Calls back with what another tab of the browser has stored under a key. Returns the way to stop. */
-export function onStoredByOtherTab(key: StorageKey, listener: (value: unknown) => void): () => void {
+/** Takes in what another tab of the browser stores, and calls back with its key. Returns the way to stop. */
+export function onStoredByOtherTab(listener: (key: StorageKey) => void): () => void {
   if (Platform.OS !== 'web') return () => undefined;
-  const handle = (event: StorageEvent) =>
-    event.key === FORMAT_PREFIX + key && listener(parseJson(event.newValue));
-  addEventListener('storage', handle);
-  return () => removeEventListener('storage', handle);
+  function takeIn(event: StorageEvent) {
+    const key = ourKey(event.key);
+    if (!key) return;
+    // The event's own value may be older than what this tab has written since.
+    const text = localStorage.getItem(FORMAT_PREFIX + key);
+    if (text === deviceStorage.getItem(key)) return;
+    if (text === null) rows.delete(key);
+    else rows.set(key, text);
+    listener(key);
+  }
+  addEventListener('storage', takeIn);
+  return () => removeEventListener('storage', takeIn);
 }

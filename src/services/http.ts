@@ -4,7 +4,7 @@ import { parseJson } from './deviceStorage';
 import { noteReachable } from './network';
 import { noteServerTime } from './serverClock';
 
-export interface HttpRequest {
+interface HttpRequest {
   method: string;
   headers?: Record<string, string>;
   body?: string;
@@ -17,7 +17,8 @@ function refusalOf(response: Response, text: string): CallError {
   const retryAfterSec = Number(response.headers.get('retry-after'));
   return new CallError('refusal', {
     status: response.status,
-    code: textOf(body.code),
+    // The token routes follow OAuth, which calls it `error`.
+    code: textOf(body.code) ?? textOf(body.error),
     message: textOf(body.code) && textOf(body.message),
     field: textOf(body.field),
     retryAfterMs: retryAfterSec > 0 ? retryAfterSec * 1000 : undefined,
@@ -26,7 +27,8 @@ function refusalOf(response: Response, text: string): CallError {
 
 async function exchange(path: string, { onHeaders, ...request }: HttpRequest, signal: AbortSignal) {
   const sentAt = Date.now();
-  // A reply taken from the HTTP cache unchecked would carry an old time.
+  // A reply taken from the HTTP cache unchecked would carry an old time. A phone's fetch ignores `cache`, and goes
+  // by the backend's Cache-Control.
   const response = await fetch(BACKEND_ORIGIN + path, {
     ...request,
     signal,

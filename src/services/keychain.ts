@@ -1,4 +1,5 @@
-import { deviceStorage, parseJson, readStored, writeStored } from './deviceStorage';
+import { isText, listOf, withFields, type Shape } from '@/utils/shapes';
+import { deviceStorage, parseJson, writeStored } from './deviceStorage';
 import { secretStore } from './secretStore';
 
 export interface Tokens {
@@ -14,27 +15,40 @@ interface Secrets {
   unrevoked: string[];
 }
 
-const SECRET_NAMES: (keyof Secrets)[] = ['session', 'attempt', 'unrevoked'];
+const SHAPES: Record<keyof Secrets, Shape> = {
+  session: withFields({ memberId: isText, accessToken: isText }),
+  attempt: withFields({ state: isText, verifier: isText }),
+  unrevoked: listOf(isText),
+};
+
 const HAS_RUN_KEY = 'device/hasRun';
 
 const keyOf = (name: keyof Secrets) => `v1.${name}`;
 
+/** What the keychain would not take. It serves for this run, so that a full device can still sign in. */
+const unsaved = new Map<keyof Secrets, unknown>();
+
 export const keychain = {
   /** Rejects where the keychain cannot be read just now, which is not the same as its being empty. */
   async read<Name extends keyof Secrets>(name: Name): Promise<Secrets[Name] | undefined> {
-    return (parseJson(await secretStore.get(keyOf(name))) ?? undefined) as Secrets[Name] | undefined;
+    const value = unsaved.has(name) ? unsaved.get(name) : parseJson(await secretStore.get(keyOf(name)));
+    return SHAPES[name](value) ? (value as Secrets[Name]) : undefined;
   },
 
   async write<Name extends keyof Secrets>(name: Name, value: Secrets[Name] | undefined): Promise<void> {
     const key = keyOf(name);
     const saving = value ? secretStore.set(key, JSON.stringify(value)) : secretStore.remove(key);
-    await saving.catch(() => undefined);
+    await saving.then(
+      () => unsaved.delete(name),
+      () => unsaved.set(name, value),
+    );
   },
 };
 
 /** On iOS the keychain outlives the app, and a new install must not wake up as the last owner. */
-export async function emptyKeychainOnFirstRun(): Promise<void> {
-  if (readStored(HAS_RUN_KEY) === true || !deviceStorage.isComplete()) return;
-  await Promise.all(SECRET_NAMES.map((name) => keychain.write(name, undefined)));
+export async function openKeychain(): Promise<void> {
+  unsaved.clear();
+  if (deviceStorage.getItem(HAS_RUN_KEY) !== null || deviceStorage.isUnreadable(HAS_RUN_KEY)) return;
+  await Promise.all(Object.keys(SHAPES).map((name) => keychain.write(name as keyof Secrets, undefined)));
   await writeStored(HAS_RUN_KEY, true);
 }

@@ -1,7 +1,8 @@
 import { queryOptions } from '@tanstack/react-query';
 import { isUpcomingEntry } from '@domain/entryRules';
 import type { CheckInPass, Entry } from '@domain/schemas/entry';
-import { hasStatus } from '@/types/callError';
+import { hasStatus, isDefiniteRefusal } from '@/types/callError';
+import { isEpochMs, isEntryListing, isText, withFields } from '@/utils/shapes';
 import { callApi } from './api';
 import { apiKey } from './apiQueries';
 import { deviceStorage, readStored, writeStored } from './deviceStorage';
@@ -15,12 +16,20 @@ export interface KeptPass extends CheckInPass {
 
 const ROUTE = '/entries/{id}/pass';
 
-// A row a pass, apart from the query cache, so that neither a full cache nor one damaged row loses the others.
-const keyOf = (entryId: string) => `member/pass/${entryId}` as const;
+// Apart from the stored replies, which a crash discards.
+export const passRowOf = (entryId: string) => `member/pass/${entryId}` as const;
+
+const isPass = withFields({
+  codePayload: isText,
+  bibNumber: isText,
+  initials: isText,
+  listing: isEntryListing,
+  cachedAt: isEpochMs,
+});
 
 export function keptPass(entryId: string): KeptPass | undefined {
-  const kept = readStored(keyOf(entryId)) as Partial<KeptPass> | null | undefined;
-  return kept?.codePayload && kept.listing && kept.cachedAt ? (kept as KeptPass) : undefined;
+  const kept = readStored(passRowOf(entryId));
+  return isPass(kept) ? (kept as KeptPass) : undefined;
 }
 
 /** Null where the backend says that the entry has no pass. Nothing else removes one: not a proxy's 404 either. */
@@ -28,11 +37,11 @@ async function fetchPass(id: string, quiet: boolean): Promise<KeptPass | null> {
   try {
     const pass = await callApi<CheckInPass>('GET', ROUTE, { params: { id }, quiet });
     const kept = { ...pass, cachedAt: serverNow() };
-    void writeStored(keyOf(id), kept);
+    void writeStored(passRowOf(id), kept);
     return kept;
   } catch (error) {
-    if (!hasStatus(error, 404) || !error.code) throw error;
-    void deviceStorage.removeItem(keyOf(id));
+    if (!hasStatus(error, 404) || !isDefiniteRefusal(error)) throw error;
+    void deviceStorage.removeItem(passRowOf(id));
     return null;
   }
 }
@@ -53,7 +62,7 @@ export async function keepPasses(entries: readonly Entry[]): Promise<void> {
     const kept = keptPass(entry.id);
     if (kept && entry.status === 'cancelled') {
       queryClient.setQueryData(passQuery(entry.id).queryKey, null);
-      return deviceStorage.removeItem(keyOf(entry.id));
+      return deviceStorage.removeItem(passRowOf(entry.id));
     }
     const isCurrent = JSON.stringify(kept?.listing) === JSON.stringify(entry.listing);
     if (entry.hasPass && !isCurrent && isUpcomingEntry(entry, serverNow()))

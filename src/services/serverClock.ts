@@ -1,8 +1,11 @@
+import { DAY_MS } from '@domain/time';
 import { readStored, writeStored } from './deviceStorage';
 import { onForeground } from './foreground';
 
 const OFFSET_KEY = 'device/clockOffset';
 const TICK_MS = 1000;
+/** More than any device's clock can be out. A date further off could not even be printed. */
+const LARGEST_OFFSET_MS = 36_500 * DAY_MS;
 
 let offsetMs = 0;
 let reading = 0;
@@ -22,7 +25,7 @@ export function tick(): void {
 
 export function restoreClockOffset(): void {
   const stored = readStored(OFFSET_KEY);
-  offsetMs = typeof stored === 'number' ? stored : 0;
+  offsetMs = typeof stored === 'number' && Math.abs(stored) < LARGEST_OFFSET_MS ? stored : 0;
   tick();
 }
 

@@ -5,11 +5,12 @@ import { callApi } from '@/services/api';
 import { apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
 import { isDefiniteRefusal } from '@/types/callError';
+import { isFlag, isRace, orAbsent, withFields } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 import { inTurnForMember } from './memberWork';
 import { asMember } from './signIn';
 
-export interface PendingClip {
+interface PendingClip {
   /** Kept whole, so that Clips can show it offline. */
   race: Race;
   isClipped: boolean;
@@ -20,6 +21,7 @@ export interface PendingClip {
 export const usePendingClips = defineStore<{ wishes: Record<string, PendingClip> }>(
   { wishes: {} },
   'member/pendingClips',
+  { wishes: withFields({ race: isRace, isClipped: isFlag, hasDraft: orAbsent(isFlag) }) },
 );
 
 export const useClipSending = defineStore({

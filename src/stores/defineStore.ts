@@ -1,19 +1,34 @@
 import { create } from 'zustand';
-import { eraseMemberStorage, readStored, writeStored, type StorageKey } from '@/services/deviceStorage';
+import {
+  deviceStorage,
+  eraseMemberStorage,
+  readStored,
+  writeStored,
+  type StorageKey,
+} from '@/services/deviceStorage';
+import { isRecord, type Shape } from '@/utils/shapes';
 
-const restorers: (() => void)[] = [];
+/** For a list or a record, the shape of each item; for any other field, its own. */
+type Shapes<State> = Record<keyof State, Shape>;
+
+const restorers: { key?: StorageKey; restore(): void }[] = [];
 const memberResets = new Set<() => void>();
 
-const shapeOf = (value: unknown) => (Array.isArray(value) ? 'array' : typeof value);
+/** One damaged item costs only itself. */
+function usablePart(stored: unknown, initial: unknown, shape: Shape): unknown {
+  if (Array.isArray(initial)) return Array.isArray(stored) ? stored.filter(shape) : initial;
+  if (!isRecord(initial)) return shape(stored) ? stored : initial;
+  const items = Object.entries(isRecord(stored) ? stored : {}).filter(([, item]) => shape(item));
+  return { ...initial, ...Object.fromEntries(items) };
+}
 
-/** Takes each stored field that has the shape of its initial value. One that starts as null may be anything. */
-function withStored<State extends object>(initial: State, key: StorageKey): State {
+function withStored<State extends object>(initial: State, key: StorageKey, shapes: Shapes<State>): State {
   const stored: Record<string, unknown> = Object(readStored(key));
-  const usable = Object.entries(initial)
-    .filter(([name]) => stored[name] !== undefined && stored[name] !== null)
-    .filter(([name, value]) => value === null || shapeOf(value) === shapeOf(stored[name]))
-    .map(([name]) => [name, stored[name]]);
-  return { ...initial, ...Object.fromEntries(usable) };
+  const fields = Object.entries(initial).map(([name, value]) => [
+    name,
+    usablePart(stored[name], value, shapes[name as keyof State]),
+  ]);
+  return Object.fromEntries(fields);
 }
 
 /**
@@ -21,28 +36,28 @@ function withStored<State extends object>(initial: State, key: StorageKey): Stat
  * it outlasts a restart. Under a `member/` key it does too, until that member signs out or another signs in.
  * Without a key it lasts for this run.
  */
-export function defineStore<State extends object>(initial: State, key?: StorageKey) {
-  const read = () => (key ? withStored(initial, key) : initial);
+export function defineStore<State extends object>(
+  initial: State,
+  ...[key, shapes]: [] | [key: StorageKey, shapes: Shapes<State>]
+) {
+  const read = () => (key && shapes ? withStored(initial, key, shapes) : initial);
   const store = create<State>(read);
-  let isRestoring = false;
-  const restore = () => {
-    isRestoring = true;
-    store.setState(read(), true);
-    isRestoring = false;
-  };
+  let restored: State | undefined;
+  const restore = () => store.setState((restored = read()), true);
 
-  restorers.push(restore);
+  restorers.push({ key, restore });
   if (key?.startsWith('member/')) memberResets.add(restore);
-  if (key) store.subscribe((state) => isRestoring || writeStored(key, state));
-  return store;
+  if (key) store.subscribe((state) => state === restored || writeStored(key, state));
+  return Object.assign(store, { isStored: async () => !!key && deviceStorage.isStored(key) });
 }
 
-export const restoreStores = () => restorers.forEach((restore) => restore());
+export const restoreStores = () => restorers.forEach(({ restore }) => restore());
+
+export const restoreStoreAt = (key: StorageKey) => restorers.find((each) => each.key === key)?.restore();
 
 /** For what a member leaves outside the stores and the query cache, such as scheduled notifications. */
-export function onMemberCleared(clear: () => void): () => void {
+export function onMemberCleared(clear: () => void): void {
   memberResets.add(clear);
-  return () => memberResets.delete(clear);
 }
 
 export function clearMemberStores(): void {

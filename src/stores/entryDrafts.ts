@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { ShirtSize } from '@domain/entryForm';
 import type { RunnerDetails } from '@domain/runnerDetails';
 import type { EntryTarget } from '@/utils/entryTarget';
+import { isAmount, isText, orAbsent, recordOf, withFields } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 
 export interface EntryDraft {
@@ -20,9 +21,16 @@ export interface EntryDraft {
   sentAnswers?: string;
 }
 
+const isDraft = withFields({
+  idempotencyKey: isText,
+  estimatedFinishMin: orAbsent(isAmount),
+  runner: orAbsent(recordOf(orAbsent(isText))),
+});
+
 const useEntryDrafts = defineStore<{ drafts: Record<string, EntryDraft> }>(
   { drafts: {} },
   'member/entryDrafts',
+  { drafts: isDraft },
 );
 
 const slotOf = ({ raceId, eventId }: EntryTarget) => (eventId ? `event/${eventId}` : `race/${raceId}`);
@@ -48,6 +56,8 @@ export function changeDraft(target: EntryTarget, changes: Partial<EntryDraft>): 
   useEntryDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [slotOf(target)]: draft } }));
   return draft;
 }
+
+export const areDraftsStored = useEntryDrafts.isStored;
 
 export function dropDraft(target: EntryTarget): void {
   useEntryDrafts.setState(({ drafts: { [slotOf(target)]: _dropped, ...drafts } }) => ({ drafts }));

@@ -11,7 +11,7 @@ import { hasStatus, isDefiniteRefusal } from '@/types/callError';
 import type { EntryOffer } from '@/utils/entryOffer';
 import { standingEntry, type EntryTarget } from '@/utils/entryTarget';
 import { setClipDraft } from './clips';
-import { changeDraft, draftOf, dropDraft } from './entryDrafts';
+import { areDraftsStored, changeDraft, draftOf, dropDraft } from './entryDrafts';
 import { repeatAfterSignIn } from './signIn';
 
 const answersOf = ({ distanceId, answers, runner }: EntryRequest) =>
@@ -58,15 +58,20 @@ export function isEditedSinceSent(target: EntryTarget, request: EntryRequest): b
   return sent !== undefined && sent !== answersOf(request);
 }
 
-/** Keeps the draft for the opening, with a clip and its reminder. */
-export function prepareDraft({ target, race }: EntryOffer, { answers, runner }: EntryRequest): void {
-  changeDraft(target, { isPrepared: true });
-  if (race) setClipDraft(race, true);
+/** This only spares typing in another form: the draft has the details, and entering saves them too. */
+function saveRunner({ answers, runner }: EntryRequest): void {
   if (!runner || !answers?.tshirtSize || runnerProblems(runner, serverNow()).length > 0) return;
-  // This only spares typing in another form: the draft has the details, and entering saves them too.
   callApi('PUT', '/me/runner', { body: { runner, tshirtSize: answers.tshirtSize }, quiet: true })
     .then(() => refreshRoutes('/me/runner'))
     .catch(() => undefined);
+}
+
+/** Keeps the draft for the opening, with a clip and its reminder. Resolves to whether the device has it. */
+export function prepareDraft({ target, race }: EntryOffer, request: EntryRequest): Promise<boolean> {
+  changeDraft(target, { isPrepared: true });
+  if (race) setClipDraft(race, true);
+  saveRunner(request);
+  return areDraftsStored();
 }
 
 export function closeDraft({ target, race }: EntryOffer): void {

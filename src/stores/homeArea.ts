@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { JAPAN_REGIONS } from '@domain/prefectures';
 import type { HomeArea } from '@/utils/feedSections';
+import { isFlag } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 import { usePreferences } from './preferences';
 
-const useNarrowing = defineStore({ isNarrowed: false }, 'device/homeNarrowing');
+const useNarrowing = defineStore({ isNarrowed: false }, 'device/homeNarrowing', { isNarrowed: isFlag });
 
 export const narrowHome = (isNarrowed: boolean): void => useNarrowing.setState({ isNarrowed });
 

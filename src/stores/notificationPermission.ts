@@ -1,10 +1,11 @@
 import { pushGateway } from '@/services/pushGateway';
 import type { NotificationPermission } from '@/types/notifier';
+import { isFlag } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 
 export const usePermission = defineStore<{ permission: NotificationPermission | null }>({ permission: null });
 
-const usePrompting = defineStore({ hasAsked: false }, 'device/notificationPrompt');
+const usePrompting = defineStore({ hasAsked: false }, 'device/notificationPrompt', { hasAsked: isFlag });
 
 export async function readPermission(): Promise<NotificationPermission> {
   const reported = await pushGateway.permission().catch(() => 'denied' as const);

@@ -1,5 +1,6 @@
-import type { Language } from '@domain/vocabulary';
+import { LANGUAGES, type Language } from '@domain/vocabulary';
 import { deviceLanguage } from '@/i18n';
+import { among, isAmount, isText } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 
 interface Preferences {
@@ -15,6 +16,7 @@ interface Preferences {
 export const usePreferences = defineStore<Preferences>(
   { language: null, paceSecPerKm: null, startDelayMin: 0, homeRegions: [] },
   'device/preferences',
+  { language: among(LANGUAGES), paceSecPerKm: isAmount, startDelayMin: isAmount, homeRegions: isText },
 );
 
 export const setPreferences = (changes: Partial<Preferences>) => usePreferences.setState(changes);

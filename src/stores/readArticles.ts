@@ -1,8 +1,9 @@
+import { isText } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 
 const REMEMBERED = 500;
 
-const useReadArticles = defineStore<{ ids: string[] }>({ ids: [] }, 'device/readArticles');
+const useReadArticles = defineStore<{ ids: string[] }>({ ids: [] }, 'device/readArticles', { ids: isText });
 
 export const useIsRead = (id: string): boolean => useReadArticles(({ ids }) => ids.includes(id));
 

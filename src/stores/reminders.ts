@@ -1,4 +1,3 @@
-import { entryStatusAt, holdsPlace } from '@domain/entryRules';
 import { DRAFT_OFFSET_MIN } from '@domain/reminders';
 import type { PageOf } from '@domain/schemas/common';
 import type { Reminder, ReminderReport } from '@domain/schemas/member';
@@ -8,6 +7,8 @@ import { entriesQuery } from '@/services/entries';
 import { installToken, pushGateway } from '@/services/pushGateway';
 import { queryClient } from '@/services/queryCache';
 import { serverNow, toServerTime } from '@/services/serverClock';
+import { hasPlaceIn } from '@/utils/entryTarget';
+import { isDated, isText, withFields } from '@/utils/shapes';
 import { clipStateOf } from './clips';
 import { defineStore, onMemberCleared } from './defineStore';
 import { inTurnForMember } from './memberWork';
@@ -27,9 +28,12 @@ interface Reminders {
   shown: string[];
 }
 
+const isReminder = withFields({ id: isText, fireAt: isDated, title: isText, body: isText });
+
 export const useReminders = defineStore<Reminders>(
   { schedule: [], armed: [], shown: [] },
   'member/reminders',
+  { schedule: isReminder, armed: isReminder, shown: isText },
 );
 
 // Forgotten at each launch, which hands everything to the system again: a force stop cancels Android's alarms.
@@ -58,10 +62,7 @@ function isWanted({ type, raceId, entryId, offsetMin, deadline }: Reminder): boo
 
   const clip = clipStateOf(raceId);
   if (clip && (!clip.isClipped || (offsetMin === DRAFT_OFFSET_MIN && !clip.hasDraft))) return false;
-  const isEntered = cachedEntries().some(
-    (entry) => entry.raceId === raceId && holdsPlace(entryStatusAt(entry, now)),
-  );
-  return type !== 'clip_entry_close' || !isEntered;
+  return type !== 'clip_entry_close' || !hasPlaceIn(cachedEntries(), raceId, now);
 }
 
 const hasPassed = ({ fireAt }: Reminder) => epochMs(fireAt) <= serverNow();

@@ -1,5 +1,6 @@
 import type { Course } from '@domain/schemas/course';
 import type { CourseInDetail } from '@domain/schemas/details';
+import { isCourse, isEpochMs, withFields } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 
 interface SavedCourse {
@@ -9,7 +10,9 @@ interface SavedCourse {
 }
 
 // Apart from the query cache, which lets its oldest replies go.
-const useShelf = defineStore<{ saved: SavedCourse[] }>({ saved: [] }, 'device/savedCourses');
+const useShelf = defineStore<{ saved: SavedCourse[] }>({ saved: [] }, 'device/savedCourses', {
+  saved: withFields({ course: isCourse, fetchedAt: isEpochMs }),
+});
 
 /** The last saved first. */
 export const useSavedCourses = () => useShelf(({ saved }) => saved);
@@ -24,8 +27,13 @@ const copyOf = ({ events: _events, nearby: _nearby, ...course }: CourseInDetail,
 
 const without = (saved: SavedCourse[], id: string) => saved.filter(({ course }) => course.id !== id);
 
-export const saveCourse = (detail: CourseInDetail, fetchedAt: number): void =>
+/** Resolves to whether the device has it. If not, it is taken off the shelf again. */
+export async function saveCourse(detail: CourseInDetail, fetchedAt: number): Promise<boolean> {
   useShelf.setState(({ saved }) => ({ saved: [copyOf(detail, fetchedAt), ...without(saved, detail.id)] }));
+  const isStored = await useShelf.isStored();
+  if (!isStored) forgetCourse(detail.id);
+  return isStored;
+}
 
 export const forgetCourse = (id: string): void =>
   useShelf.setState(({ saved }) => ({ saved: without(saved, id) }));

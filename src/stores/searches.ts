@@ -1,6 +1,7 @@
 import type { SearchKind } from '@domain/vocabulary';
 import type { Criteria } from '@/utils/search/filter';
 import { readSearch, type Search } from '@/utils/search/search';
+import { isText, recordOf } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 import { usePreferences } from './preferences';
 
@@ -9,6 +10,7 @@ const KEYWORDS_KEPT = 8;
 export const useKeptSearches = defineStore<{ keywords: string[]; saved: Search[] }>(
   { keywords: [], saved: [] },
   'device/searches',
+  { keywords: isText, saved: recordOf(isText) },
 );
 
 /** The filters of the segments that are not in front. The one in front has them in its address. */
@@ -29,8 +31,13 @@ export function rememberKeyword(keyword: string | undefined): void {
 
 export const forgetKeywords = () => useKeptSearches.setState({ keywords: [] });
 
-export const saveSearch = (search: Search) =>
+/** Resolves to whether the device has it. If not, it is taken off the list again. */
+export async function saveSearch(search: Search): Promise<boolean> {
   useKeptSearches.setState(({ saved }) => ({ saved: [search, ...saved] }));
+  const isStored = await useKeptSearches.isStored();
+  if (!isStored) deleteSavedSearch(search);
+  return isStored;
+}
 
 export const deleteSavedSearch = (search: Search) =>
   useKeptSearches.setState(({ saved }) => ({ saved: saved.filter((each) => !isSameSearch(each, search)) }));

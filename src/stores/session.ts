@@ -1,10 +1,11 @@
 import type { Account } from '@domain/schemas/account';
 import { tagCrashReports } from '@/services/crashReports';
 import { discardCredentials, keepTokens, resumeCredentials } from '@/services/credentials';
-import { onStoredByOtherTab } from '@/services/deviceStorage';
+import { deviceStorage, onStoredByOtherTab } from '@/services/deviceStorage';
 import type { Tokens } from '@/services/keychain';
 import { queryClient } from '@/services/queryCache';
-import { clearMemberStores, defineStore } from './defineStore';
+import { isFlag, isText, withFields } from '@/utils/shapes';
+import { clearMemberStores, defineStore, restoreStoreAt } from './defineStore';
 
 export type Identity = Pick<Account, 'id' | 'displayName' | 'email'>;
 
@@ -17,7 +18,10 @@ interface Session {
 
 const SESSION_KEY = 'member/session';
 
-export const useSession = defineStore<Session>({ member: null, isExpired: false }, SESSION_KEY);
+export const useSession = defineStore<Session>({ member: null, isExpired: false }, SESSION_KEY, {
+  member: withFields({ id: isText, displayName: isText, email: isText }),
+  isExpired: isFlag,
+});
 
 export const useMember = (): Identity | null => useSession(({ member }) => member);
 
@@ -25,12 +29,19 @@ export function resumeSession(): void {
   const memberId = useSession.getState().member?.id;
   resumeCredentials(memberId);
   tagCrashReports(memberId);
+  // The app may have been ended halfway through a sign-out. A session that could not be read is not gone.
+  if (!memberId && !deviceStorage.isUnreadable(SESSION_KEY)) forgetMember();
 }
 
-/** A tab left open would otherwise go on showing, and storing, the data of a member who has signed out. */
+/**
+ * A tab left open would otherwise overwrite what another has saved, and go on showing the data of a member who has
+ * signed out there.
+ */
 export const followOtherTabs = () =>
-  onStoredByOtherTab(SESSION_KEY, (stored) => {
-    if ((stored as Session | undefined)?.member?.id !== useSession.getState().member?.id) location.reload();
+  onStoredByOtherTab((key) => {
+    const memberId = useSession.getState().member?.id;
+    restoreStoreAt(key);
+    if (useSession.getState().member?.id !== memberId) location.reload();
   });
 
 function forgetMember(): void {

@@ -56,7 +56,7 @@ export async function repeatAfterSignIn<Reply>(request: () => Promise<Reply>): P
 
 /** Sign-in has left the screen. After a success nobody is waiting any more. */
 export function leaveSignIn(): void {
-  useSignIn.setState({ abandonedAt: Date.now() });
+  useSignIn.setState({ abandonedAt: performance.now() });
   release(false);
 }
 

@@ -1,13 +1,15 @@
 import { translator } from '@/i18n';
 import { startCrashReports } from '@/services/crashReports';
-import { deviceStorage } from '@/services/deviceStorage';
+import { deviceStorage, readStored, retryUnsavedRows } from '@/services/deviceStorage';
+import { entriesQuery } from '@/services/entries';
 import { onForeground } from '@/services/foreground';
-import { emptyKeychainOnFirstRun } from '@/services/keychain';
+import { openKeychain } from '@/services/keychain';
 import { onReconnect, watchNetwork } from '@/services/network';
 import { sendRevocations } from '@/services/portalTokens';
 import { queryClient } from '@/services/queryCache';
 import { restoreClockOffset } from '@/services/serverClock';
-import { restoreQueries } from '@/services/storedQueries';
+import { replyRowOf, replyRows, restoreQueries } from '@/services/storedQueries';
+import { isEntry, listOf, withFields } from '@/utils/shapes';
 import { restoreStores } from './defineStore';
 import { preferredLanguage, usePreferences } from './preferences';
 import { followOtherTabs, resumeSession } from './session';
@@ -27,10 +29,10 @@ function followLanguage(): Stop {
 async function start(): Promise<Stop[]> {
   startCrashReports();
   await deviceStorage.load();
-  await emptyKeychainOnFirstRun();
+  await openKeychain();
   restoreClockOffset();
   restoreStores();
-  const stopStoringQueries = await restoreQueries();
+  const stopStoringQueries = restoreQueries();
   resumeSession();
   void sendRevocations();
   return [
@@ -40,6 +42,7 @@ async function start(): Promise<Stop[]> {
     watchNetwork(),
     onReconnect(sendRevocations),
     onForeground(sendRevocations),
+    onForeground(retryUnsavedRows),
   ];
 }
 
@@ -54,4 +57,15 @@ export async function shutDown(): Promise<void> {
   const stopping = running;
   running = undefined;
   (await stopping)?.forEach((stop) => stop());
+}
+
+/**
+ * For after a crash: a damaged reply would cause it again at every launch. Sound entries stay, since offline they
+ * are the way to the pass.
+ */
+export async function discardStoredReplies(): Promise<void> {
+  const entriesRow = replyRowOf(entriesQuery().queryKey);
+  const areEntriesSound = withFields({ data: listOf(isEntry) })(readStored(entriesRow));
+  const suspects = replyRows().filter((row) => row !== entriesRow || !areEntriesSound);
+  await Promise.all(suspects.map(deviceStorage.removeItem));
 }

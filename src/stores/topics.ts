@@ -2,6 +2,7 @@ import { DEFAULT_TOPICS, type TopicChoices } from '@domain/reminders';
 import type { TopicKey } from '@domain/vocabulary';
 import { callApi } from '@/services/api';
 import { pushGateway } from '@/services/pushGateway';
+import { isFlag } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 import { inTurnForMember } from './memberWork';
 
@@ -15,6 +16,7 @@ interface Topics {
 export const useTopics = defineStore<Topics>(
   { saved: DEFAULT_TOPICS, pending: {}, hasFailed: false },
   'member/topics',
+  { saved: isFlag, pending: isFlag, hasFailed: isFlag },
 );
 
 export const isTopicOn = ({ saved, pending }: Topics, topic: TopicKey): boolean =>

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
-import { Share } from 'react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 import { goBack } from '@/services/navigation';
+import { queryClient } from '@/services/queryCache';
 import { device, expectPath, goOffline, goOnline, launchApp, press, standin } from './support/app';
+import { watchTimeouts } from './support/timeouts';
 
 const PACKING = /初マラソンの持ち物/;
 const OFFLINE = "You're offline, so this article can't load";
@@ -10,7 +12,7 @@ const OFFLINE = "You're offline, so this article can't load";
 const webView = () => screen.findByTestId('web-view');
 const pageLoaded = async () => {
   await webView();
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
 };
 const articleRail = async () => within(await screen.findByTestId('articles-rail'));
 const openPacking = async () => fireEvent.press((await articleRail()).getByText('初マラソンの持ち物'));
@@ -26,7 +28,7 @@ test('a new article opens in the web view, and is marked as read from then on', 
 
   await launchApp();
   expect((await articleRail()).getAllByText('Read')).toHaveLength(1);
-  expect((await articleRail()).queryByText('New')).toBeNull();
+  expect((await articleRail()).queryByText('New')).not.toBeOnTheScreen();
 });
 
 test('offline it shows the message, the summary and the related races, and Retry loads it', async () => {
@@ -39,13 +41,13 @@ test('offline it shows the message, the summary and the related races, and Retry
   expect(screen.getByRole('button', { name: /Minato Sea Breeze Marathon/ })).toBeOnTheScreen();
 
   await launchApp();
-  expect((await articleRail()).queryByText('Read')).toBeNull();
+  expect((await articleRail()).queryByText('Read')).not.toBeOnTheScreen();
   await openPacking();
   await screen.findByText(OFFLINE);
   await goOnline();
   await press('Retry');
   await pageLoaded();
-  expect(screen.queryByText(OFFLINE)).toBeNull();
+  expect(screen.queryByText(OFFLINE)).not.toBeOnTheScreen();
 });
 
 test('a page that answers with an error offers Retry, and does not count as read', async () => {
@@ -63,7 +65,7 @@ test('a page that answers with an error offers Retry, and does not count as read
   await screen.findByText("Couldn't load this");
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   await act(async () => goBack());
-  expect((await articleRail()).queryByText('Read')).toBeNull();
+  expect((await articleRail()).queryByText('Read')).not.toBeOnTheScreen();
 });
 
 test('it shows progress, and follows only http(s) addresses', async () => {
@@ -94,7 +96,7 @@ test('an article whose own address is not http(s) is not loaded', async () => {
   });
   await launchApp({ link: '/articles/odd' });
   await screen.findByText("This address can't be opened");
-  expect(screen.queryByTestId('web-view')).toBeNull();
+  expect(screen.queryByTestId('web-view')).not.toBeOnTheScreen();
 });
 
 test('the bar goes back a page, shares the article and opens the present page in the browser', async () => {
@@ -111,7 +113,7 @@ test('the bar goes back a page, shares the article and opens the present page in
   await press('Share');
   expect(JSON.stringify(share.mock.lastCall)).toContain('https://magazine.example/shoes"');
   await press('Previous page');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Previous page' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Previous page' })).not.toBeOnTheScreen());
 });
 
 test("an article's related races are a tap away", async () => {
@@ -122,7 +124,8 @@ test("an article's related races are a tap away", async () => {
 });
 
 test('See all searches the articles by tag and by keyword', async () => {
-  const gone = (name: RegExp) => waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+  const gone = (name: RegExp) =>
+    waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
   await launchApp();
   await press('See all: Articles');
   await press('初心者', 'checkbox');
@@ -138,3 +141,38 @@ test('See all searches the articles by tag and by keyword', async () => {
   await screen.findByRole('button', { name: /ペース配分/ });
   await expectPath('/articles');
 });
+
+test('a page that stays silent for 15 seconds offers Retry', async () => {
+  await standin.fault({ route: 'GET /portal/articles/{id}', delayMs: 600_000 });
+  const runOutOfTime = watchTimeouts();
+  await launchApp({ link: '/articles/article-packing' });
+  await webView();
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await runOutOfTime();
+  expect(screen.queryByTestId('web-view')).not.toBeOnTheScreen();
+  await press('Retry');
+  await pageLoaded();
+});
+
+if (Platform.OS === 'android') {
+  test("Android's back button retraces the frame's pages before it leaves the article", async () => {
+    const handlers: (() => unknown)[] = [];
+    const listening = jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+      handlers.unshift(handler);
+      return { remove: () => void handlers.splice(handlers.indexOf(handler), 1) };
+    });
+    const pressBack = () => act(async () => void handlers.some((handler) => handler()));
+    await launchApp({ link: '/articles/article-packing' });
+    await pageLoaded();
+    const withoutFrame = handlers.length;
+    fireEvent(await webView(), 'load', { nativeEvent: { url: 'https://example.com/2', canGoBack: true } });
+    await waitFor(() => expect(handlers).toHaveLength(withoutFrame + 1));
+
+    await pressBack();
+    await waitFor(() => expect(handlers).toHaveLength(withoutFrame));
+    await expectPath('/articles/article-packing');
+    await pressBack();
+    await expectPath('/');
+    listening.mockRestore();
+  });
+}

@@ -58,13 +58,13 @@ test('check 10: a clip removed offline is hidden, also after a restart, and its 
 
   await launchApp({ link: '/my/clips' });
   await screen.findByText(/1 change is not synced yet/);
-  expect(screen.queryByText(NAME)).toBeNull();
+  expect(screen.queryByText(NAME)).not.toBeOnTheScreen();
   expect(await plansOf(standin, member)).toEqual(['race-open']);
 
   await goOnline();
   await expectPlans(member, []);
-  await waitFor(() => expect(screen.queryByText(/not synced yet/)).toBeNull());
-  expect(screen.queryByText(NAME)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(/not synced yet/)).not.toBeOnTheScreen());
+  expect(screen.queryByText(NAME)).not.toBeOnTheScreen();
 });
 
 test('a swipe removes a clip', async () => {
@@ -88,7 +88,7 @@ test('a clip that the server failed to take is flagged, and is sent on returning
   await standin.clearFaults();
   await returnToForeground();
   await expectPlans(member, ['race-open']);
-  await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
   expect(screen.getByRole('button', { name: `Remove ${NAME}` })).toBeOnTheScreen();
 });
 
@@ -148,4 +148,23 @@ test("a second member on the device sees and sends nothing of the first's", asyn
   expect(await plansOf(standin, first)).toEqual(['race-open']);
   expect(await plansOf(standin, second)).toEqual([]);
   for (const trace of [first.id, first.email]) expect(storedText()).not.toContain(trace);
+});
+
+test("a proxy's error page is no refusal: the clip stays pending, and is sent later", async () => {
+  const member = await standin.newMember();
+  await launchApp({ link: '/races/race-open', signedInAs: member });
+  await expectClipped(false);
+  await synced();
+  const forbidden = {
+    ok: false,
+    status: 403,
+    headers: new Headers(),
+    text: async () => '<h1>Guest Wi-Fi</h1>',
+  };
+  const proxy = jest.spyOn(globalThis, 'fetch').mockResolvedValue(forbidden);
+  await pressClip();
+  await synced();
+  proxy.mockRestore();
+  await returnToForeground();
+  await expectPlans(member, ['race-open']);
 });

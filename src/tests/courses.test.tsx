@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { device, expectPath, goOffline, launchApp, openLink, pause, press, standin } from './support/app';
+import { device, expectPath, goOffline, launchApp, openLink, quitApp, press, standin } from './support/app';
 import { seeText, typeInto } from './support/entering';
 
 const TRACK = `<gpx version="1.1" creator="test"><trk><trkseg>
@@ -43,7 +43,7 @@ describe('course detail', () => {
     // The gain, six facilities, six facts, the source and its date.
     expect(screen.getAllByText('不明')).toHaveLength(15);
     for (const absent of ['なし', '高低図', '周回計算', 'GPXをダウンロード'])
-      expect(screen.queryByText(absent)).toBeNull();
+      expect(screen.queryByText(absent)).not.toBeOnTheScreen();
   });
 
   test('counts the laps, and times the course once my pace is set', async () => {
@@ -97,8 +97,8 @@ describe('saved courses', () => {
   async function restartOfflineWithoutCache(link: string) {
     await launchApp({ link: '/my' });
     await goOffline();
-    await pause(400);
-    device.storage.delete('v1/device/queries');
+    await quitApp();
+    for (const key of device.storage.keys()) if (key.includes('/reply/')) device.storage.delete(key);
     await launchApp({ link });
   }
 
@@ -111,7 +111,7 @@ describe('saved courses', () => {
     await seeText('ひろばから運河沿いに南へ進みます。');
     expect(screen.getByRole('adjustable')).toBeOnTheScreen();
     expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
-    expect(screen.queryByText('Events on this course')).toBeNull();
+    expect(screen.queryByText('Events on this course')).not.toBeOnTheScreen();
 
     await openLink('/saved-courses');
     await press('Remove Canal Night Loop from saved courses');
@@ -136,7 +136,7 @@ test("the featured collection is in the editors' order, by theme, region and pre
   await press('See all: Featured courses');
   await seeText('3 prefectures · 3 courses');
   expect(cardsShown()).toEqual(['Canal Night Loop', 'Hikone Moat Loop', 'Rokko Lookout Climb']);
-  expect(screen.queryByRole('radio', { name: /Hokkaido/ })).toBeNull();
+  expect(screen.queryByRole('radio', { name: /Hokkaido/ })).not.toBeOnTheScreen();
 
   await press('Kansai 2', 'radio');
   await press('Hyogo 1', 'radio');

@@ -145,7 +145,7 @@ test("a prepared entry survives a restart, and Enter comes on by the server's cl
   await seeText(/^Opens in (30:00|29:\d\d)$/);
   expect(screen.getByRole('button', { name: 'Enter' })).toBeDisabled();
   expect(screen.getByRole('switch', { name: /^Clip/ })).toBeChecked();
-  expect(screen.queryByText('You have entered')).toBeNull();
+  expect(screen.queryByText('You have entered')).not.toBeOnTheScreen();
 
   await standin.setClock(OPENS_AT - 3000);
   await returnToForeground();
@@ -172,7 +172,7 @@ test('a guest applies for an event on the same form, which asks only for the ter
   await press('Apply');
   await signUp();
   await agreeToTerms();
-  expect(screen.queryByText('T-shirt size')).toBeNull();
+  expect(screen.queryByText('T-shirt size')).not.toBeOnTheScreen();
   await press('Submit application');
   await seeText('Application received');
   await screen.findByRole('button', { name: 'Pay on portal' });
@@ -184,7 +184,7 @@ test('an event that is paid at the venue is confirmed at once, and a cancelled o
   await press('Submit application');
   await seeText('Confirmed');
   await seeText(/^Pay ¥.+ at the venue on the day\.$/);
-  expect(screen.queryByRole('button', { name: /Pay on portal|pass/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Pay on portal|pass/ })).not.toBeOnTheScreen();
 
   await openLink('/events/event-cancelled/apply');
   expect(await screen.findByRole('button', { name: 'Submit application' })).toBeDisabled();

@@ -50,13 +50,13 @@ test('a cancelled session shows its notice and takes no applications', async () 
   await launchApp({ link: '/events/event-cancelled' });
   await seeText('コーチの都合により中止します。');
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
-  expect(screen.queryByText('Places left')).toBeNull();
+  expect(screen.queryByText('Places left')).not.toBeOnTheScreen();
 });
 
 test('an event of several days with no stated fee invents nothing, and is not applied for here', async () => {
   await launchApp({ link: '/events/event-unpriced' });
   await seeText('Sat, May 9, 2026–Sun, May 10, 2026');
-  expect(screen.queryByText(/Free|¥/)).toBeNull();
+  expect(screen.queryByText(/Free|¥/)).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   expect(screen.getByRole('link', { name: 'Official site' })).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ test('a guest sees the top pick and four rails from one request, and nothing bef
   expect((await inRail('closing')).getByText('あと4日')).toBeOnTheScreen();
   expect((await inRail('picks')).getByText('駅から近く、シャワーもあります。')).toBeOnTheScreen();
   expect((await inRail('articles')).getByText('シューズの選び方')).toBeOnTheScreen();
-  expect(screen.queryByText('来週公開の特集')).toBeNull();
+  expect(screen.queryByText('来週公開の特集')).not.toBeOnTheScreen();
   expect(feedRequests()).toHaveLength(1);
 });
 
@@ -90,7 +90,7 @@ test('cached cards move and leave as their instants pass, and a pick ends with i
   await letTimePass(DAY_MS);
   await expectRaces('closing', ['brief']);
   await expectRaces('opening', []);
-  expect(screen.queryByText('Until tomorrow')).toBeNull();
+  expect(screen.queryByText('Until tomorrow')).not.toBeOnTheScreen();
   expect(screen.getByTestId('hero')).toHaveTextContent(/For good/);
 });
 
@@ -148,7 +148,7 @@ test('an unchanged feed is revalidated by its ETag, which counts as an update', 
   await pullToRefresh();
   await press('Retry');
 
-  await waitFor(() => expect(screen.queryByText(/^Last updated/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen());
   const tag = feedRequests().at(-1)!.headers['If-None-Match'];
   const reply = await fetch(`${standin.origin}/api/v1/feed`, { headers: { 'If-None-Match': tag } });
   expect(reply.status).toBe(304);
@@ -227,7 +227,7 @@ test('an empty site says what each section will hold, and leads to Search', asyn
   await standin.reset({ fixtures: false });
   await launchApp();
   await screen.findByText('No race opens in the next 14 days');
-  expect(screen.queryByText(/are invented/)).toBeNull();
+  expect(screen.queryByText(/are invented/)).not.toBeOnTheScreen();
   await press(/Find your next start line/);
   await expectPath('/search?kind=races');
 });

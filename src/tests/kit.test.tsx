@@ -48,7 +48,7 @@ describe('QueryView', () => {
   it('shows the empty state for an empty list', () => {
     show(queryWith({ data: [] }));
     expect(screen.getByText('Nothing')).toBeTruthy();
-    expect(screen.queryByText(/Last updated/)).toBeNull();
+    expect(screen.queryByText(/Last updated/)).not.toBeOnTheScreen();
   });
 });
 

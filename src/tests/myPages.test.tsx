@@ -41,7 +41,7 @@ test("the summary is kept with its time, and last month's distance is not shown 
   await act(async () => noteServerTime(Date.parse('2026-05-31T15:00:00Z'), Date.now(), Date.now()));
   await screen.findByText('Distance in Jun');
   expect(screen.getByText('Not reported yet this month')).toBeOnTheScreen();
-  expect(screen.queryByText(/88\.4/)).toBeNull();
+  expect(screen.queryByText(/88\.4/)).not.toBeOnTheScreen();
 });
 
 test('a new member has empty lists that lead to Search, and only locked badges', async () => {

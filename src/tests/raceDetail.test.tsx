@@ -67,7 +67,7 @@ test('a deadline reads in Tokyo time, beside the notice, and what is unknown rea
   await launchApp({ link: '/races/race-unannounced' });
   await seeText('参加料が未定のため、アプリからは申し込めません');
   expect(screen.getAllByText('未定').length).toBeGreaterThanOrEqual(6);
-  expect(screen.queryByText(/¥|無料/)).toBeNull();
+  expect(screen.queryByText(/¥|無料/)).not.toBeOnTheScreen();
 });
 
 test('"Can I finish?" gives the margin at each gate and the pace that is needed', async () => {

@@ -148,7 +148,7 @@ test('with permission denied, Settings links to the system, topics are saved, an
   phone.permission = 'granted';
   await returnToForeground();
   await waitFor(() => expect(phone.delivered).toHaveLength(1));
-  expect(screen.queryByText('Notifications are turned off')).toBeNull();
+  expect(screen.queryByText('Notifications are turned off')).not.toBeOnTheScreen();
 });
 
 test('the background task announces news, whose tap opens the article from a cold start, once', async () => {

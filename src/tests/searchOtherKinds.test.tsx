@@ -34,7 +34,7 @@ test('a beginner finds a weeknight session in Tokyo at 7:30/km, with room, under
   await press('Show 2 events');
 
   await expectListed('Wed, May 13', 'First Night Run', 'Wed, May 20', 'First Night Run');
-  expect(screen.queryByText('Easygoing Speed Session')).toBeNull();
+  expect(screen.queryByText('Easygoing Speed Session')).not.toBeOnTheScreen();
 
   await press('Wed, May 13 · 1 event', 'checkbox');
   await expectCount('1 event');
@@ -116,7 +116,7 @@ test('the week strip counts each day, marks a holiday Monday and picks a day', a
 
   await press('Weekdays');
   await screen.findByRole('checkbox', { name: 'Mon, Jul 20 · Public holiday · 1 event' });
-  expect(screen.queryByText('Marine Day run')).toBeNull();
+  expect(screen.queryByText('Marine Day run')).not.toBeOnTheScreen();
 });
 
 test('a saved "this weekend" means this weekend after a restart a week later, and can be deleted', async () => {
@@ -139,7 +139,7 @@ test('a saved "this weekend" means this weekend after a restart a week later, an
 
   await press('Saved searches');
   await press('Delete Tokyo · This weekend');
-  expect(screen.queryByText('Saved searches')).toBeNull();
+  expect(screen.queryByText('Saved searches')).not.toBeOnTheScreen();
 });
 
 test('on a business trip: a lit loop of about 5 km near my station, with showers', async () => {

@@ -91,7 +91,7 @@ test('dates and times come from the pickers, and a reversed range is explained a
   expect(screen.getAllByText(message)).not.toHaveLength(0);
   expect(screen.getByRole('button', { name: 'Show results' })).toBeDisabled();
   await press('Close');
-  expect(screen.queryByText(EDOGAWA)).toBeNull();
+  expect(screen.queryByText(EDOGAWA)).not.toBeOnTheScreen();
   await press('Change it');
   await press('Clear To date');
   await press('Show 1 race');
@@ -137,7 +137,7 @@ test('a near spelling is marked, and a keyword that led somewhere is offered aga
   await expectCount('1 race');
   await press('Clear Keyword');
   await press('Clear history');
-  expect(screen.queryByRole('button', { name: 'saporro' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'saporro' })).not.toBeOnTheScreen();
 });
 
 test('no matches: the filter to loosen, hits elsewhere, and Clear filters', async () => {
@@ -160,6 +160,7 @@ test('no matches: the filter to loosen, hits elsewhere, and Clear filters', asyn
 
 test('sorts; a link to the running app replaces the search, and a visit to another tab keeps it', async () => {
   await launchApp({ link: '/search?prefecture=13' });
+  await press(/^Sort by/);
   await press('Top rated', 'radio');
   await expectListed(LANDMARK, MINATO, EDOGAWA);
 

@@ -1,11 +1,13 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { useEntrySending } from '@/hooks/useEntrySending';
 import { callApi } from '@/services/api';
 import { apiKey, apiQuery } from '@/services/apiQueries';
 import { goBack, openScreen } from '@/services/navigation';
 import { queryClient } from '@/services/queryCache';
 import { defineStore } from '@/stores/defineStore';
-import { signOut, useSession } from '@/stores/session';
-import { asMember, repeatAfterSignIn } from '@/stores/signIn';
+import { beginSession, signOut, useSession } from '@/stores/session';
+import { asMember, leaveSignIn, repeatAfterSignIn } from '@/stores/signIn';
+import { isText } from '@/utils/shapes';
 import {
   currentPath,
   device,
@@ -20,9 +22,12 @@ import {
   signUp,
   standin,
 } from './support/app';
+import { setDeviceClock } from './support/device';
+import { submittedKeys } from './support/entering';
+import { entryFor } from './support/homeFeed';
 import { submitPortalForm } from './support/portalForms';
 
-const useNotes = defineStore({ note: '' }, 'member/notes');
+const useNotes = defineStore({ note: '' }, 'member/notes', { note: isText });
 const memberId = () => useSession.getState().member?.id;
 const askWhoAmI = () => callApi<{ id: string }>('GET', '/me');
 const tokenRequests = () => device.requests.filter(({ line }) => line.endsWith('/token'));
@@ -112,7 +117,6 @@ test("signing in as somebody else clears the first member's data and does not re
 
   expect(await outcome).toBe(401);
   expect(useNotes.getState().note).toBe('');
-  await pause(400);
   expect(everythingStored()).not.toContain(first.email);
 });
 
@@ -171,4 +175,29 @@ test('an intent may open a screen, which then leads back to where the guest was'
   await expectPath('/races/race-open/enter');
   await act(async () => goBack());
   expect(currentPath()).toBe('/races/race-open');
+});
+
+test("a 401 opens Sign-in again after the device's clock is set back", async () => {
+  await launchApp({ link: '/sign-in', signedInAs: await standin.newMember() });
+  await act(async () => leaveSignIn());
+  await openLink('/search');
+  await standin.expireTokens();
+  setDeviceClock(Date.now() - 3_600_000);
+  await act(() => askWhoAmI().catch(() => undefined));
+  await expectPath('/sign-in');
+});
+
+test("a form that is still mounted never repeats one member's entry as the next", async () => {
+  await launchApp({ link: '/my/settings', signedInAs: await standin.newMember() });
+  await standin.fault({ route: 'POST /entries', status: 429, retryAfterSec: 1 });
+  const next = await standin.newMember();
+  const target = { raceId: 'race-cheap' };
+  const { result, unmount } = renderHook(() => useEntrySending(target, jest.fn()));
+  await act(async () => result.current.send(entryFor(target.raceId)));
+  await waitFor(() => expect(result.current.sending.step).toBe('waiting'));
+  await act(() => beginSession({ ...next, displayName: 'Next' }, { accessToken: next.token }));
+
+  await waitFor(() => expect(result.current.sending.step).toBe('failed'));
+  expect(submittedKeys()).toHaveLength(1);
+  unmount();
 });

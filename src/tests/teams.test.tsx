@@ -32,7 +32,7 @@ test('a request that fails says so and can be sent again', async () => {
   await goOnline();
   await press('Ask to join');
   await expectPending();
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
 
 test('a request that meets an expired session is sent after signing in', async () => {

@@ -84,7 +84,7 @@ test('cancelling asks first, shows a failure, and then shows the refund that is 
 
   await press('Yes, cancel it');
   await seeText('Refund due: ¥2,500');
-  expect(screen.queryByRole('button', { name: 'Show check-in pass' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Show check-in pass' })).not.toBeOnTheScreen();
   await press('Race details');
   await screen.findByRole('button', { name: 'Enter', disabled: false });
 });
@@ -95,7 +95,7 @@ test('an expired entry offers Enter again, which replaces it', async () => {
   await standin.setClock(AFTER_THE_DEADLINE);
   await openLink(`/my/entries/${entry.id}`);
   await seeText('Expired');
-  expect(screen.queryByRole('button', { name: 'Pay on portal' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Pay on portal' })).not.toBeOnTheScreen();
   await press('Enter again');
   await fillEntryForm();
   await press('Enter again');
@@ -118,7 +118,7 @@ test("a cancelled event's notice is shown to those who applied, who are not aske
   ).toMatchObject({ updated: 1 });
   await launchApp({ link: `/my/entries/${entry.id}`, signedInAs: member });
   await seeText('台風のため中止します。');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pay on portal' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pay on portal' })).not.toBeOnTheScreen());
 });
 
 test("another member's entry is not found", async () => {

@@ -2,7 +2,7 @@
  * Why a call failed. `refusal` is any answer with an error status. `dropped` is a reply for a member who has
  * signed out since; nobody is waiting for it, so it needs no message.
  */
-export type CallErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped';
+type CallErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped';
 
 interface RefusalFacts {
   status: number;
@@ -34,6 +34,12 @@ export class CallError extends Error {
 export const hasStatus = (error: unknown, ...statuses: number[]): error is CallError =>
   error instanceof CallError && statuses.some((status) => status === error.status);
 
-/** The backend has decided: sending the same request again would get the same answer. */
+/**
+ * The backend has decided: sending the same request again would get the same answer. An error page without a code
+ * came from something in between, such as a hotel's proxy.
+ */
 export const isDefiniteRefusal = (error: unknown): boolean =>
-  error instanceof CallError && (error.status ?? 500) < 500 && !hasStatus(error, 401, 408, 429);
+  error instanceof CallError &&
+  !!error.code &&
+  (error.status ?? 500) < 500 &&
+  !hasStatus(error, 401, 408, 429);

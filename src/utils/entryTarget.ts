@@ -18,6 +18,9 @@ export function standingEntry(
   return entry && { ...entry, status: entryStatusAt(entry, now) };
 }
 
+export const hasPlaceIn = (entries: readonly Entry[], raceId: string, now: number): boolean =>
+  entries.some((entry) => entry.raceId === raceId && holdsPlace(entryStatusAt(entry, now)));
+
 /** Nobody is asked to pay for what the organiser has called off. */
 export const awaitsPayment = (entry: Entry, now: number): boolean =>
   entryStatusAt(entry, now) === 'pending_payment' && entry.listing.disruption !== 'cancelled';

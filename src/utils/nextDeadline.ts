@@ -1,9 +1,9 @@
-import { entryStatusAt, holdsPlace, isUpcomingEntry, lastDayOf } from '@domain/entryRules';
+import { isUpcomingEntry, lastDayOf } from '@domain/entryRules';
 import { eventStart, windowStatus } from '@domain/entryWindow';
 import type { Entry } from '@domain/schemas/entry';
 import type { Race } from '@domain/schemas/race';
 import { endOfTokyoDay, epochMs } from '@domain/time';
-import { awaitsPayment } from './entryTarget';
+import { awaitsPayment, hasPlaceIn } from './entryTarget';
 import { instantOf, type RaceSection } from './feedSections';
 
 export interface WatchedRace {
@@ -38,10 +38,8 @@ export function nextDeadline(
   watched: readonly WatchedRace[],
   now: number,
 ): MemberDeadline | undefined {
-  const isEntered = ({ id }: Race) =>
-    entries.some((entry) => entry.raceId === id && holdsPlace(entryStatusAt(entry, now)));
   return [
     ...entries.flatMap((entry) => entryDeadline(entry, now)),
-    ...watched.flatMap((each) => (isEntered(each.race) ? [] : windowDeadline(each, now))),
+    ...watched.flatMap((each) => (hasPlaceIn(entries, each.race.id, now) ? [] : windowDeadline(each, now))),
   ].sort((a, b) => a.at - b.at)[0];
 }

@@ -2,10 +2,12 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import type { Language } from '@domain/vocabulary';
 import { BACKEND_ORIGIN } from '@/config/backend';
 import { translator } from '@/i18n';
+import { resumeCredentials } from '@/services/credentials';
 import { pathTo } from '@/services/links';
 import { currentScreen } from '@/services/navigation';
 import { queryClient } from '@/services/queryCache';
 import { App } from '../../../App';
+import { cutConnections } from './connections';
 import { device, deviceEvents } from './device';
 import { submitPortalForm } from './portalForms';
 import { standinControls, type TestMember } from './standinControls';
@@ -16,21 +18,27 @@ export { TEST_START, type TestMember } from './standinControls';
 
 export const standin = standinControls(BACKEND_ORIGIN, host.fetch);
 
-/** Longer than the cache waits between two writes to storage. */
-const STORAGE_WRITE_MS = 400;
+// The cache's five-minute clean-up timers would hold the process open.
+const { queries, mutations } = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 export const pause = (ms: number) => act(() => new Promise<void>((resolve) => setTimeout(resolve, ms)));
 
 let running: { unmount(): void } | undefined;
 
-async function quitApp(): Promise<void> {
+/** As when the system ends the app: nothing that was under way goes on, to disturb the next launch or test. */
+export async function quitApp(): Promise<void> {
   if (!running) return;
   jest.useRealTimers();
-  await pause(STORAGE_WRITE_MS);
   running.unmount();
   running = undefined;
-  await pause(0);
+  resumeCredentials(undefined);
   queryClient.clear();
+  cutConnections();
+  await pause(0);
 }
 
 beforeAll(() => host.startStandin());

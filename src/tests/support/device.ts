@@ -5,6 +5,7 @@ const freshDevice = () => ({
   isOnline: true,
   storage: new Map<string, string>(),
   isStorageFull: false,
+  unreadableRows: new Set<string>(),
   keychain: new Map<string, string>(),
   isKeychainLocked: false,
   hasFirebase: false,
@@ -20,7 +21,18 @@ const freshDevice = () => ({
 /** The phone that the app runs on in tests. The native modules' mocks read and write it; each test gets a new one. */
 export const device = freshDevice();
 
-export const replaceDevice = () => void Object.assign(device, freshDevice());
+const realNow = Date.now;
+
+/** The clock goes on running from there. Until this is called it is the real one, far from the stand-in's. */
+export function setDeviceClock(time: string | number): void {
+  const shift = new Date(time).getTime() - realNow();
+  Date.now = () => realNow() + shift;
+}
+
+export function replaceDevice(): void {
+  Object.assign(device, freshDevice());
+  Date.now = realNow;
+}
 
 function channel<Event>() {
   const listeners = new Set<Listener<Event>>();

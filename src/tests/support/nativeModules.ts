@@ -4,7 +4,12 @@ import { device as mockDevice, deviceEvents as mockEvents } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getAllKeys: async () => [...mockDevice.storage.keys()],
-  getItem: async (key: string) => mockDevice.storage.get(key) ?? null,
+  async getItem(key: string) {
+    const text = mockDevice.storage.get(key) ?? null;
+    if (mockDevice.unreadableRows.has(key) || Buffer.byteLength(text ?? '') > 2 * 1024 * 1024)
+      throw new Error('Row too big to fit into CursorWindow');
+    return text;
+  },
   removeItem: async (key: string) => void mockDevice.storage.delete(key),
   async setItem(key: string, text: string) {
     if (mockDevice.isStorageFull) throw new Error('database or disk is full');
@@ -19,7 +24,10 @@ jest.mock('expo-secure-store', () => {
   };
   return {
     getItemAsync: async (key: string) => unlocked().get(key) ?? null,
-    setItemAsync: async (key: string, text: string) => void unlocked().set(key, text),
+    async setItemAsync(key: string, text: string) {
+      if (mockDevice.isStorageFull) throw new Error('Could not write to the keychain');
+      unlocked().set(key, text);
+    },
     deleteItemAsync: async (key: string) => void unlocked().delete(key),
   };
 });

@@ -1,6 +1,6 @@
 import { Platform as mockPlatform } from 'react-native';
 
-export interface LocalNotification {
+interface LocalNotification {
   identifier: string;
   content: { title: string; body: string; data: object };
   /** On the device's clock. */

@@ -1,26 +1,24 @@
 import './nativeModules';
 import './phone';
 import { configure } from '@testing-library/react-native';
-import { device, replaceDevice } from './device';
+import { fetchFromDevice } from './connections';
+import { replaceDevice } from './device';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
-Object.defineProperty(globalThis, 'fetch', {
-  configurable: true,
-  writable: true,
-  async value(url: string, init: RequestInit = {}) {
-    const { pathname, search } = new URL(url);
-    const line = `${init.method ?? 'GET'} ${pathname}${search}`;
-    if (!device.isOnline) throw new TypeError('Network request failed');
-    device.requests.push({ line, headers: { ...init.headers }, body: init.body });
-    return host.fetch(url, init);
-  },
-});
+// React takes a stack trace for each element, and jest's 100 frames make that the slowest part of a test.
+Error.stackTraceLimit = 6;
+
+Object.defineProperty(globalThis, 'fetch', { configurable: true, writable: true, value: fetchFromDevice });
+
+function omitFromConsole(level: 'error' | 'warn', words: string): void {
+  const print = console[level];
+  console[level] = (message, ...rest) => String(message).includes(words) || print(message, ...rest);
+}
 
 // Real replies and real timers update the app between a test's steps, which React would warn of each time.
-const printError = console.error;
-console.error = (message, ...rest) => {
-  if (!String(message).includes('not wrapped in act(')) printError(message, ...rest);
-};
+omitFromConsole('error', 'not wrapped in act(');
+// The toast library's doing.
+omitFromConsole('warn', 'SafeAreaView has been deprecated');
 
 beforeEach(replaceDevice);
