@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins.js';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins.js';
 import { version } from './package.json';
 
 const APP_ID = 'app.raceentry';
@@ -82,7 +82,9 @@ const config: ExpoConfig = {
       'WRITE_SETTINGS',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
-    ].map((name) => `android.permission.${name}`),
+    ]
+      .map((name) => `android.permission.${name}`)
+      .concat('com.google.android.c2dm.permission.RECEIVE'),
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
@@ -103,8 +105,20 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-notifications asks for remote push, and ours are all local. A change registered first is applied last.
-export default withEntitlementsPlist(config, (project) => {
-  delete project.modResults['aps-environment'];
-  return project;
-});
+// expo-notifications brings remote push on both platforms, and our notifications are all local.
+function withoutRemotePush(app: ExpoConfig): ExpoConfig {
+  const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
+  // With Firebase's files in place, its messaging library would register the device with Google at launch.
+  const unregistered = withAndroidManifest(app, (project) => {
+    const application = getMainApplicationOrThrow(project.modResults);
+    addMetaDataItemToMainApplication(application, 'firebase_messaging_auto_init_enabled', 'false');
+    return project;
+  });
+  // A change registered first is applied last.
+  return withEntitlementsPlist(unregistered, (project) => {
+    delete project.modResults['aps-environment'];
+    return project;
+  });
+}
+
+export default withoutRemotePush(config);
