@@ -13,8 +13,11 @@ import { createSettableClock } from './settableClock';
 export async function startStandin(options: { port: number; webRoot?: string }) {
   // Sign-in is bound to the site's address, so the port is settled before the site opens.
   const port = options.port || (await freePort());
-  const { LOG_LEVEL = 'silent', PORTAL_SECRET } = process.env;
-  const settings = readSettings({ PORT: String(port), LOG_LEVEL, PORTAL_SECRET });
+  const settings = readSettings({
+    PORT: String(port),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    PORTAL_SECRET: process.env.PORTAL_SECRET,
+  });
   const clock = createSettableClock();
   const site = await openSite({ ...settings, isDemo: true, dataDir: null }, clock);
   const faults = createFaults();

@@ -69,6 +69,8 @@ export const hidden = (name: string, value: string) =>
 export const postForm = (action: string, ...content: Content[]) =>
   html`<form method="post" ${attributes({ action: action || undefined })}>${content}</form>`;
 
+export const SEARCH = { ja: '検索', en: 'Search' };
+
 /** Asks for the same page again, with the field in its address. */
 export const searchForm = (spec: Field, buttonLabel: string) =>
   html`<form role="search">

@@ -11,8 +11,8 @@ export interface Page {
   body: Content;
   /** The back office's menu. A page that has one takes the window's width; the rest are a phone's column. */
   menu?: Content;
-  /** More for the document's head. */
-  head?: Content;
+  /** Opens inside the app, which has its own bar and names the language, so the masthead is left out. */
+  isInApp?: boolean;
 }
 
 const BROKEN_OFF = {
@@ -20,14 +20,17 @@ const BROKEN_OFF = {
   en: 'Something went wrong on our side, and this did not finish.',
 };
 
-function languageSwitch(request: FastifyRequest) {
+function masthead(request: FastifyRequest) {
   const [other, name] = request.language === 'ja' ? ['en', 'English'] : ['ja', '日本語'];
   const query = sentQuery(request);
   query.set('lang', other);
-  return html`<a href="?${query.toString()}" lang="${other}" hreflang="${other}">${name}</a>`;
+  return html`<header class="masthead">
+    <span class="wordmark" lang="en">RACE <span>ENTRY</span></span>
+    <a href="?${query.toString()}" lang="${other}" hreflang="${other}">${name}</a>
+  </header>`;
 }
 
-const layOut = (request: FastifyRequest, { title, body, menu, head }: Page) =>
+const layOut = (request: FastifyRequest, { title, body, menu, isInApp }: Page) =>
   html`<!doctype html>
     <html lang="${request.language}">
       <head>
@@ -37,15 +40,10 @@ const layOut = (request: FastifyRequest, { title, body, menu, head }: Page) =>
         <style>
           ${STYLES}
         </style>
-        ${head}
       </head>
       <body>
         <div class="column ${menu ? 'wide' : ''}">
-          <header class="masthead">
-            <span class="wordmark" lang="en">RACE <span>ENTRY</span></span>
-            ${languageSwitch(request)}
-          </header>
-          ${menu}
+          ${!isInApp && masthead(request)} ${menu}
           <main>
             <h1>${title}</h1>
             ${body}

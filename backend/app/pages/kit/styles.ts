@@ -23,6 +23,7 @@ body {
 .wordmark span { color: var(--brandText); }
 
 h1 { margin: 12px 0 16px; font-size: 1.75rem; font-weight: 900; line-height: 1.3; }
+main:first-child h1 { margin-top: 24px; }
 h2 { margin: 32px 0 12px; font-size: 1.0625rem; font-weight: 800; }
 p, ul { margin: 0 0 16px; }
 a { color: var(--brandText); text-underline-offset: 3px; }

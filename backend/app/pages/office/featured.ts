@@ -7,7 +7,7 @@ import { importFile } from '../../imports/importFile';
 import { writeSheet } from '../../imports/sheets/writeSheet';
 import { logChange } from '../../services/office/changeLog';
 import type { Site } from '../../services/site';
-import { postForm, searchForm } from '../kit/forms';
+import { postForm, SEARCH, searchForm } from '../kit/forms';
 import { html } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { button, link, notice, row, table } from '../kit/parts';
@@ -30,7 +30,6 @@ const WORDS = {
   reason: { ja: 'おすすめ理由', en: 'Why it is featured' },
   action: { ja: '操作', en: 'Action' },
   find: { ja: '追加するコースを探す', en: 'Find a course to add' },
-  search: { ja: '検索', en: 'Search' },
   noMatch: { ja: '追加できるコースは見つかりませんでした。', en: 'No other course matches.' },
   none: { ja: 'おすすめコースはまだありません。', en: 'No course is featured yet.' },
 };
@@ -78,7 +77,7 @@ export const featuredPages: Routes = async (server, { site }) => {
         .filter(({ cells }) => !cells.featured)
         .map((course) => [courseLink(course), moveButtons(say, course.id, ['add'])]);
       return sendOfficePage(reply, 'featured', [
-        searchForm({ name: 'q', label: say(WORDS.find), value: q }, say(WORDS.search)),
+        searchForm({ name: 'q', label: say(WORDS.find), value: q }, say(SEARCH)),
         candidates.length > 0
           ? table(say(WORDS.find), [WORDS.course, WORDS.action].map(say), candidates)
           : q && notice(say(WORDS.noMatch)),

@@ -4,7 +4,7 @@ import { findListings } from '../../imports/editing';
 import type { Cells, Column } from '../../imports/kinds/column';
 import { LISTING_KINDS, listingOf, type ListingKindName } from '../../imports/kinds/kinds';
 import { grouped } from '../kit/format';
-import { searchForm } from '../kit/forms';
+import { SEARCH, searchForm } from '../kit/forms';
 import { html } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { link, linkButton, notice, row, table, tag } from '../kit/parts';
@@ -32,7 +32,6 @@ const LISTED_KEYS = [
 
 const WORDS = {
   keyword: { ja: '名前・IDで検索', en: 'Name or ID' },
-  search: { ja: '検索', en: 'Search' },
   nothingYet: {
     ja: 'まだ登録がありません。新規作成するか、ファイルを取り込んでください。',
     en: 'Nothing is here yet. Make a new one, or upload a file.',
@@ -84,7 +83,7 @@ export const listPages: Routes = async (server, { site }) => {
             linkButton(officePath(`${kind}/new`), say(ACTIONS.create)),
             linkButton(officePath(`${kind}/sheets`), say(IMPORT_AND_EXPORT), 'quiet'),
           ),
-          searchForm({ name: 'q', label: say(WORDS.keyword), value: q }, say(WORDS.search)),
+          searchForm({ name: 'q', label: say(WORDS.keyword), value: q }, say(SEARCH)),
           found.items.length > 0
             ? [html`<p class="muted">${count}</p>`, listingTable(say, kind, found)]
             : notice(say(q || page > 1 ? WORDS.noMatch : WORDS.nothingYet)),

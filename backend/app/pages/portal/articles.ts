@@ -1,3 +1,4 @@
+import { dateInWords } from '@domain/dateWording';
 import { idParams } from '@domain/schemas/common';
 import { tokyoDate } from '@domain/time';
 import { forGuests, type Routes } from '../../http/routes';
@@ -29,9 +30,10 @@ export const articlePages: Routes = async (server, { site }) => {
     const date = tokyoDate(article.publishedAt);
     return sendPage(reply, {
       title: article.title,
+      isInApp: true,
       body: html`<article>
         <p class="muted">
-          <time datetime="${date}">${date}</time> ${article.source}
+          <time datetime="${date}">${say(dateInWords(date))}</time> ${article.source}
           ${article.isSample && tag(say({ ja: 'サンプル', en: 'Sample' }))}
         </p>
         ${blocksOf(article.body ?? [article.comment, article.summary].join('\n\n'))}

@@ -66,8 +66,8 @@ const howToPay = (instructions: Bilingual, say: Say) =>
     <p>${textLines(say(instructions))}</p>
     <p class="muted">
       ${say({
-        ja: '運営者が入金を確認すると、アプリの表示が「支払済み」に変わります。',
-        en: 'The app shows the entry as paid once the operator has confirmed your payment.',
+        ja: '運営者が入金を確認すると、アプリの表示が「確定」に変わります。',
+        en: 'The app shows the entry as confirmed once the operator has received your payment.',
       })}
     </p>`;
 
@@ -98,6 +98,7 @@ export const payPages: Routes = async (server, { site }) => {
     const ending = endingOf(entry);
     return sendPage(reply, {
       title: say({ ja: 'お支払い', en: 'Payment' }),
+      isInApp: true,
       body: [
         ending && notice(say(ENDINGS[ending]), ending === 'paid' ? 'success' : 'error'),
         entry.listing.notice && notice(textLines(entry.listing.notice)),

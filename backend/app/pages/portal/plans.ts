@@ -7,7 +7,7 @@ import type { Language } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
 import { searchRaces } from '../../services/catalogue/searches';
 import { clipRace, clipsOf } from '../../services/clips';
-import { field, hidden, postForm } from '../kit/forms';
+import { field, hidden, postForm, SEARCH } from '../kit/forms';
 import { html, type Content } from '../kit/html';
 import { sayIn } from '../kit/language';
 import { sendPage } from '../kit/page';
@@ -22,7 +22,6 @@ const TEXTS = {
   title: { ja: 'エントリー予定', en: 'Planned races' },
   intro: { ja: 'アプリのクリップと連動しています。', en: 'These are also your clips in the app.' },
   keyword: { ja: '追加する大会を探す', en: 'Find a race to add' },
-  search: { ja: '検索', en: 'Search' },
   matches: { ja: '検索結果', en: 'Matches' },
   nearMatches: { ja: '名前の近い大会', en: 'Races with a similar name' },
   noMatches: {
@@ -68,7 +67,7 @@ export const planPages: Routes = async (server, { site }) => {
           html`<p class="muted">${say(TEXTS.intro)}</p>
             <form role="search">
               ${field({ name: 'q', label: say(TEXTS.keyword), value: q, input: { type: 'search', maxlength: 100 } })}
-              ${button(say(TEXTS.search))}
+              ${button(say(SEARCH))}
             </form>`,
           found && [
             html`<h2>${say(found.approximate ? TEXTS.nearMatches : TEXTS.matches)}</h2>`,
