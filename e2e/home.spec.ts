@@ -164,3 +164,22 @@ test("another site's article opens in a new tab", async ({ page, context }) => {
   await button(page, 'Read in a new tab').click();
   await expect(await opening).toHaveURL(address);
 });
+
+test('See all puts the home regions first within each day', async ({ page, standin }) => {
+  await standin.reset({ fixtures: false });
+  const inOsaka = { prefectureCode: 27 };
+  await standin.addListings({
+    races: [
+      raceNamed('far-first-day', inDays(2), inDays(60), inOsaka),
+      raceNamed('far-next-day', inDays(3), inDays(60), inOsaka),
+      raceNamed('near-next-day', inDays(3, HOUR_MS), inDays(60)),
+    ],
+  });
+  await page.goto('/feed/opening');
+  const titles = page.getByText(/^(far|near)-/).filter({ visible: true });
+  await expect(titles).toHaveText(['far-first-day', 'far-next-day', 'near-next-day']);
+  await button(page, 'Choose home regions').click();
+  await page.getByRole('checkbox', { name: 'Kanto' }).click();
+  await button(page, 'Done').click();
+  await expect(titles).toHaveText(['far-first-day', 'near-next-day', 'far-next-day']);
+});

@@ -2,7 +2,7 @@ import { pointOnProfile, type HeightProfile, type ProfilePoint } from '@domain/e
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { SPACE } from '@/theme';
+import { SPACE, useIsCramped } from '@/theme';
 import { AppText, Inline, Panel } from '../common';
 import { CaptionedFigure } from '../detail/CaptionedFigure';
 import { AXIS_WIDTH, ProfilePlot } from './ProfilePlot';
@@ -54,15 +54,22 @@ export function ProfileChart(profile: HeightProfile) {
 function Readout({ km, metres, gradient }: ProfilePoint) {
   const { t } = useTexts();
   const format = useFormats();
+  const isCramped = useIsCramped();
   const figures = [
     [t('course.profile.position'), format.km(km)],
     [t('course.profile.height'), format.metres(metres)],
     [t('course.profile.gradient'), `${gradient > 0 ? '+' : ''}${gradient.toFixed(1)}%`],
   ] as const;
   return (
-    <Inline aria-hidden>
+    <Inline aria-hidden wrap>
       {figures.map(([label, value]) => (
-        <CaptionedFigure key={label} label={label} value={value} variant="heading" style={styles.reading} />
+        <CaptionedFigure
+          key={label}
+          label={label}
+          value={value}
+          variant="heading"
+          style={[styles.reading, isCramped && styles.half]}
+        />
       ))}
     </Inline>
   );
@@ -71,6 +78,7 @@ function Readout({ km, metres, gradient }: ProfilePoint) {
 const styles = StyleSheet.create({
   panel: { padding: SPACE.lg },
   reading: { flex: 1 },
+  half: { minWidth: '45%' },
   plot: { marginLeft: AXIS_WIDTH, marginTop: SPACE.xxl, userSelect: 'none' },
   distances: { marginLeft: AXIS_WIDTH },
 });

@@ -115,7 +115,8 @@ const useStyles = themedStyles(({ colors }) => ({
   action: {
     minHeight: 36,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.xs,
     borderRadius: CORNER.pill,
     backgroundColor: colors.brand,
   },

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RaceDistance } from '@domain/schemas/race';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { SPACE } from '@/theme';
+import { SPACE, useIsCramped } from '@/theme';
 import { isJustKm } from '@/utils/entryOffer';
 import { hasFewPlaces } from '@/utils/places';
 import { AppText, Column, Inline, Panel, Rule, StatusTag } from '../common';
@@ -10,9 +10,15 @@ import { CaptionedFigure } from '../detail/CaptionedFigure';
 
 function Figure({ label, value }: { label: string; value: string | null }) {
   const { t } = useTexts();
+  const isCramped = useIsCramped();
   const type = value === null ? ({ color: 'textSecond' } as const) : ({ variant: 'bodyBold' } as const);
   return (
-    <CaptionedFigure label={label} value={value ?? t('common.undecided')} style={styles.figure} {...type} />
+    <CaptionedFigure
+      label={label}
+      value={value ?? t('common.undecided')}
+      style={!isCramped && styles.figure}
+      {...type}
+    />
   );
 }
 
@@ -87,6 +93,6 @@ export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistanc
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
-  figures: { rowGap: SPACE.md, alignItems: 'flex-start' },
+  figures: { columnGap: SPACE.lg, rowGap: SPACE.md, alignItems: 'flex-start' },
   figure: { flexGrow: 1, flexBasis: '40%' },
 });
