@@ -39,6 +39,8 @@ async function untilKept(page: Page, ...texts: string[]) {
 async function goOffline(page: Page) {
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
   await page.context().setOffline(true);
+  const worker = page.context().serviceWorkers().at(-1)!;
+  await expect(worker.evaluate(() => fetch('/healthz'))).rejects.toThrow('Failed to fetch');
 }
 
 test("check 8: offline, a reload reaches Home's feed, and a new tab the pass", async ({ page, standin }) => {
@@ -63,12 +65,16 @@ test('the kept page stands in when the network hangs, and when a proxy answers 5
   await page.goto('/');
   await untilKept(page, 'closingSoon');
 
-  await page.context().route('/?hangs', () => undefined);
-  await page.context().route('/?fails', (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
+  const asked: string[] = [];
+  await page.context().route(/\?(hangs|fails)$/, async (route) => {
+    asked.push(new URL(route.request().url()).search);
+    if (asked.at(-1) === '?fails') await route.fulfill({ status: 502, body: 'Bad gateway' });
+  });
   for (const address of ['/?hangs', '/?fails']) {
     await page.goto(address);
     await expect(hero(page)).toBeVisible();
   }
+  expect(asked).toEqual(['?hangs', '?fails']);
 });
 
 test('the API, the portal and the back office are never kept', async ({ page }) => {

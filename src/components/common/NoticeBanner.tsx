@@ -58,6 +58,11 @@ export function SampleNotice() {
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, borderRadius: CORNER.row },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -SPACE.md },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginBottom: -SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

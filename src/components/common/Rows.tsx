@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
   fact: { alignItems: 'flex-start' },
   factLabel: { width: '36%', paddingTop: 2 },
-  factValue: { flex: 1 },
+  factValue: { flex: 1, minWidth: 0 },
   stackedFact: { paddingVertical: SPACE.md },
   linkValue: { maxWidth: '40%' },
 });

@@ -2,7 +2,7 @@ import type { Course } from '@domain/schemas/course';
 import { COURSE_FACILITIES, type CourseFacility } from '@domain/vocabulary';
 import { View } from 'react-native';
 import { useTexts } from '@/i18n';
-import { CORNER, SPACE, themedStyles } from '@/theme';
+import { CORNER, SPACE, themedStyles, useIsCramped } from '@/theme';
 import { AppText, Grow, IconDisc, TitledSection, type IconName } from '../common';
 
 const FACILITY_ICONS: Record<CourseFacility, IconName> = {
@@ -17,6 +17,7 @@ const FACILITY_ICONS: Record<CourseFacility, IconName> = {
 export function CourseFacilities({ course }: { course: Course }) {
   const { t } = useTexts();
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <TitledSection title={t('course.facilities')} icon="water">
       <View style={styles.grid}>
@@ -24,7 +25,11 @@ export function CourseFacilities({ course }: { course: Course }) {
           const isThere = course[facility];
           const hours = facility === 'showers' && isThere !== false && course.showerHours;
           return (
-            <View key={facility} accessible style={[styles.tile, isThere === null && styles.unknown]}>
+            <View
+              key={facility}
+              accessible
+              style={[styles.tile, isCramped && styles.wide, isThere === null && styles.unknown]}
+            >
               <IconDisc name={FACILITY_ICONS[facility]} tone={isThere ? 'success' : 'neutral'} size={32} />
               <Grow>
                 <AppText variant="small" color="textSecond">
@@ -60,5 +65,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  wide: { flexBasis: '100%' },
   unknown: { borderStyle: 'dashed', backgroundColor: colors.background },
 }));

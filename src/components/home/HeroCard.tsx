@@ -1,7 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { openScreen } from '@/services/navigation';
-import { CORNER, SPACE, themedStyles, useAppTheme, useFontScale } from '@/theme';
+import { CORNER, SPACE, themedStyles, useAppTheme, useTextRoom } from '@/theme';
 import type { Destination } from '@/types/navigation';
 import { AppText, Column, Icon, Inline, Panel, Tappable, type IconName } from '../common';
 
@@ -24,9 +24,7 @@ const ROOMY_WIDTH = 375;
 
 export function HeroCard({ icon, label, figure, title, lines, note, action, destination }: HeroCardProps) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
-  const fontScale = useFontScale();
-  const hasRoom = !!figure && width / fontScale >= ROOMY_WIDTH;
+  const hasRoom = useTextRoom() >= ROOMY_WIDTH && !!figure;
   return (
     <Tappable testID="hero" onPress={() => openScreen(...destination)} style={styles.target}>
       <Panel ink style={styles.card}>

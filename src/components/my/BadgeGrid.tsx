@@ -7,7 +7,7 @@ import type { RaceCategory } from '@domain/vocabulary';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
-import { CORNER, SPACE, themedStyles, useFontScale } from '@/theme';
+import { CORNER, SPACE, themedStyles, useTextRoom } from '@/theme';
 import { AppText, Icon, Tappable, type IconName } from '../common';
 import { CastleStamp } from './CastleStamp';
 
@@ -77,9 +77,11 @@ function BadgeTile({ badge, children }: { badge: Badge; children: ReactNode }) {
   );
 }
 
+const ROOM_PER_TILE = 96;
+
 export function BadgeGrid({ badges }: { badges: Badge[] }) {
   const styles = useStyles();
-  const columns = useFontScale() > 1.3 ? 2 : 3;
+  const columns = Math.max(1, Math.min(3, Math.floor(useTextRoom() / ROOM_PER_TILE)));
   return (
     <View style={styles.grid}>
       {badges.map((badge) => (

@@ -2,18 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import type { Split } from '@domain/schemas/member';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { SPACE } from '@/theme';
+import { SPACE, useIsCramped } from '@/theme';
 import { AppText, RowGroup } from '../common';
 
 function Line({ cells, isHead }: { cells: string[]; isHead?: boolean }) {
+  const isCramped = useIsCramped();
   return (
-    <View accessible style={styles.line}>
+    <View accessible style={[styles.line, isCramped && styles.wrapped]}>
       {cells.map((cell, index) => (
         <AppText
           key={index}
           variant={isHead ? 'caption' : index === 1 ? 'bodyBold' : 'small'}
           color={isHead || index === 2 ? 'textSecond' : 'text'}
-          style={[styles.cell, index > 0 && styles.right]}
+          style={[isCramped ? styles.whole : styles.cell, index > 0 && styles.right]}
         >
           {cell}
         </AppText>
@@ -41,5 +42,7 @@ export function SplitTable({ splits }: { splits: Split[] }) {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.sm },
   cell: { flex: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  whole: { flexGrow: 1 },
   right: { textAlign: 'right' },
 });
