@@ -23,12 +23,15 @@ interface ControlOptions {
 
 /** An instant with its zone, epoch milliseconds, or a date, which stands for its start in Tokyo. */
 const momentSchema = z
-  .union([
-    instantSchema,
-    z.iso.datetime({ offset: true, precision: -1 }),
-    z.int().min(0).max(Date.UTC(9999, 0)),
-    dateSchema.transform(startOfTokyoDay),
-  ])
+  .union(
+    [
+      instantSchema,
+      z.iso.datetime({ offset: true, precision: -1 }),
+      z.int().min(0).max(Date.UTC(9999, 0)),
+      dateSchema.transform(startOfTokyoDay),
+    ],
+    'Give an ISO instant with its zone, such as 2026-05-01T10:00:00+09:00',
+  )
   .transform(isoInstant);
 
 const MAX_CONTROL_BYTES = 256 * 1024 * 1024;
