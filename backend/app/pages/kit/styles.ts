@@ -22,7 +22,7 @@ body {
 .wordmark { font-size: 1.25rem; font-weight: 900; letter-spacing: -0.02em; }
 .wordmark span { color: var(--brandText); }
 
-h1 { margin: 12px 0 16px; font-size: 1.75rem; font-weight: 900; line-height: 1.3; }
+h1 { margin: 12px 0 16px; font-size: min(1.75rem, 12vw); font-weight: 900; line-height: 1.3; }
 main:first-child h1 { margin-top: 24px; }
 h2 { margin: 32px 0 12px; font-size: 1.0625rem; font-weight: 800; }
 p, ul { margin: 0 0 16px; }
@@ -30,7 +30,7 @@ a { color: var(--brandText); text-underline-offset: 3px; }
 img { max-width: 100%; border-radius: 18px; }
 :focus-visible { outline: 2px solid var(--brandText); outline-offset: 2px; }
 .muted { color: var(--textSecond); font-size: 0.8125rem; }
-.figure { margin: 0; font-size: 2.125rem; font-weight: 900; line-height: 1.2; }
+.figure { margin: 0; font-size: min(2.125rem, 15vw); font-weight: 900; line-height: 1.2; }
 .card { margin: 0 0 16px; padding: 20px; border: 1px solid var(--border); border-radius: 18px; background: var(--card); }
 .card > :first-child { margin-top: 0; }
 .card > :last-child { margin-bottom: 0; }
