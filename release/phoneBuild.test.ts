@@ -60,6 +60,7 @@ describe.each([
     expect(permissions.sort()).toEqual(['INTERNET', 'VIBRATE']);
     expect(manifest).toContain('android:scheme="raceentry"');
     expect(manifest).toContain('android:allowBackup="false"');
+    expect(manifest).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
     expect(read('android/app/build.gradle').includes('com.google.firebase.crashlytics')).toBe(hasFirebase);
 
     const info = read('ios/RaceEntry/Info.plist');

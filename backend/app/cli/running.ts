@@ -18,7 +18,7 @@ Settings come from the environment:
   ARTICLE_FEED_URL  the magazine's RSS or Atom feed, to poll
   LOG_LEVEL         silent, error, warn, info or debug (info)`;
 
-export async function listeningSettings(environment: NodeJS.ProcessEnv): Promise<Settings> {
+export async function listeningSettings(environment: Record<string, string | undefined>): Promise<Settings> {
   return readSettings(
     environment.PORT === '0' ? { ...environment, PORT: `${await freePort()}` } : environment,
   );
