@@ -61,13 +61,18 @@ interface Launch {
 
 const asLink = (path: string) => (path.startsWith('/') ? `raceentry:/${path}` : path);
 
-/** Starts the whole app. Called again, it restarts it with what the device has stored. */
-export async function launchApp({ language, link, signedInAs }: Launch = {}): Promise<void> {
+/** For a launch that may not get as far as a screen. */
+export async function startApp({ language, link, signedInAs }: Launch = {}): Promise<void> {
   await quitApp();
   if (language) device.language = language;
   if (signedInAs) installSession(signedInAs);
   device.launchLink = link ? asLink(link) : null;
   running = render(<App />);
+}
+
+/** Starts the whole app. Called again, it restarts it with what the device has stored. */
+export async function launchApp(launch?: Launch): Promise<void> {
+  await startApp(launch);
   await waitFor(() => expect(currentScreen()).toBeDefined());
 }
 

@@ -9,11 +9,24 @@ const port = freePort();
 let standin;
 
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   async setup() {
     await super.setup();
     const PORT = String(await port);
     this.global.process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${PORT}`;
+    this.global.setTimeout = (...what) => {
+      const timer = setTimeout(...what);
+      this.#timers.push(new WeakRef(timer));
+      return timer;
+    };
     // jest-expo replaces fetch with a silent stub.
     this.global.host = { fetch, startStandin: () => (standin ??= spawnStandin({ PORT })) };
+  }
+
+  // A phone's timers end with the app. Here a toast's would outlast the file and hold the worker open.
+  async teardown() {
+    for (const timer of this.#timers) clearTimeout(timer.deref());
+    await super.teardown();
   }
 };
