@@ -1,7 +1,7 @@
 // The loops that run once for each listing. They avoid branches, which the processor would mispredict for half of them.
 
 /** Met where the value is within the bounds and, if there is a table, has 1 at that index of it. */
-interface Bounds {
+export interface Bounds {
   values: Float64Array;
   low: number;
   high: number;
@@ -13,6 +13,8 @@ export interface Test {
   (slot: number): boolean;
   /** The same test as data, which a scan applies several times faster than it can call a function. */
   bounds?: Bounds;
+  /** The same test in the form that is quickest for so many slots. */
+  suitedTo?(slotCount: number): Test;
 }
 
 /** A filter that the query does not set is left undefined or false. */
@@ -21,7 +23,7 @@ export type Filters = (Test | undefined | false)[];
 export const testsAmong = <Filter extends object>(filters: (Filter | undefined | false)[]): Filter[] =>
   filters.filter((test) => test !== undefined && test !== false);
 
-function isWithin({ values, low, high, table }: Bounds, slot: number): number {
+export function isWithin({ values, low, high, table }: Bounds, slot: number): number {
   const value = values[slot] ?? NaN;
   return Number(value >= low) & Number(value <= high) & (table ? (table[value | 0] ?? 0) : 1);
 }
@@ -44,13 +46,20 @@ function keepPassing(test: Test, source: Int32Array, kept: Int32Array): number {
   return count;
 }
 
+/** Scans write here and copy out what is left, since room for every listing is slow to allocate and to collect. */
+let scratch = new Int32Array();
+
 /** The slots that meet every filter. */
 export function narrowed(slots: Int32Array, filters: Filters): Int32Array {
   const tests = testsAmong(filters);
-  const kept = new Int32Array(tests.length > 0 ? slots.length : 0);
-  return tests.reduce(
-    (source, test) =>
-      kept.subarray(0, test.bounds ? keepWithin(test.bounds, source, kept) : keepPassing(test, source, kept)),
-    slots,
-  );
+  if (tests.length === 0) return slots;
+  if (scratch.length < slots.length) scratch = new Int32Array(2 * slots.length);
+  const keep = (source: Int32Array, test: Test) =>
+    scratch.subarray(
+      0,
+      test.bounds
+        ? keepWithin(test.bounds, source, scratch)
+        : keepPassing(test.suitedTo?.(source.length) ?? test, source, scratch),
+    );
+  return tests.reduce(keep, slots).slice();
 }

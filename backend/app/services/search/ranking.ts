@@ -27,29 +27,30 @@ const comesBefore = (a: Standing, b: Standing): boolean =>
 export function firstRanked(
   slots: Int32Array,
   [firstKey, secondKey]: Order,
-  idAt: (slot: number) => string,
+  ids: readonly string[],
   { count, after }: { count: number; after?: Standing },
 ): Ranked[] {
   const best: Ranked[] = [];
   const { values } = firstKey;
   const [fromFirst, fromSecond] = after ?? [-Infinity, -Infinity];
-  let [worstFirst, worstSecond] = [Infinity, Infinity];
+  let [worstFirst, worstSecond, worstId] = [Infinity, Infinity, ''];
 
   for (let index = 0; index < slots.length; index += 1) {
     const slot = slots[index] ?? 0;
     const first = orLast(values ? (values[slot] ?? NaN) : firstKey(slot));
     if (first > worstFirst || first < fromFirst) continue;
     const second = orLast(secondKey(slot));
-    if ((first === worstFirst && second > worstSecond) || (first === fromFirst && second < fromSecond))
+    if (first === fromFirst && second < fromSecond) continue;
+    if (first === worstFirst && (second === worstSecond ? (ids[slot] ?? '') > worstId : second > worstSecond))
       continue;
-    const standing: Standing = [first, second, idAt(slot)];
+    const standing: Standing = [first, second, ids[slot] ?? ''];
     if (after && !comesBefore(after, standing)) continue;
 
     const place = best.findLastIndex((ranked) => comesBefore(ranked.standing, standing)) + 1;
-    if (place === count) continue;
     best.splice(place, 0, { slot, standing });
     if (best.length > count) best.pop();
-    if (best.length === count) [worstFirst = Infinity, worstSecond = Infinity] = best.at(-1)?.standing ?? [];
+    const worst = best[count - 1];
+    if (worst) [worstFirst, worstSecond, worstId] = worst.standing;
   }
   return best;
 }

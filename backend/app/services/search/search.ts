@@ -13,6 +13,7 @@ export interface SearchQuery {
 }
 
 interface Searchable<Row> {
+  ids: readonly string[];
   listedSlots(): Int32Array;
   matching(keyword: string): KeywordMatch;
   scored(keyword: string, allowsSlips: boolean): KeywordMatch;
@@ -47,9 +48,7 @@ export function firstRows<Row extends { id: string }>(
     count,
   }: { slots?: Int32Array; filters: Filters; order: Order; count: number },
 ): Row[] {
-  const ranked = firstRanked(narrowed(slots, filters), order, (slot) => shelf.rowAt(slot).id, {
-    count,
-  });
+  const ranked = firstRanked(narrowed(slots, filters), order, shelf.ids, { count });
   return ranked.map(({ slot }) => shelf.rowAt(slot));
 }
 
@@ -94,7 +93,7 @@ export function search<Row extends { id: string }, Query extends SearchQuery>(
 
   const asked = plan.order(query);
   const order: Order = match && !query.sort ? [(slot) => -(match.scores[slot] ?? 0), asked[0]] : asked;
-  const ranked = firstRanked(slots, order, (slot) => shelf.rowAt(slot).id, { count: query.limit + 1, after });
+  const ranked = firstRanked(slots, order, shelf.ids, { count: query.limit + 1, after });
   const lastShown = ranked.length > query.limit ? ranked[query.limit - 1] : undefined;
 
   return {

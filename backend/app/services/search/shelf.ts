@@ -1,6 +1,7 @@
 import { Columns, type Measures } from './columns';
 import { KeywordIndex, type ListingTexts } from './keywords/keywordIndex';
 import { narrowed, type Test } from './narrowing';
+import { allOf, somePartMeets, type PartTest } from './parts';
 
 export interface Listed {
   id: string;
@@ -19,6 +20,7 @@ export interface Shelving<Row, Measure extends string, PartMeasure extends strin
 
 export interface KeywordMatch {
   slots: Int32Array;
+  /** By slot. They last until this shelf is asked for another keyword. */
   scores: Float32Array;
   isApproximate: boolean;
 }
@@ -33,6 +35,9 @@ const SHORTEST_STEM = 4;
 export class Shelf<Row extends Listed, Measure extends string, PartMeasure extends string = never> {
   readonly columns = new Columns<Measure>();
   readonly parts = new Columns<PartMeasure>();
+  /** By slot. Ties are broken by these, which is quicker than reaching into each row. */
+  readonly ids: string[] = [];
+  emptySlotCount = 0;
   private readonly keywords = new KeywordIndex();
   private readonly stored = new Map<string, { row: Row; slot?: number }>();
   private readonly rows: (Row | undefined)[] = [];
@@ -43,16 +48,13 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
 
   constructor(private readonly shelving: Shelving<Row, Measure, PartMeasure>) {}
 
-  get emptySlotCount(): number {
-    return this.rows.length - this.listedSlots().length;
-  }
-
   put(row: Row): void {
     this.remove(row.id);
     const slot = row.withdrawn ? undefined : this.rows.length;
     this.stored.set(row.id, { row, slot });
     if (slot === undefined) return;
     this.rows.push(row);
+    this.ids.push(row.id);
     this.columns.append(this.shelving.measures(row));
     for (const part of this.shelving.parts?.(row) ?? []) this.parts.append(part);
     this.partStarts.push(this.parts.size);
@@ -64,7 +66,10 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
 
   remove(id: string): void {
     const slot = this.slotOf(id);
-    if (slot !== undefined) this.rows[slot] = undefined;
+    if (slot !== undefined) {
+      this.rows[slot] = undefined;
+      this.emptySlotCount += 1;
+    }
     this.stored.delete(id);
     this.listed = undefined;
   }
@@ -125,14 +130,7 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
 
   /** Met by a listing where one and the same of its parts meets every test. */
   somePart(tests: PartTest[]): Test | undefined {
-    if (tests.length === 0) return undefined;
-    const [starts, meetsAll] = [this.partStarts, allOf(tests)];
-    return (slot) => {
-      for (let part = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; part < end; part += 1) {
-        if (meetsAll(part, slot)) return true;
-      }
-      return false;
-    };
+    return tests.length > 0 ? somePartMeets(this.partStarts, tests) : undefined;
   }
 
   /** Reads the lowest of a measure among the parts that meet the tests; NaN where none has it. */
@@ -150,11 +148,6 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
 
   private filled(slots: number[]): Int32Array {
     const { rows } = this;
-    return narrowed(new Int32Array(slots), [(slot) => rows[slot] !== undefined]);
+    return narrowed(new Int32Array(slots), [this.emptySlotCount > 0 && ((slot) => rows[slot] !== undefined)]);
   }
 }
-
-export type PartTest = (part: number, slot: number) => boolean;
-
-export const allOf = ([first = () => true, ...rest]: PartTest[]): PartTest =>
-  rest.reduce((earlier, test) => (part, slot) => earlier(part, slot) && test(part, slot), first);

@@ -1,6 +1,6 @@
 import { seriesOfName } from '@domain/series';
 import { stepsThrough } from './keywordSteps';
-import { scoreSteps, type Scored, type Term } from './scoring';
+import { release, scoreSteps, type Scored, type Term } from './scoring';
 import { runsOf } from './spelling';
 import { termKeysOf } from './termKeys';
 import { Vocabulary } from './vocabulary';
@@ -42,6 +42,7 @@ export class KeywordIndex {
     detail: new Map(),
   };
   private readonly nameCosts: number[] = [];
+  private lastScored: Scored | undefined;
 
   /** Gives the listing the next slot. */
   add({ name, reading, englishName, otherNames, places, details }: ListingTexts): void {
@@ -59,7 +60,7 @@ export class KeywordIndex {
     this.vocabulary.settle();
   }
 
-  /** The slots that match, empty ones included. */
+  /** The slots that match, empty ones included. Their scores last until the next call. */
   score(keyword: string, allowsSlips: boolean): Scored {
     // With no listing the dictionary may not be loaded.
     const { steps, end } = stepsThrough(
@@ -67,7 +68,8 @@ export class KeywordIndex {
       this.vocabulary,
       allowsSlips,
     );
-    return scoreSteps(steps, end, this.nameCosts);
+    if (this.lastScored) release(this.lastScored);
+    return (this.lastScored = scoreSteps(steps, end, this.nameCosts));
   }
 
   private addTexts(slot: number, role: Role, texts: Text[]): void {

@@ -39,7 +39,8 @@ function newPoint(slotCount: number): Point {
   };
 }
 
-function release({ slots, scores }: Point): void {
+/** Hands the array of scores back, for another keyword to use. */
+export function release({ slots, scores }: Scored): void {
   for (const slot of slots) scores[slot] = 0;
   if (spares.length < MAX_SPARES) spares.push(scores);
 }
@@ -60,20 +61,23 @@ function take({ fits, share }: Step<Term>, before: Point, after: Point, nameCost
     for (const slot of before.slots) raise(after, slot, scores[slot] ?? 0);
     return;
   }
-  for (const [{ weight, isName, slots }, fit] of fits.byTerm) {
+  const isFirst = before.slots.length === 0;
+  fits.byTerm.forEach((fit, { weight, isName, slots }) => {
     const gain = Math.max(share * weight * fit - COST_OF_A_PIECE, COST_OF_A_PIECE);
     const areFewLeft = !isOpen && before.slots.length * COST_OF_A_SEARCH < slots.length;
-    for (const slot of areFewLeft ? before.slots.filter((left) => holds(slots, left)) : slots) {
-      const reached = scores[slot] ?? 0;
-      if (reached > 0 || isOpen)
+    const candidates = areFewLeft ? before.slots : slots;
+    for (let index = 0; index < candidates.length; index += 1) {
+      const slot = candidates[index] ?? 0;
+      const reached = isFirst ? 0 : (scores[slot] ?? 0);
+      if (areFewLeft ? holds(slots, slot) : reached > 0 || isOpen)
         raise(after, slot, reached + gain * (isName ? 1 - (nameCosts[slot] ?? 0) : 1));
     }
-  }
+  });
 }
 
 /** Takes the steps in order, keeping each listing's best way to each point. `nameCosts` has an item for each slot. */
 export function scoreSteps(steps: Step<Term>[], end: number, nameCosts: readonly number[]): Scored {
-  const last: Point = { slots: [], scores: new Float32Array(nameCosts.length), isOpen: false };
+  const last = newPoint(nameCosts.length);
   const points = new Map([[0, { ...newPoint(nameCosts.length), isOpen: true }]]);
   for (const step of steps) {
     const before = points.get(step.from);

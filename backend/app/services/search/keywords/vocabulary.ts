@@ -25,15 +25,9 @@ export class Vocabulary<Term> extends Lexicon<TermKey & { term: Term }> {
   }
 
   fitsOf(placing: Placing, spelling: Spelling): Fits<Term> {
-    const question = [
-      spelling.key,
-      spelling.form,
-      placing.isWholeRun,
-      placing.endsRun,
-      placing.isLastRun,
-    ].join();
     const fits = { byTerm: new Map<Term, number>(), best: 0 };
     if (spelling.key === '' || isStray(placing, spelling)) return fits;
+    const question = `${spelling.key} ${spelling.form} ${placing.isWholeRun} ${placing.endsRun} ${placing.isLastRun}`;
     const remembered = this.rememberedFits.get(question);
     if (remembered) return remembered;
 
