@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { users } from '@backend/db/tables/accounts';
 import { races } from '@backend/db/tables/catalogue';
 import { findByReference } from '@backend/services/entries/entrants';
 import { checkPass } from '@backend/services/entries/passes';
@@ -135,6 +136,12 @@ describe('a payment', () => {
 describe('a pass', () => {
   const passOf = ({ as, entry }) => api(`GET /entries/${entry.id}/pass`, { as });
   const verdictOf = async (code) => (await checkPass(context.site, code)).verdict;
+
+  test('gives a name in kanji the initials that a Japanese desk expects', async () => {
+    const own = await entered(await openRace({}, { feeYen: 0 }));
+    await context.site.db.update(users).set({ name: '山田 花子' }).where(eq(users.id, own.as.id));
+    expect((await passOf(own)).body.initials).toBe('山・花');
+  });
 
   test('exists from payment until cancelling', async () => {
     const race = await openRace({ asksRunnerDetails: true });

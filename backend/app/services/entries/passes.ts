@@ -10,14 +10,16 @@ import { toEntrant, type Entrant } from './entrants';
 import { findEntryRow, ownEntry } from './readEntries';
 import { noPass } from './refusals';
 
-/** タカサキ ユウ gives T.Y. A word in kanji keeps its first character, as its reading is not known. */
-const initialsOf = (name: string): string =>
-  toRomaji(name.normalize('NFKC'))
+/** タカサキ ユウ gives T.Y. A word in kanji keeps its first character, as its reading is not known: 山・花. */
+function initialsOf(name: string): string {
+  const initials = toRomaji(name.normalize('NFKC'))
     .split(/[\s/=]+/)
     .flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? [])
     .slice(0, 3)
-    .map((letter) => `${letter.toUpperCase()}.`)
-    .join('');
+    .map((letter) => letter.toUpperCase());
+  const hasKanji = initials.some((letter) => /\p{Script=Han}/u.test(letter));
+  return hasKanji ? initials.join('・') : initials.map((letter) => `${letter}.`).join('');
+}
 
 export async function memberPass({ db, secret }: Runtime, userId: string, id: string): Promise<CheckInPass> {
   const { stored, listing, memberName } = orNotFound(await findEntryRow(db, ownEntry(userId, id)));
