@@ -60,7 +60,7 @@ export const commonTexts = defineTexts({
     missing: {
       title: { ja: '見つかりません', en: 'Not found' },
       advice: {
-        ja: '掲載が終了したか、リンクが正しくない可能性があります。',
+        ja: '掲載が終了したか、リンクが誤っています。',
         en: 'It may have been removed, or the link may be wrong.',
       },
     },
