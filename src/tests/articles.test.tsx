@@ -25,6 +25,7 @@ test('a new article opens in the web view, and is marked as read from then on', 
   expect(device.requests.map(({ line }) => line)).toContainEqual(
     expect.stringContaining('GET /portal/articles/article-packing'),
   );
+  await waitFor(() => expect(device.storage.has('v1/device/readArticles')).toBe(true));
 
   await launchApp();
   expect((await articleRail()).getAllByText('Read')).toHaveLength(1);
@@ -62,7 +63,7 @@ test('a page that answers with an error offers Retry, and does not count as read
     ],
   });
   await launchApp({ link: '/articles/gone' });
-  await screen.findByText("Couldn't load this");
+  await screen.findByText('Not found');
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   await act(async () => goBack());
   expect((await articleRail()).queryByText('Read')).not.toBeOnTheScreen();

@@ -14,6 +14,7 @@ import {
   standin,
   TEST_START,
 } from './support/app';
+import { setDeviceClock } from './support/device';
 import { clipBehindTheApp, enterMarathon, HOUR, PAY_BY } from './support/memberData';
 import { signOutInSettings, synced } from './support/myPages';
 import { fireDueBy, phone, runBackgroundTasks, tapNotification } from './support/phone';
@@ -27,8 +28,10 @@ const owedTo = async (member) => (await standin.api('GET', '/me/reminders', { as
 
 /** The phone fires what has come due, whether or not the app runs. */
 async function passTimeTo(instant: number) {
-  fireDueBy(instant - toServerTime(0));
+  const deviceTime = instant - toServerTime(0);
   await standin.setClock(instant);
+  setDeviceClock(deviceTime);
+  fireDueBy(deviceTime);
 }
 
 async function launchWithUnpaidEntry(link = '/my/settings') {

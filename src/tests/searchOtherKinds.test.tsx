@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { expectPath, launchApp, openTab, press, returnToForeground, signIn, standin } from './support/app';
-import { choose, expectCount, expectListed, openFilters, typeInto } from './support/searching';
+import { typeInto } from './support/entering';
+import { choose, expectCount, expectListed, openFilters } from './support/searching';
 
 const session = (titleEn: string, startDate: string) => ({
   id: titleEn,

@@ -2,7 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { device, expectPath, launchApp, openLink, openTab, press, signIn, standin } from './support/app';
-import { choose, expectCount, expectListed, openFilters, typeInto } from './support/searching';
+import { typeInto } from './support/entering';
+import { choose, expectCount, expectListed, openFilters } from './support/searching';
 
 const MINATO = 'Minato Sea Breeze Marathon';
 const EDOGAWA = 'Edogawa Sunset Run';
@@ -207,7 +208,8 @@ test('a failed search offers Retry', async () => {
   await launchApp({ link: '/search' });
   await expectCount('15 races');
   await standin.fault({ route: 'GET /races', status: 500 });
-  await press('Half');
+  // The quick filter, which stands above the rows that also say Half.
+  fireEvent.press(screen.getAllByRole('button', { name: 'Half' })[0]!);
   await press('Retry');
   await expectCount('5 races');
 });

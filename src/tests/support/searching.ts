@@ -2,9 +2,6 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { StyleSheet } from 'react-native';
 import { press } from './app';
 
-export const typeInto = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
 export const openFilters = () => press(/^Filters/);
 
 /** Presses a chip of the filter sheet. */
