@@ -34,3 +34,10 @@ test('an empty body that is said to be JSON counts as no body', async () => {
     field: 'body',
   });
 });
+
+test("a guest's reply is never reused unchecked, and a member's is never stored", async () => {
+  expect((await context.api('GET /teams')).headers['cache-control']).toBe('no-cache');
+  expect((await context.api('GET /me', { as: await context.member() })).headers['cache-control']).toBe(
+    'no-store',
+  );
+});

@@ -34,9 +34,11 @@ export const apiRoutes: Routes = async (server, { site }) => {
     transformObject: jsonSchemaTransformObject,
   });
 
-  // The app keeps its offset from this; the Date header has whole seconds only.
   server.addHook('onSend', (_request, reply, _payload, done) => {
+    // The app keeps its offset from this; the Date header has whole seconds only.
     reply.header('x-server-time', site.clock.now());
+    // Told nothing, iOS guesses how long a reply keeps, and would show old places and an old time.
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-cache');
     done();
   });
 
