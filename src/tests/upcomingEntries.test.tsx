@@ -37,9 +37,9 @@ test('races and events are listed together by date, the cancelled apart, also on
   ];
   async function expectList() {
     await seeText('Cancelled and expired');
-    const shown = screen.getAllByText(new RegExp(order.join('|')));
-    expect(shown.length).toBe(order.length);
-    order.forEach((text, index) => expect(shown[index]).toHaveTextContent(text, { exact: false }));
+    expect(screen.getAllByText(new RegExp(order.join('|'))).map(({ props }) => props.children)).toEqual(
+      order,
+    );
   }
   await launchApp({ link: '/my/entries', signedInAs: member });
   await expectList();
