@@ -29,7 +29,6 @@ export function BottomTabs() {
       screenOptions={{
         headerShown: false,
         lazy: true,
-        freezeOnBlur: true,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textThird,
         tabBarLabelPosition: 'below-icon',

@@ -8,11 +8,14 @@ const Stack = createNativeStackNavigator<ScreenParams>();
 
 const DETAIL_SCREENS = SCREEN_NAMES.filter((name) => !isTabRoot(name) && !SCREENS[name].covers);
 
-/** Each tab holds every detail screen, so that opening one never leaves the tab. */
+/**
+ * Each tab holds every detail screen, so that opening one never leaves the tab. Hidden screens are not frozen:
+ * with `freezeOnBlur`, React 19.2 can retry two frozen screens in turn for ever.
+ */
 export function TabStack({ route }: { route: { name: TabName } }) {
   const optionsOf = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={{ freezeOnBlur: true }}>
+    <Stack.Navigator>
       {[TAB_ROOTS[route.name], ...DETAIL_SCREENS].map((name) => (
         <Stack.Screen key={name} name={name} component={ScreenHost} options={optionsOf(name)} />
       ))}
