@@ -78,6 +78,8 @@ export default defineConfig(
       message: 'The app takes only types from the schemas, which keeps zod out of its bundle.',
     }),
   },
+  // Only the app's bundler inlines the environment.
+  { files: ['backend/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {
     files: ['backend/app/{api,pages}/**'],
     rules: restrictImports({ group: ['drizzle-orm', 'drizzle-orm/*'], message: 'SQL belongs in a service.' }),

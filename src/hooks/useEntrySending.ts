@@ -59,7 +59,7 @@ export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) 
     function attemptAt(attempt: number, pause: { error: unknown; until: number }) {
       setSending({ step: 'waiting', ...pause });
       timer.current = setTimeout(() => {
-        // A form in a hidden tab is frozen, so a sign-out does not unmount it.
+        // A retry must never go out as the next member.
         if (sender !== currentCredentials()) fail(new CallError('dropped'));
         else if (!network.getState().isOnline) fail(new CallError('offline'));
         // The app was suspended, and the runner may have changed their mind since.
