@@ -6,7 +6,6 @@ export type ClipSource = (typeof CLIP_SOURCES)[number];
 export const MAX_CLIPS = 500;
 
 export const TEAM_REQUEST_STATUSES = ['requested', 'accepted', 'declined'] as const;
-export type TeamRequestStatus = (typeof TEAM_REQUEST_STATUSES)[number];
 
 const STAGE_THRESHOLDS: Record<MembershipStage, number> = {
   regular: 0,

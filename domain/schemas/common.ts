@@ -22,7 +22,6 @@ export const refusalSchema = z
     field: z.string().optional().describe('The input at fault, as a dotted path'),
   })
   .meta({ id: 'Refusal' });
-export type RefusalBody = z.infer<typeof refusalSchema>;
 
 export const MAX_PAGE_SIZE = 100;
 
