@@ -1,7 +1,7 @@
 import { BACKEND_ORIGIN, REQUEST_TIMEOUT_MS } from '@/config/backend';
 import { CallError } from '@/types/callError';
 import { parseJson } from './deviceStorage';
-import { noteReachable } from './network';
+import { asProofOfConnection } from './network';
 import { noteServerTime } from './serverClock';
 
 interface HttpRequest {
@@ -53,13 +53,13 @@ export async function askBackend(path: string, request: HttpRequest): Promise<st
     }, REQUEST_TIMEOUT_MS);
   });
 
-  const { response, text } = await Promise.race([deadline, exchange(path, request, abort.signal)])
+  const reply = Promise.race([deadline, exchange(path, request, abort.signal)]);
+  const { response, text } = await asProofOfConnection(reply)
     .catch((error: unknown) => {
       throw error instanceof CallError ? error : new CallError('offline');
     })
     .finally(() => clearTimeout(timer));
 
-  noteReachable();
   if (!response.ok) throw refusalOf(response, text);
   return text;
 }

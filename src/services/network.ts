@@ -9,8 +9,18 @@ function setOnline(isOnline: boolean): void {
   if (network.getState().isOnline !== isOnline) network.setState({ isOnline });
 }
 
-/** A reply proves the hint wrong. A failure proves nothing, and heeding it would make each retry a "reconnect". */
-export const noteReachable = () => setOnline(true);
+let losses = 0;
+
+/**
+ * A reply proves the hint wrong, unless the connection was lost while it was on its way. A failure proves nothing,
+ * and heeding it would make each retry a "reconnect".
+ */
+export async function asProofOfConnection<Reply>(reply: Promise<Reply>): Promise<Reply> {
+  const lossesBefore = losses;
+  await reply;
+  if (losses === lossesBefore) setOnline(true);
+  return reply;
+}
 
 export const onReconnect = (listener: () => void): (() => void) =>
   network.subscribe(({ isOnline }) => isOnline && listener());
@@ -25,7 +35,8 @@ export function watchNetwork(): () => void {
   let wasOnline = true;
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     const isOnline = isConnected !== false && isInternetReachable !== false;
-    // A last reply may have said "online" after the loss. The return must still count as a reconnect.
+    if (!isOnline) losses += 1;
+    // A reply may have said "online" since the loss. The return must still count as a reconnect.
     if (isOnline && !wasOnline) network.setState({ isOnline });
     else setOnline(isOnline);
     wasOnline = isOnline;

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { callApi } from '@/services/api';
 import { apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
@@ -42,6 +42,20 @@ test('a request goes out although NetInfo says offline', async () => {
   await launchApp();
   await act(async () => deviceEvents.connection.emit({ isConnected: false }));
   expect(await queryClient.fetchQuery(keptTeam())).toMatchObject({ id: 'team-tokyo' });
+});
+
+test('a reply that was on its way when the connection was lost does not hide the offline bar', async () => {
+  await launchApp();
+  await act(async () => {
+    const onItsWay = getTeam();
+    await new Promise(setImmediate);
+    deviceEvents.connection.emit({ isConnected: false });
+    await onItsWay;
+  });
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+
+  await act(getTeam);
+  expect(screen.queryByText("You're offline")).toBeNull();
 });
 
 test('a query turned away with Retry-After comes back by itself', async () => {
