@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/theme';
 
 interface ScrimProps {
@@ -18,7 +18,8 @@ export function Scrim({ visible, title, onClose, position, children }: PropsWith
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // The web's Modal is no dialog, traps no focus and ignores Escape until its fade has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
