@@ -125,6 +125,26 @@ test('rows are numbered as a spreadsheet shows them', async () => {
   expect(places(await load('teams', file))).toEqual(['6 都道府県']);
 });
 
+test("a closing cell that shows 0:00 is refused, since Excel makes that of the day before's 24:00 too", async () => {
+  const race = (name: string, format: string) => [
+    name,
+    dated('2027-03-07T00:00', format),
+    '群馬',
+    dated('2026-10-01T00:00', format),
+    dated('2026-12-21T00:00', format),
+  ];
+  const data = [
+    [],
+    [null, '大会名', '開催日', '都道府県', '受付開始', '受付終了'],
+    [null, ...race('A', 'yyyy/m/d')],
+    [null, ...race('B', 'yyyy/m/d h:mm')],
+    [null, ...race('C', 'm"月"d"日" h"時"mm"分"')],
+  ];
+  const report = await load('races', await writeXlsxFile(data).toBuffer());
+  expect(places(report)).toEqual(['4 受付終了', '5 受付終了']);
+  expect(report.errors[0].message).toContain('the day before');
+});
+
 test("a formula's error in a workbook is refused, not read as blank", async () => {
   const file = await editedWorkbook((xml) =>
     xml.replace(/<c r="H4".*?<\/c>/, '<c r="H4" t="e"><v>#N/A</v></c>'),

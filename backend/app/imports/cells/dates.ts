@@ -94,6 +94,13 @@ export const calendarMonth: CellType<string> = {
   format: (month) => month,
 };
 
+/** Excel makes this both of a date alone and of the day before with 24:00, which are a whole day apart. */
+const ambiguousMidnight = (): never =>
+  unreadable(
+    '0:00:00 の締切は、この日いっぱいか前日の24:00か分かりません。最終日の日付だけを書くか、23:59 を付けてください',
+    'A closing at 0:00:00 may mean the end of this day or of the day before. Give the last day alone, or with 23:59',
+  );
+
 const TOKYO_OFFSET_MINUTES = 9 * 60;
 
 function moment(isClosing: boolean): CellType<string> {
@@ -112,6 +119,7 @@ function moment(isClosing: boolean): CellType<string> {
     parse(text) {
       const { date, rest } = readDate(text);
       if (!rest) return isoInstant(withoutTime(date));
+      if (isClosing && rest === '00:00:00') ambiguousMidnight();
       const [zone = '', sign, hours, minutes] =
         /(?<=:\d\d(?:\.\d{1,3})? ?)(?:z|utc|([+-])(\d\d):?(\d\d))$/.exec(rest) ?? [];
       const offset = zone

@@ -1,6 +1,7 @@
 import { durationText } from '../cells/times';
 import { FileFault } from '../faults';
-import { vetWorkbook } from './vetWorkbook';
+import { clockCellWatcher } from './cellFormats';
+import { cellPosition, vetWorkbook } from './vetWorkbook';
 import { unpackWorkbook } from './workbookThread';
 
 /** A ZIP archive, or the container of .xls files and of workbooks with a password. */
@@ -17,26 +18,27 @@ const unreadableWorkbook = () =>
 const FIRST_DAYS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
 const FIRST_REAL_DATE = Date.UTC(1905, 0, 1);
 
-function dateCellText(date: Date): string {
+function dateCellText(date: Date, showsTime: boolean): string {
   const ms = Math.round(date.getTime() / 1000) * 1000;
   const firstDay = ms < FIRST_REAL_DATE && FIRST_DAYS.find((day) => ms >= day);
   if (firstDay) return durationText((ms - firstDay) / 1000);
-  return new Date(ms)
-    .toISOString()
-    .replace(/(T00:00:00)?\.000Z$/, '')
-    .replace('T', ' ');
+  const text = new Date(ms).toISOString().replace('.000Z', '').replace('T', ' ');
+  return showsTime ? text : text.replace(' 00:00:00', '');
 }
 
-function cellText(value: unknown): string {
-  if (value instanceof Date) return dateCellText(value);
-  // Excel shows 15 digits, and keeps the noise of binary fractions beyond them.
-  return String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
-}
+// Excel shows 15 digits, and keeps the noise of binary fractions beyond them.
+const plainCellText = (value: unknown) =>
+  String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
 
 /** Every worksheet, with each cell as the text that somebody would have typed for it. */
 export async function readWorkbook(bytes: Uint8Array): Promise<string[][][]> {
   try {
-    return await unpackWorkbook(await vetWorkbook(bytes), cellText);
+    const clockCells = clockCellWatcher();
+    const workbook = await vetWorkbook(bytes, clockCells.onElement);
+    const showingTime = new Set(clockCells.addresses().map((address) => cellPosition(address).join()));
+    return await unpackWorkbook(workbook, (value, row, column) =>
+      value instanceof Date ? dateCellText(value, showingTime.has(`${row},${column}`)) : plainCellText(value),
+    );
   } catch (error) {
     throw error instanceof FileFault ? error : unreadableWorkbook();
   }

@@ -17,21 +17,25 @@ const tooManyCells = () =>
     en: `The workbook spans more than ${MAX_WORKBOOK_CELLS.toLocaleString('en')} cells. Remove the worksheets that are not needed`,
   });
 
-const columnNumber = (letters: string) =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+/** The row and the column of an address such as `F5`, both counted from 1. */
+export function cellPosition(address: string): [row: number, column: number] {
+  const [, letters = '', row] = /^([A-Z]*)(\d*)/.exec(address) ?? [];
+  return [Number(row), [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0)];
+}
+
+type ElementWatcher = (name: string, attributes: Record<string, string>) => void;
 
 /** The reader fills the whole rectangle up to the farthest cell, so that is what is counted. */
-function extentWatcher(onGrowth: (cells: number) => void) {
+function extentWatcher(onGrowth: (cells: number) => void): ElementWatcher {
   let [rows, columns, address] = [0, 1, ''];
-  return (qualifiedName: string, { r = '' }: Record<string, string>) => {
-    const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+  return (name, { r = '' }) => {
     const before = rows * columns;
     if (name === 'c') address = r;
     else if (name === 'row') rows = Math.max(rows + 1, Number(r) || 0);
     else if (name === 'v' || name === 'is') {
-      const [, letters = '', row] = /^([A-Z]*)(\d*)/.exec(address) ?? [];
-      checkPosition(Math.max(rows, Number(row)), columnNumber(letters));
-      columns = Math.max(columns, columnNumber(letters));
+      const [row, column] = cellPosition(address);
+      checkPosition(Math.max(rows, row), column);
+      columns = Math.max(columns, column);
     }
     onGrowth(rows * columns - before);
   };
@@ -44,7 +48,7 @@ const errorsAsText = (xml: string) => xml.replaceAll(' t="e"', ' t="str"');
  * Unpacks a workbook's XML within the limits, whatever size it declares. The reader gets a
  * copy of just what was checked.
  */
-export async function vetWorkbook(bytes: Uint8Array): Promise<Buffer> {
+export async function vetWorkbook(bytes: Uint8Array, onElement: ElementWatcher): Promise<Buffer> {
   const copy: Uint8Array[] = [];
   const zip = new Zip((_error, piece) => copy.push(piece));
   let [unpackedBytes, cells] = [0, 0];
@@ -54,11 +58,14 @@ export async function vetWorkbook(bytes: Uint8Array): Promise<Buffer> {
     if (!part) return;
     if ((file.originalSize ?? 0) > MAX_UNPACKED_XLSX_BYTES) throw unpacksTooLarge();
     zip.add(part);
-    const guard = xmlGuard(
-      extentWatcher((added) => {
-        if ((cells += added) > MAX_WORKBOOK_CELLS) throw tooManyCells();
-      }),
-    );
+    const watchExtent = extentWatcher((added) => {
+      if ((cells += added) > MAX_WORKBOOK_CELLS) throw tooManyCells();
+    });
+    const guard = xmlGuard((qualifiedName, attributes) => {
+      const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
+      watchExtent(name, attributes);
+      onElement(name, attributes);
+    });
     let unfinishedTag = '';
     file.ondata = (error, piece, isLast) => {
       if (error) throw error;

@@ -29,18 +29,19 @@ async function onThread<Output>(libraryName: string, script: string, input: unkn
   return output;
 }
 
-/** Every worksheet, with each cell's value turned into text. */
+/** Every worksheet, with each cell's value turned into text. Rows and columns count from 1. */
 export async function unpackWorkbook(
   workbook: Buffer,
-  textOf: (value: unknown) => string,
+  textOf: (value: unknown, row: number, column: number) => string,
 ): Promise<string[][][]> {
   const grids: string[][][] = [];
   for (const slices of await onThread<Uint8Array[][]>('read-excel-file/node', READ, workbook)) {
     const grid: string[][] = [];
     for (const slice of slices) {
-      await inSlices<unknown[]>(deserialize(slice), (rows) =>
-        grid.push(...rows.map((row) => row.map(textOf))),
-      );
+      await inSlices<unknown[]>(deserialize(slice), (rows) => {
+        for (const row of rows)
+          grid.push(row.map((value, index) => textOf(value, grid.length + 1, index + 1)));
+      });
     }
     grids.push(grid);
   }
