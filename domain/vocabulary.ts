@@ -20,7 +20,7 @@ export const DISTANCE_BANDS = ['under_10k', '10k', 'half', '30k', 'full', 'ultra
 export type DistanceBand = (typeof DISTANCE_BANDS)[number];
 
 export const BIB_PICKUPS = ['mail', 'day_before', 'race_day'] as const;
-export const RACE_SORTS = ['date', 'closing', 'opening', 'fee', 'rating'] as const;
+export const RACE_SORTS = ['status', 'date', 'closing', 'opening', 'fee', 'rating'] as const;
 
 export const EVENT_TYPES = ['practice', 'seminar', 'other'] as const;
 export const EVENT_LEVELS = ['beginner', 'intermediate', 'advanced', 'all'] as const;

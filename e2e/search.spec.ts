@@ -38,7 +38,7 @@ test('check 2: Tokyo and a fee of up to ¥5,000 list only that, and the address 
   await expect(page.getByText(/^¥/)).toHaveText(['¥2,500', '¥4,000']);
   await expectAccessible(page);
 
-  await button(page, 'Sort by: Race date').click();
+  await button(page, 'Sort by: Open first').click();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Top rated' }).click();
   await expect.poll(() => clippable(page)).toEqual(['Minato Sea Breeze Marathon', 'Edogawa Sunset Run']);

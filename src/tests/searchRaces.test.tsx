@@ -159,6 +159,15 @@ test('no matches: the filter to loosen, hits elsewhere, and Clear filters', asyn
   expect(screen.getByLabelText('Keyword').props.defaultValue).toBe('');
 });
 
+test('races that are open come before a closed one that is sooner, until Race date is chosen', async () => {
+  const [OPEN, CLOSED] = [MINATO, 'Kawagoe Storehouse Half'];
+  await launchApp({ link: '/search?prefecture=11,13' });
+  await expectListed(OPEN, CLOSED);
+  await press('Sort by: Open first');
+  await press('Race date', 'radio');
+  await expectListed(CLOSED, OPEN);
+});
+
 test('sorts; a link to the running app replaces the search, and a visit to another tab keeps it', async () => {
   await launchApp({ link: '/search?prefecture=13' });
   await press(/^Sort by/);

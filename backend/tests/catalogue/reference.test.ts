@@ -63,7 +63,9 @@ const meets = (race, query) =>
 
 function sortKey(race, query) {
   const ifAhead = (instant) => (Date.parse(instant) >= NOW ? Date.parse(instant) : Infinity);
+  const rank = ['open', 'opening_soon', 'unannounced', 'closed'].indexOf(windowStatus(race, NOW));
   return {
+    status: `${rank} ${race.raceDate}`,
     date: Date.parse(race.raceDate),
     closing: ifAhead(race.entryClosesAt),
     opening: ifAhead(race.entryOpensAt),

@@ -39,6 +39,7 @@ export const vocabularyTexts = defineTexts({
     race_day: { ja: '当日受付', en: 'On race day' },
   },
   raceSort: {
+    status: { ja: '受付中優先', en: 'Open first' },
     date: { ja: '開催日順', en: 'Race date' },
     closing: { ja: '締切が近い順', en: 'Closing first' },
     opening: { ja: '受付開始順', en: 'Opening first' },

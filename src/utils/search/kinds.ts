@@ -12,7 +12,7 @@ interface KindDescription {
   filters: Filter[];
   /** Offered above the results: an option applies at a tap, and a filter opens its own sheet. */
   quick: (FilterOption | Filter)[];
-  /** The first is the API's own order where there is no keyword. */
+  /** The first applies where there is no keyword. */
   sorts: { value: string; label: Worded }[];
 }
 

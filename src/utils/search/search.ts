@@ -36,7 +36,7 @@ const withoutHalfTypedKana = (keyword: string) =>
 export function apiQueryOf(search: Search, today: string): Criteria {
   const resolved = KINDS[search.kind].filters.map((filter) => filter.resolve?.(search, today));
   const q = withoutHalfTypedKana(search.q ?? '');
-  return present(Object.assign({}, search, ...resolved, { kind: undefined, q }));
+  return present(Object.assign({}, search, ...resolved, { kind: undefined, q, sort: sortOf(search) }));
 }
 
 export const filtersSetIn = (search: Search) =>

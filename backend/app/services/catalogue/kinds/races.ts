@@ -6,7 +6,7 @@ import { minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { distancePool } from '../../entries/places';
 import { bitsOf } from '../../search/columns';
-import { testsAmong, type Filters, type Test } from '../../search/narrowing';
+import { testsAmong, type Filters } from '../../search/narrowing';
 import { allOf, type PartTest } from '../../search/parts';
 import type { Order } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
@@ -91,14 +91,14 @@ export function distanceTests(scene: Scene, query: RaceCriteria): PartTest[] {
 
 const NO_WINDOW: EntryWindow = { entryOpensAt: null, entryClosesAt: null };
 
-function windowTest({ races }: Scene, isWanted: (window: EntryWindow, slot: number) => boolean): Test {
+function windowReader<Result>({ races }: Scene, read: (window: EntryWindow, slot: number) => Result) {
   const [opensAt, closesAt] = [races.columns.values('opensAt'), races.columns.values('closesAt')];
   // One object for the whole scan, which would otherwise spend its time allocating.
   const window = { entryOpensAt: NaN, entryClosesAt: NaN };
-  return (slot) => {
+  return (slot: number): Result => {
     window.entryOpensAt = opensAt[slot] ?? NaN;
     window.entryClosesAt = closesAt[slot] ?? NaN;
-    return isWanted(Number.isNaN(window.entryOpensAt + window.entryClosesAt) ? NO_WINDOW : window, slot);
+    return read(Number.isNaN(window.entryOpensAt + window.entryClosesAt) ? NO_WINDOW : window, slot);
   };
 }
 
@@ -114,10 +114,10 @@ export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
     columns.anyOf('categories', RACE_CATEGORIES, query.category),
     columns.between('rating', query.minRating),
     query.noDayBeforePickup && columns.isSet('hasNoDayBeforePickup'),
-    soon && windowTest(scene, (window) => (soon === 'opening' ? opensSoon : closesSoon)(window, now)),
+    soon && windowReader(scene, (window) => (soon === 'opening' ? opensSoon : closesSoon)(window, now)),
     (soon || query.hasPlaces) && columns.isSet('goesAhead'),
     status &&
-      windowTest(scene, (window, slot) => {
+      windowReader(scene, (window, slot) => {
         const actual = windowStatus(window, now);
         const isOffered = goesAhead[slot] === 1 || (actual !== 'open' && actual !== 'opening_soon');
         return isOffered && status.includes(actual);
@@ -125,6 +125,8 @@ export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
     races.somePart(distanceTests(scene, query)),
   ];
 }
+
+const STATUS_RANKS = { open: 0, opening_soon: 1, unannounced: 2, closed: 3 };
 
 export function raceOrder(scene: Scene, query: RaceCriteria): Order {
   const { races, now } = scene;
@@ -134,7 +136,14 @@ export function raceOrder(scene: Scene, query: RaceCriteria): Order {
     return (slot: number) => (instant(slot) >= now ? instant(slot) : NaN);
   };
   const rating = races.columns.reader('rating');
+  const goesAhead = races.columns.reader('goesAhead');
+  const statusRank = windowReader(
+    scene,
+    (window, slot) => STATUS_RANKS[goesAhead(slot) ? windowStatus(window, now) : 'closed'],
+  );
   switch (query.sort ?? query.soon ?? 'date') {
+    case 'status':
+      return [statusRank, day];
     case 'date':
       return [day, races.columns.reader('prefecture')];
     case 'closing':
