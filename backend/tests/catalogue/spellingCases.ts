@@ -261,5 +261,7 @@ export const NEAR_CASES = [
   ['福地山マラソン', 'fukuchiyama'],
   ['松坂マラソン', 'matsusaka'],
   ['函館ハーフマラソン', 'hakodate'],
+  ['金沢マラソン エントリー', 'kanazawa'],
+  ['神戸マラソン申し込み', 'kobe'],
   ['青梅市民マラソン', 'ome'],
 ];

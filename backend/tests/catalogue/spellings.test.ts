@@ -59,6 +59,32 @@ test('every prefecture is found by its name, its reading and its English name', 
   }
 });
 
+test.each([
+  [
+    ['九州', 'きゅうしゅう', 'kyushu'],
+    [40, 41, 42, 43, 44, 45, 46],
+  ],
+  [
+    ['関西', '近畿', 'かんさい', 'kinki'],
+    [25, 26, 27, 28, 29, 30],
+  ],
+  [
+    ['北陸', 'hokuriku'],
+    [15, 16, 17, 18],
+  ],
+  [['甲信越'], [15, 19, 20]],
+  [
+    ['首都圏', 'しゅとけん'],
+    [11, 12, 13, 14],
+  ],
+])('the region %j finds its prefectures and no others', async (keywords, codes) => {
+  for (const keyword of keywords) {
+    expect(idsOf(await searchFor(keyword, 'teams')).sort(), keyword).toEqual(
+      codes.map((code) => `team-${code}`),
+    );
+  }
+});
+
 test("an editor's reading takes the place of the analyser's", async () => {
   await publish(context, {
     courses: [aCourse({ id: 'read', name: '向島緑道', reading: 'むかいしまりょくどう' })],

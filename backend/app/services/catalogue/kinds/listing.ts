@@ -1,6 +1,6 @@
 // What the kinds' descriptions share.
-import { JAPAN_REGIONS, PREFECTURES, regionOf } from '@domain/prefectures';
 import { DAY_MS, epochMs } from '@domain/time';
+import { PREFECTURE_TEXTS } from './prefectureTexts';
 
 /** A date as a count of days, for a column. */
 export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;
@@ -25,14 +25,6 @@ export function daysAskedFor({ dateFrom, dateTo }: { dateFrom?: string; dateTo?:
     last,
   };
 }
-
-/** A region that joins two names, such as 九州・沖縄, would find each for the other. */
-const PLAIN_REGIONS = JAPAN_REGIONS.filter(({ ja }) => !ja.includes('・'));
-
-const PREFECTURE_TEXTS = PREFECTURES.map(({ code, ja, en }) => {
-  const region = regionOf(code);
-  return [ja, en, ...(PLAIN_REGIONS.includes(region) ? [region.ja, region.en] : [])].join(' ');
-});
 
 interface Located {
   prefectureCode: number;
