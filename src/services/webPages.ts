@@ -1,5 +1,7 @@
 import * as WebBrowser from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
+import type { Language } from '@domain/vocabulary';
+import { BACKEND_ORIGIN } from '@/config/backend';
 
 /** Null for anything but a well-formed http(s) address. */
 function originOf(address: string): string | null {
@@ -16,6 +18,12 @@ export const isWebAddress = (address: string): boolean => originOf(address) !== 
 /** A browser frames only our own pages: other sites may forbid it, and that cannot be detected. */
 export const canFrame = (address: string): boolean =>
   Platform.OS === 'web' ? originOf(address) === location.origin : isWebAddress(address);
+
+/** Our own pages would otherwise follow the browser's language rather than the app's. */
+export const inLanguage = (address: string, language: Language): string =>
+  address.startsWith(`${BACKEND_ORIGIN}/portal/`) && !/[?#]/.test(address)
+    ? `${address}?lang=${language}`
+    : address;
 
 /** In the phone's browser, or in a new tab. Anything but an http(s) address is ignored. */
 export function openInBrowser(address: string): void {

@@ -23,7 +23,7 @@ test('a new article opens in the web view, and is marked as read from then on', 
   await openPacking();
   await pageLoaded();
   expect(device.requests.map(({ line }) => line)).toContainEqual(
-    expect.stringContaining('GET /portal/articles/article-packing'),
+    expect.stringContaining('GET /portal/articles/article-packing?lang=en'),
   );
   await waitFor(() => expect(device.storage.has('v1/device/readArticles')).toBe(true));
 

@@ -11,7 +11,7 @@ import type { ShownPage } from '@/components/web/pageViewProps';
 import { WebFrame } from '@/components/web/WebFrame';
 import { useListingDetail } from '@/hooks/useListingDetail';
 import { useTexts } from '@/i18n';
-import { canFrame, isWebAddress } from '@/services/webPages';
+import { canFrame, inLanguage, isWebAddress } from '@/services/webPages';
 import { markArticleRead } from '@/stores/readArticles';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -33,13 +33,13 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
 }
 
 function FramedArticle({ article }: { article: Article }) {
-  const { t } = useTexts();
+  const { t, language } = useTexts();
   const [page, setPage] = useState<ShownPage>();
   useBackButton(page?.goBack);
   return (
     <ScreenFrame scrolls={false} actionBar={<ArticleBar article={article} page={page} />}>
       <WebFrame
-        url={article.url}
+        url={inLanguage(article.url, language)}
         title={article.title}
         offlineTitle={t('home.article.offline')}
         onShown={(shown) => {
