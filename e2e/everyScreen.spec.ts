@@ -73,6 +73,23 @@ const VISITS: Record<ScreenName, Visit> = {
   SignIn: { action: /^(Sign in|ログイン)$/ },
 };
 
+/** Each sheet and dialog, by its screen and the button that opens it. */
+const DIALOGS: { title: string; screen: ScreenName; query?: string; opener: RegExp }[] = [
+  { title: 'Home regions', screen: 'Home', opener: /Choose home regions|マイエリアを選ぶ/ },
+  ...['races', 'events', 'courses'].map((kind) => ({
+    title: `Filters for ${kind}`,
+    screen: 'Search' as const,
+    query: `?kind=${kind}`,
+    opener: /^(Filters|絞り込み)$/,
+  })),
+  { title: 'Sort', screen: 'Search', opener: /Open first|受付中優先/ },
+  { title: 'Pace', screen: 'Race', opener: /Set my pace|マイペースを設定/ },
+  { title: 'About the article', screen: 'Article', opener: /related race|関連する大会/ },
+  { title: 'Agreed terms', screen: 'Entry', opener: /Terms you agreed to|同意した規約/ },
+  { title: 'Cancel entry', screen: 'Entry', opener: /Cancel entry|エントリーをキャンセル/ },
+  { title: 'Delete account', screen: 'Settings', opener: /Delete account|アカウントを削除/ },
+];
+
 const READERS: { language: Language; textPercent: number }[] = [
   { language: 'en', textPercent: 100 },
   { language: 'en', textPercent: 200 },
@@ -82,36 +99,60 @@ const READERS: { language: Language; textPercent: number }[] = [
 test.describe.configure({ mode: 'parallel' });
 test.use({ viewport: { width: 320, height: 640 } });
 
-for (const name of SCREEN_NAMES) {
-  test(`${name} is accessible, fits 320 points with text at 200%, and calls only the backend`, async ({
+/** Opens a screen as each reader in turn, and checks what `reach` leaves showing. */
+async function expectUsable(
+  { page, standin }: Omit<Scene, 'member'>,
+  { screen, query = '' }: { screen: ScreenName; query?: string },
+  reach: () => Promise<void>,
+) {
+  const devTools = await page.context().newCDPSession(page);
+  const member = await standin.newMember();
+  const value = await VISITS[screen].arrange?.({ page, standin, member });
+  const path = `/${SCREENS[screen].path.replace(/:[^/]+/, String(value))}${query}`;
+
+  for (const { language, textPercent } of READERS) {
+    await page.goto('/healthz');
+    await page.evaluate(
+      (row) => localStorage.setItem('v1/device/preferences', row),
+      JSON.stringify({ language }),
+    );
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textPercent) / 100 } });
+    await (screen === 'SignIn' ? page.goto(path) : openAs(page, member, path));
+
+    await reach();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await page.evaluate(() => document.fonts.ready);
+    await expect.poll(() => page.evaluate(layoutFaults), `${language} at ${textPercent}%`).toEqual([]);
+    if (textPercent === 100) await expectAccessible(page);
+  }
+}
+
+for (const screen of SCREEN_NAMES) {
+  test(`${screen} is accessible, fits 320 points with text at 200%, and calls only the backend`, async ({
     page,
     standin,
   }) => {
     const origins = new Set<string>();
     page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
-    const devTools = await page.context().newCDPSession(page);
-    const { arrange, action, role = 'button' } = VISITS[name];
-    const member = await standin.newMember();
-    const value = await arrange?.({ page, standin, member });
-    const path = `/${SCREENS[name].path.replace(/:[^/]+/, String(value))}`;
-
-    for (const { language, textPercent } of READERS) {
-      await page.goto('/healthz');
-      await page.evaluate(
-        (row) => localStorage.setItem('v1/device/preferences', row),
-        JSON.stringify({ language }),
-      );
-      await devTools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textPercent) / 100 } });
-      await (name === 'SignIn' ? page.goto(path) : openAs(page, member, path));
-
-      const control = page.getByRole(role, { name: action }).first();
-      await expect(control).toBeVisible();
-      await expect(page.getByRole('progressbar')).toHaveCount(0);
-      await page.evaluate(() => document.fonts.ready);
-      expect.soft(await page.evaluate(layoutFaults), `${language} at ${textPercent}%`).toEqual([]);
-      await control.click({ trial: true });
-      if (textPercent === 100) await expectAccessible(page);
-    }
+    const { action, role = 'button' } = VISITS[screen];
+    await expectUsable({ page, standin }, { screen }, () =>
+      page.getByRole(role, { name: action }).first().click({ trial: true }),
+    );
     expect([...origins]).toEqual([standin.origin]);
+  });
+}
+
+for (const { title, opener, ...place } of DIALOGS) {
+  test(`the dialog "${title}" is accessible, fits 320 points with text at 200%, and closes on Escape`, async ({
+    page,
+    standin,
+  }) => {
+    const dialog = page.getByRole('dialog');
+    await expectUsable({ page, standin }, place, async () => {
+      await page.getByRole('button', { name: opener }).click();
+      await dialog.getByRole('button', { disabled: false }).last().click({ trial: true });
+    });
+    await page.keyboard.press('Escape');
+    await expect(dialog).toHaveCount(0);
   });
 }

@@ -4,6 +4,7 @@ export function layoutFaults(): string[] {
   /** A longer one, such as a mail address, has to break somewhere. */
   const LONGEST_WORD = 14;
   const faults = new Set<string>();
+  const root = document.querySelector('[role=dialog]') ?? document.body;
   const scrolls = (overflow: string) => overflow === 'auto' || overflow === 'scroll';
   const isShown = (element: Element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
 
@@ -28,7 +29,7 @@ export function layoutFaults(): string[] {
   }
 
   const lines: { rect: DOMRect; name: string; pane: Element | null }[] = [];
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const [element, name] = [node.parentElement!, node.textContent!.trim()];
     if (!name || !isShown(element)) continue;
@@ -51,7 +52,7 @@ export function layoutFaults(): string[] {
       if (isBroken && word.length <= LONGEST_WORD) faults.add(`broken: ${word} in ${name}`);
     }
   }
-  for (const control of document.querySelectorAll(
+  for (const control of root.querySelectorAll(
     'button, input, [role=radio], [role=switch], [role=checkbox]',
   )) {
     if (isShown(control))
