@@ -25,6 +25,13 @@ export const opensSoon = (window: EntryWindow, now: number): boolean =>
 export const closesSoon = (window: EntryWindow, now: number): boolean =>
   windowStatus(window, now) === 'open' && isWithinDays(window.entryClosesAt, CLOSING_SOON_DAYS, now);
 
+/** Just after each of these, a window's status changes or it starts to open or close soon. */
+export function lastInstantsBeforeChanges({ entryOpensAt, entryClosesAt }: EntryWindow): number[] {
+  if (entryOpensAt === null || entryClosesAt === null) return [];
+  const [opens, closes] = [epochMs(entryOpensAt), epochMs(entryClosesAt)];
+  return [opens - OPENING_SOON_DAYS * DAY_MS - 1, opens - 1, closes - CLOSING_SOON_DAYS * DAY_MS - 1, closes];
+}
+
 export interface EventTiming {
   startDate: string;
   startTime: string | null;

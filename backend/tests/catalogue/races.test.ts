@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { entering } from '../entries/support';
-import { aCourse, aDistance, anArticle, anEvent, aRace } from '../listings';
+import { aCourse, aDistance, anArticle, anEvent, aRace, publish } from '../listings';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { browsing } from './support';
 
@@ -73,6 +73,21 @@ test('both ends of the window are open, and a cancelled race is not offered as o
   context.clock.freeze('2026-05-09T08:00:00.001Z');
   expect(await found('/races?status=open,opening_soon')).toEqual([]);
   expect(await found('/races?status=closed')).toEqual(['called-off', 'window']);
+
+  context.clock.freeze(window.entryOpensAt);
+  expect(await idsAt('/races?sort=status')).toEqual(['window', 'no-window', 'called-off']);
+});
+
+test('a race that is added is found by searches that were made before, and closes on time', async () => {
+  const named = (number: number) => `${String.fromCodePoint(0x4e00 + number)}みち`;
+  await listOnly({ races: Array.from({ length: 150 }, (_, number) => aRace({ name: named(number) })) });
+  const total = async () => (await get('/races?q=みち&status=open&prefecture=13&distance=full')).total;
+  expect(await total()).toBe(150);
+
+  await publish(context, { races: [aRace({ name: named(7), entryClosesAt: TEST_NOW })] });
+  expect(await total()).toBe(151);
+  context.clock.freeze(Date.parse(TEST_NOW) + 1);
+  expect(await total()).toBe(150);
 });
 
 test('a pace must make every gate after the start delay', async () => {

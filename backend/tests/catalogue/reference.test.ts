@@ -11,7 +11,7 @@ import { siteUnderTest, TEST_NOW } from '../testSite';
 import { browsing } from './support';
 
 const context = siteUnderTest();
-const { get, idsAt } = browsing(context);
+const { get, found, idsAt } = browsing(context);
 const [NOW, TODAY] = [Date.parse(TEST_NOW), TEST_NOW.slice(0, 10)];
 const RACES = inventRaces({ count: 300, today: TODAY, seed: 7 });
 
@@ -37,6 +37,9 @@ const queries = fc.record({
   sort: fc.constantFrom(...RACE_SORTS),
   limit: fc.integer({ min: 15, max: 100 }),
 });
+
+const asParams = (query) =>
+  new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined));
 
 const atLeast = (value, bound) => bound === undefined || (value !== null && value >= bound);
 const atMost = (value, bound) => bound === undefined || (value !== null && value <= bound);
@@ -77,13 +80,24 @@ function sortKey(race, query) {
 test('the pages hold each matching race once, in order, and the total is exact', () =>
   fc.assert(
     fc.asyncProperty(queries, async (query) => {
-      const path = `/races?${new URLSearchParams(Object.entries(query).filter(([, value]) => value !== undefined))}`;
+      const path = `/races?${asParams(query)}`;
       const expected = new Map(RACES.filter((race) => meets(race, query)).map((race) => [race.id, race]));
       const ids = await idsAt(path);
       expect(ids.toSorted()).toEqual([...expected.keys()].sort());
       expect((await get(path)).total).toBe(expected.size);
       const keys = ids.map((id) => sortKey(expected.get(id), query));
       expect(keys).toEqual(keys.toSorted((a, b) => (a < b ? -1 : Number(a > b))));
+    }),
+    { seed: 20_260_501, numRuns: 80 },
+  ));
+
+test('filters mean the same among the few races that a keyword finds', () =>
+  fc.assert(
+    fc.asyncProperty(queries, fc.constantFrom(...RACES), async (query, { town }) => {
+      const [keyword, filters] = [`q=${encodeURIComponent(town)}`, asParams(query)];
+      const named = await idsAt(`/races?dateFrom=2020-01-01&${keyword}`);
+      const expected = RACES.filter((race) => named.includes(race.id) && meets(race, query));
+      expect(await found(`/races?${keyword}&${filters}`)).toEqual(expected.map(({ id }) => id).sort());
     }),
     { seed: 20_260_501, numRuns: 80 },
   ));

@@ -1,14 +1,14 @@
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { CLOSING_SOON_DAYS, OPENING_SOON_DAYS } from '@domain/entryWindow';
 import type { Feed } from '@domain/schemas/feed';
-import { DAY_MS, endOfTokyoDay, tokyoDate } from '@domain/time';
+import { endOfTokyoDay, tokyoDate } from '@domain/time';
 import { batched } from '../../core/batching';
 import { narrowed } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
 import { articleFilters, homeFirst, newestFirst, pickFilters, pickOrder } from './kinds/articles';
 import { isNotFull, raceFilters, raceOrder } from './kinds/races';
+import { raceWindows } from './kinds/raceWindows';
 import type { Presenter } from './presenting';
 import type { Scene } from './shelves';
 
@@ -61,19 +61,15 @@ const composeFeed = (scene: Scene, show: Presenter, home: Home): Feed => ({
 });
 
 /** The last instant before anything could enter or leave a section, or change its status, by time alone. */
-function unchangedUntil({ races, events, articles, now }: Scene): number {
-  const [opensAt, closesAt] = [races.columns.values('opensAt'), races.columns.values('closesAt')];
+function unchangedUntil(scene: Scene): number {
+  const { events, articles, now } = scene;
   // Instants, and how far from each is the last one before its change.
   const changes: [Float64Array, number][] = [
-    [opensAt, -OPENING_SOON_DAYS * DAY_MS - 1],
-    [opensAt, -1],
-    [closesAt, -CLOSING_SOON_DAYS * DAY_MS - 1],
-    [closesAt, 0],
     [events.columns.values('closesAt'), 0],
     [articles.columns.values('from'), -1],
     [articles.columns.values('until'), 0],
   ];
-  let until = endOfTokyoDay(tokyoDate(now));
+  let until = Math.min(endOfTokyoDay(tokyoDate(now)), raceWindows(scene).until);
   for (const [instants, offset] of changes) {
     for (const instant of instants) {
       if (instant + offset >= now && instant + offset < until) until = instant + offset;

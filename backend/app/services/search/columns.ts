@@ -1,5 +1,6 @@
-import { boundsTest, type Test } from './narrowing';
+import type { Test } from './narrowing';
 import type { RankKey } from './ranking';
+import { addBit, emptySet, isWorthASet, type SlotSet } from './slotSets';
 
 /** Null is unknown. It is stored as NaN, which fails every comparison and so every filter. */
 export type Measures<Name extends string> = Record<Name, number | null>;
@@ -11,11 +12,30 @@ export const bitsOf = <Value>(list: readonly Value[], ...values: (Value | null)[
 /** Holds every prefecture's code, since reading past a table's end is slow. */
 const SMALLEST_TABLE = 64;
 const NO_VALUES = new Float64Array();
+/** Different searches share most of their filters: from today, a region, a fee from the presets. */
+const MAX_SETS_KEPT = 500;
+
+/** Met where the value is within the bounds and, if there is a table, has 1 at that index of it. */
+interface Bounds {
+  low: number;
+  high: number;
+  table: Uint8Array | undefined;
+}
+
+const isWithin = ({ low, high, table }: Bounds, value = NaN): number =>
+  Number(value >= low) & Number(value <= high) & (table ? (table[value | 0] ?? 0) : 1);
+
+function setWithin(bounds: Bounds, values: Float64Array, size: number): SlotSet {
+  const set = emptySet(size);
+  for (let slot = 0; slot < size; slot += 1) addBit(set, slot, isWithin(bounds, values[slot]));
+  return set;
+}
 
 /** What filters and sorts read, an array for each measure, which scans many times faster than the rows would. */
 export class Columns<Name extends string> {
   size = 0;
   private readonly arrays: Partial<Record<Name, Float64Array>> = {};
+  private readonly keptSets = new Map<string, SlotSet>();
 
   append(measures: Measures<Name>): void {
     for (const name in measures) {
@@ -28,6 +48,7 @@ export class Columns<Name extends string> {
       values[this.size] = measures[name] ?? NaN;
     }
     this.size += 1;
+    if (this.keptSets.size > 0) this.keptSets.clear();
   }
 
   values(name: Name): Float64Array {
@@ -43,12 +64,7 @@ export class Columns<Name extends string> {
   /** Both bounds are inclusive, and either may be left out. */
   between(name: Name, min: number | undefined, max?: number): Test | undefined {
     if (min === undefined && max === undefined) return undefined;
-    return boundsTest({
-      values: this.values(name),
-      low: min ?? -Infinity,
-      high: max ?? Infinity,
-      table: undefined,
-    });
+    return this.test(name, { low: min ?? -Infinity, high: max ?? Infinity, table: undefined });
   }
 
   /** For a measure that is 1 or 0. */
@@ -75,6 +91,20 @@ export class Columns<Name extends string> {
     const table = new Uint8Array(Math.max(high + 1, SMALLEST_TABLE)).map((_, value) =>
       Number(isWanted(value)),
     );
-    return boundsTest({ values: this.values(name), low: 0, high, table });
+    return this.test(name, { low: 0, high, table });
+  }
+
+  private test(name: Name, bounds: Bounds): Test {
+    const { keptSets, size } = this;
+    const values = this.values(name);
+    function setFor(slotCount: number): SlotSet | undefined {
+      const key = [name, bounds.low, bounds.high, bounds.table].join();
+      if (!keptSets.has(key) && isWorthASet(slotCount, size)) {
+        if (keptSets.size >= MAX_SETS_KEPT) keptSets.clear();
+        keptSets.set(key, setWithin(bounds, values, size));
+      }
+      return keptSets.get(key);
+    }
+    return Object.assign((slot: number) => isWithin(bounds, values[slot]) === 1, { setFor });
   }
 }

@@ -1,45 +1,45 @@
-// Filters on the parts of listings, such as a race's distances. Slot N has the parts from starts[N] up to starts[N + 1].
-import { isWithin, type Bounds, type Test } from './narrowing';
+// Filters on the parts of listings, such as a race's distances.
+import { combined, type HasSet, type Test } from './narrowing';
+import { addBit, emptySet, isWorthASet, type SlotSet } from './slotSets';
 
-export interface PartTest extends Pick<Test, 'bounds'> {
-  (part: number, slot: number): boolean;
+export type PartTest = HasSet & ((part: number, slot: number) => boolean);
+
+export interface PartLayout {
+  /** Slot N has the parts from starts[N] up to starts[N + 1]. */
+  starts: number[];
+  /** The slot of each part. */
+  owners: number[];
 }
-
-/** Trying every part in one sweep costs about as much as visiting this share of the listings one by one. */
-const SHARE_WORTH_A_SWEEP = 0.3;
 
 export const allOf = ([first = () => true, ...rest]: PartTest[]): PartTest =>
   rest.reduce((earlier, test) => (part, slot) => earlier(part, slot) && test(part, slot), first);
 
-/** For each part, how many of those before it are within all the bounds. */
-function runningCounts(allBounds: Bounds[], partCount: number): Int32Array {
-  const counts = new Int32Array(partCount + 1);
-  for (const bounds of allBounds) {
-    for (let part = 0; part < partCount; part += 1)
-      counts[part] = (counts[part] ?? 0) + isWithin(bounds, part);
+function ownersOf(parts: SlotSet, { starts, owners }: PartLayout): SlotSet {
+  const slots = emptySet(starts.length - 1);
+  for (let word = 0; word < parts.length; word += 1) {
+    // Each turn takes the lowest bit that is left.
+    for (let bits = parts[word] ?? 0; bits !== 0; bits &= bits - 1) {
+      addBit(slots, owners[word * 32 + 31 - Math.clz32(bits & -bits)] ?? 0, 1);
+    }
   }
-  for (let part = 0, total = 0; part <= partCount; part += 1) {
-    const isMet = counts[part] === allBounds.length;
-    counts[part] = total;
-    total += Number(isMet);
-  }
-  return counts;
+  return slots;
 }
 
-export function somePartMeets(starts: readonly number[], tests: PartTest[]): Test {
+export function somePartMeets(layout: PartLayout, tests: PartTest[]): Test {
+  const { starts, owners } = layout;
   const meetsAll = allOf(tests);
-  const oneByOne: Test = (slot) => {
+
+  function hasPartThatMeets(slot: number): boolean {
     for (let part = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; part < end; part += 1) {
       if (meetsAll(part, slot)) return true;
     }
     return false;
-  };
-
-  const allBounds = tests.flatMap(({ bounds }) => bounds ?? []);
-  function suitedTo(slotCount: number): Test {
-    if (allBounds.length < tests.length || slotCount < starts.length * SHARE_WORTH_A_SWEEP) return oneByOne;
-    const counts = runningCounts(allBounds, starts.at(-1) ?? 0);
-    return (slot) => counts[starts[slot] ?? 0] !== counts[starts[slot + 1] ?? 0];
   }
-  return Object.assign(oneByOne, { suitedTo });
+
+  function setFor(slotCount: number): SlotSet | undefined {
+    if (!isWorthASet(slotCount, starts.length) || !tests.every((test) => test.setFor)) return undefined;
+    const { set } = combined(tests, owners.length);
+    return set && ownersOf(set, layout);
+  }
+  return Object.assign(hasPartThatMeets, { setFor });
 }

@@ -2,8 +2,13 @@
 export interface RankKey {
   (slot: number): number;
   /** The same keys by slot, where there is such an array. */
-  values?: Float64Array;
+  values?: Float64Array | Float32Array;
+  /** -1 where the keys are those values negated. */
+  sign?: number;
 }
+
+export const highestFirst = (values: Float64Array | Float32Array): RankKey =>
+  Object.assign((slot: number) => -(values[slot] ?? NaN), { values, sign: -1 });
 
 /** Listings that tie on both keys go by their ids, so every process gives the same order. */
 export type Order = [first: RankKey, second: RankKey];
@@ -23,6 +28,12 @@ const orLast = (key: number): number => (Number.isNaN(key) ? LAST : key);
 const comesBefore = (a: Standing, b: Standing): boolean =>
   a[0] !== b[0] ? a[0] < b[0] : a[1] !== b[1] ? a[1] < b[1] : a[2] < b[2];
 
+/** Kept out of the scan's loop, where a closure would cost an allocation for every slot. */
+function insertInOrder(best: Ranked[], ranked: Ranked): void {
+  const place = best.findLastIndex(({ standing }) => comesBefore(standing, ranked.standing)) + 1;
+  best.splice(place, 0, ranked);
+}
+
 /** The first `count` slots after a standing, in one pass that costs the same wherever the page lies. */
 export function firstRanked(
   slots: Int32Array,
@@ -31,23 +42,23 @@ export function firstRanked(
   { count, after }: { count: number; after?: Standing },
 ): Ranked[] {
   const best: Ranked[] = [];
-  const { values } = firstKey;
+  const { values: firstValues, sign: firstSign = 1 } = firstKey;
+  const { values: secondValues, sign: secondSign = 1 } = secondKey;
   const [fromFirst, fromSecond] = after ?? [-Infinity, -Infinity];
   let [worstFirst, worstSecond, worstId] = [Infinity, Infinity, ''];
 
   for (let index = 0; index < slots.length; index += 1) {
     const slot = slots[index] ?? 0;
-    const first = orLast(values ? (values[slot] ?? NaN) : firstKey(slot));
+    const first = orLast(firstValues ? firstSign * (firstValues[slot] ?? NaN) : firstKey(slot));
     if (first > worstFirst || first < fromFirst) continue;
-    const second = orLast(secondKey(slot));
+    const second = orLast(secondValues ? secondSign * (secondValues[slot] ?? NaN) : secondKey(slot));
     if (first === fromFirst && second < fromSecond) continue;
     if (first === worstFirst && (second === worstSecond ? (ids[slot] ?? '') > worstId : second > worstSecond))
       continue;
     const standing: Standing = [first, second, ids[slot] ?? ''];
     if (after && !comesBefore(after, standing)) continue;
 
-    const place = best.findLastIndex((ranked) => comesBefore(ranked.standing, standing)) + 1;
-    best.splice(place, 0, { slot, standing });
+    insertInOrder(best, { slot, standing });
     if (best.length > count) best.pop();
     const worst = best[count - 1];
     if (worst) [worstFirst, worstSecond, worstId] = worst.standing;

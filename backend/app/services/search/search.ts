@@ -1,8 +1,8 @@
 // The one search behind races, events, courses, teams and articles.
 import type { SearchPage } from '@domain/schemas/search';
 import { cursorsFor } from './cursor';
-import { narrowed, type Filters } from './narrowing';
-import { firstRanked, type Order } from './ranking';
+import { scanned, type Filters } from './narrowing';
+import { firstRanked, highestFirst, type Order } from './ranking';
 import { type KeywordMatch } from './shelf';
 
 export interface SearchQuery {
@@ -32,7 +32,7 @@ export interface SearchPlan<Row, Query> {
 }
 
 export interface Found<Row> extends SearchPage<Row> {
-  /** The listings that meet the keyword under other filters, for figures beside the results. */
+  /** The listings that meet the keyword under other filters, for figures beside the results. Use them at once. */
   slotsWith(filters: Filters): Int32Array;
 }
 
@@ -48,7 +48,7 @@ export function firstRows<Row extends { id: string }>(
     count,
   }: { slots?: Int32Array; filters: Filters; order: Order; count: number },
 ): Row[] {
-  const ranked = firstRanked(narrowed(slots, filters), order, shelf.ids, { count });
+  const ranked = firstRanked(scanned(slots, filters), order, shelf.ids, { count });
   return ranked.map(({ slot }) => shelf.rowAt(slot));
 }
 
@@ -56,7 +56,7 @@ export function firstRows<Row extends { id: string }>(
 export const exactMatchCount = (
   { shelf, filters }: Pick<SearchPlan<unknown, SearchQuery>, 'shelf' | 'filters'>,
   keyword: string,
-): number => narrowed(shelf.scored(keyword, false).slots, filters({ limit: 1 })).length;
+): number => scanned(shelf.scored(keyword, false).slots, filters({ limit: 1 })).length;
 
 function loosenings<Query extends SearchQuery>(
   { shelf, filters, filterParams }: SearchPlan<unknown, Query>,
@@ -70,7 +70,7 @@ function loosenings<Query extends SearchQuery>(
     .map((params) => {
       const loosened = { ...query, ...Object.fromEntries(params.map((param) => [param, undefined])) };
       const slots = loosened.q === undefined ? shelf.listedSlots() : matches;
-      return { params, total: narrowed(slots, filters(loosened)).length };
+      return { params, total: scanned(slots, filters(loosened)).length };
     })
     .filter(({ total }) => total > 0)
     .sort((a, b) => b.total - a.total);
@@ -88,11 +88,11 @@ export function search<Row extends { id: string }, Query extends SearchQuery>(
 
   const match = keyword === undefined ? undefined : shelf.matching(keyword);
   const matches = match?.slots ?? shelf.listedSlots();
-  const slotsWith = (filters: Filters) => narrowed(matches, filters);
+  const slotsWith = (filters: Filters) => scanned(matches, filters);
   const slots = slotsWith(plan.filters(query));
 
   const asked = plan.order(query);
-  const order: Order = match && !query.sort ? [(slot) => -(match.scores[slot] ?? 0), asked[0]] : asked;
+  const order: Order = match && !query.sort ? [highestFirst(match.scores), asked[0]] : asked;
   const ranked = firstRanked(slots, order, shelf.ids, { count: query.limit + 1, after });
   const lastShown = ranked.length > query.limit ? ranked[query.limit - 1] : undefined;
 

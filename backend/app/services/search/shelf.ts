@@ -1,7 +1,7 @@
 import { Columns, type Measures } from './columns';
 import { KeywordIndex, type ListingTexts } from './keywords/keywordIndex';
 import { narrowed, type Test } from './narrowing';
-import { allOf, somePartMeets, type PartTest } from './parts';
+import { allOf, somePartMeets, type PartLayout, type PartTest } from './parts';
 
 export interface Listed {
   id: string;
@@ -18,9 +18,10 @@ export interface Shelving<Row, Measure extends string, PartMeasure extends strin
   links?(row: Row): string[];
 }
 
+/** It lasts until its shelf is asked for another keyword. */
 export interface KeywordMatch {
   slots: Int32Array;
-  /** By slot. They last until this shelf is asked for another keyword. */
+  /** By slot. */
   scores: Float32Array;
   isApproximate: boolean;
 }
@@ -41,8 +42,7 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
   private readonly keywords = new KeywordIndex();
   private readonly stored = new Map<string, { row: Row; slot?: number }>();
   private readonly rows: (Row | undefined)[] = [];
-  /** The parts of slot N are those from partStarts[N] up to partStarts[N + 1]. */
-  private readonly partStarts = [0];
+  private readonly partLayout: PartLayout = { starts: [0], owners: [] };
   private readonly links = new Map<string, number[]>();
   private listed: Int32Array | undefined;
 
@@ -56,8 +56,11 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
     this.rows.push(row);
     this.ids.push(row.id);
     this.columns.append(this.shelving.measures(row));
-    for (const part of this.shelving.parts?.(row) ?? []) this.parts.append(part);
-    this.partStarts.push(this.parts.size);
+    for (const part of this.shelving.parts?.(row) ?? []) {
+      this.parts.append(part);
+      this.partLayout.owners.push(slot);
+    }
+    this.partLayout.starts.push(this.parts.size);
     this.keywords.add(this.shelving.texts(row));
     for (const link of new Set(this.shelving.links?.(row))) {
       if (!this.links.get(link)?.push(slot)) this.links.set(link, [slot]);
@@ -101,11 +104,11 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
   }
 
   listedSlots(): Int32Array {
-    return (this.listed ??= this.filled(this.rows.map((_, slot) => slot)));
+    return (this.listed ??= this.filled(Int32Array.from(this.rows.keys())));
   }
 
   linkedSlots(link: string): Int32Array {
-    return this.filled(this.links.get(link) ?? []);
+    return this.filled(new Int32Array(this.links.get(link) ?? []));
   }
 
   /** The exact matches; failing those the near spellings; failing those the matches without the last character. */
@@ -125,17 +128,17 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
 
   /** The number of a listing's first part. */
   firstPartOf(slot: number): number {
-    return this.partStarts[slot] ?? 0;
+    return this.partLayout.starts[slot] ?? 0;
   }
 
   /** Met by a listing where one and the same of its parts meets every test. */
   somePart(tests: PartTest[]): Test | undefined {
-    return tests.length > 0 ? somePartMeets(this.partStarts, tests) : undefined;
+    return tests.length > 0 ? somePartMeets(this.partLayout, tests) : undefined;
   }
 
   /** Reads the lowest of a measure among the parts that meet the tests; NaN where none has it. */
   leastOfParts(name: PartMeasure, tests: PartTest[]): (slot: number) => number {
-    const [starts, values, meetsAll] = [this.partStarts, this.parts.values(name), allOf(tests)];
+    const [starts, values, meetsAll] = [this.partLayout.starts, this.parts.values(name), allOf(tests)];
     return (slot) => {
       let least = NaN;
       for (let part = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; part < end; part += 1) {
@@ -146,8 +149,8 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
     };
   }
 
-  private filled(slots: number[]): Int32Array {
+  private filled(slots: Int32Array): Int32Array {
     const { rows } = this;
-    return narrowed(new Int32Array(slots), [this.emptySlotCount > 0 && ((slot) => rows[slot] !== undefined)]);
+    return narrowed(slots, [this.emptySlotCount > 0 && ((slot) => rows[slot] !== undefined)]);
   }
 }

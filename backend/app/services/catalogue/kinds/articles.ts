@@ -1,7 +1,7 @@
 import type { ArticleQuery, PickQuery } from '@domain/schemas/feed';
 import { epochMs } from '@domain/time';
 import { narrowed, testsAmong, type Filters } from '../../search/narrowing';
-import type { Order, RankKey } from '../../search/ranking';
+import { highestFirst, type Order, type RankKey } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { Shelf } from '../../search/shelf';
 import type { ArticleRow, CourseRow, EventRow, RaceRow } from '../rows';
@@ -100,10 +100,7 @@ export const homeFirst =
     return Number(!subjects.some((subject) => subject && home.includes(subject.prefectureCode)));
   };
 
-export function newestFirst({ articles }: Scene): RankKey {
-  const from = articles.columns.reader('from');
-  return (slot) => -from(slot);
-}
+export const newestFirst = ({ articles }: Scene): RankKey => highestFirst(articles.columns.values('from'));
 
 export function pickOrder(scene: Scene, home: readonly number[] | undefined): Order {
   const [isAway, position] = [homeFirst(scene, home), scene.articles.columns.reader('position')];

@@ -104,10 +104,12 @@ function eventOrder({ events: { columns }, now }: Scene, { sort = 'date' }: Even
 export function countByDay({ events: { columns }, today }: Scene, slots: Int32Array): Record<string, number> {
   const [firstDay, lastDay] = [columns.values('firstDay'), columns.values('lastDay')];
   const counts = new Int32Array(DAYS_COUNTED);
-  for (const slot of slots) {
-    const last = Math.min((lastDay[slot] ?? 0) - today, DAYS_COUNTED - 1);
-    for (let index = Math.max((firstDay[slot] ?? 0) - today, 0); index <= last; index += 1) {
-      counts[index] = (counts[index] ?? 0) + 1;
+  for (let index = 0; index < slots.length; index += 1) {
+    const slot = slots[index] ?? 0;
+    // As integers, these index the counts several times faster.
+    const last = Math.min(((lastDay[slot] ?? 0) - today) | 0, DAYS_COUNTED - 1);
+    for (let day = Math.max(((firstDay[slot] ?? 0) - today) | 0, 0); day <= last; day += 1) {
+      counts[day] = (counts[day] ?? 0) + 1;
     }
   }
   return Object.fromEntries(

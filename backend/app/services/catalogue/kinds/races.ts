@@ -1,19 +1,19 @@
 import { distanceBand } from '@domain/distance';
-import { closesSoon, opensSoon, windowStatus, type EntryWindow } from '@domain/entryWindow';
 import { cutoffsOf, paceToReach } from '@domain/finishing';
 import type { RaceQuery } from '@domain/schemas/race';
 import { minutesOfDay } from '@domain/time';
-import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
+import { DISTANCE_BANDS, RACE_CATEGORIES, WINDOW_STATUSES } from '@domain/vocabulary';
 import { distancePool } from '../../entries/places';
 import { bitsOf } from '../../search/columns';
 import { testsAmong, type Filters } from '../../search/narrowing';
 import { allOf, type PartTest } from '../../search/parts';
-import type { Order } from '../../search/ranking';
+import { highestFirst, type Order } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { Shelf } from '../../search/shelf';
 import type { DistanceRow, RaceRow } from '../rows';
 import type { Scene } from '../shelves';
 import { dayNumber, daysAskedFor, ifGiven, instantMeasure, placeTexts } from './listing';
+import { raceWindows } from './raceWindows';
 
 export type RaceCriteria = Omit<RaceQuery, 'limit'>;
 
@@ -89,44 +89,23 @@ export function distanceTests(scene: Scene, query: RaceCriteria): PartTest[] {
   ]);
 }
 
-const NO_WINDOW: EntryWindow = { entryOpensAt: null, entryClosesAt: null };
-
-function windowReader<Result>({ races }: Scene, read: (window: EntryWindow, slot: number) => Result) {
-  const [opensAt, closesAt] = [races.columns.values('opensAt'), races.columns.values('closesAt')];
-  // One object for the whole scan, which would otherwise spend its time allocating.
-  const window = { entryOpensAt: NaN, entryClosesAt: NaN };
-  return (slot: number): Result => {
-    window.entryOpensAt = opensAt[slot] ?? NaN;
-    window.entryClosesAt = closesAt[slot] ?? NaN;
-    return read(Number.isNaN(window.entryOpensAt + window.entryClosesAt) ? NO_WINDOW : window, slot);
-  };
-}
-
 export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
-  const { races, now, today } = scene;
+  const { races, today } = scene;
   const { columns } = races;
   const { first, last } = daysAskedFor(query, today);
   const { status, soon } = query;
-  const goesAhead = columns.values('goesAhead');
   return [
     columns.oneOf('prefecture', query.prefecture),
     columns.between('day', first, last),
     columns.anyOf('categories', RACE_CATEGORIES, query.category),
     columns.between('rating', query.minRating),
     query.noDayBeforePickup && columns.isSet('hasNoDayBeforePickup'),
-    soon && windowReader(scene, (window) => (soon === 'opening' ? opensSoon : closesSoon)(window, now)),
-    (soon || query.hasPlaces) && columns.isSet('goesAhead'),
-    status &&
-      windowReader(scene, (window, slot) => {
-        const actual = windowStatus(window, now);
-        const isOffered = goesAhead[slot] === 1 || (actual !== 'open' && actual !== 'opening_soon');
-        return isOffered && status.includes(actual);
-      }),
+    query.hasPlaces && columns.isSet('goesAhead'),
+    soon && raceWindows(scene).columns.isSet(soon),
+    status && raceWindows(scene).columns.anyOf('status', WINDOW_STATUSES, status),
     races.somePart(distanceTests(scene, query)),
   ];
 }
-
-const STATUS_RANKS = { open: 0, opening_soon: 1, unannounced: 2, closed: 3 };
 
 export function raceOrder(scene: Scene, query: RaceCriteria): Order {
   const { races, now } = scene;
@@ -135,15 +114,9 @@ export function raceOrder(scene: Scene, query: RaceCriteria): Order {
     const instant = races.columns.reader(measure);
     return (slot: number) => (instant(slot) >= now ? instant(slot) : NaN);
   };
-  const rating = races.columns.reader('rating');
-  const goesAhead = races.columns.reader('goesAhead');
-  const statusRank = windowReader(
-    scene,
-    (window, slot) => STATUS_RANKS[goesAhead(slot) ? windowStatus(window, now) : 'closed'],
-  );
   switch (query.sort ?? query.soon ?? 'date') {
     case 'status':
-      return [statusRank, day];
+      return [raceWindows(scene).columns.reader('statusRank'), day];
     case 'date':
       return [day, races.columns.reader('prefecture')];
     case 'closing':
@@ -153,7 +126,7 @@ export function raceOrder(scene: Scene, query: RaceCriteria): Order {
     case 'fee':
       return [races.leastOfParts('fee', distanceTests(scene, query)), day];
     case 'rating':
-      return [(slot) => -rating(slot), day];
+      return [highestFirst(races.columns.values('rating')), day];
   }
 }
 

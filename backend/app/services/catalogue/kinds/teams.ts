@@ -1,4 +1,5 @@
 import type { TeamQuery } from '@domain/schemas/team';
+import { highestFirst } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { Shelf } from '../../search/shelf';
 import type { TeamRow } from '../rows';
@@ -19,12 +20,11 @@ export const createTeamShelf = () =>
   });
 
 export function teamPlan({ teams }: Scene): SearchPlan<TeamRow, TeamQuery> {
-  const members = teams.columns.reader('members');
   return {
     name: 'teams',
     shelf: teams,
     filters: (query) => [teams.columns.oneOf('prefecture', query.prefecture)],
-    order: () => [(slot) => -members(slot), teams.columns.reader('prefecture')],
+    order: () => [highestFirst(teams.columns.values('members')), teams.columns.reader('prefecture')],
     filterParams: [['prefecture']],
   };
 }

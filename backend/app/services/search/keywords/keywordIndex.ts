@@ -1,8 +1,10 @@
 import { seriesOfName } from '@domain/series';
 import { stepsThrough } from './keywordSteps';
-import { release, scoreSteps, type Scored, type Term } from './scoring';
+import { scoreSteps } from './scoring';
 import { runsOf } from './spelling';
+import type { Tally } from './tally';
 import { termKeysOf } from './termKeys';
+import type { Term } from './terms';
 import { Vocabulary } from './vocabulary';
 
 type Text = string | null;
@@ -42,7 +44,7 @@ export class KeywordIndex {
     detail: new Map(),
   };
   private readonly nameCosts: number[] = [];
-  private lastScored: Scored | undefined;
+  private lastScored: Tally | undefined;
 
   /** Gives the listing the next slot. */
   add({ name, reading, englishName, otherNames, places, details }: ListingTexts): void {
@@ -60,15 +62,15 @@ export class KeywordIndex {
     this.vocabulary.settle();
   }
 
-  /** The slots that match, empty ones included. Their scores last until the next call. */
-  score(keyword: string, allowsSlips: boolean): Scored {
+  /** The slots that match, empty ones included. They and their scores last until the next call. */
+  score(keyword: string, allowsSlips: boolean): Tally {
     // With no listing the dictionary may not be loaded.
     const { steps, end } = stepsThrough(
       this.nameCosts.length > 0 ? keyword : '',
       this.vocabulary,
       allowsSlips,
     );
-    if (this.lastScored) release(this.lastScored);
+    this.lastScored?.release();
     return (this.lastScored = scoreSteps(steps, end, this.nameCosts));
   }
 
