@@ -140,7 +140,13 @@ test("a closing cell that shows 0:00 is refused, since Excel makes that of the d
     [null, ...race('B', 'yyyy/m/d h:mm')],
     [null, ...race('C', 'm"月"d"日" h"時"mm"分"')],
   ];
-  const report = await load('races', await writeXlsxFile(data).toBuffer());
+  // Another worksheet's time in the place of A's closing says nothing about that cell.
+  const notes = [[], [], Array(6).fill(dated('2026-12-21T09:00', 'yyyy/m/d h:mm'))];
+  const sheets = [
+    { sheet: 'メモ', data: notes },
+    { sheet: '大会', data },
+  ];
+  const report = await load('races', await writeXlsxFile(sheets).toBuffer());
   expect(places(report)).toEqual(['4 受付終了', '5 受付終了']);
   expect(report.errors[0].message).toContain('the day before');
 });

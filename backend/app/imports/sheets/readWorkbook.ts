@@ -1,7 +1,7 @@
 import { durationText } from '../cells/times';
 import { FileFault } from '../faults';
 import { clockCellWatcher } from './cellFormats';
-import { cellPosition, vetWorkbook } from './vetWorkbook';
+import { vetWorkbook } from './vetWorkbook';
 import { unpackWorkbook } from './workbookThread';
 
 /** A ZIP archive, or the container of .xls files and of workbooks with a password. */
@@ -35,9 +35,8 @@ export async function readWorkbook(bytes: Uint8Array): Promise<string[][][]> {
   try {
     const clockCells = clockCellWatcher();
     const workbook = await vetWorkbook(bytes, clockCells.onElement);
-    const showingTime = new Set(clockCells.addresses().map((address) => cellPosition(address).join()));
-    return await unpackWorkbook(workbook, (value, row, column) =>
-      value instanceof Date ? dateCellText(value, showingTime.has(`${row},${column}`)) : plainCellText(value),
+    return await unpackWorkbook(workbook, (value, place) =>
+      value instanceof Date ? dateCellText(value, clockCells.showsTime(place)) : plainCellText(value),
     );
   } catch (error) {
     throw error instanceof FileFault ? error : unreadableWorkbook();

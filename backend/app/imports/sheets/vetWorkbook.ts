@@ -23,7 +23,7 @@ export function cellPosition(address: string): [row: number, column: number] {
   return [Number(row), [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0)];
 }
 
-type ElementWatcher = (name: string, attributes: Record<string, string>) => void;
+type ElementWatcher = (name: string, attributes: Record<string, string>, part: string) => void;
 
 /** The reader fills the whole rectangle up to the farthest cell, so that is what is counted. */
 function extentWatcher(onGrowth: (cells: number) => void): ElementWatcher {
@@ -63,8 +63,8 @@ export async function vetWorkbook(bytes: Uint8Array, onElement: ElementWatcher):
     });
     const guard = xmlGuard((qualifiedName, attributes) => {
       const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
-      watchExtent(name, attributes);
-      onElement(name, attributes);
+      watchExtent(name, attributes, file.name);
+      onElement(name, attributes, file.name);
     });
     let unfinishedTag = '';
     file.ondata = (error, piece, isLast) => {

@@ -29,18 +29,23 @@ async function onThread<Output>(libraryName: string, script: string, input: unkn
   return output;
 }
 
-/** Every worksheet, with each cell's value turned into text. Rows and columns count from 1. */
+/** Each counts from 1. */
+export type CellPlace = Record<'sheet' | 'row' | 'column', number>;
+
+/** Every worksheet, with each cell's value turned into text. */
 export async function unpackWorkbook(
   workbook: Buffer,
-  textOf: (value: unknown, row: number, column: number) => string,
+  textOf: (value: unknown, place: CellPlace) => string,
 ): Promise<string[][][]> {
   const grids: string[][][] = [];
   for (const slices of await onThread<Uint8Array[][]>('read-excel-file/node', READ, workbook)) {
     const grid: string[][] = [];
     for (const slice of slices) {
       await inSlices<unknown[]>(deserialize(slice), (rows) => {
-        for (const row of rows)
-          grid.push(row.map((value, index) => textOf(value, grid.length + 1, index + 1)));
+        for (const values of rows) {
+          const [sheet, row] = [grids.length + 1, grid.length + 1];
+          grid.push(values.map((value, index) => textOf(value, { sheet, row, column: index + 1 })));
+        }
       });
     }
     grids.push(grid);
