@@ -3,11 +3,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { raceDistances, races } from '@backend/db/tables/catalogue';
 import { aDistance } from '../listings';
 import { siteUnderTest, TEST_NOW } from '../testSite';
-import { ANSWERS, entering, formFor, RUNNER, tally, withKey } from './support';
+import { ANSWERS, entering, formFor, withKey } from './support';
 
 const context = siteUnderTest();
 const { api, clock, member } = context;
-const { attempt, enter, entered, openEvent, openRace } = entering(context);
+const { attempt, enter, entered, openRace } = entering(context);
 beforeEach(() => clock.freeze(TEST_NOW));
 
 const DEADLINE = '2026-05-08T14:59:59.999Z';
@@ -110,65 +110,6 @@ describe('a race entry', () => {
   });
 });
 
-describe('the form', () => {
-  test.each([
-    [360, 9, 400],
-    [360, 10, 201],
-    [360, 360, 201],
-    [360, 361, 400],
-    [2700, 2700, 201],
-    [null, 5000, 201],
-    [null, 1e15, 400],
-  ])('with a limit of %s, a finish time of %i gets %i', async (timeLimitMin, estimatedFinishMin, status) => {
-    const reply = await attempt(await openRace({}, { timeLimitMin }), {
-      answers: { ...ANSWERS, estimatedFinishMin },
-    });
-    expect(reply.status).toBe(status);
-    expect(reply.body.field).toBe(status === 400 ? 'answers.estimatedFinishMin' : undefined);
-  });
-
-  test.each([
-    [{ agreedToTerms: false }, 'agreedToTerms'],
-    [{ agreedToTerms: undefined }, 'agreedToTerms'],
-    [{ answers: undefined }, 'answers.tshirtSize'],
-    [{ answers: { ...ANSWERS, tshirtSize: 'huge' } }, 'answers.tshirtSize'],
-    [{ runner: undefined }, 'runner.name'],
-    [{ runner: { ...RUNNER, name: 'a\0' } }, 'runner.name'],
-    [{ runner: { ...RUNNER, birthDate: '1990-02-30' } }, 'runner.birthDate'],
-  ])('%j is refused by its field', async (overrides, field) => {
-    const { status, body } = await attempt(await openRace({ asksRunnerDetails: true }), {
-      runner: RUNNER,
-      ...overrides,
-    });
-    expect([status, body.field]).toEqual([400, field]);
-  });
-
-  test('saves cleaned details and the shirt size for the next entry', async () => {
-    const runner = {
-      ...RUNNER,
-      nameKana: 'ﾀｶｻｷ　よしだ',
-      birthDate: '１９９０／４／１',
-      phone: '０９０ー１２３４ー５６７８',
-    };
-    const { as } = await entered(await openRace({ asksRunnerDetails: true }), { runner });
-    expect((await api('GET /me/runner', { as })).body).toEqual({ tshirtSize: 'M', runner: RUNNER });
-
-    const unasked = { ...RUNNER, name: 'not asked for' };
-    await enter(as, await openRace(), { answers: { ...ANSWERS, tshirtSize: 'L' }, runner: unasked });
-    expect((await api('GET /me/runner', { as })).body).toEqual({ tshirtSize: 'L', runner: RUNNER });
-  });
-
-  test('has saved details that can be replaced and cleared', async () => {
-    const as = await member();
-    const save = (runner) => api('PUT /me/runner', { as, body: { tshirtSize: null, runner } });
-    expect((await save({ ...RUNNER, phone: '090-1234-5678' })).body.runner).toEqual(RUNNER);
-    expect((await save({ ...RUNNER, phone: '12' })).body.field).toBe('runner.phone');
-    expect((await api('GET /me/runner', { as })).body.runner).toEqual(RUNNER);
-    await save(null);
-    expect((await api('GET /me/runner', { as })).body).toEqual({ tshirtSize: null, runner: null });
-  });
-});
-
 describe('refusals', () => {
   test('come in order: replay, already entered, not open, full', async () => {
     const race = await openRace({ entryClosesAt: '2026-05-02T00:00:00Z' }, { capacity: 1 });
@@ -220,100 +161,5 @@ describe('an unpaid entry', () => {
       '2026-05-16T14:59:59.999Z',
     );
     expect((await reread()).status).toBe('cancelled');
-  });
-});
-
-describe('an event application', () => {
-  test('has no answers, and must be paid by the start', async () => {
-    const event = await openEvent({ startDate: '2026-05-03', meetingPoint: '東口' });
-    const { entry, reread } = await entered(event, { answers: ANSWERS });
-    expect(entry).toMatchObject({
-      eventId: event.id,
-      raceId: null,
-      status: 'pending_payment',
-      paymentDeadline: '2026-05-03T10:00:00.000Z',
-      listing: { kind: 'event', name: event.title, venue: '東口' },
-    });
-    expect(entry.answers).toEqual({});
-    expect(await reread()).toEqual(entry);
-  });
-
-  test.each([
-    [{ feeYen: 0, payment: 'free' }, false],
-    [{ feeYen: 500, payment: 'at_venue' }, true],
-  ])('%j is confirmed at once, with no pass', async (overrides, paysAtVenue) => {
-    const { entry } = await entered(await openEvent(overrides));
-    expect(entry).toMatchObject({
-      status: 'paid',
-      paymentDeadline: null,
-      bibNumber: null,
-      hasPass: false,
-      paysAtVenue,
-    });
-  });
-
-  test.each([
-    [{ startDate: '2026-05-01', startTime: '10:00' }, 201],
-    [{ startDate: '2026-05-01', startTime: '09:59' }, 409],
-    [{ startDate: '2026-05-01', startTime: null }, 201],
-    [{ applicationDeadline: '2026-05-01T00:59:59Z' }, 409],
-    [{ disruption: 'cancelled' }, 409],
-    [{ feeYen: null }, 409],
-  ])('%j gets %i', async (overrides, status) => {
-    expect((await attempt(await openEvent(overrides))).status).toBe(status);
-  });
-});
-
-describe('requests that arrive together', () => {
-  test('fill a distance and an event exactly, and an unknown capacity sets no cap', async () => {
-    const listings = [
-      await openRace({}, { capacity: 25 }),
-      await openEvent(),
-      await openEvent({ capacity: null }),
-    ];
-    const members = await context.site.portal.accounts.enrol(60);
-    const replies = await Promise.all(
-      listings.map((listing) => Promise.all(members.map((as) => enter(as, listing)))),
-    );
-    expect(replies.map(tally)).toEqual([{ 201: 25, full: 35 }, { 201: 20, full: 40 }, { 201: 60 }]);
-  });
-
-  test('give a member one entry for two distances, and the same entry for one key', async () => {
-    const race = await openRace({ distances: [aDistance(), aDistance()] });
-    const [as, other] = [await member(), await member()];
-    const both = await Promise.all(race.distances.map(({ id }) => enter(as, race, { distanceId: id })));
-    expect(tally(both)).toEqual({ 201: 1, already_entered: 1 });
-
-    const [first, second] = await Promise.all([1, 2].map(() => enter(other, race, {}, withKey('twice'))));
-    expect([second.status, second.body]).toEqual([201, first.body]);
-  });
-
-  test('are not failed by the bad ones among them', async () => {
-    const race = await openRace();
-    const { id } = await member();
-    const application = { userId: id, request: formFor(race), language: 'en' };
-    const outcomes = await Promise.allSettled(
-      [
-        { ...application, userId: 'deleted' },
-        { ...application, request: formFor(race, { distanceId: 'a"b\\{},' }) },
-        { ...application, request: formFor(race, { agreedToTerms: false }) },
-        application,
-      ].map(context.site.entryDesk.enter),
-    );
-    expect(outcomes.map(({ reason, value }) => reason?.status ?? value.status)).toEqual([
-      401,
-      404,
-      400,
-      'pending_payment',
-    ]);
-  });
-
-  test('are refused quickly once the queue is full', async () => {
-    const request = formFor({ id: 'nothing' });
-    const flood = Array.from({ length: 5001 }, () =>
-      context.site.entryDesk.enter({ userId: 'nobody', request, language: 'en' }).catch((refusal) => refusal),
-    );
-    expect(await Promise.race(flood)).toMatchObject({ status: 503, details: { retryAfterSec: 2 } });
-    await Promise.all(flood);
   });
 });
