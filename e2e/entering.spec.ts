@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { NEIGHBOURING_JOG } from '../src/tests/support/memberData';
 import { expect, expectAccessible, openAs, signIn, signUp, test } from './support/fixtures';
 
 const OPENS_AT = Date.parse('2026-05-04T11:00:00Z');
@@ -191,16 +192,7 @@ test('an entry on the next day is warned of, and an expired one is entered again
   standin,
 }) => {
   const member = await standin.newMember();
-  const eve = {
-    id: 'eve',
-    title: '前日ジョグ',
-    type: 'practice',
-    prefectureCode: 13,
-    startDate: '2026-06-14',
-    feeYen: 0,
-    payment: 'free',
-  };
-  await standin.addListings({ events: [eve] });
+  await standin.addListings({ events: [NEIGHBOURING_JOG] });
   await openAs(page, member, '/events/eve');
   await button(page, 'Apply').click();
   await page.getByRole('checkbox').click();

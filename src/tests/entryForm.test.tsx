@@ -21,6 +21,7 @@ import {
   typeFinishTime,
   typeInto,
 } from './support/entering';
+import { NEIGHBOURING_JOG } from './support/memberData';
 
 const OPENS_AT = Date.parse('2026-05-04T11:00:00Z');
 
@@ -108,19 +109,7 @@ test('runner details are stored as typed, and prefilled with the shirt size next
 test('warns of an entry on a neighbouring day', async () => {
   const member = await standin.newMember();
   await enterBehindTheApp(member, 'race-cheap', '5k');
-  await standin.addListings({
-    events: [
-      {
-        id: 'eve',
-        title: '前日ジョグ',
-        type: 'practice',
-        prefectureCode: 13,
-        startDate: '2026-06-14',
-        feeYen: 0,
-        payment: 'free',
-      },
-    ],
-  });
+  await standin.addListings({ events: [NEIGHBOURING_JOG] });
   await launchApp({ link: '/events/eve/apply', signedInAs: member });
   await seeText('You have another entry on or next to this day');
   await seeText('Mon, Jun 15 Edogawa Sunset Run');

@@ -7,6 +7,17 @@ export const HOUR = 3_600_000;
 /** Of an entry made at the start of a test. */
 export const PAY_BY = Date.parse('2026-05-08T14:59:59.999Z');
 
+/** A free event on the day next to the fixtures' race-cheap. */
+export const NEIGHBOURING_JOG = {
+  id: 'eve',
+  title: '前日ジョグ',
+  type: 'practice',
+  prefectureCode: 13,
+  startDate: '2026-06-14',
+  feeYen: 0,
+  payment: 'free',
+} as const;
+
 export const importResults = (standin: Standin, { email }: TestMember, rows: string[]) =>
   standin.importSheet(
     'results',
