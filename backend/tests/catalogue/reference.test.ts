@@ -66,10 +66,11 @@ const meets = (race, query) =>
 
 function sortKey(race, query) {
   const ifAhead = (instant) => (Date.parse(instant) >= NOW ? Date.parse(instant) : Infinity);
+  const dayAndPrefecture = `${race.raceDate} ${String(race.prefectureCode).padStart(2, '0')}`;
   const rank = ['open', 'opening_soon', 'unannounced', 'closed'].indexOf(windowStatus(race, NOW));
   return {
-    status: `${rank} ${race.raceDate}`,
-    date: Date.parse(race.raceDate),
+    status: `${rank} ${dayAndPrefecture}`,
+    date: dayAndPrefecture,
     closing: ifAhead(race.entryClosesAt),
     opening: ifAhead(race.entryOpensAt),
     fee: Math.min(...distancesMeeting(race, query).map(({ feeYen }) => feeYen ?? Infinity)),

@@ -5,13 +5,15 @@ import { bitsOf, Columns } from '../../search/columns';
 import type { Scene } from '../shelves';
 
 interface RaceWindows {
-  columns: Columns<'status' | 'statusRank' | 'opening' | 'closing'>;
+  columns: Columns<'status' | 'statusThenDay' | 'opening' | 'closing'>;
   /** They hold from this instant through `until`. */
   from: number;
   until: number;
 }
 
 const STATUS_RANKS = { open: 0, opening_soon: 1, unannounced: 2, closed: 3 };
+/** More days than lie between any two races. */
+const DAYS_A_RANK = 1_000_000;
 
 const kept = new WeakMap<Scene['races'], RaceWindows>();
 
@@ -30,10 +32,11 @@ export function raceWindows({ races, now }: Scene): RaceWindows {
     const window = { entryOpensAt: known('opensAt', slot), entryClosesAt: known('closesAt', slot) };
     const status = windowStatus(window, now);
     const goesAhead = races.columns.values('goesAhead')[slot] === 1;
+    const day = races.columns.values('day')[slot] ?? 0;
     const isOffered = goesAhead || (status !== 'open' && status !== 'opening_soon');
     columns.append({
       status: bitsOf(WINDOW_STATUSES, isOffered ? status : null),
-      statusRank: STATUS_RANKS[goesAhead ? status : 'closed'],
+      statusThenDay: STATUS_RANKS[goesAhead ? status : 'closed'] * DAYS_A_RANK + day,
       opening: Number(goesAhead && opensSoon(window, now)),
       closing: Number(goesAhead && closesSoon(window, now)),
     });

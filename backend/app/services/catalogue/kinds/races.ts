@@ -109,16 +109,16 @@ export function raceFilters(scene: Scene, query: RaceCriteria): Filters {
 
 export function raceOrder(scene: Scene, query: RaceCriteria): Order {
   const { races, now } = scene;
-  const day = races.columns.reader('day');
+  const [day, prefecture] = [races.columns.reader('day'), races.columns.reader('prefecture')];
   const ifAhead = (measure: 'opensAt' | 'closesAt') => {
     const instant = races.columns.reader(measure);
     return (slot: number) => (instant(slot) >= now ? instant(slot) : NaN);
   };
   switch (query.sort ?? query.soon ?? 'date') {
     case 'status':
-      return [raceWindows(scene).columns.reader('statusRank'), day];
+      return [raceWindows(scene).columns.reader('statusThenDay'), prefecture];
     case 'date':
-      return [day, races.columns.reader('prefecture')];
+      return [day, prefecture];
     case 'closing':
       return [ifAhead('closesAt'), day];
     case 'opening':
