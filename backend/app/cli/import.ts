@@ -6,7 +6,7 @@ import { OperatorError } from '../core/settings';
 import { tooLarge } from '../imports/faults';
 import { IMPORT_KINDS, importFile, type ImportKind } from '../imports/importFile';
 import { MAX_FILE_BYTES } from '../imports/limits';
-import type { ImportError, ImportReport, Progress } from '../imports/report';
+import type { ImportError, ImportReport, Progress } from '../services/listings/report';
 import { withSite } from './withSite';
 
 interface Flags {
@@ -31,6 +31,7 @@ function describeError({ row, column, message }: ImportError): string {
 function printReport(report: ImportReport, { dryRun }: Flags) {
   const { created, updated, unchanged, errors, unusedColumns } = report;
   for (const error of errors) console.error(describeError(error));
+  for (const warning of report.warnings) console.error(`Warning: ${describeError(warning)}`);
   if (unusedColumns.length > 0) console.log(`Unused columns: ${unusedColumns.join(', ')}`);
   if (report.isRefused) return console.log('Nothing was imported.');
   const counts = `${created} created, ${updated} updated, ${unchanged} unchanged`;

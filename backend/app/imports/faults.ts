@@ -1,13 +1,6 @@
 import type { Bilingual } from '@domain/vocabulary';
 import { inMegabytes } from './limits';
 
-/** What is wrong with one row. `key` is the column at fault, where there is one. */
-export interface RowFault {
-  row: number;
-  key: string | null;
-  messages: Bilingual;
-}
-
 /** A fault of the file as a whole. Nothing of such a file is imported. */
 export class FileFault extends Error {
   constructor(

@@ -1,17 +1,18 @@
 import type { Site } from '../services/site';
-import { applyPlan, headersOf, parseRows, reportOf } from './applyRows';
+import { applyPlan, headersOf, reportOf } from '../services/listings/applyPlan';
+import { parseRows } from './parseRows';
 import { FileFault, tooLarge } from './faults';
 import { importFeed } from './feeds/importFeed';
 import { importGpx } from './gpx/importGpx';
-import { SHEET_KINDS, sheetOf } from './kinds/kinds';
-import type { SheetKind } from './kinds/sheetKind';
+import { SHEET_NAMES, sheetOf } from '../services/listings/allSheets';
+import type { Sheet } from '../services/listings/sheet';
 import { MAX_FILE_BYTES } from './limits';
-import type { ImportOptions } from './options';
-import { refusedReport, type ImportReport } from './report';
-import { readSheet } from './sheets/readSheet';
+import type { ImportOptions } from '../services/listings/options';
+import { refusedReport, type ImportReport } from '../services/listings/report';
+import { readSheet } from './spreadsheets/readSheet';
 import { looksLikeXml } from './xmlGuard';
 
-export const IMPORT_KINDS = [...SHEET_KINDS, 'gpx'] as const;
+export const IMPORT_KINDS = [...SHEET_NAMES, 'gpx'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export interface ImportedFile {
@@ -27,7 +28,7 @@ const stillPacked = () =>
     en: 'This is an archive. Unpack it first',
   });
 
-async function importSheet(site: Site, kind: SheetKind, bytes: Uint8Array, options: ImportOptions) {
+async function importSheet(site: Site, kind: Sheet, bytes: Uint8Array, options: ImportOptions) {
   const { rows, headers, unusedColumns } = await readSheet(bytes, kind);
   const parsed = await parseRows(kind, rows, options);
   const outcome = await applyPlan(site, (context) => kind.plan(parsed, context), options);

@@ -9,7 +9,6 @@ export const MAX_COLUMNS = 256;
 /** Of all worksheets together, the empty cells between filled ones included. */
 export const MAX_WORKBOOK_CELLS = 10_000_000;
 export const MAX_ERRORS = 20_000;
-export const MAX_DISTANCES_A_RACE = 100;
 export const MAX_FEED_ITEMS = 2000;
 export const MAX_XML_DEPTH = 64;
 

@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { CellFault } from '@backend/imports/cells/cellType';
-import { prefecture, tick } from '@backend/imports/cells/choices';
-import { calendarDate, calendarMonth, closingMoment, openingMoment } from '@backend/imports/cells/dates';
-import { kilometres, people, yen } from '@backend/imports/cells/numbers';
-import { identifier, line, webAddress } from '@backend/imports/cells/text';
-import { endingTime, finishTime, minutes, pace, timeOfDay } from '@backend/imports/cells/times';
-import { SHEET_KINDS, sheetOf } from '@backend/imports/kinds/kinds';
-import { headerKey } from '@backend/imports/sheets/headers';
+import { CellFault } from '@backend/services/listings/cells/cellType';
+import { prefecture, tick } from '@backend/services/listings/cells/choices';
+import {
+  calendarDate,
+  calendarMonth,
+  closingMoment,
+  openingMoment,
+} from '@backend/services/listings/cells/dates';
+import { kilometres, people, yen } from '@backend/services/listings/cells/numbers';
+import { identifier, line, webAddress } from '@backend/services/listings/cells/text';
+import { endingTime, finishTime, minutes, pace, timeOfDay } from '@backend/services/listings/cells/times';
+import { SHEET_NAMES, sheetOf } from '@backend/services/listings/allSheets';
+import { headerKey } from '@backend/imports/spreadsheets/headers';
 
 const TYPES = {
   yen,
@@ -147,7 +152,7 @@ describe('spellings', () => {
   });
 });
 
-const cellTypes = [...new Set(SHEET_KINDS.flatMap((kind) => sheetOf(kind).columns.map(({ cell }) => cell)))];
+const cellTypes = [...new Set(SHEET_NAMES.flatMap((kind) => sheetOf(kind).columns.map(({ cell }) => cell)))];
 
 test('any text is refused with a reason, or gives a value that is written and read back the same', () => {
   const piece = fc.constantFrom(
@@ -173,7 +178,7 @@ test('any text is refused with a reason, or gives a value that is written and re
   fc.assert(property, { seed: 8, numRuns: 1000 });
 });
 
-test.each(SHEET_KINDS)('no two columns of %s answer to one header', (kind) => {
+test.each(SHEET_NAMES)('no two columns of %s answer to one header', (kind) => {
   const names = sheetOf(kind).columns.flatMap(({ ja, en, key, aliases = [] }) => [
     ...new Set([ja, en, key, ...aliases].map(headerKey)),
   ]);

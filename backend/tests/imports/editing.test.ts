@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { deleteListing } from '@backend/imports/deleteListing';
-import { findListings, saveCells } from '@backend/imports/editing';
+import { deleteListing } from '@backend/services/listings/deleteListing';
+import { findListings, saveCells } from '@backend/services/listings/editing';
 import { entering } from '../entries/support';
 import { aCourse, aTeam, publish } from '../listings';
 import { siteUnderTest } from '../testSite';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { applyPlan, parseRows } from '@backend/imports/applyRows';
-import { raceKind } from '@backend/imports/kinds/races';
+import { applyPlan, parseRows } from '@backend/services/listings/applyPlan';
+import { raceSheet } from '@backend/services/listings/sheets/races';
 import { entering } from '../entries/support';
 import { siteUnderTest } from '../testSite';
 import { importing, places, sheet } from './support';
@@ -96,10 +96,10 @@ describe('importing', () => {
 
   test('lets search answer meanwhile, from what is committed', async () => {
     await load('races', races(raceRow('midway', FULL)));
-    const rows = await parseRows(raceKind, [{ number: 2, cells: { id: 'midway', name: '改名ラン' } }]);
+    const rows = await parseRows(raceSheet, [{ number: 2, cells: { id: 'midway', name: '改名ラン' } }]);
     const search = () => get('/races?q=midwayマラソン&hasPlaces=true');
     const failing = applyPlan(context.site, async (planContext) => {
-      const plan = await raceKind.plan(rows, planContext);
+      const plan = await raceSheet.plan(rows, planContext);
       await plan.write(() => undefined);
       expect((await search()).items[0]).toMatchObject({ name: 'midwayマラソン' });
       throw new Error('disk full');

@@ -4,9 +4,9 @@ import { expect, test } from 'vitest';
 import { isoInstant } from '@domain/time';
 import { COURSE_THEMES, EVENT_LEVELS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { articles, courses, events, raceDistances, races, teams } from '@backend/db/tables/catalogue';
-import { meansUnknown } from '@backend/imports/cells/cellType';
+import { meansUnknown } from '@backend/services/listings/cells/cellType';
 import { exportSheet, templateSheet } from '@backend/imports/exportSheet';
-import { SHEET_KINDS } from '@backend/imports/kinds/kinds';
+import { SHEET_NAMES } from '@backend/services/listings/allSheets';
 import { aTeam, publish } from '../listings';
 import { siteUnderTest } from '../testSite';
 import { importing } from './support';
@@ -158,7 +158,7 @@ test('an export opens in Japanese Excel with its formulas as text', async () => 
   expect(parse(file, { bom: true, columns: true })).toMatchObject([{ チーム名: "'=1+1", 紹介: "'@home" }]);
 });
 
-test.each(SHEET_KINDS)('the template of %s has only columns that are read', async (kind) => {
+test.each(SHEET_NAMES)('the template of %s has only columns that are read', async (kind) => {
   expect(await load(kind, await templateSheet(kind, 'xlsx'))).toMatchObject({
     errors: [],
     unusedColumns: [],

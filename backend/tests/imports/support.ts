@@ -1,5 +1,5 @@
 import Encoding from 'encoding-japanese';
-import { listingCells } from '@backend/imports/editing';
+import { listingCells } from '@backend/services/listings/editing';
 import { importFile } from '@backend/imports/importFile';
 
 export const sheet = (...lines: string[]) => `${lines.join('\n')}\n`;

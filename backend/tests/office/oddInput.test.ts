@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { LISTING_KINDS } from '@backend/imports/kinds/kinds';
+import { LISTING_SHEET_NAMES } from '@backend/services/listings/allSheets';
 import { entering } from '../entries/support';
 import { aCourse, aRace, publish } from '../listings';
 import { aNewcomer, authorizeUrl } from '../portal/app';
@@ -47,7 +47,7 @@ async function expectNoFault(sound: Record<string, string>, send, numRuns = 25) 
   await fc.assert(property, { seed: 8, numRuns });
 }
 
-test.each([...LISTING_KINDS.map((kind) => `${kind}/new`), 'races/edit?id=race', 'texts'])(
+test.each([...LISTING_SHEET_NAMES.map((kind) => `${kind}/new`), 'races/edit?id=race', 'texts'])(
   'the form at %s survives odd values',
   async (path) => {
     const sound = fieldsOn(await editor.get(`/office/${path}`));

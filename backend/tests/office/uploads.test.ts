@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { SHEET_KINDS } from '@backend/imports/kinds/kinds';
+import { SHEET_NAMES } from '@backend/services/listings/allSheets';
 import { MAX_FILE_BYTES } from '@backend/imports/limits';
 import { discardOldUploads } from '@backend/services/office/uploads';
 import { aCourse, aRace, publish } from '../listings';
@@ -52,7 +52,7 @@ test.each(['xlsx', 'csv'])('an export as %s uploads unchanged', async (format) =
   expect(text).toMatch(/New 0 Changed 0 Unchanged [1-9]\d* Errors 0/);
 });
 
-test.each(SHEET_KINDS)('%s has a page and a template', async (kind) => {
+test.each(SHEET_NAMES)('%s has a page and a template', async (kind) => {
   expect((await editor.get(`/office/${kind}`)).status).toBe(200);
   expect((await editor.get(`/office/${kind}/template?format=csv`)).html).toMatch(/^\uFEFF[^\n]+,[^\n]+\r\n$/);
 });

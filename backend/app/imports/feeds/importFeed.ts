@@ -3,13 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { isAmong, type Database } from '../../db/database';
 import { feedItems } from '../../db/tables/catalogue';
 import type { Site } from '../../services/site';
-import { applyPlan, headersOf, parseRows, reportOf } from '../applyRows';
-import { articleKind } from '../kinds/articles';
-import { cellsOf, type Cells } from '../kinds/column';
-import type { ImportPlan, ParsedRow, PlanContext } from '../kinds/sheetKind';
-import { upsert } from '../listings/tableStore';
-import type { ImportOptions } from '../options';
-import type { ImportReport } from '../report';
+import { applyPlan, headersOf, reportOf } from '../../services/listings/applyPlan';
+import { parseRows } from '../parseRows';
+import { articleSheet } from '../../services/listings/sheets/articles';
+import { cellsOf, type Cells } from '../../services/listings/column';
+import type { ImportPlan, ParsedRow, PlanContext } from '../../services/listings/sheet';
+import { upsert } from '../../services/listings/planning/tableStore';
+import type { ImportOptions } from '../../services/listings/options';
+import type { ImportReport } from '../../services/listings/report';
 import { readFeed, type FeedItem } from './readFeed';
 
 /** Addresses that differ only in their scheme or in campaign parameters lead to one article. */
@@ -28,7 +29,7 @@ function articleIdOf({ guid, url }: FeedItem): string {
 async function identify(items: FeedItem[], db: Database): Promise<string[]> {
   const known = [
     ...(await db.select({ id: feedItems.id, url: feedItems.url }).from(feedItems)),
-    ...(await articleKind.store.outline(db, ['url'])),
+    ...(await articleSheet.store.outline(db, ['url'])),
   ];
   const ids = new Set(known.map(({ id }) => id));
   const byPage = new Map(known.map(({ id, url }) => [pageOf(url), id]));
@@ -56,26 +57,26 @@ async function planFeed(items: FeedItem[], context: PlanContext): Promise<Import
   const firsts = ids.flatMap((id, index) =>
     ids.indexOf(id) === index ? { number: index + 1, cells: { ...items[index]?.cells, id } } : [],
   );
-  const stored = await articleKind.cellsById(tx, ids);
+  const stored = await articleSheet.cellsById(tx, ids);
   const seenRows = await tx.select().from(feedItems).where(isAmong(feedItems.id, ids));
   const seen = new Map(seenRows.map(({ id, cells }) => [id, cells]));
 
   const rows: ParsedRow[] = [];
   const news: (typeof feedItems.$inferInsert)[] = [];
-  for (const row of await parseRows(articleKind, firsts)) {
+  for (const row of await parseRows(articleSheet, firsts)) {
     const { id = '', url = '' } = row.cells;
     const [article] = stored.get(id) ?? [];
     const wasDeleted = !article && seen.has(id);
     if (wasDeleted) continue;
     rows.push(article ? withoutEdits(row, article, seen.get(id)) : row);
     const cells = cellsOf(
-      articleKind.columns.filter(({ key }) => key in row.cells),
+      articleSheet.columns.filter(({ key }) => key in row.cells),
       row.values,
     );
     if (!isDeepStrictEqual(cells, seen.get(id))) news.push({ id, url, cells });
   }
 
-  const plan = await articleKind.plan(rows, context);
+  const plan = await articleSheet.plan(rows, context);
   const accepted = new Set(plan.changes.map(({ id }) => id));
   return {
     ...plan,
@@ -98,5 +99,5 @@ export async function importFeed(
 ): Promise<ImportReport> {
   const items = readFeed(bytes);
   const outcome = await applyPlan(site, (context) => planFeed(items, context), options);
-  return reportOf(outcome, headersOf(articleKind, options), options);
+  return reportOf(outcome, headersOf(articleSheet, options), options);
 }

@@ -1,9 +1,9 @@
 import { parseFeed } from 'feedsmith';
 import { isoInstant } from '@domain/time';
-import { isWebAddress } from '../cells/text';
+import { isWebAddress } from '../../services/listings/cells/text';
 import { FileFault } from '../faults';
-import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from '../kinds/articles';
-import type { Cells } from '../kinds/column';
+import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from '../../services/listings/sheets/articles';
+import type { Cells } from '../../services/listings/column';
 import { MAX_FEED_ITEMS } from '../limits';
 import { guardedXml } from '../xmlGuard';
 import { firstImage, plainText } from './plainText';

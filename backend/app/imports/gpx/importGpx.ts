@@ -2,13 +2,14 @@ import { eq } from 'drizzle-orm';
 import { markChanged } from '../../db/catalogueChanges';
 import { courseTracks } from '../../db/tables/catalogue';
 import type { Site } from '../../services/site';
-import { applyPlan, headersOf, parseRows, reportOf } from '../applyRows';
+import { applyPlan, headersOf, reportOf } from '../../services/listings/applyPlan';
+import { parseRows } from '../parseRows';
 import { FileFault } from '../faults';
-import { cellsOf } from '../kinds/column';
-import { courseKind } from '../kinds/courses';
-import type { ImportPlan, PlanContext } from '../kinds/sheetKind';
-import type { ImportOptions } from '../options';
-import type { ImportReport } from '../report';
+import { cellsOf } from '../../services/listings/column';
+import { courseSheet } from '../../services/listings/sheets/courses';
+import type { ImportPlan, PlanContext } from '../../services/listings/sheet';
+import type { ImportOptions } from '../../services/listings/options';
+import type { ImportReport } from '../../services/listings/report';
 import { measure } from './measure';
 import { readGpx } from './readGpx';
 
@@ -40,15 +41,15 @@ export async function importGpx(
   const values = { id, ...measure(segments) };
   if (values.distanceKm === 0) throw noTrack();
   const cells = cellsOf(
-    courseKind.columns.filter(({ key }) => key in values),
+    courseSheet.columns.filter(({ key }) => key in values),
     values,
   );
-  const rows = await parseRows(courseKind, [{ number: 1, cells }]);
+  const rows = await parseRows(courseSheet, [{ number: 1, cells }]);
 
   const planWithTrack = async (context: PlanContext): Promise<ImportPlan> => {
     const { tx } = context;
-    if (!rows[0]?.values.id || (await courseKind.store.load(tx, [id])).length === 0) throw noCourse(id);
-    const plan = await courseKind.plan(rows, context);
+    if (!rows[0]?.values.id || (await courseSheet.store.load(tx, [id])).length === 0) throw noCourse(id);
+    const plan = await courseSheet.plan(rows, context);
     const [stored] = await tx.select().from(courseTracks).where(eq(courseTracks.courseId, id));
     const [change] = plan.changes;
     if (!change || stored?.gpx === xml) return plan;
@@ -67,5 +68,5 @@ export async function importGpx(
   };
 
   const outcome = await applyPlan(site, planWithTrack, { ...options, skipInvalid: false });
-  return reportOf(outcome, headersOf(courseKind, options), options);
+  return reportOf(outcome, headersOf(courseSheet, options), options);
 }

@@ -2,9 +2,9 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { idParams, textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { saveCells } from '../../imports/editing';
-import type { Cells, Column } from '../../imports/kinds/column';
-import { LISTING_KINDS, listingOf, type ListingKindName } from '../../imports/kinds/kinds';
+import { saveCells } from '../../services/listings/editing';
+import type { Cells, Column } from '../../services/listings/column';
+import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
 import { logChange } from '../../services/office/changeLog';
 import type { Site } from '../../services/site';
 import { postForm } from '../kit/forms';
@@ -34,7 +34,7 @@ const CHANGED_MEANWHILE = {
 };
 
 interface ListingForm {
-  kind: ListingKindName;
+  kind: ListingSheetName;
   columns: Column[];
   /** Left out for a new listing. */
   stored?: { id: string; rows: Cells[] };
@@ -78,7 +78,7 @@ async function saveForm(site: Site, reply: FastifyReply, { kind, columns, stored
   return reply.redirect(officePath(`${kind}/edit`, { id, done: 'saved' }), 303);
 }
 
-function newListingForm(reply: FastifyReply, kind: ListingKindName): ListingForm {
+function newListingForm(reply: FastifyReply, kind: ListingSheetName): ListingForm {
   const say = sayIn(reply.request.language);
   const { columns } = listingOf(kind);
   const title = `${sectionName(say, kind)}: ${say(ACTIONS.create)}`;
@@ -90,7 +90,7 @@ function newListingForm(reply: FastifyReply, kind: ListingKindName): ListingForm
 async function storedListingForm(
   site: Site,
   reply: FastifyReply,
-  kind: ListingKindName,
+  kind: ListingSheetName,
   id: string,
   page: string,
 ) {
@@ -120,7 +120,7 @@ async function storedListingForm(
 const prefill = { querystring: z.record(z.string(), textUpTo(1000)) };
 
 export const editingPages: Routes = async (server, { site }) => {
-  for (const kind of LISTING_KINDS) {
+  for (const kind of LISTING_SHEET_NAMES) {
     server.get(`/${kind}/new`, { config: forEditors, schema: prefill }, ({ query }, reply) => {
       const { columns, show } = newListingForm(reply, kind);
       return show({ values: valuesOf(columns, [query]), errors: {} });

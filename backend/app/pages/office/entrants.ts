@@ -1,6 +1,6 @@
 import { idParams, idSchema } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { writeSheet } from '../../imports/sheets/writeSheet';
+import { writeSheet } from '../../imports/spreadsheets/writeSheet';
 import { listEntrants } from '../../services/entries/entrants';
 import { logChange } from '../../services/office/changeLog';
 import { sayIn } from '../kit/language';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { idParams, textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { TICKED } from '../../imports/cells/choices';
-import { findListings } from '../../imports/editing';
+import { TICKED } from '../../services/listings/cells/choices';
+import { findListings } from '../../services/listings/editing';
 import { importFile } from '../../imports/importFile';
-import { writeSheet } from '../../imports/sheets/writeSheet';
+import { writeSheet } from '../../imports/spreadsheets/writeSheet';
 import { logChange } from '../../services/office/changeLog';
 import type { Site } from '../../services/site';
 import { postForm, SEARCH, searchForm } from '../kit/forms';

@@ -1,8 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Bilingual } from '@domain/vocabulary';
-import { SHEET_KINDS, sheetOf } from '../../imports/kinds/kinds';
-import { SHEET_MEDIA_TYPES, type SheetFormat } from '../../imports/sheets/writeSheet';
+import { SHEET_NAMES, sheetOf } from '../../services/listings/allSheets';
+import { SHEET_MEDIA_TYPES, type SheetFormat } from '../../imports/spreadsheets/writeSheet';
 import { sentQuery } from '../kit/address';
 import { attributes, html, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
@@ -24,11 +24,11 @@ const DESK_SECTIONS = {
 
 /** By their paths under /office, in the menu's order. */
 const SECTIONS: Record<string, Bilingual> = {
-  ...Object.fromEntries(SHEET_KINDS.map((kind) => [kind, sheetOf(kind).title])),
+  ...Object.fromEntries(SHEET_NAMES.map((kind) => [kind, sheetOf(kind).title])),
   ...DESK_SECTIONS,
 };
 
-export type Section = (typeof SHEET_KINDS)[number] | keyof typeof DESK_SECTIONS;
+export type Section = (typeof SHEET_NAMES)[number] | keyof typeof DESK_SECTIONS;
 
 /** An address under /office. Parameters that are empty are left out. */
 export function officePath(path: string, query: Record<string, string | number | null | undefined> = {}) {

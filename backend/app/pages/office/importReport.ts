@@ -1,4 +1,4 @@
-import type { ImportReport, Progress } from '../../imports/report';
+import type { ImportReport, Progress } from '../../services/listings/report';
 import { grouped } from '../kit/format';
 import { html, type Content } from '../kit/html';
 import type { Say } from '../kit/language';

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { TICKED } from '../../imports/cells/choices';
-import { deleteListing } from '../../imports/deleteListing';
-import { saveCells } from '../../imports/editing';
-import type { Cells } from '../../imports/kinds/column';
-import { LISTING_KINDS, listingOf, type ListingKindName } from '../../imports/kinds/kinds';
+import { TICKED } from '../../services/listings/cells/choices';
+import { deleteListing } from '../../services/listings/deleteListing';
+import { saveCells } from '../../services/listings/editing';
+import type { Cells } from '../../services/listings/column';
+import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
 import { logChange } from '../../services/office/changeLog';
 import { checkbox, postForm } from '../kit/forms';
 import { html } from '../kit/html';
@@ -30,17 +30,17 @@ export const ACTIONS = {
 export const WITHDRAWN = { ja: '掲載停止中', en: 'Withdrawn' };
 
 /** How a pick's "points to" cell names each kind. */
-const AS_PICK_TARGET: Partial<Record<ListingKindName, string>> = {
+const AS_PICK_TARGET: Partial<Record<ListingSheetName, string>> = {
   races: '大会',
   events: 'イベント',
   courses: 'コース',
   articles: '記事',
 };
 
-const canBeWithdrawn = (kind: ListingKindName) =>
+const canBeWithdrawn = (kind: ListingSheetName) =>
   listingOf(kind).columns.some(({ key }) => key === 'withdrawn');
 
-export function listingActions(say: Say, kind: ListingKindName, rows: Cells[]) {
+export function listingActions(say: Say, kind: ListingSheetName, rows: Cells[]) {
   const { id, withdrawn } = rows[0] ?? {};
   const targetKind = AS_PICK_TARGET[kind];
   const change = withdrawn ? 'restore' : 'withdraw';
@@ -64,7 +64,7 @@ export function listingActions(say: Say, kind: ListingKindName, rows: Cells[]) {
   ];
 }
 
-export function deletion(say: Say, kind: ListingKindName, id: string) {
+export function deletion(say: Say, kind: ListingSheetName, id: string) {
   const label = say({
     ja: '削除すると元に戻せないことを確認しました',
     en: 'I know that deleting cannot be undone',
@@ -80,7 +80,7 @@ export function deletion(say: Say, kind: ListingKindName, id: string) {
 export const listingActionPages: Routes = async (server, { site }) => {
   const schema = { querystring: idParams };
 
-  for (const kind of LISTING_KINDS) {
+  for (const kind of LISTING_SHEET_NAMES) {
     server.post(
       `/${kind}/delete`,
       { config: forEditors, schema: { ...schema, body: z.object({ sure: z.literal(TICKED) }) } },

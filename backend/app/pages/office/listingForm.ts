@@ -1,8 +1,8 @@
 // A form is a sheet of one listing. Its fields are named by column key, and a distance's as `0.feeYen`, `1.feeYen`.
-import { TICKED } from '../../imports/cells/choices';
-import type { Cells, Column } from '../../imports/kinds/column';
-import { MAX_DISTANCES_A_RACE } from '../../imports/limits';
-import type { ImportError } from '../../imports/report';
+import { TICKED } from '../../services/listings/cells/choices';
+import type { Cells, Column } from '../../services/listings/column';
+import { MAX_DISTANCES_A_RACE } from '../../services/listings/limits';
+import type { ImportError } from '../../services/listings/report';
 import { checkbox, field, hidden } from '../kit/forms';
 import { html, type Content } from '../kit/html';
 import type { Say } from '../kit/language';

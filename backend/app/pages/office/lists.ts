@@ -1,8 +1,8 @@
 import { textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { findListings } from '../../imports/editing';
-import type { Cells, Column } from '../../imports/kinds/column';
-import { LISTING_KINDS, listingOf, type ListingKindName } from '../../imports/kinds/kinds';
+import { findListings } from '../../services/listings/editing';
+import type { Cells, Column } from '../../services/listings/column';
+import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
 import { grouped } from '../kit/format';
 import { SEARCH, searchForm } from '../kit/forms';
 import { html } from '../kit/html';
@@ -46,7 +46,7 @@ function cellText(say: Say, { key, cell }: Column, cells: Cells) {
 
 type Found = Awaited<ReturnType<typeof findListings>>;
 
-function listingTable(say: Say, kind: ListingKindName, { items }: Found) {
+function listingTable(say: Say, kind: ListingSheetName, { items }: Found) {
   const { columns, nameKey } = listingOf(kind);
   const [nameColumn, ...others] = [nameKey, ...LISTED_KEYS].flatMap((listed) =>
     columns.filter(({ key }) => key === listed),
@@ -65,7 +65,7 @@ function listingTable(say: Say, kind: ListingKindName, { items }: Found) {
 export const listPages: Routes = async (server, { site }) => {
   const querystring = pageQuery.extend({ q: textUpTo(200).default('') });
 
-  for (const kind of LISTING_KINDS) {
+  for (const kind of LISTING_SHEET_NAMES) {
     server.get(
       `/${kind}`,
       { config: forEditors, schema: { querystring } },

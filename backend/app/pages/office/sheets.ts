@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { idSchema } from '@domain/schemas/common';
 import { invalidInput, Refusal } from '../../core/refusal';
 import type { Routes } from '../../http/routes';
-import { TICKED } from '../../imports/cells/choices';
+import { TICKED } from '../../services/listings/cells/choices';
 import { exportSheet, templateSheet } from '../../imports/exportSheet';
 import { tooLarge } from '../../imports/faults';
 import type { ImportKind } from '../../imports/importFile';
-import { LISTING_KINDS, SHEET_KINDS, sheetOf, type SheetKindName } from '../../imports/kinds/kinds';
+import { LISTING_SHEET_NAMES, SHEET_NAMES, sheetOf, type SheetName } from '../../services/listings/allSheets';
 import { inMegabytes, MAX_FILE_BYTES } from '../../imports/limits';
 import { keepUpload } from '../../services/office/uploads';
 import { field, uploadForm } from '../kit/forms';
@@ -50,7 +50,7 @@ const fileForm = (say: Say, action: string, hint: string) =>
     row(button(say(WORDS.preview))),
   );
 
-function columnGuide(say: Say, kind: SheetKindName) {
+function columnGuide(say: Say, kind: SheetName) {
   const rows = sheetOf(kind).columns.map(({ ja, en, required, cell, hint = cell.hint }) => {
     const choices = cell.options?.slice(0, 6).map(({ label }) => say(label)) ?? [];
     const more = choices.length < (cell.options?.length ?? 0) ? ' …' : '';
@@ -86,9 +86,9 @@ export const sheetPages: Routes = async (server, { site }) => {
     return reply.redirect(officePath(`uploads/${id}`), 303);
   }
 
-  for (const kind of SHEET_KINDS) {
+  for (const kind of SHEET_NAMES) {
     // A kind without forms has this as its only page.
-    const path = LISTING_KINDS.some((listed) => listed === kind) ? `${kind}/sheets` : kind;
+    const path = LISTING_SHEET_NAMES.some((listed) => listed === kind) ? `${kind}/sheets` : kind;
     server.get(`/${path}`, { config: forEditors }, ({ language }, reply) => {
       const say = sayIn(language);
       const hint = [WORDS.sheets, ...(kind === 'articles' ? [WORDS.feeds] : [])].map(say).join(' ');

@@ -1,5 +1,5 @@
-import type { Cells } from '../../imports/kinds/column';
-import type { ListingKindName } from '../../imports/kinds/kinds';
+import type { Cells } from '../../services/listings/column';
+import type { ListingSheetName } from '../../services/listings/allSheets';
 import { takingsOf } from '../../services/office/takings';
 import type { Site } from '../../services/site';
 import { grouped, yen } from '../kit/format';
@@ -12,16 +12,16 @@ const NOT_REFUNDED = {
   en: "Cancelling or moving does not list them under Refunds. To pay them back, use the entrants' export.",
 };
 
-export const takesEntries = (kind: ListingKindName) => kind === 'races' || kind === 'events';
+export const takesEntries = (kind: ListingSheetName) => kind === 'races' || kind === 'events';
 
-export const enteredListing = (kind: ListingKindName, id: string) =>
+export const enteredListing = (kind: ListingSheetName, id: string) =>
   kind === 'races' ? { raceId: id } : { eventId: id };
 
 /** Says how much money is held for a listing, and warns of it once the listing is cancelled or moved. */
 export async function takingsNotice(
   site: Site,
   say: Say,
-  kind: ListingKindName,
+  kind: ListingSheetName,
   [cells]: Cells[],
 ): Promise<Content> {
   if (!takesEntries(kind) || !cells?.id) return null;

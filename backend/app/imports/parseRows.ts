@@ -1,0 +1,29 @@
+import type { ImportOptions } from '../services/listings/options';
+import { parseRow } from '../services/listings/parseRow';
+import type { ParsedRow, Sheet, SheetRow } from '../services/listings/sheet';
+import { inSlices } from '../services/slices';
+import { FileFault } from './faults';
+import { MAX_ERRORS } from './limits';
+
+const tooManyErrors = () =>
+  new FileFault({
+    ja: `エラーが${MAX_ERRORS.toLocaleString('en')}件を超えました。先頭の数行だけで試してください`,
+    en: `The file has more than ${MAX_ERRORS.toLocaleString('en')} errors. Try its first rows alone`,
+  });
+
+export async function parseRows(sheet: Sheet, rows: SheetRow[], { onProgress }: ImportOptions = {}) {
+  const parsed: ParsedRow[] = [];
+  let faultCount = 0;
+  await inSlices(
+    rows,
+    (slice) => {
+      for (const row of slice.flatMap((row) => parseRow(row, sheet.columns) ?? [])) {
+        parsed.push(row);
+        faultCount += row.faults.length;
+      }
+      if (faultCount > MAX_ERRORS) throw tooManyErrors();
+    },
+    (done, total) => onProgress?.({ stage: 'checking', done, total }),
+  );
+  return parsed;
+}

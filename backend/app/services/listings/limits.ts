@@ -1,0 +1,1 @@
+export const MAX_DISTANCES_A_RACE = 100;

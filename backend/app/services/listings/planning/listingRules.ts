@@ -1,0 +1,29 @@
+import type { Database } from '../../../db/database';
+import type { Values } from '../column';
+import type { PlanContext, Sheet } from '../sheet';
+import type { Draft, Listing } from './draft';
+
+export interface ListingStore<Row> {
+  /** The id and the given fields of every listing, in the order of an export. `near` may narrow them. */
+  outline(db: Database, keys: readonly string[], near?: Values[]): Promise<(Listing & Values)[]>;
+  load(db: Database, ids: string[]): Promise<Row[]>;
+  save(tx: Database, drafts: Draft<Row>[], now: number): Promise<void>;
+  announce?(tx: Database, ids: string[]): Promise<void>;
+}
+
+export interface ListingRules<Row> extends Pick<Sheet, 'title' | 'columns' | 'foreignLayout'> {
+  store: ListingStore<Row>;
+  nameKey: keyof Row & string;
+  /** What matches a row that has no id to a stored listing. */
+  identity: (keyof Row & string)[];
+  /** Tells apart listings of one identity. */
+  tieBreak?: keyof Row & string;
+  /** Fills in what follows from other fields, and takes in a race's distances. */
+  complete?(draft: Draft<Row>, now: number): void;
+  /** Checks fields against each other. Only a listing whose cells could all be read gets here. */
+  check?(draft: Draft<Row>): void;
+  /** Checks against the database, in a fixed number of queries. */
+  checkAll?(drafts: Draft<Row>[], context: PlanContext): Promise<void>;
+  /** The values of each of its rows, where it has several. */
+  rowsOf?(record: Row): object[];
+}

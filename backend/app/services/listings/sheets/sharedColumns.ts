@@ -1,0 +1,69 @@
+import { choice, prefecture, tick } from '../cells/choices';
+import { identifier, line, listOf, mailAddress, paragraphs, webAddress } from '../cells/text';
+import { column } from '../column';
+
+export const idColumn = (ja: string, en: string) =>
+  column(ja, en, identifier, {
+    aliases: ['ID'],
+    hint: { ja: '空欄なら自動で付きます', en: 'Left blank, one is made up' },
+  });
+
+export const englishName = column('英語名', 'English name', line(), { aliases: ['名称(英字)', '英語表記'] });
+
+export const imageColumn = column('画像URL', 'Image URL', webAddress, { aliases: ['画像', 'image'] });
+
+export const placeColumns = {
+  prefectureCode: column('都道府県', 'Prefecture', prefecture, {
+    required: true,
+    aliases: ['住所都道府県', '所在地_都道府県', '都道府県名', '開催都道府県', '都道府県コード'],
+  }),
+  town: column('市区町村', 'Town', line(), {
+    aliases: ['住所市区町村', '所在地_市区町村', '市区町村名', '市町村', 'city'],
+  }),
+};
+
+export const stationColumn = column('最寄駅', 'Nearest station', line(), {
+  aliases: ['最寄り駅', 'station'],
+});
+
+/** What races and events share because people enter them. */
+export const enterableColumns = {
+  venue: column('会場', 'Venue', line(), { aliases: ['場所名称', '開催場所', '場所'] }),
+  nearestStation: stationColumn,
+  description: column('説明', 'Description', paragraphs, { aliases: ['概要', '大会概要', '内容'] }),
+  officialUrl: column('公式サイト', 'Official site', webAddress, {
+    aliases: ['URL', '公式URL', 'ホームページ', 'website'],
+  }),
+  imageUrl: imageColumn,
+  terms: column('申込規約', 'Terms', paragraphs, {
+    hint: { ja: '空欄ならサイト共通の規約を使います', en: "Left blank, the site's own terms apply" },
+  }),
+  disruption: column(
+    '中止・変更',
+    'Cancelled or moved',
+    choice({
+      cancelled: ['中止', 'Cancelled', 'canceled'],
+      moved: ['日程変更', 'Moved', '延期', '変更', 'postponed'],
+    }),
+    { hint: { ja: '設定すると申込を受け付けなくなります', en: 'Setting it stops entries' } },
+  ),
+  notice: column('お知らせ', 'Notice', paragraphs),
+};
+
+export const housekeepingColumns = {
+  reading: column('よみ', 'Reading', line(), {
+    aliases: ['読み', 'よみがな', 'ふりがな', 'フリガナ', '名称(カナ)', 'イベント名_カナ'],
+    hint: {
+      ja: '検索に使う名前の読み。空欄なら自動で付きます',
+      en: 'For search. Left blank, it is worked out',
+    },
+  }),
+  aliases: column('別名', 'Other names', listOf(line(), /[;；、\n]/), { aliases: ['通称', '名称(通称)'] }),
+  withdrawn: column('掲載停止', 'Withdrawn', tick, { aliases: ['非公開'] }),
+  isSample: column('サンプル', 'Sample', tick),
+};
+
+export const memberColumn = column('会員メール', 'Member email', mailAddress, {
+  required: true,
+  aliases: ['メールアドレス', 'メール', '会員メールアドレス'],
+});
