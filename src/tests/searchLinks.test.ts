@@ -8,7 +8,7 @@ import { translator } from '@/i18n';
 import { FORMATS } from '@/i18n/formats';
 import { destinationOf, pathTo } from '@/services/links';
 import type { Criteria } from '@/utils/search/filter';
-import { KINDS } from '@/utils/search/kinds';
+import { SEARCH_FORMS } from '@/utils/search/searchForms';
 import { readOnScale, SCALES } from '@/utils/search/scales';
 import { activeChips, apiQueryOf, filtersSetIn, readSearch } from '@/utils/search/search';
 
@@ -50,7 +50,7 @@ const anyValue = fc.oneof(
 );
 
 describe.each(SEARCH_KINDS)('%s', (kind) => {
-  const params = ['q', 'sort', 'cursor', ...KINDS[kind].filters.flatMap((filter) => filter.params)];
+  const params = ['q', 'sort', 'cursor', ...SEARCH_FORMS[kind].filters.flatMap((filter) => filter.params)];
   const anySearch = fc
     .record(Object.fromEntries(params.map((param) => [param, anyValue])), { requiredKeys: [] })
     .map((given) => readSearch({ ...given, kind }, MINE));
@@ -83,7 +83,7 @@ describe.each(SEARCH_KINDS)('%s', (kind) => {
     }));
 
   test('each option survives the link and makes one chip, with a name of its own', () => {
-    const options = KINDS[kind].filters.flatMap((filter) =>
+    const options = SEARCH_FORMS[kind].filters.flatMap((filter) =>
       'options' in filter ? filter.options : 'option' in filter ? [filter.option] : [],
     );
     for (const wording of WORDINGS) {

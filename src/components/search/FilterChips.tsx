@@ -3,7 +3,7 @@ import { useWording } from '@/hooks/useSearch';
 import { usePreferences } from '@/stores/preferences';
 import { useKeptSearches } from '@/stores/searches';
 import { filterTitle, isSet, type Filter, type FilterOption } from '@/utils/search/filter';
-import { KINDS } from '@/utils/search/kinds';
+import { SEARCH_FORMS } from '@/utils/search/searchForms';
 import { activeChips } from '@/utils/search/search';
 import { ChipRow, ChoiceChip, RemovableChip } from '../common';
 import type { SearchControl } from './OptionChips';
@@ -34,7 +34,7 @@ export function FilterChips({ search, onChange, onOpenFilter, onOpenSaved }: Fil
     <View>
       <ChipRow>
         {hasSaved && <ChoiceChip icon="star" label={wording.t('search.saved')} onPress={onOpenSaved} />}
-        {KINDS[search.kind].quick.map(quickChip)}
+        {SEARCH_FORMS[search.kind].quick.map(quickChip)}
       </ChipRow>
       <ChipRow wrap>
         {activeChips(search, wording).map(({ label, removal }) => (

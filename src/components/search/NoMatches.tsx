@@ -5,7 +5,7 @@ import { useWording } from '@/hooks/useSearch';
 import type { ResultsPage } from '@/hooks/useSearchResults';
 import { chipForParams, countLabel, isNarrowed, withoutFilters, type Search } from '@/utils/search/search';
 import { AppText, Column, EmptyNote, LinkRow, RowGroup } from '../common';
-import { KIND_VIEWS } from './kindViews';
+import { RESULT_VIEWS } from './resultViews';
 import type { SearchControl } from './OptionChips';
 
 const LOOSENINGS_SHOWN = 3;
@@ -52,7 +52,7 @@ export function NoMatches({ search, page, onChange, onShow }: NoMatchesProps) {
             total > 0 && (
               <LinkRow
                 key={kind}
-                icon={KIND_VIEWS[kind].icon}
+                icon={RESULT_VIEWS[kind].icon}
                 label={countLabel(kind, total, wording)}
                 onPress={() => onShow({ kind, q: search.q })}
               />

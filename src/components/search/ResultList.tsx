@@ -8,7 +8,7 @@ import type { Search } from '@/utils/search/search';
 import { NoticeBanner } from '../common';
 import type { ListHandle } from '../common/longListProps';
 import { PagedList } from '../common/PagedList';
-import { KIND_VIEWS } from './kindViews';
+import { RESULT_VIEWS } from './resultViews';
 import { NoMatches } from './NoMatches';
 import type { SearchControl } from './OptionChips';
 import { ResultsHead } from './ResultsHead';
@@ -25,7 +25,7 @@ export function ResultList({ results, chips, onShow, onOpenFilter, ...control }:
   const wording = useWording();
   const { search } = control;
   const { query, items, firstPage, answered, problem } = results;
-  const view = KIND_VIEWS[search.kind];
+  const view = RESULT_VIEWS[search.kind];
 
   const list = useRef<ListHandle>(null);
   const searchKey = JSON.stringify(search);

@@ -2,7 +2,7 @@ import { useWording } from '@/hooks/useSearch';
 import { deleteSavedSearch, searchFrom, useKeptSearches } from '@/stores/searches';
 import { searchName, type Search } from '@/utils/search/search';
 import { Grow, IconButton, Inline, LinkRow, RowGroup, Sheet } from '../common';
-import { KIND_VIEWS } from './kindViews';
+import { RESULT_VIEWS } from './resultViews';
 
 interface SavedSearchesSheetProps {
   onChoose: (search: Search) => void;
@@ -33,7 +33,7 @@ export function SavedSearchesSheet({ onChoose, onClose }: SavedSearchesSheetProp
             <Inline key={index} gap="xs">
               <Grow>
                 <LinkRow
-                  icon={KIND_VIEWS[search.kind].icon}
+                  icon={RESULT_VIEWS[search.kind].icon}
                   label={name}
                   detail={t(`common.searchKind.${search.kind}`)}
                   onPress={() => open(search)}

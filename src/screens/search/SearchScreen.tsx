@@ -10,7 +10,7 @@ import { useSearch } from '@/hooks/useSearch';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import type { ScreenProps } from '@/types/navigation';
 import type { Filter } from '@/utils/search/filter';
-import { KINDS } from '@/utils/search/kinds';
+import { SEARCH_FORMS } from '@/utils/search/searchForms';
 
 type OpenSheet = 'all filters' | 'saved searches' | Filter;
 
@@ -43,7 +43,7 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
       {sheet && sheet !== 'saved searches' && (
         <FilterSheet
           {...control}
-          filters={sheet === 'all filters' ? KINDS[search.kind].filters : [sheet]}
+          filters={sheet === 'all filters' ? SEARCH_FORMS[search.kind].filters : [sheet]}
           results={results}
           onClose={close}
         />

@@ -2,7 +2,7 @@ import { MAX_KEYWORD_LENGTH } from '@domain/searchLimits';
 import { SEARCH_KINDS, type SearchKind } from '@domain/vocabulary';
 import type { SearchParams } from '@/types/navigation';
 import { isSet, without, type ActiveChip, type Criteria, type RememberedPace, type Wording } from './filter';
-import { KINDS } from './kinds';
+import { SEARCH_FORMS } from './searchForms';
 
 /** A search as its link spells it, with nothing that the API would refuse. */
 export type Search = SearchParams & { kind: SearchKind };
@@ -20,7 +20,7 @@ export const tidyKeyword = (typed: string): string =>
 /** Reads a link or a saved search. What it cannot use is left out, and the chips show what is left. */
 export function readSearch(given: Criteria | undefined = {}, mine: RememberedPace): Search {
   const kind = SEARCH_KINDS.find((each) => each === given.kind) ?? 'races';
-  const { filters, sorts } = KINDS[kind];
+  const { filters, sorts } = SEARCH_FORMS[kind];
   const criteria: Criteria = Object.assign(
     { q: tidyKeyword(given.q ?? '') },
     ...filters.map((filter) => filter.read(given, mine)),
@@ -34,24 +34,24 @@ const withoutHalfTypedKana = (keyword: string) =>
   keyword.replace(/([ぁ-ヿ一-鿿]\s?)[a-zａ-ｚ]{1,2}$/, '$1').trim();
 
 export function apiQueryOf(search: Search, today: string): Criteria {
-  const resolved = KINDS[search.kind].filters.map((filter) => filter.resolve?.(search, today));
+  const resolved = SEARCH_FORMS[search.kind].filters.map((filter) => filter.resolve?.(search, today));
   const q = withoutHalfTypedKana(search.q ?? '');
   return present(Object.assign({}, search, ...resolved, { kind: undefined, q, sort: sortOf(search) }));
 }
 
 export const filtersSetIn = (search: Search) =>
-  KINDS[search.kind].filters.filter((filter) => isSet(filter, search));
+  SEARCH_FORMS[search.kind].filters.filter((filter) => isSet(filter, search));
 
 export const isNarrowed = (search: Search): boolean => !!search.q || filtersSetIn(search).length > 0;
 
 export const withoutFilters = ({ kind }: Search): Criteria =>
-  without(KINDS[kind].filters.flatMap(({ params }) => params));
+  without(SEARCH_FORMS[kind].filters.flatMap(({ params }) => params));
 
 export const activeChips = (search: Search, wording: Wording): ActiveChip[] =>
-  KINDS[search.kind].filters.flatMap((filter) => filter.chips(search, wording));
+  SEARCH_FORMS[search.kind].filters.flatMap((filter) => filter.chips(search, wording));
 
 export function firstProblem(search: Search, wording: Wording) {
-  for (const filter of KINDS[search.kind].filters) {
+  for (const filter of SEARCH_FORMS[search.kind].filters) {
     const message = filter.problem?.(search, wording);
     if (message) return { filter, message };
   }
@@ -78,7 +78,7 @@ export function chipForParams(search: Search, params: string[], wording: Wording
 
 /** Undefined stands for the best match, which is the order of a keyword search until another is chosen. */
 export const sortOf = ({ kind, q, sort, soon }: Search): string | undefined =>
-  sort ?? (q ? undefined : (soon ?? KINDS[kind].sorts[0]?.value));
+  sort ?? (q ? undefined : (soon ?? SEARCH_FORMS[kind].sorts[0]?.value));
 
 export const countLabel = (kind: SearchKind, count: number, { t, format }: Wording): string =>
   t(`search.count.${kind}`, { count, figure: format.number(count) });

@@ -6,12 +6,12 @@ import { tokyoDate } from '@domain/time';
 import { Refusal } from '../../core/refusal';
 import type { Runtime } from '../../db/runtime';
 import { followCatalogue, type Copy } from './following';
-import { dayNumber } from './kinds/listing';
+import { dayNumber } from './indexes/listing';
 import { createFactReaders } from './liveFacts';
 import { Presenter, showTeam } from './presenting';
-import type { Scene } from './shelves';
+import type { CatalogueView } from './view';
 
-type Compose<Reply> = (scene: Scene, show: Presenter) => Reply;
+type Compose<Reply> = (view: CatalogueView, show: Presenter) => Reply;
 type Needs = { fullPools?: boolean };
 
 /** What is listed, held in this process's memory. Nothing here may be called inside a transaction. */
@@ -33,12 +33,12 @@ export interface Catalogue {
 
 function itemsById<Row, Item>(
   ids: readonly string[],
-  shelf: { storedRow(id: string): Row | undefined },
+  index: { storedRow(id: string): Row | undefined },
   show: (row: Row) => Item,
 ): Map<string, Item> {
   const items = new Map<string, Item>();
   for (const id of new Set(ids)) {
-    const row = shelf.storedRow(id);
+    const row = index.storedRow(id);
     if (row) items.set(id, show(row));
   }
   return items;
@@ -57,10 +57,10 @@ export function createCatalogue(runtime: Runtime): Catalogue {
   async function composeNow<Reply>(compose: Compose<Reply>, full: ReadonlySet<string>) {
     const now = runtime.clock.now();
 
-    async function composeFrom({ shelves, revision }: Copy) {
-      const scene = { ...shelves, now, today: dayNumber(tokyoDate(now)), fullPools: full };
-      const show = new Presenter(runtime.settings.publicUrl, scene);
-      const reply = compose(scene, show);
+    async function composeFrom({ indexes, revision }: Copy) {
+      const view = { ...indexes, now, today: dayNumber(tokyoDate(now)), fullPools: full };
+      const show = new Presenter(runtime.settings.publicUrl, view);
+      const reply = compose(view, show);
       const facts = await readFacts(show.poolIds);
       show.fillInPlaces(facts.held);
       return { reply, revision, facts, poolIds: show.poolIds };

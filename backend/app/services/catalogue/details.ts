@@ -13,13 +13,13 @@ import { readOperatorTexts } from '../operatorTexts';
 import { testsAmong } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
-import { articleFilters, newestFirst, publishedArticle } from './kinds/articles';
-import { linkedEvents } from './kinds/events';
-import { dayNumber } from './kinds/listing';
-import { distanceTests, isNotFull, raceFilters } from './kinds/races';
+import { articleFilters, newestFirst, publishedArticle } from './plans/articles';
+import { linkedEvents } from './plans/events';
+import { dayNumber } from './indexes/listing';
+import { distanceTests, isNotFull, raceFilters } from './plans/races';
 import { showCourse, showTeam } from './presenting';
 import type { ArticleRow, CourseRow } from './rows';
-import type { Scene } from './shelves';
+import type { CatalogueView } from './view';
 
 const RELATED_COUNT = 10;
 const ALTERNATIVE_COUNT = 5;
@@ -32,10 +32,10 @@ const termsOf = async ({ db }: Site, own: string | null, language: Language): Pr
 /** Open races with room at one of its distances, the nearest in place and date first. */
 const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
   catalogue.read(
-    (scene, show) => {
-      const { races } = scene;
+    (view, show) => {
+      const { races } = view;
       const bands = race.distances.map(({ distanceKm }) => distanceBand(distanceKm));
-      const sameDistance = distanceTests(scene, { distance: bands.length > 0 ? bands : undefined });
+      const sameDistance = distanceTests(view, { distance: bands.length > 0 ? bands : undefined });
       const [day, prefecture] = [races.columns.reader('day'), races.columns.reader('prefecture')];
       const [raceDay, region] = [dayNumber(race.raceDate), regionOf(race.prefectureCode).prefectureCodes];
       const placeCost = (code: number) => {
@@ -45,8 +45,8 @@ const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
       const ownSlot = races.slotOf(race.id);
       return firstRows(races, {
         filters: [
-          ...raceFilters(scene, { status: ['open'] }),
-          races.somePart(testsAmong([...sameDistance, isNotFull(scene)])),
+          ...raceFilters(view, { status: ['open'] }),
+          races.somePart(testsAmong([...sameDistance, isNotFull(view)])),
           (slot) => slot !== ownSlot,
         ],
         order: [(slot) => Math.abs(day(slot) - raceDay) + placeCost(prefecture(slot)), day],
@@ -57,20 +57,20 @@ const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
   );
 
 export async function raceDetail(site: Site, id: string, language: Language): Promise<RaceInDetail> {
-  const { race, ownTerms, isShut, ...related } = await site.catalogue.read((scene, show) => {
-    const row = orNotFound(scene.races.listedRow(id));
-    const articles = firstRows(scene.articles, {
-      slots: scene.articles.linkedSlots(id),
-      filters: articleFilters(scene),
-      order: [newestFirst(scene), () => 0],
+  const { race, ownTerms, isShut, ...related } = await site.catalogue.read((view, show) => {
+    const row = orNotFound(view.races.listedRow(id));
+    const articles = firstRows(view.articles, {
+      slots: view.articles.linkedSlots(id),
+      filters: articleFilters(view),
+      order: [newestFirst(view), () => 0],
       count: RELATED_COUNT,
     });
     return {
       race: show.race(row),
       ownTerms: row.terms,
       isShut:
-        row.disruption !== null || raceBarrier({ ...row, enteredElsewhere: false }, scene.now) === 'closed',
-      events: linkedEvents(scene, 'race', id, RELATED_COUNT).map((event) => show.event(event)),
+        row.disruption !== null || raceBarrier({ ...row, enteredElsewhere: false }, view.now) === 'closed',
+      events: linkedEvents(view, 'race', id, RELATED_COUNT).map((event) => show.event(event)),
       articles: articles.map((article) => show.article(article)),
     };
   });
@@ -82,10 +82,10 @@ export async function raceDetail(site: Site, id: string, language: Language): Pr
 }
 
 export async function eventDetail(site: Site, id: string, language: Language): Promise<EventInDetail> {
-  const { event, ownTerms, ...related } = await site.catalogue.read((scene, show) => {
-    const row = orNotFound(scene.events.listedRow(id));
-    const [race, course] = [scene.races.listedRow(row.raceId), scene.courses.listedRow(row.courseId)];
-    const series = row.series === null ? [] : linkedEvents(scene, 'series', row.series, RELATED_COUNT + 1);
+  const { event, ownTerms, ...related } = await site.catalogue.read((view, show) => {
+    const row = orNotFound(view.events.listedRow(id));
+    const [race, course] = [view.races.listedRow(row.raceId), view.courses.listedRow(row.courseId)];
+    const series = row.series === null ? [] : linkedEvents(view, 'series', row.series, RELATED_COUNT + 1);
     const otherDates = series.filter((session) => session !== row).slice(0, RELATED_COUNT);
     return {
       event: show.event(row),
@@ -99,7 +99,7 @@ export async function eventDetail(site: Site, id: string, language: Language): P
 }
 
 /** The other courses of its prefecture, those of its town first. */
-const coursesNear = ({ courses }: Scene, course: CourseRow): CourseRow[] =>
+const coursesNear = ({ courses }: CatalogueView, course: CourseRow): CourseRow[] =>
   firstRows(courses, {
     filters: [
       courses.columns.oneOf('prefecture', [course.prefectureCode]),
@@ -113,12 +113,12 @@ const coursesNear = ({ courses }: Scene, course: CourseRow): CourseRow[] =>
   });
 
 export const courseDetail = ({ catalogue }: Site, id: string): Promise<CourseInDetail> =>
-  catalogue.read((scene, show) => {
-    const course = orNotFound(scene.courses.listedRow(id));
+  catalogue.read((view, show) => {
+    const course = orNotFound(view.courses.listedRow(id));
     return {
       ...showCourse(course),
-      events: linkedEvents(scene, 'course', id, RELATED_COUNT).map((event) => show.event(event)),
-      nearby: coursesNear(scene, course).map(showCourse),
+      events: linkedEvents(view, 'course', id, RELATED_COUNT).map((event) => show.event(event)),
+      nearby: coursesNear(view, course).map(showCourse),
     };
   });
 
@@ -135,8 +135,8 @@ export const teamDetail = ({ catalogue }: Site, id: string): Promise<Team> =>
   catalogue.read(({ teams }) => showTeam(orNotFound(teams.listedRow(id))));
 
 export const articleDetail = ({ catalogue }: Site, id: string): Promise<Article> =>
-  catalogue.read((scene, show) => show.article(orNotFound(publishedArticle(scene, id))));
+  catalogue.read((view, show) => show.article(orNotFound(publishedArticle(view, id))));
 
 /** An article with its text, for its page. */
 export const articleInFull = ({ catalogue }: Site, id: string): Promise<ArticleRow> =>
-  catalogue.read((scene) => orNotFound(publishedArticle(scene, id)));
+  catalogue.read((view) => orNotFound(publishedArticle(view, id)));

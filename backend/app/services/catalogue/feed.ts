@@ -3,14 +3,13 @@ import { gzipSync } from 'node:zlib';
 import type { Feed } from '@domain/schemas/feed';
 import { endOfTokyoDay, tokyoDate } from '@domain/time';
 import { batched } from '../../core/batching';
-import { narrowed } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
-import { articleFilters, homeFirst, newestFirst, pickFilters, pickOrder } from './kinds/articles';
-import { isNotFull, raceFilters, raceOrder } from './kinds/races';
-import { raceWindows } from './kinds/raceWindows';
+import { articleFilters, homeFirst, newestFirst, pickFilters, pickOrder } from './plans/articles';
+import { isNotFull, raceFilters, raceOrder } from './plans/races';
+import { raceWindows } from './plans/raceWindows';
 import type { Presenter } from './presenting';
-import type { Scene } from './shelves';
+import type { CatalogueView } from './view';
 
 const FEED_SECTION_SIZE = 30;
 /** Feeds are kept for this many choices of prefectures. */
@@ -19,13 +18,13 @@ const MAX_FEEDS_KEPT = 200;
 type Home = readonly number[] | undefined;
 
 /** The home prefectures first, then what has places left, then the nearest instant. */
-function raceSection(scene: Scene, show: Presenter, soon: 'opening' | 'closing', home: Home) {
-  const { races } = scene;
+function raceSection(view: CatalogueView, show: Presenter, soon: 'opening' | 'closing', home: Home) {
+  const { races } = view;
   const isHome = races.columns.oneOf('prefecture', home);
-  const hasRoom = races.somePart([isNotFull(scene)]);
+  const hasRoom = races.somePart([isNotFull(view)]);
   const isFull = (slot: number) => races.firstPartOf(slot + 1) > races.firstPartOf(slot) && !hasRoom?.(slot);
-  const [instant] = raceOrder(scene, { soon });
-  const slots = narrowed(races.listedSlots(), raceFilters(scene, { soon }));
+  const [instant] = raceOrder(view, { soon });
+  const slots = races.slotsMeeting(raceFilters(view, { soon }));
   // A full race that did not make the section would, if a place were freed.
   for (const slot of slots.filter(isFull)) show.watch(races.rowAt(slot));
   return firstRows(races, {
@@ -36,16 +35,16 @@ function raceSection(scene: Scene, show: Presenter, soon: 'opening' | 'closing',
   }).map((race) => show.race(race));
 }
 
-function newsSections(scene: Scene, show: Presenter, home: Home): Pick<Feed, 'picks' | 'articles'> {
+function newsSections(view: CatalogueView, show: Presenter, home: Home): Pick<Feed, 'picks' | 'articles'> {
   const count = FEED_SECTION_SIZE;
-  const picks = firstRows(scene.articles, {
-    filters: pickFilters(scene),
-    order: pickOrder(scene, home),
+  const picks = firstRows(view.articles, {
+    filters: pickFilters(view),
+    order: pickOrder(view, home),
     count,
   });
-  const articles = firstRows(scene.articles, {
-    filters: articleFilters(scene),
-    order: [homeFirst(scene, home), newestFirst(scene)],
+  const articles = firstRows(view.articles, {
+    filters: articleFilters(view),
+    order: [homeFirst(view, home), newestFirst(view)],
     count,
   });
   return {
@@ -54,22 +53,22 @@ function newsSections(scene: Scene, show: Presenter, home: Home): Pick<Feed, 'pi
   };
 }
 
-const composeFeed = (scene: Scene, show: Presenter, home: Home): Feed => ({
-  openingSoon: raceSection(scene, show, 'opening', home),
-  closingSoon: raceSection(scene, show, 'closing', home),
-  ...newsSections(scene, show, home),
+const composeFeed = (view: CatalogueView, show: Presenter, home: Home): Feed => ({
+  openingSoon: raceSection(view, show, 'opening', home),
+  closingSoon: raceSection(view, show, 'closing', home),
+  ...newsSections(view, show, home),
 });
 
 /** The last instant before anything could enter or leave a section, or change its status, by time alone. */
-function unchangedUntil(scene: Scene): number {
-  const { events, articles, now } = scene;
+function unchangedUntil(view: CatalogueView): number {
+  const { events, articles, now } = view;
   // Instants, and how far from each is the last one before its change.
   const changes: [Float64Array, number][] = [
     [events.columns.values('closesAt'), 0],
     [articles.columns.values('from'), -1],
     [articles.columns.values('until'), 0],
   ];
-  let until = Math.min(endOfTokyoDay(tokyoDate(now)), raceWindows(scene).until);
+  let until = Math.min(endOfTokyoDay(tokyoDate(now)), raceWindows(view).until);
   for (const [instants, offset] of changes) {
     for (const instant of instants) {
       if (instant + offset >= now && instant + offset < until) until = instant + offset;
@@ -93,10 +92,10 @@ interface KeptFeed extends EncodedFeed {
 
 async function makeFeed({ catalogue }: Site, home: Home): Promise<KeptFeed> {
   const { reply, stillHolds } = await catalogue.readToKeep(
-    (scene, show) => ({
-      feed: composeFeed(scene, show, home),
-      from: scene.now,
-      until: unchangedUntil(scene),
+    (view, show) => ({
+      feed: composeFeed(view, show, home),
+      from: view.now,
+      until: unchangedUntil(view),
     }),
     { fullPools: true },
   );

@@ -9,45 +9,45 @@ import { CATALOGUE_KINDS, catalogueChanges, type CatalogueKind } from '../../db/
 import { loadDictionary } from '../search/keywords/dictionary';
 import { readerOf } from './lentConnection';
 import { readRows, ROWS_AT_A_TIME, type RowOfKind } from './rows';
-import { emptyShelves, type Shelves } from './shelves';
+import { emptyIndexes, type Indexes } from './view';
 
 /** Requests wait while up to this many changed listings are read. Beyond it a new copy is built behind their backs. */
 export const MAX_CHANGES_AWAITED = 20_000;
 
 export interface Copy {
   revision: number;
-  shelves: Shelves;
+  indexes: Indexes;
 }
 
-type ShelfOfKind = { [Kind in CatalogueKind]: { put(row: RowOfKind[Kind]): void; remove(id: string): void } };
+type IndexOfKind = { [Kind in CatalogueKind]: { put(row: RowOfKind[Kind]): void; remove(id: string): void } };
 
 /** Replaces listings in one go, so that no request finds one missing in between. */
-async function shelve<Kind extends CatalogueKind>(
-  shelves: ShelfOfKind,
+async function putRows<Kind extends CatalogueKind>(
+  indexes: IndexOfKind,
   kind: Kind,
   rows: RowOfKind[Kind][],
   replacedIds: string[] = [],
 ): Promise<void> {
   if (rows.length > 0) await loadDictionary();
-  for (const id of replacedIds) shelves[kind].remove(id);
-  for (const row of rows) shelves[kind].put(row);
+  for (const id of replacedIds) indexes[kind].remove(id);
+  for (const row of rows) indexes[kind].put(row);
   await letOthersRun();
 }
 
 async function readCopy(db: Database): Promise<Copy> {
   // Read first: whatever is committed while the rows are read has a later revision, and is read again.
   const revision = await catalogueRevision(db);
-  const shelves = emptyShelves();
+  const indexes = emptyIndexes();
   for (const kind of CATALOGUE_KINDS) {
     let afterId: string | undefined = '';
     while (afterId !== undefined) {
       const rows: RowOfKind[CatalogueKind][] = await readRows(db, kind, { afterId });
-      await shelve(shelves, kind, rows);
+      await putRows(indexes, kind, rows);
       afterId = rows[ROWS_AT_A_TIME - 1]?.id;
     }
-    shelves[kind].settle();
+    indexes[kind].settle();
   }
-  return { revision, shelves };
+  return { revision, indexes };
 }
 
 async function applyChanges(
@@ -59,16 +59,16 @@ async function applyChanges(
   for (const kind of CATALOGUE_KINDS) {
     const changedIds = changes.filter((change) => change.kind === kind).map(({ id }) => id);
     for (const ids of inChunks(changedIds, ROWS_AT_A_TIME)) {
-      await shelve(copy.shelves, kind, await readRows(db, kind, { ids }), ids);
+      await putRows(copy.indexes, kind, await readRows(db, kind, { ids }), ids);
     }
   }
   copy.revision = revision;
 }
 
-const isMostlyEmptySlots = (shelves: Shelves): boolean =>
+const isMostlyEmptySlots = (indexes: Indexes): boolean =>
   CATALOGUE_KINDS.some(
     (kind) =>
-      shelves[kind].emptySlotCount > Math.max(MAX_CHANGES_AWAITED, shelves[kind].listedSlots().length),
+      indexes[kind].emptySlotCount > Math.max(MAX_CHANGES_AWAITED, indexes[kind].listedSlots().length),
   );
 
 export function followCatalogue({ db, log }: Runtime) {
@@ -118,7 +118,7 @@ export function followCatalogue({ db, log }: Runtime) {
       }
       await applying;
     }
-    if (isFarBehind || isMostlyEmptySlots(copy.shelves)) buildNextCopy();
+    if (isFarBehind || isMostlyEmptySlots(copy.indexes)) buildNextCopy();
     return copy;
   }
 

@@ -9,10 +9,10 @@ import { seriesOfName } from '@domain/series';
 import { terrainOf } from '@domain/terrain';
 import { isoInstant, tokyoInstant } from '@domain/time';
 import { distancePool, eventPool } from '../entries/places';
-import { targetOf } from './kinds/articles';
+import { targetOf } from './plans/articles';
 import type { LiveFacts } from './liveFacts';
 import type { ArticleRow, CourseRow, DistanceRow, EventRow, RaceRow, TeamRow } from './rows';
-import type { Scene } from './shelves';
+import type { CatalogueView } from './view';
 
 const articlePagePath = (id: string): string => `/portal/articles/${encodeURIComponent(id)}`;
 
@@ -52,7 +52,7 @@ export class Presenter {
 
   constructor(
     private readonly publicUrl: string,
-    private readonly scene: Scene,
+    private readonly view: CatalogueView,
   ) {}
 
   race(row: RaceRow, shownDistances: DistanceRow[] = row.distances): Race {
@@ -72,7 +72,7 @@ export class Presenter {
       raceDate: row.raceDate,
       entryOpensAt: row.entryOpensAt,
       entryClosesAt: row.entryClosesAt,
-      status: windowStatus(row, this.scene.now),
+      status: windowStatus(row, this.view.now),
       isFull: false,
       ratingAvg: row.ratingAvg,
       ratingCount: row.ratingCount,
@@ -97,7 +97,7 @@ export class Presenter {
     return this.counted(eventPool(event.id), {
       ...event,
       date: isoInstant(tokyoInstant(event.startDate, event.startTime ?? '00:00')),
-      status: eventStatus(event, this.scene.now),
+      status: eventStatus(event, this.view.now),
       placesLeft: event.capacity,
     });
   }
@@ -116,14 +116,14 @@ export class Presenter {
     isSample,
   }: ArticleRow): Article {
     const races = raceIds
-      .flatMap((raceId) => this.scene.races.listedRow(raceId) ?? [])
+      .flatMap((raceId) => this.view.races.listedRow(raceId) ?? [])
       .map((race) => this.race(race));
     const address = url ?? this.publicUrl + articlePagePath(id);
     return { id, kind, title, url: address, publishedAt, summary, imageUrl, source, tags, races, isSample };
   }
 
   pick(row: ArticleRow): EditorsPick {
-    const { race, event, course, article } = targetOf(this.scene, row) ?? {};
+    const { race, event, course, article } = targetOf(this.view, row) ?? {};
     return {
       ...this.article(row),
       comment: row.comment,

@@ -1,8 +1,7 @@
 import type { Reminder } from '@domain/schemas/member';
 import { DAY_MS, epochMs } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
-import { articleFilters, pickFilters } from '../catalogue/kinds/articles';
-import { narrowed } from '../search/narrowing';
+import { articleFilters, pickFilters } from '../catalogue/plans/articles';
 import type { Site } from '../site';
 
 const NEWS_LIFETIME_MS = 7 * DAY_MS;
@@ -14,11 +13,11 @@ const HEADINGS = {
 
 /** An announcement of each article and pick of the last week that the feed shows, the newest first. */
 export async function recentNews({ catalogue }: Site, language: Language): Promise<Reminder[]> {
-  const published = await catalogue.read((scene) => {
-    const { articles, now } = scene;
+  const published = await catalogue.read((view) => {
+    const { articles, now } = view;
     const isRecent = articles.columns.between('from', now - NEWS_LIFETIME_MS);
-    return [articleFilters(scene), pickFilters(scene)]
-      .flatMap((filters) => [...narrowed(articles.listedSlots(), [isRecent, ...filters])])
+    return [articleFilters(view), pickFilters(view)]
+      .flatMap((filters) => [...articles.slotsMeeting([isRecent, ...filters])])
       .map((slot) => articles.rowAt(slot));
   });
   published.sort((a, b) => epochMs(b.publishedAt) - epochMs(a.publishedAt) || a.id.localeCompare(b.id));

@@ -1,6 +1,6 @@
 import { invalidInput } from '../../core/refusal';
 import { seal, unseal } from '../../core/seals';
-import type { Standing } from './ranking';
+import type { SortPosition } from './ranking';
 
 const badCursor = () =>
   invalidInput('cursor', {
@@ -12,13 +12,13 @@ const badCursor = () =>
 export function cursorsFor(secret: string, ordering: string) {
   const purpose = `cursor ${ordering}`;
   return {
-    write: (standing: Standing): string =>
-      seal(secret, purpose, Buffer.from(JSON.stringify(standing)).toString('base64url')),
+    write: (position: SortPosition): string =>
+      seal(secret, purpose, Buffer.from(JSON.stringify(position)).toString('base64url')),
 
-    read(cursor: string): Standing {
-      const standing = unseal(secret, purpose, cursor);
-      if (standing === undefined) throw badCursor();
-      return JSON.parse(Buffer.from(standing, 'base64url').toString()) as Standing;
+    read(cursor: string): SortPosition {
+      const position = unseal(secret, purpose, cursor);
+      if (position === undefined) throw badCursor();
+      return JSON.parse(Buffer.from(position, 'base64url').toString()) as SortPosition;
     },
   };
 }

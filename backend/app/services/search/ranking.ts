@@ -14,33 +14,37 @@ export const highestFirst = (values: Float64Array | Float32Array): RankKey =>
 export type Order = [first: RankKey, second: RankKey];
 
 /** Where a listing stands in an order. It outlives the listing, so a page can follow one that has since gone. */
-export type Standing = [first: number, second: number, id: string];
+export type SortPosition = [first: number, second: number, id: string];
 
 interface Ranked {
   slot: number;
-  standing: Standing;
+  position: SortPosition;
 }
 
 const LAST = Number.MAX_VALUE;
 
 const orLast = (key: number): number => (Number.isNaN(key) ? LAST : key);
 
-const comesBefore = (a: Standing, b: Standing): boolean =>
+const comesBefore = (a: SortPosition, b: SortPosition): boolean =>
   a[0] !== b[0] ? a[0] < b[0] : a[1] !== b[1] ? a[1] < b[1] : a[2] < b[2];
 
 /** Kept out of the scan's loop, where a closure would cost an allocation for every slot. */
 function insertInOrder(best: Ranked[], ranked: Ranked): void {
-  const place = best.findLastIndex(({ standing }) => comesBefore(standing, ranked.standing)) + 1;
+  const place = best.findLastIndex(({ position }) => comesBefore(position, ranked.position)) + 1;
   best.splice(place, 0, ranked);
 }
 
-/** The first `count` slots after a standing, in one pass that costs the same wherever the page lies. */
-export function firstRanked(
-  slots: Int32Array,
-  [firstKey, secondKey]: Order,
-  ids: readonly string[],
-  { count, after }: { count: number; after?: Standing },
-): Ranked[] {
+export interface Ranking {
+  order: Order;
+  /** By slot. */
+  ids: readonly string[];
+  count: number;
+  after?: SortPosition;
+}
+
+/** The first `count` slots after a position, in one pass that costs the same wherever the page lies. */
+export function firstRanked(slots: Int32Array, { order, ids, count, after }: Ranking): Ranked[] {
+  const [firstKey, secondKey] = order;
   const best: Ranked[] = [];
   const { values: firstValues, sign: firstSign = 1 } = firstKey;
   const { values: secondValues, sign: secondSign = 1 } = secondKey;
@@ -55,13 +59,13 @@ export function firstRanked(
     if (first === fromFirst && second < fromSecond) continue;
     if (first === worstFirst && (second === worstSecond ? (ids[slot] ?? '') > worstId : second > worstSecond))
       continue;
-    const standing: Standing = [first, second, ids[slot] ?? ''];
-    if (after && !comesBefore(after, standing)) continue;
+    const position: SortPosition = [first, second, ids[slot] ?? ''];
+    if (after && !comesBefore(after, position)) continue;
 
-    insertInOrder(best, { slot, standing });
+    insertInOrder(best, { slot, position });
     if (best.length > count) best.pop();
     const worst = best[count - 1];
-    if (worst) [worstFirst, worstSecond, worstId] = worst.standing;
+    if (worst) [worstFirst, worstSecond, worstId] = worst.position;
   }
   return best;
 }

@@ -1,9 +1,10 @@
 // The one search behind races, events, courses, teams and articles.
 import type { SearchPage } from '@domain/schemas/search';
 import { cursorsFor } from './cursor';
-import { scanned, type Filters } from './narrowing';
-import { firstRanked, highestFirst, type Order } from './ranking';
-import { type KeywordMatch } from './shelf';
+import { bestMatch, exactMatch, type HasKeywords } from './matching';
+import type { Filters } from './narrowing';
+import { highestFirst, type Order } from './ranking';
+import { countMeeting, narrowed, rankMeeting } from './scanning';
 
 export interface SearchQuery {
   q?: string;
@@ -12,54 +13,54 @@ export interface SearchQuery {
   limit: number;
 }
 
-interface Searchable<Row> {
+interface Searchable<Row> extends HasKeywords {
   ids: readonly string[];
   listedSlots(): Int32Array;
-  matching(keyword: string): KeywordMatch;
-  scored(keyword: string, allowsSlips: boolean): KeywordMatch;
   rowAt(slot: number): Row;
 }
 
 /** What the parameters of one kind's search mean at this moment. */
 export interface SearchPlan<Row, Query> {
   name: string;
-  shelf: Searchable<Row>;
+  index: Searchable<Row>;
   /** The most selective and the cheapest first. */
   filters(query: Query): Filters;
   order(query: Query): Order;
   /** The parameters that make up each filter, as the runner sees them. */
   filterParams: (keyof Query & string)[][];
+  /** Other filters, for figures beside a first page's results. */
+  sideFilters?(query: Query): Filters;
 }
 
 export interface Found<Row> extends SearchPage<Row> {
-  /** The listings that meet the keyword under other filters, for figures beside the results. Use them at once. */
-  slotsWith(filters: Filters): Int32Array;
+  /** On a first page, the listings that meet the keyword and the plan's side filters. */
+  sideSlots?: Int32Array;
 }
 
 const isSet = (value: unknown): boolean => value !== undefined && value !== false;
 
 /** The first few of some listings, for a section or a list of related ones. */
 export function firstRows<Row extends { id: string }>(
-  shelf: Searchable<Row>,
+  index: Searchable<Row>,
   {
-    slots = shelf.listedSlots(),
+    slots = index.listedSlots(),
     filters,
     order,
     count,
   }: { slots?: Int32Array; filters: Filters; order: Order; count: number },
 ): Row[] {
-  const ranked = firstRanked(scanned(slots, filters), order, shelf.ids, { count });
-  return ranked.map(({ slot }) => shelf.rowAt(slot));
+  const { ranked } = rankMeeting(slots, filters, { order, ids: index.ids, count });
+  return ranked.map(({ slot }) => index.rowAt(slot));
 }
 
 /** How many listings a search with this keyword alone would find, near spellings aside. */
 export const exactMatchCount = (
-  { shelf, filters }: Pick<SearchPlan<unknown, SearchQuery>, 'shelf' | 'filters'>,
+  { index, filters }: Pick<SearchPlan<unknown, SearchQuery>, 'index' | 'filters'>,
   keyword: string,
-): number => scanned(shelf.scored(keyword, false).slots, filters({ limit: 1 })).length;
+): number => countMeeting(exactMatch(index, keyword).slots, filters({ limit: 1 }));
 
 function loosenings<Query extends SearchQuery>(
-  { shelf, filters, filterParams }: SearchPlan<unknown, Query>,
+  { index, filters, filterParams }: SearchPlan<unknown, Query>,
   query: Query,
   matches: Int32Array,
 ) {
@@ -69,8 +70,8 @@ function loosenings<Query extends SearchQuery>(
     .filter((params) => params.length > 0)
     .map((params) => {
       const loosened = { ...query, ...Object.fromEntries(params.map((param) => [param, undefined])) };
-      const slots = loosened.q === undefined ? shelf.listedSlots() : matches;
-      return { params, total: scanned(slots, filters(loosened)).length };
+      const slots = loosened.q === undefined ? index.listedSlots() : matches;
+      return { params, total: countMeeting(slots, filters(loosened)) };
     })
     .filter(({ total }) => total > 0)
     .sort((a, b) => b.total - a.total);
@@ -81,27 +82,26 @@ export function search<Row extends { id: string }, Query extends SearchQuery>(
   query: Query,
   secret: string,
 ): Found<Row> {
-  const { shelf } = plan;
+  const { index } = plan;
   const keyword = query.q?.trim() || undefined;
   const cursors = cursorsFor(secret, JSON.stringify([plan.name, keyword, query.sort]));
   const after = query.cursor ? cursors.read(query.cursor) : undefined;
 
-  const match = keyword === undefined ? undefined : shelf.matching(keyword);
-  const matches = match?.slots ?? shelf.listedSlots();
-  const slotsWith = (filters: Filters) => scanned(matches, filters);
-  const slots = slotsWith(plan.filters(query));
+  const match = keyword === undefined ? undefined : bestMatch(index, keyword);
+  const matches = match?.slots ?? index.listedSlots();
 
   const asked = plan.order(query);
   const order: Order = match && !query.sort ? [highestFirst(match.scores), asked[0]] : asked;
-  const ranked = firstRanked(slots, order, shelf.ids, { count: query.limit + 1, after });
+  const ranking = { order, ids: index.ids, count: query.limit + 1, after };
+  const { ranked, total } = rankMeeting(matches, plan.filters(query), ranking);
   const lastShown = ranked.length > query.limit ? ranked[query.limit - 1] : undefined;
 
   return {
-    items: ranked.slice(0, query.limit).map(({ slot }) => shelf.rowAt(slot)),
-    nextCursor: lastShown ? cursors.write(lastShown.standing) : null,
-    total: after ? undefined : slots.length,
-    approximate: match?.isApproximate && slots.length > 0 ? true : undefined,
-    loosen: !after && slots.length === 0 ? loosenings(plan, { ...query, q: keyword }, matches) : undefined,
-    slotsWith,
+    items: ranked.slice(0, query.limit).map(({ slot }) => index.rowAt(slot)),
+    nextCursor: lastShown ? cursors.write(lastShown.position) : null,
+    total: after ? undefined : total,
+    approximate: match?.isApproximate && total > 0 ? true : undefined,
+    loosen: !after && total === 0 ? loosenings(plan, { ...query, q: keyword }, matches) : undefined,
+    sideSlots: !after && plan.sideFilters ? narrowed(matches, plan.sideFilters(query)) : undefined,
   };
 }

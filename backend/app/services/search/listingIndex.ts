@@ -1,7 +1,8 @@
 import { Columns, type Measures } from './columns';
 import { KeywordIndex, type ListingTexts } from './keywords/keywordIndex';
-import { narrowed, type Test } from './narrowing';
+import type { Filters, Test } from './narrowing';
 import { allOf, somePartMeets, type PartLayout, type PartTest } from './parts';
+import { narrowed } from './scanning';
 
 export interface Listed {
   id: string;
@@ -9,7 +10,7 @@ export interface Listed {
 }
 
 /** How one kind of listing is indexed. */
-export interface Shelving<Row, Measure extends string, PartMeasure extends string = never> {
+export interface Indexing<Row, Measure extends string, PartMeasure extends string = never> {
   texts(row: Row): ListingTexts;
   measures(row: Row): Measures<Measure>;
   /** The measures of each of its parts: a race's distances. */
@@ -18,35 +19,25 @@ export interface Shelving<Row, Measure extends string, PartMeasure extends strin
   links?(row: Row): string[];
 }
 
-/** It lasts until its shelf is asked for another keyword. */
-export interface KeywordMatch {
-  slots: Int32Array;
-  /** By slot. */
-  scores: Float32Array;
-  isApproximate: boolean;
-}
-
-/** With fewer characters before it, a keyword's last is too much of its meaning to be taken for a slip. */
-const SHORTEST_STEM = 4;
-
 /**
  * The listings of one kind, indexed for search. Each has a numbered slot in the columns and the keyword index. A
  * changed listing takes a new slot and leaves its old one empty; a withdrawn one has none.
  */
-export class Shelf<Row extends Listed, Measure extends string, PartMeasure extends string = never> {
+export class ListingIndex<Row extends Listed, Measure extends string, PartMeasure extends string = never> {
   readonly columns = new Columns<Measure>();
   readonly parts = new Columns<PartMeasure>();
   /** By slot. Ties are broken by these, which is quicker than reaching into each row. */
   readonly ids: string[] = [];
   emptySlotCount = 0;
-  private readonly keywords = new KeywordIndex();
+  /** Only `matching.ts` asks it. */
+  readonly keywords = new KeywordIndex();
   private readonly stored = new Map<string, { row: Row; slot?: number }>();
   private readonly rows: (Row | undefined)[] = [];
   private readonly partLayout: PartLayout = { starts: [0], owners: [] };
   private readonly links = new Map<string, number[]>();
   private listed: Int32Array | undefined;
 
-  constructor(private readonly shelving: Shelving<Row, Measure, PartMeasure>) {}
+  constructor(private readonly indexing: Indexing<Row, Measure, PartMeasure>) {}
 
   put(row: Row): void {
     this.remove(row.id);
@@ -55,14 +46,14 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
     if (slot === undefined) return;
     this.rows.push(row);
     this.ids.push(row.id);
-    this.columns.append(this.shelving.measures(row));
-    for (const part of this.shelving.parts?.(row) ?? []) {
+    this.columns.append(this.indexing.measures(row));
+    for (const part of this.indexing.parts?.(row) ?? []) {
       this.parts.append(part);
       this.partLayout.owners.push(slot);
     }
     this.partLayout.starts.push(this.parts.size);
-    this.keywords.add(this.shelving.texts(row));
-    for (const link of new Set(this.shelving.links?.(row))) {
+    this.keywords.add(this.indexing.texts(row));
+    for (const link of new Set(this.indexing.links?.(row))) {
       if (!this.links.get(link)?.push(slot)) this.links.set(link, [slot]);
     }
   }
@@ -107,23 +98,12 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
     return (this.listed ??= this.filled(Int32Array.from(this.rows.keys())));
   }
 
+  slotsMeeting(filters: Filters): Int32Array {
+    return narrowed(this.listedSlots(), filters);
+  }
+
   linkedSlots(link: string): Int32Array {
     return this.filled(new Int32Array(this.links.get(link) ?? []));
-  }
-
-  /** The exact matches; failing those the near spellings; failing those the matches without the last character. */
-  matching(keyword: string): KeywordMatch {
-    const exact = this.scored(keyword, false);
-    if (exact.slots.length > 0) return exact;
-    const near = this.scored(keyword, true);
-    const stem = [...keyword].slice(0, -1);
-    if (near.slots.length > 0 || stem.length < SHORTEST_STEM) return near;
-    return { ...this.scored(stem.join(''), false), isApproximate: true };
-  }
-
-  scored(keyword: string, allowsSlips: boolean): KeywordMatch {
-    const { slots, scores } = this.keywords.score(keyword, allowsSlips);
-    return { slots: this.filled(slots), scores, isApproximate: allowsSlips };
   }
 
   /** The number of a listing's first part. */
@@ -149,8 +129,9 @@ export class Shelf<Row extends Listed, Measure extends string, PartMeasure exten
     };
   }
 
-  private filled(slots: Int32Array): Int32Array {
+  /** Leaves out the slots that changed and removed listings have left empty. */
+  filled(slots: Int32Array): Int32Array {
     const { rows } = this;
-    return narrowed(slots, [this.emptySlotCount > 0 && ((slot) => rows[slot] !== undefined)]);
+    return this.emptySlotCount > 0 ? narrowed(slots, [(slot) => rows[slot] !== undefined]) : slots;
   }
 }

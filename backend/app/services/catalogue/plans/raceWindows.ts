@@ -2,7 +2,7 @@
 import { closesSoon, lastInstantsBeforeChanges, opensSoon, windowStatus } from '@domain/entryWindow';
 import { WINDOW_STATUSES } from '@domain/vocabulary';
 import { bitsOf, Columns } from '../../search/columns';
-import type { Scene } from '../shelves';
+import type { CatalogueView } from '../view';
 
 interface RaceWindows {
   columns: Columns<'status' | 'statusThenDay' | 'opening' | 'closing'>;
@@ -15,9 +15,9 @@ const STATUS_RANKS = { open: 0, opening_soon: 1, unannounced: 2, closed: 3 };
 /** More days than lie between any two races. */
 const DAYS_A_RANK = 1_000_000;
 
-const kept = new WeakMap<Scene['races'], RaceWindows>();
+const kept = new WeakMap<CatalogueView['races'], RaceWindows>();
 
-export function raceWindows({ races, now }: Scene): RaceWindows {
+export function raceWindows({ races, now }: CatalogueView): RaceWindows {
   let windows = kept.get(races);
   if (!windows || now < windows.from || now > windows.until) {
     kept.set(races, (windows = { columns: new Columns(), from: now, until: Infinity }));

@@ -18,7 +18,7 @@ import { TeamRow } from '../team/TeamRow';
 import type { SearchControl } from './OptionChips';
 import { WeekStrip } from './WeekStrip';
 
-interface KindView<Item> {
+interface ResultView<Item> {
   icon: IconName;
   detailScreen: 'Race' | 'Event' | 'Course' | 'Team';
   row(item: Item, onPress: () => void, search: Search): ReactElement;
@@ -27,7 +27,7 @@ interface KindView<Item> {
   headingOf?(item: Item, search: Search, wording: Wording): string;
 }
 
-const RACES: KindView<Race> = {
+const RACES: ResultView<Race> = {
   icon: 'flag',
   detailScreen: 'Race',
   row: (race, onPress) => <RaceRow race={race} onPress={onPress} trailing={<ClipButton race={race} />} />,
@@ -35,7 +35,7 @@ const RACES: KindView<Race> = {
 
 const isByDay = (search: Search) => sortOf(search) === 'date';
 
-const EVENTS: KindView<RunEvent> = {
+const EVENTS: ResultView<RunEvent> = {
   icon: 'calendar',
   detailScreen: 'Event',
   row: (event, onPress, search) => <EventRow event={event} onPress={onPress} dated={!isByDay(search)} />,
@@ -49,20 +49,20 @@ const EVENTS: KindView<RunEvent> = {
   },
 };
 
-const COURSES: KindView<Course> = {
+const COURSES: ResultView<Course> = {
   icon: 'trail-sign',
   detailScreen: 'Course',
   row: (course, onPress) => <CourseRow course={course} onPress={onPress} />,
   lead: ({ search }) => !isNarrowed(search) && <FeaturedStrip />,
 };
 
-const TEAMS: KindView<Team> = {
+const TEAMS: ResultView<Team> = {
   icon: 'people',
   detailScreen: 'Team',
   row: (team, onPress) => <TeamRow team={team} onPress={onPress} />,
 };
 
-export const KIND_VIEWS: Record<SearchKind, KindView<Listing>> = {
+export const RESULT_VIEWS: Record<SearchKind, ResultView<Listing>> = {
   races: RACES,
   events: EVENTS,
   courses: COURSES,

@@ -1,6 +1,9 @@
-// What the kinds' descriptions share.
+// What the indexes of races, events, courses, teams and articles share.
 import { DAY_MS, epochMs } from '@domain/time';
 import { PREFECTURE_TEXTS } from './prefectureTexts';
+
+/** The position of what an editor has not ordered, which follows what they have. */
+export const AFTER_THE_ORDERED = 2 ** 31;
 
 /** A date as a count of days, for a column. */
 export const dayNumber = (date: string): number => Date.parse(date) / DAY_MS;

@@ -1,0 +1,82 @@
+import * as lists from '@domain/vocabulary';
+import { AREA_FILTER, oneOf, severalOf, switchFilter } from '../choiceFilters';
+import { paceFilter } from '../paceFilter';
+import { datesFilter, rangeFilter } from '../rangeFilters';
+import { SCALES } from '../scales';
+import { feePresets, HAS_PLACES, type SearchForm } from './searchForm';
+
+export function raceSearchForm(): SearchForm {
+  const dates = datesFilter(['weekend', 'month', 'next_month', 'three_months']);
+  const distance = severalOf({
+    name: 'distance',
+    values: lists.DISTANCE_BANDS,
+    label: (band, { t }) => t(`common.distanceBand.${band}`),
+  });
+  const status = severalOf({
+    name: 'status',
+    values: lists.WINDOW_STATUSES,
+    label: (value, { t }) => t(`common.windowStatus.${value}`),
+  });
+  const canFinish = paceFilter('canFinish');
+  return {
+    filters: [
+      AREA_FILTER,
+      dates,
+      distance,
+      status,
+      oneOf({ name: 'soon', values: ['closing', 'opening'], label: (end, { t }) => t(`search.soon.${end}`) }),
+      HAS_PLACES,
+      switchFilter('noDayBeforePickup', ({ t }) => t('search.hint.noDayBeforePickup')),
+      rangeFilter({
+        name: 'fee',
+        scale: SCALES.yen,
+        from: 'feeMin',
+        to: 'feeMax',
+        presets: feePresets(3000, 5000, 10_000),
+      }),
+      canFinish,
+      rangeFilter({
+        name: 'timeLimit',
+        scale: SCALES.minutes,
+        from: 'minTimeLimit',
+        presets: [3, 5, 6, 7].map((hours) => ({ values: { minTimeLimit: String(hours * 60) } })),
+        titled: true,
+      }),
+      rangeFilter({
+        name: 'start',
+        scale: SCALES.time,
+        from: 'startFrom',
+        to: 'startTo',
+        presets: [
+          { values: { startTo: '08:00' } },
+          { values: { startFrom: '09:00' } },
+          { values: { startFrom: '10:00' } },
+        ],
+        titled: true,
+      }),
+      rangeFilter({
+        name: 'rating',
+        scale: SCALES.stars,
+        from: 'minRating',
+        presets: ['1', '2', '3', '4', '4.5', '5'].map((minRating) => ({ values: { minRating } })),
+        presetsOnly: true,
+      }),
+      severalOf({
+        name: 'type',
+        param: 'category',
+        values: lists.RACE_CATEGORIES,
+        label: (category, { t }) => t(`common.raceCategory.${category}`),
+      }),
+    ],
+    quick: [
+      status.option('open'),
+      AREA_FILTER,
+      dates,
+      distance.option('full'),
+      distance.option('half'),
+      HAS_PLACES.option,
+      canFinish,
+    ],
+    sorts: lists.RACE_SORTS.map((value) => ({ value, label: ({ t }) => t(`common.raceSort.${value}`) })),
+  };
+}
