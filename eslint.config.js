@@ -37,7 +37,7 @@ const restrictImports = (...patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['dist', '.expo', '.data', 'ios', 'android', 'test-results']),
+  globalIgnores(['dist', '.expo', '.data', 'ios', 'android', 'test-results', '**/*.generated.ts']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

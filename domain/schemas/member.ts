@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CLIP_SOURCES, MEMBERSHIP_STAGES, TEAM_REQUEST_STATUSES } from '../activity';
 import { BADGE_KINDS } from '../badges';
 import { DEVICE_PLATFORMS, REMINDER_TARGETS } from '../reminders';
-import { RACE_CATEGORIES, TOPIC_KEYS } from '../vocabulary';
+import { RACE_CATEGORIES, TOPIC_KEYS, type TopicKey } from '../vocabulary';
 import { dateSchema, idSchema, instantSchema, pageOf, prefectureCodeSchema, textUpTo } from './common';
 import { raceSchema } from './race';
 
@@ -58,8 +58,11 @@ export const reminderSchema = z
   .meta({ id: 'Reminder' });
 export type Reminder = z.infer<typeof reminderSchema>;
 
-export const topicsSchema = z.record(z.enum(TOPIC_KEYS), z.boolean()).meta({ id: 'Topics' });
-export const topicChangesSchema = z.partialRecord(z.enum(TOPIC_KEYS), z.boolean());
+const topicSwitches = Object.fromEntries(TOPIC_KEYS.map((key) => [key, z.boolean()]));
+export const topicsSchema = z
+  .strictObject(topicSwitches as Record<TopicKey, z.ZodBoolean>)
+  .meta({ id: 'Topics' });
+export const topicChangesSchema = topicsSchema.partial();
 
 const deviceToken = textUpTo(500).min(1);
 export const deviceSchema = z.object({ token: deviceToken, platform: z.enum(DEVICE_PLATFORMS) });

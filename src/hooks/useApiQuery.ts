@@ -1,9 +1,9 @@
 import { useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { PageOf } from '@domain/schemas/common';
-import type { ApiRoute } from '@/services/api';
-import { apiKey, fetchPage, keptAs, type ApiQuery } from '@/services/apiQueries';
+import type { ApiAddress } from '@/services/api';
+import { apiKey, fetchPage, keptAs, type QueryChoices } from '@/services/apiQueries';
 import { useSession } from '@/stores/session';
+import type { AddressOf, ListItem, ListPage, ListRoute } from '@/types/api';
 
 /** Also re-renders when the member changes, which lets go of the last one's data. */
 function useMayAsk(queryKey: readonly unknown[]): boolean {
@@ -16,19 +16,19 @@ export function useApiQuery<Reply, Selected = Reply>(options: UseQueryOptions<Re
   return useQuery({ ...options, enabled: mayAsk && options.enabled });
 }
 
-interface PagedQuery extends ApiQuery {
+interface PagingChoices extends QueryChoices {
   enabled?: boolean;
   /** Shows the last address's results until the new ones come, as while typing a keyword. */
   holdPrevious?: boolean;
 }
 
 /** A list read a page at a time. `firstPage` has what only the first carries, such as `total`. */
-export function usePagedQuery<Page extends PageOf<unknown>>(route: ApiRoute, options: PagedQuery = {}) {
-  const { enabled = true, holdPrevious, keep, ...call } = options;
+export function usePagedQuery<R extends ListRoute>(route: R, options: AddressOf<'GET', R> & PagingChoices) {
+  const { enabled = true, holdPrevious, keep, ...call } = options as ApiAddress & PagingChoices;
   const queryKey = [...apiKey(route, call), 'paged'];
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage<Page>(route, call, pageParam),
+    queryFn: ({ pageParam }) => fetchPage<ListPage<R>>(route, call, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     enabled: useMayAsk(queryKey) && enabled,
@@ -38,6 +38,6 @@ export function usePagedQuery<Page extends PageOf<unknown>>(route: ApiRoute, opt
   });
 
   const pages = query.data?.pages;
-  const items: Page['items'] = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const items = useMemo(() => pages?.flatMap((page) => page.items as ListItem<R>[]) ?? [], [pages]);
   return { query, items, firstPage: pages?.[0] };
 }

@@ -1,5 +1,3 @@
-import type { Course } from '@domain/schemas/course';
-import type { CourseInDetail } from '@domain/schemas/details';
 import { useEffect, useMemo } from 'react';
 import { wholeListQuery } from '@/services/apiQueries';
 import { renewSavedCourse, useSavedCourse } from '@/stores/savedCourses';
@@ -11,13 +9,11 @@ const NOT_IN_A_ROW = { events: [], nearby: [] };
 
 /** The whole collection, in the editors' order. */
 export const useFeaturedCourses = () =>
-  useApiQuery(
-    wholeListQuery<Course>('/courses', { query: { featured: 'true', sort: 'featured' }, keep: 'recent' }),
-  );
+  useApiQuery(wholeListQuery('/courses', { query: { featured: 'true', sort: 'featured' }, keep: 'recent' }));
 
 /** A course's detail. Its saved copy follows each reply, and stands in where the cache has nothing as new. */
 export function useCourse(id: string) {
-  const query = useListingDetail<CourseInDetail>('courses', id, NOT_IN_A_ROW);
+  const query = useListingDetail('courses', id, NOT_IN_A_ROW);
   const { data, dataUpdatedAt } = query;
   const saved = useSavedCourse(id);
   const savedDetail = useMemo(() => saved && { ...saved.course, ...NOT_IN_A_ROW }, [saved]);

@@ -25,7 +25,7 @@ export function useStandingEntry(target: EntryTarget): Entry | undefined {
 
 export const useCancelEntry = (entry: Entry) =>
   useMutation({
-    mutationFn: () => callApi<Entry>('POST', '/entries/{id}/cancel', { params: { id: entry.id } }),
+    mutationFn: () => callApi('POST', '/entries/{id}/cancel', { params: { id: entry.id } }),
     async onSuccess(cancelled) {
       // A submission whose reply was lost leaves its draft behind.
       dropDraft(targetOf(entry));

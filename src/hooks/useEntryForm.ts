@@ -1,6 +1,6 @@
 import { entryFormProblems } from '@domain/entryForm';
 import { cleanRunnerDetails } from '@domain/runnerDetails';
-import type { EntryRequest, RunnerProfile } from '@domain/schemas/entry';
+import type { EntryRequest } from '@domain/schemas/entry';
 import { useTexts } from '@/i18n';
 import { apiQuery } from '@/services/apiQueries';
 import { changeDraft, draftOf, useEntryDraft, type EntryDraft } from '@/stores/entryDrafts';
@@ -10,7 +10,7 @@ import { useClock } from './useClock';
 
 /** The shirt size and runner details of the member's last entry. */
 export const useRunnerProfile = () =>
-  useApiQuery(apiQuery<RunnerProfile>('/me/runner', { keep: 'always', quiet: true })).data;
+  useApiQuery(apiQuery('/me/runner', { keep: 'always', quiet: true })).data;
 
 export const useEntryBarrier = (offer: EntryOffer) =>
   useClock(offer.barrierAt, [offer.opensAt, offer.closesAt]);

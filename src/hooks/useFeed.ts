@@ -24,8 +24,8 @@ async function fetchFeed(): Promise<TaggedFeed> {
   const known = queryClient.getQueryData<TaggedFeed>(queryKey);
   let etag: string | null = null;
   try {
-    const feed = await callApi<Feed>('GET', '/feed', {
-      query: { prefecture: prefecturesIn(usePreferences.getState().homeRegions).join() },
+    const feed = await callApi('GET', '/feed', {
+      query: { prefecture: prefecturesIn(usePreferences.getState().homeRegions) },
       headers: known?.etag ? { 'If-None-Match': known.etag } : {},
       onHeaders: (headers) => (etag = headers.get('etag')),
       quiet: true,

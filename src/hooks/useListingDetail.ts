@@ -1,25 +1,37 @@
+import type { UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { apiQuery } from '@/services/apiQueries';
 import { cachedListing, type ListingKind } from '@/services/cachedListings';
+import type { ReplyOf } from '@/types/api';
 import { isDefiniteRefusal } from '@/types/callError';
 import { useApiQuery } from './useApiQuery';
 
-export const detailQuery = <Detail>(kind: ListingKind, id: string) =>
-  apiQuery<Detail>(`/${kind}/{id}`, { params: { id }, keep: 'recent' });
+type DetailOf<Kind extends ListingKind> = ReplyOf<'GET', `/${Kind}/{id}`>;
+
+export const detailQuery = <Kind extends ListingKind>(kind: Kind, id: string) =>
+  apiQuery<`/${ListingKind}/{id}`>(`/${kind}/{id}`, { params: { id }, keep: 'recent' }) as UseQueryOptions<
+    DetailOf<Kind>
+  >;
 
 /**
  * A listing's detail, for `QueryView`. Until it comes, and offline, the row that led here stands in, with `blanks`
  * (a constant) for what only the detail has. A listing that has been withdrawn is not shown from the cache.
  */
-export function useListingDetail<Detail>(kind: ListingKind, id: string, blanks: Partial<Detail>) {
+export function useListingDetail<Kind extends ListingKind>(
+  kind: Kind,
+  id: string,
+  blanks: Partial<DetailOf<Kind>>,
+) {
   const { data, dataUpdatedAt, error, isFetching, refetch } = useApiQuery({
-    ...detailQuery<Detail>(kind, id),
+    ...detailQuery(kind, id),
     refetchOnMount: 'always',
   });
   const isPartial = data === undefined;
   const row = useMemo(() => {
     const found = isPartial ? cachedListing(kind, id) : undefined;
-    return found && { data: { ...blanks, ...found.item } as Detail, dataUpdatedAt: found.dataUpdatedAt };
+    return (
+      found && { data: { ...blanks, ...found.item } as DetailOf<Kind>, dataUpdatedAt: found.dataUpdatedAt }
+    );
   }, [isPartial, kind, id, blanks]);
 
   const shown = row ?? { data, dataUpdatedAt };

@@ -1,19 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Account } from '@domain/schemas/account';
 import type { PageOf } from '@domain/schemas/common';
-import type { ActivitySummary, BadgeList, RaceRecord } from '@domain/schemas/member';
+import type { RaceRecord } from '@domain/schemas/member';
 import { callApi } from '@/services/api';
 import { apiKey, apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
 import { eraseAccount } from '@/stores/account';
 import { useApiQuery, usePagedQuery } from './useApiQuery';
 
-export const useSummary = () => useApiQuery(apiQuery<ActivitySummary>('/me/summary', { keep: 'always' }));
+export const useSummary = () => useApiQuery(apiQuery('/me/summary', { keep: 'always' }));
 
 export const useBadges = () =>
-  useApiQuery({ ...apiQuery<BadgeList>('/me/badges', { keep: 'recent' }), refetchOnMount: 'always' });
+  useApiQuery({ ...apiQuery('/me/badges', { keep: 'recent' }), refetchOnMount: 'always' });
 
-export const useRecords = () => usePagedQuery<PageOf<RaceRecord>>('/me/records', { keep: 'recent' });
+export const useRecords = () => usePagedQuery('/me/records', { keep: 'recent' });
 
 function listedRecord(id: string): RaceRecord | undefined {
   const lists = queryClient.getQueriesData<{ pages: PageOf<RaceRecord>[] }>({
@@ -28,14 +27,14 @@ function listedRecord(id: string): RaceRecord | undefined {
 /** Starts from its row in the list, so it shows at once and offline. */
 export const useRecord = (id: string) =>
   useApiQuery({
-    ...apiQuery<RaceRecord>('/me/records/{id}', { params: { id } }),
+    ...apiQuery('/me/records/{id}', { params: { id } }),
     initialData: () => listedRecord(id),
     initialDataUpdatedAt: 0,
   });
 
 /** Quiet, so that a member whose session has expired can still reach Sign out. */
 export const useAccount = () =>
-  useApiQuery({ ...apiQuery<Account>('/me', { keep: 'recent', quiet: true }), refetchOnMount: 'always' });
+  useApiQuery({ ...apiQuery('/me', { keep: 'recent', quiet: true }), refetchOnMount: 'always' });
 
 export const useVerificationMail = () =>
   useMutation({ mutationFn: () => callApi('POST', '/me/verification-mail') });

@@ -15,7 +15,7 @@ export type ResultsPage = SearchPage<Listing> & Omit<EventPage, 'items'>;
 export function useSearchResults(search: Search) {
   const wording = useWording();
   const problem = firstProblem(search, wording);
-  const results = usePagedQuery<ResultsPage>(`/${search.kind}`, {
+  const results = usePagedQuery(`/${search.kind}`, {
     query: apiQueryOf(search, wording.today),
     holdPrevious: true,
     enabled: !problem,

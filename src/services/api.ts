@@ -1,27 +1,25 @@
 import { API_PATH, BACKEND_ORIGIN } from '@/config/backend';
 import { currentLanguage } from '@/i18n';
+import type { ApiRoute, InputOf, LastArgument, Method, ReplyOf, RouteFor } from '@/types/api';
 import { CallError, hasStatus } from '@/types/callError';
 import { reportFailedCall } from './crashReports';
 import { accessTokenOf, currentCredentials, renewCredentials, type Credentials } from './credentials';
 import { jsonOf, askBackend } from './http';
 
-type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
-
-/** A pattern such as `/races/{id}`. Values go in `params`, which keeps them out of crash reports. */
-export type ApiRoute = `/${string}`;
-
+/** Any route's address, once its caller's types have been checked. */
 export interface ApiAddress {
-  params?: Record<string, string>;
-  query?: Record<string, string | number | boolean | undefined>;
+  params?: Record<string, unknown>;
+  query?: Record<string, unknown>;
 }
 
-interface ApiCall extends ApiAddress {
-  body?: unknown;
+interface CallOptions {
   headers?: Record<string, string>;
   onHeaders?: (replyHeaders: Headers) => void;
   /** For work that the runner did not ask for: a 401 then does not open Sign-in. */
   quiet?: boolean;
 }
+
+type ApiCall = ApiAddress & CallOptions & { body?: unknown };
 
 // Anything not listed counts as a member's own, so a new route cannot outlive a sign-out by mistake.
 const PUBLIC_ROUTES = /^\/(races|events|courses|teams|feed|articles|picks|site)(\/|$)/;
@@ -34,7 +32,7 @@ const encode = (value: unknown) => encodeURIComponent(String(value).replace(/[\u
 export function apiPath(route: ApiRoute, { params = {}, query = {} }: ApiAddress = {}): string {
   const path = route.replace(/\{(\w+)\}/g, (_match, name: string) => encode(params[name]));
   const pairs = Object.entries(query)
-    .filter(([, value]) => value !== undefined && value !== '')
+    .filter(([, value]) => value !== undefined && String(value) !== '')
     .map(([name, value]) => `${encode(name)}=${encode(value)}`);
   return API_PATH + path + (pairs.length > 0 ? `?${pairs.join('&')}` : '');
 }
@@ -91,8 +89,8 @@ export async function callApiForText(method: Method, route: ApiRoute, call: ApiC
   }
 }
 
-export const callApi = async <Reply = void>(
-  method: Method,
-  route: ApiRoute,
-  call?: ApiCall,
-): Promise<Reply> => jsonOf<Reply>(await callApiForText(method, route, call));
+export const callApi = async <M extends Method, R extends RouteFor<M>>(
+  method: M,
+  route: R,
+  ...[call]: LastArgument<InputOf<M, R> & CallOptions>
+) => jsonOf<ReplyOf<M, R>>(await callApiForText(method, route, call as ApiCall));

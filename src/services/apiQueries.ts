@@ -1,13 +1,18 @@
 import { queryOptions, type QueryKey } from '@tanstack/react-query';
 import type { PageOf } from '@domain/schemas/common';
-import { callApi, isMemberRoute, type ApiAddress, type ApiRoute } from './api';
+import type { AddressOf, ApiRoute, LastArgument, ListItem, ListRoute, ReplyOf, RouteFor } from '@/types/api';
+import { callApiForText, isMemberRoute, type ApiAddress } from './api';
+import { jsonOf } from './http';
 import { queryClient } from './queryCache';
 import type { Keeping } from './storedQueries';
 
-export interface ApiQuery extends ApiAddress {
+export interface QueryChoices {
   keep?: Keeping;
   quiet?: boolean;
 }
+
+type ApiQuery = ApiAddress & QueryChoices;
+type QueryArgument<R extends ApiRoute> = LastArgument<AddressOf<'GET', R> & QueryChoices>;
 
 const LARGEST_PAGE = 100;
 
@@ -20,26 +25,32 @@ export const apiKey = (route: ApiRoute, address?: ApiAddress): QueryKey => [
 
 export const keptAs = (keep: Keeping | undefined) => keep && { meta: { keep }, gcTime: Infinity };
 
-export const apiQuery = <Reply>(route: ApiRoute, { keep, ...call }: ApiQuery = {}) =>
-  queryOptions({
+const fetchJson = async <Reply>(route: ApiRoute, call: ApiQuery) =>
+  jsonOf<Reply>(await callApiForText('GET', route, call));
+
+export function apiQuery<R extends RouteFor<'GET'>>(route: R, ...[options]: QueryArgument<R>) {
+  const { keep, ...call } = (options ?? {}) as ApiQuery;
+  return queryOptions({
     queryKey: apiKey(route, call),
-    queryFn: () => callApi<Reply>('GET', route, call),
+    queryFn: () => fetchJson<ReplyOf<'GET', R>>(route, call),
     ...keptAs(keep),
   });
+}
 
 export const fetchPage = <Page>(route: ApiRoute, call: ApiQuery, cursor: string | undefined) =>
-  callApi<Page>('GET', route, { ...call, query: { ...call.query, cursor } });
+  fetchJson<Page>(route, { ...call, query: { ...call.query, cursor } });
 
 /** Every page of a list as one array, for a member's own lists. */
-export const wholeListQuery = <Item>(route: ApiRoute, { keep, ...call }: ApiQuery = {}) =>
-  queryOptions({
+export function wholeListQuery<R extends ListRoute>(route: R, ...[options]: QueryArgument<R>) {
+  const { keep, ...call } = (options ?? {}) as ApiQuery;
+  return queryOptions({
     queryKey: [...apiKey(route, call), 'whole'] as QueryKey,
     async queryFn() {
       const inLargePages = { ...call, query: { ...call.query, limit: LARGEST_PAGE } };
-      const items: Item[] = [];
+      const items: ListItem<R>[] = [];
       let cursor: string | undefined;
       do {
-        const page = await fetchPage<PageOf<Item>>(route, inLargePages, cursor);
+        const page = await fetchPage<PageOf<ListItem<R>>>(route, inLargePages, cursor);
         items.push(...page.items);
         cursor = page.nextCursor ?? undefined;
       } while (cursor);
@@ -47,6 +58,7 @@ export const wholeListQuery = <Item>(route: ApiRoute, { keep, ...call }: ApiQuer
     },
     ...keptAs(keep),
   });
+}
 
 /** Fetches these routes again wherever they are on screen, and elsewhere when next shown. */
 export const refreshRoutes = (...routes: ApiRoute[]) =>

@@ -3,8 +3,7 @@ import { refreshRoutes, wholeListQuery } from './apiQueries';
 import { queryClient } from './queryCache';
 
 /** All of the member's entries, by date. Every screen reads an entry from this list, so they never disagree. */
-export const entriesQuery = (quiet = false) =>
-  wholeListQuery<Entry>('/me/entries', { keep: 'always', quiet });
+export const entriesQuery = (quiet = false) => wholeListQuery('/me/entries', { keep: 'always', quiet });
 
 /** Shows an entry that the backend has just made or changed, without waiting for the list to be fetched again. */
 export async function noteEntry(entry: Entry): Promise<void> {

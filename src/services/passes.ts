@@ -35,7 +35,7 @@ export function keptPass(entryId: string): KeptPass | undefined {
 /** Null where the backend says that the entry has no pass. Nothing else removes one: not a proxy's 404 either. */
 async function fetchPass(id: string, quiet: boolean): Promise<KeptPass | null> {
   try {
-    const pass = await callApi<CheckInPass>('GET', ROUTE, { params: { id }, quiet });
+    const pass = await callApi('GET', ROUTE, { params: { id }, quiet });
     const kept = { ...pass, cachedAt: serverNow() };
     void writeStored(passRowOf(id), kept);
     return kept;

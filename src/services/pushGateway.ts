@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
-import type { TopicChoices } from '@domain/reminders';
+import { DEVICE_PLATFORMS, type TopicChoices } from '@domain/reminders';
 import type { Notifier } from '@/types/notifier';
 import { callApi } from './api';
 import { readStored, writeStored } from './deviceStorage';
 import { notifier } from './notifier';
 
 const TOKEN_KEY = 'device/installId';
+const platform = DEVICE_PLATFORMS.find((name) => name === Platform.OS) ?? 'web';
 
 export interface PushGateway extends Notifier {
   /** Records this device as the member's. */
@@ -18,8 +19,7 @@ export interface PushGateway extends Notifier {
 /** The version without a vendor: the backend keeps the tokens and topics, and the device does the notifying. */
 export const pushGateway: PushGateway = {
   ...notifier,
-  register: (token) =>
-    callApi('PUT', '/me/device-token', { body: { token, platform: Platform.OS }, quiet: true }),
+  register: (token) => callApi('PUT', '/me/device-token', { body: { token, platform }, quiet: true }),
   setTopics: (topics) => callApi('PUT', '/me/topics', { body: topics, quiet: true }),
 };
 

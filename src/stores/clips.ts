@@ -1,4 +1,3 @@
-import type { PageOf } from '@domain/schemas/common';
 import type { Clip } from '@domain/schemas/member';
 import type { Race } from '@domain/schemas/race';
 import { callApi } from '@/services/api';
@@ -32,7 +31,7 @@ export const useClipSending = defineStore({
   refusal: null as unknown,
 });
 
-export const clipsQuery = (quiet = true) => apiQuery<PageOf<Clip>>('/me/clips', { keep: 'always', quiet });
+export const clipsQuery = (quiet = true) => apiQuery('/me/clips', { keep: 'always', quiet });
 
 const CLIPS_KEY = clipsQuery().queryKey;
 
@@ -51,7 +50,7 @@ export const fetchClips = () => queryClient.fetchQuery({ ...clipsQuery(), staleT
 
 async function sendWish({ race, isClipped, hasDraft }: PendingClip, quiet: boolean) {
   const raceId = race.id;
-  if (isClipped) return callApi<Clip>('PUT', '/me/clips', { body: { raceId, hasDraft }, quiet });
+  if (isClipped) return callApi('PUT', '/me/clips', { body: { raceId, hasDraft }, quiet });
   await callApi('DELETE', '/me/clips', { query: { raceId }, quiet });
   return undefined;
 }

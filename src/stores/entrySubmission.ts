@@ -22,7 +22,7 @@ async function post(target: EntryTarget, body: EntryRequest): Promise<Entry | un
   const { idempotencyKey } = changeDraft(target, { sentAnswers: answersOf(body) });
   try {
     return await repeatAfterSignIn(() =>
-      callApi<Entry>('POST', '/entries', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
+      callApi('POST', '/entries', { body, headers: { 'Idempotency-Key': idempotencyKey } }),
     );
   } catch (error) {
     if (hasStatus(error, 422) && error.code === 'key_reused') {

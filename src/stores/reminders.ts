@@ -1,5 +1,4 @@
 import { DRAFT_OFFSET_MIN } from '@domain/reminders';
-import type { PageOf } from '@domain/schemas/common';
 import type { Reminder, ReminderReport } from '@domain/schemas/member';
 import { epochMs } from '@domain/time';
 import { callApi } from '@/services/api';
@@ -131,7 +130,7 @@ export const syncReminders = inTurnForMember(async (isStillIn) => {
   try {
     if (!useReminderRun.getState().isRegistered) await pushGateway.register(installToken());
     useReminderRun.setState({ isRegistered: true });
-    const { items } = await callApi<PageOf<Reminder>>('GET', '/me/reminders', { quiet: true });
+    const { items } = await callApi('GET', '/me/reminders', { quiet: true });
     useReminders.setState({ schedule: items.filter(({ isOverdue }) => !isOverdue) });
     useReminderRun.setState({ isAnyOwed: items.length > 0 });
     await mirrorReminders();

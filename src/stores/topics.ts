@@ -29,7 +29,7 @@ export const syncTopics = inTurnForMember(async (isStillIn) => {
   try {
     const saved = await (hasChanges
       ? pushGateway.setTopics(sent)
-      : callApi<TopicChoices>('GET', '/me/topics', { quiet: true }));
+      : callApi('GET', '/me/topics', { quiet: true }));
     const unsent = Object.entries(useTopics.getState().pending).filter(
       ([topic, isOn]) => sent[topic as TopicKey] !== isOn,
     );

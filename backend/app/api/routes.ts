@@ -14,7 +14,7 @@ export const API_PREFIX = '/api/v1';
 export const apiRoutes: Routes = async (server, { site }) => {
   // Bearer tokens are the only credential here, so any origin may call, such as Expo's web dev server.
   await server.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'DELETE'],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['x-server-time', 'retry-after', 'etag'],
     maxAge: 3600,
   });

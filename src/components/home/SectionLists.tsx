@@ -1,5 +1,3 @@
-import type { PageOf } from '@domain/schemas/common';
-import type { EditorsPick } from '@domain/schemas/feed';
 import type { Race } from '@domain/schemas/race';
 import { daysBetween, startOfTokyoDay, tokyoDate } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
@@ -32,8 +30,8 @@ export function RacesByDay({ section }: { section: RaceSection }) {
   const format = useFormats();
   const area = useHomeArea();
   const today = useClock((now) => startOfTokyoDay(tokyoDate(now)));
-  const prefecture = area.isNarrowed ? area.prefectureCodes.join() : undefined;
-  const { query, items } = useFeedList<PageOf<Race>>('/races', { soon: section, prefecture }, feedRaces);
+  const prefecture = area.isNarrowed ? [...area.prefectureCodes] : undefined;
+  const { query, items } = useFeedList('/races', { query: { soon: section, prefecture } }, feedRaces);
   const dayOf = (race: Race) => tokyoDate(instantOf(race, section));
   const races = arrangedFor(useRacesSoon(items, section), area).sort((a, b) =>
     daysBetween(dayOf(b), dayOf(a)),
@@ -52,8 +50,8 @@ export function RacesByDay({ section }: { section: RaceSection }) {
 
 export function AllPicks() {
   const area = useHomeArea();
-  const prefecture = area.prefectureCodes.join();
-  const { query, items } = useFeedList<PageOf<EditorsPick>>('/picks', { prefecture }, ({ picks }) => picks);
+  const prefecture = [...area.prefectureCodes];
+  const { query, items } = useFeedList('/picks', { query: { prefecture } }, ({ picks }) => picks);
   return (
     <PagedList
       query={query}

@@ -1,4 +1,3 @@
-import type { RaceInDetail } from '@domain/schemas/details';
 import { AwaitedData, ScreenFrame } from '@/components/common';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { detailQuery } from '@/hooks/useListingDetail';
@@ -7,7 +6,7 @@ import { raceOffer } from '@/utils/entryOffer';
 import { OfferForm } from './OfferForm';
 
 export function EntryFormScreen({ route }: ScreenProps<'EntryForm'>) {
-  const query = useApiQuery(detailQuery<RaceInDetail>('races', route.params.raceId));
+  const query = useApiQuery(detailQuery('races', route.params.raceId));
   if (query.data) return <OfferForm offer={raceOffer(query.data)} />;
   return (
     <ScreenFrame>

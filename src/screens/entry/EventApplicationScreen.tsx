@@ -1,4 +1,3 @@
-import type { EventInDetail } from '@domain/schemas/details';
 import { AwaitedData, ScreenFrame } from '@/components/common';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { detailQuery } from '@/hooks/useListingDetail';
@@ -7,7 +6,7 @@ import { eventOffer } from '@/utils/entryOffer';
 import { OfferForm } from './OfferForm';
 
 export function EventApplicationScreen({ route }: ScreenProps<'EventApplication'>) {
-  const query = useApiQuery(detailQuery<EventInDetail>('events', route.params.eventId));
+  const query = useApiQuery(detailQuery('events', route.params.eventId));
   if (query.data) return <OfferForm offer={eventOffer(query.data)} />;
   return (
     <ScreenFrame>

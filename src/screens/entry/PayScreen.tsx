@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import type { PayLink } from '@domain/schemas/entry';
 import { AwaitedData, PillButton, ScreenFrame } from '@/components/common';
 import { WebFrame } from '@/components/web/WebFrame';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -13,7 +12,7 @@ import type { ScreenProps } from '@/types/navigation';
 const usePayLink = (id: string) =>
   useApiQuery({
     queryKey: ['member', 'payLink', id],
-    queryFn: () => callApi<PayLink>('POST', '/entries/{id}/pay-link', { params: { id } }),
+    queryFn: () => callApi('POST', '/entries/{id}/pay-link', { params: { id } }),
     gcTime: 0,
     refetchOnWindowFocus: false,
     refetchOnReconnect: false,

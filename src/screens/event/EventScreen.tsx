@@ -18,7 +18,7 @@ import type { ScreenProps } from '@/types/navigation';
 const NOT_IN_A_ROW = { terms: '', otherDates: [], race: null, course: null };
 
 export function EventScreen({ route }: ScreenProps<'Event'>) {
-  const query = useListingDetail<EventInDetail>('events', route.params.id, NOT_IN_A_ROW);
+  const query = useListingDetail('events', route.params.id, NOT_IN_A_ROW);
   return (
     <ScreenFrame onRefresh={query.refetch} actionBar={query.data && <ApplyBar event={query.data} />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>

@@ -19,7 +19,7 @@ const NOTHING_MORE = {};
 
 export function ArticleScreen({ route }: ScreenProps<'Article'>) {
   const { t } = useTexts();
-  const query = useListingDetail<Article>('articles', route.params.id, NOTHING_MORE);
+  const query = useListingDetail('articles', route.params.id, NOTHING_MORE);
   const article = query.data;
   if (!article) {
     return (

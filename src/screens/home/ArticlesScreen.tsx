@@ -1,4 +1,3 @@
-import type { ArticlePage } from '@domain/schemas/feed';
 import { MAX_KEYWORD_LENGTH } from '@domain/searchLimits';
 import { ArticleRow } from '@/components/article/ArticleRow';
 import { ChipRow, ChoiceChip, EmptyNote, NoticeBanner, ScreenFrame, SearchField } from '@/components/common';
@@ -21,9 +20,9 @@ export function ArticlesScreen({ navigation, route }: ScreenProps<'Articles'>) {
   const onHome = useCachedFeed().data?.articles ?? [];
 
   const isFiltered = !!q || !!tag;
-  const { query, items, firstPage } = useFeedList<ArticlePage>(
+  const { query, items, firstPage } = useFeedList(
     '/articles',
-    { q: q.slice(0, MAX_KEYWORD_LENGTH), tag },
+    { query: { q: q.slice(0, MAX_KEYWORD_LENGTH), tag } },
     isFiltered ? undefined : (feed) => feed.articles,
   );
   // The feed has brought those of the home regions, which may lie many pages down.

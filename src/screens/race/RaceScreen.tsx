@@ -24,7 +24,7 @@ import { raceOffer } from '@/utils/entryOffer';
 const NOT_IN_A_ROW = { terms: '', alternatives: [], events: [], articles: [] };
 
 export function RaceScreen({ route }: ScreenProps<'Race'>) {
-  const query = useListingDetail<RaceInDetail>('races', route.params.id, NOT_IN_A_ROW);
+  const query = useListingDetail('races', route.params.id, NOT_IN_A_ROW);
   const race = query.data;
   // Fetched here, so that the form opens already filled in.
   useRunnerProfile();

@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/types/navigation';
 const NOT_IN_A_ROW = {};
 
 export function TeamScreen({ route }: ScreenProps<'Team'>) {
-  const query = useListingDetail<Team>('teams', route.params.id, NOT_IN_A_ROW);
+  const query = useListingDetail('teams', route.params.id, NOT_IN_A_ROW);
   const joining = useTeamRequest(route.params.id);
   return (
     <ScreenFrame
