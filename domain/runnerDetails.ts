@@ -1,4 +1,6 @@
 // What a race may ask about its runners. The form and the server clean and check it with the same code.
+import { ageOn, isMinorOn } from './form/age';
+import { cleanKana, cleanText, hasLengthUpTo, plainDigits, problem, type FormProblem } from './form/typing';
 import { tokyoDate } from './time';
 import type { Bilingual } from './vocabulary';
 
@@ -16,25 +18,8 @@ export type RunnerField = (typeof RUNNER_FIELDS)[number];
 export type RunnerDetails = Record<RunnerField, string>;
 
 const MAX_NAME_LENGTH = 60;
-
-/** NFKC would rewrite some name kanji, so it is applied to half-width kana alone. */
-const cleanName = (typed: string) =>
-  typed
-    .replace(/[\uff61-\uff9f]+/g, (kana) => kana.normalize('NFKC'))
-    .replace(/\s+/g, ' ')
-    .trim();
-
-const cleanKana = (typed: string) =>
-  cleanName(typed.normalize('NFKC')).replace(/[ぁ-ゖ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) + 0x60),
-  );
-
-/** Digits as a Japanese keyboard gives them: full-width, with any of its dashes between them. */
-const plainDigits = (typed: string): string =>
-  typed
-    .normalize('NFKC')
-    .replace(/[‐-―−ー]/g, '-')
-    .trim();
+/** A younger runner is far more likely a slip, such as this year in place of the year of birth. */
+const YOUNGEST_AGE = 2;
 
 const cleanPhone = (typed: string) => plainDigits(typed).replace(/[\s().-]/g, '');
 
@@ -47,13 +32,12 @@ function cleanDate(typed: string): string {
   return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
-function isBirthDate(date: string, now: number): boolean {
+function isDate(date: string): boolean {
   const day = new Date(date);
-  const exists = !Number.isNaN(day.getTime()) && day.toISOString().slice(0, 10) === date;
-  return exists && date >= '1900-01-01' && date <= tokyoDate(now);
+  return !Number.isNaN(day.getTime()) && day.toISOString().slice(0, 10) === date && date >= '1900-01-01';
 }
 
-const isName = (name: string) => name !== '' && [...name].length <= MAX_NAME_LENGTH;
+const isName = (name: string) => hasLengthUpTo(name, MAX_NAME_LENGTH);
 const isPhone = (phone: string) => /^(0\d{9,10}|\+\d{7,15})$/.test(phone);
 
 const phoneRule = {
@@ -67,14 +51,14 @@ const phoneRule = {
 
 const RULES: Record<
   RunnerField,
-  { clean(typed: string): string; isValid(value: string, now: number): boolean; message: Bilingual }
+  { clean(typed: string): string; isValid(value: string): boolean; message: Bilingual }
 > = {
   name: {
-    clean: cleanName,
+    clean: cleanText,
     isValid: isName,
     message: {
       ja: `氏名を${MAX_NAME_LENGTH}文字以内で入力してください`,
-      en: `Enter your name, in up to ${MAX_NAME_LENGTH} characters`,
+      en: `Enter the full name, in up to ${MAX_NAME_LENGTH} characters`,
     },
   },
   nameKana: {
@@ -85,10 +69,10 @@ const RULES: Record<
   },
   birthDate: {
     clean: cleanDate,
-    isValid: isBirthDate,
+    isValid: isDate,
     message: {
       ja: '生年月日を西暦で入力してください（例: 1990/4/1）',
-      en: 'Enter your birth date with the year first, such as 1990/4/1',
+      en: 'Enter the birth date with the year first, such as 1990/4/1',
     },
   },
   sex: {
@@ -98,31 +82,66 @@ const RULES: Record<
   },
   phone: phoneRule,
   emergencyName: {
-    clean: cleanName,
+    clean: cleanText,
     isValid: isName,
     message: {
       ja: `緊急連絡先の氏名を${MAX_NAME_LENGTH}文字以内で入力してください`,
-      en: `Enter your emergency contact's name, in up to ${MAX_NAME_LENGTH} characters`,
+      en: `Enter the emergency contact's name, in up to ${MAX_NAME_LENGTH} characters`,
     },
   },
   emergencyPhone: phoneRule,
 };
 
-export const cleanRunnerDetails = (typed: Partial<RunnerDetails> = {}): RunnerDetails =>
-  Object.fromEntries(
-    RUNNER_FIELDS.map((field) => [field, RULES[field].clean(typed[field] ?? '')]),
-  ) as RunnerDetails;
+export type { FormProblem };
 
-/** `field` is the input's dotted path in the request, as in a refusal. */
-export interface FormProblem {
-  field: string;
-  message: Bilingual;
+/** The given fields, cleaned. One that was not typed is empty. */
+export const cleanRunnerFields = (
+  typed: Partial<RunnerDetails> | null | undefined,
+  fields: readonly RunnerField[],
+): Partial<RunnerDetails> =>
+  Object.fromEntries(fields.map((field) => [field, RULES[field].clean(typed?.[field] ?? '')]));
+
+export const cleanRunnerDetails = (typed?: Partial<RunnerDetails> | null): RunnerDetails =>
+  cleanRunnerFields(typed, RUNNER_FIELDS) as RunnerDetails;
+
+/** The fields that hold something. */
+export const typedFields = (typed: Partial<RunnerDetails> | null | undefined): RunnerField[] =>
+  RUNNER_FIELDS.filter((field) => typed?.[field]?.trim());
+
+/** As YYYY-MM-DD; null where what was typed is not a date. */
+export function birthDateOf(typed: Partial<RunnerDetails> | null | undefined): string | null {
+  const date = cleanDate(typed?.birthDate ?? '');
+  return isDate(date) ? date : null;
 }
 
-export function runnerProblems(typed: Partial<RunnerDetails> | undefined, now: number): FormProblem[] {
+const domestic = (phone: string) => phone.replace(/^\+810?/, '0');
+
+export function runnerProblems(
+  typed: Partial<RunnerDetails> | null | undefined,
+  now: number,
+  fields: readonly RunnerField[] = RUNNER_FIELDS,
+): FormProblem[] {
   const runner = cleanRunnerDetails(typed);
-  return RUNNER_FIELDS.filter((field) => !RULES[field].isValid(runner[field], now)).map((field) => ({
-    field: `runner.${field}`,
-    message: RULES[field].message,
-  }));
+  const today = tokyoDate(now);
+  // A child may have no phone, or give a parent's.
+  const isChild = isDate(runner.birthDate) && isMinorOn(runner.birthDate, today);
+
+  return fields.flatMap((field) => {
+    const [path, value] = [`runner.${field}`, runner[field]];
+    if (field === 'phone' && isChild && value === '') return [];
+    if (!RULES[field].isValid(value)) return { field: path, message: RULES[field].message };
+    if (field === 'birthDate' && ageOn(value, today) < YOUNGEST_AGE)
+      return problem(
+        path,
+        `${YOUNGEST_AGE}歳未満になっています。生まれた年をご確認ください`,
+        `That makes the runner under ${YOUNGEST_AGE}. Check the year of birth`,
+      );
+    if (field === 'emergencyPhone' && !isChild && domestic(value) === domestic(runner.phone))
+      return problem(
+        path,
+        'ご本人以外の、当日つながる電話番号を入力してください',
+        "Enter somebody else's phone: the runner's own is no help in an emergency",
+      );
+    return [];
+  });
 }

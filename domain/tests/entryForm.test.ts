@@ -32,7 +32,7 @@ describe('runner details', () => {
     ['nameKana', 'José Müller', 'José Müller'],
     ['birthDate', '１９９０年４月１日', '1990-04-01'],
     ['birthDate', '20000229', '2000-02-29'],
-    ['birthDate', '2026.5.1', '2026-05-01'],
+    ['birthDate', '2024.5.1', '2024-05-01'],
     ['phone', '（０３）１２３４−５６７８', '0312345678'],
     ['phone', '+81 90 1234 5678', '+819012345678'],
   ])('take %s %j as %j', (field, typed, stored) => {
@@ -46,11 +46,24 @@ describe('runner details', () => {
     ['birthDate', '4/1/1990'],
     ['birthDate', '1900/2/29'],
     ['birthDate', '2026/5/2'],
+    ['birthDate', '2026/4/24'],
     ['birthDate', '0000-01-01'],
     ['phone', '1234-5678'],
     ['sex', 'F'],
   ])('refuse %s %j', (field, typed) => {
     expect(isRefused(field, typed)).toBe(true);
+  });
+
+  test("need somebody else's phone for an emergency, though a child may have none, or a parent's", () => {
+    const phoneProblems = (birthDate, phone) =>
+      runnerProblems({ birthDate, phone, emergencyPhone: '+81 90 1234 5678' }, NOW, [
+        'phone',
+        'emergencyPhone',
+      ]).map(({ field }) => field);
+    expect(phoneProblems('1990-04-01', '090-1234-5678')).toEqual(['runner.emergencyPhone']);
+    expect(phoneProblems('1990-04-01', '')).toEqual(['runner.phone']);
+    expect(phoneProblems('2018-04-01', '090-1234-5678')).toEqual([]);
+    expect(phoneProblems('2018-04-01', '')).toEqual([]);
   });
 
   test('that were accepted are not changed by prefilling and sending them again', () => {
