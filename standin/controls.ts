@@ -6,18 +6,21 @@ import { accessTokens, refreshTokens } from '@backend/db/tables/accounts';
 import { forGuests } from '@backend/http/routes';
 import { ENROLLED_PASSWORD } from '@backend/portal/accounts/accounts';
 import { recordPayment } from '@backend/services/entries/payments';
+import { sendOwedMail } from '@backend/services/notices/outbox';
 import type { Site } from '@backend/services/site';
 import { dateSchema, idSchema, instantSchema } from '@domain/schemas/common';
 import { isoInstant, startOfTokyoDay } from '@domain/time';
 import { faultSchema, type Faults } from './faults';
 import { loadFixtures } from './fixtures/loadFixtures';
 import { importControl } from './importControl';
+import type { Mailbox } from './mailbox';
 import type { SettableClock } from './settableClock';
 
 interface ControlOptions {
   site: Site;
   clock: SettableClock;
   faults: Faults;
+  mailbox: Mailbox;
   empty(): Promise<void>;
 }
 
@@ -37,7 +40,7 @@ const momentSchema = z
 const MAX_CONTROL_BYTES = 256 * 1024 * 1024;
 
 export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (server, options) => {
-  const { site, clock, faults, empty } = options;
+  const { site, clock, faults, mailbox, empty } = options;
   const time = () => ({ now: isoInstant(clock.now()) });
 
   function control<Body extends z.ZodType>(name: string, body: Body, act: (body: z.output<Body>) => unknown) {
@@ -55,6 +58,7 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
     clock.set(now ?? Date.now());
     await empty();
     if (fixtures) await loadFixtures(site);
+    mailbox.mails = [];
     return time();
   });
 
@@ -77,6 +81,11 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
   control('pay', z.object({ entryId: idSchema, paidAt: momentSchema.optional() }), (report) =>
     recordPayment(site, report),
   );
+
+  control('mail', z.object({}), async () => {
+    await sendOwedMail(site);
+    return { mails: mailbox.mails };
+  });
 
   await server.register(importControl, { site });
 

@@ -6,6 +6,7 @@ import { openSite } from '@backend/services/site';
 import { controlRoutes } from './controls';
 import { createFaults } from './faults';
 import { loadFixtures } from './fixtures/loadFixtures';
+import { createMailbox } from './mailbox';
 import { rememberNewSite } from './newSite';
 import { createSettableClock } from './settableClock';
 
@@ -19,7 +20,8 @@ export async function startStandin(options: { port: number; webRoot?: string }) 
     PORTAL_SECRET: process.env.PORTAL_SECRET,
   });
   const clock = createSettableClock();
-  const site = await openSite({ ...settings, isDemo: true, dataDir: null }, clock);
+  const mailbox = createMailbox();
+  const site = await openSite({ ...settings, isDemo: true, dataDir: null }, clock, mailbox);
   const faults = createFaults();
   const server = await buildServer(site, {
     webRoot: options.webRoot && path.resolve(options.webRoot),
@@ -27,7 +29,7 @@ export async function startStandin(options: { port: number; webRoot?: string }) 
   });
 
   const empty = await rememberNewSite(site);
-  await server.register(controlRoutes, { prefix: '/__control', site, clock, faults, empty });
+  await server.register(controlRoutes, { prefix: '/__control', site, clock, faults, mailbox, empty });
   await loadFixtures(site);
   await server.listen({ port, host: settings.host });
 

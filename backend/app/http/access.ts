@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal, signInNeeded } from '../core/refusal';
 import type { Site } from '../services/site';
+import { namedLanguage } from './language';
 
 const bearerToken = (request: FastifyRequest): string | undefined =>
   request.headers.authorization?.match(/^Bearer (\S{1,500})$/i)?.[1];
@@ -23,7 +24,8 @@ export function guardRoutes(server: FastifyInstance, { portal: { accounts } }: S
 
     if (access === 'member') {
       const token = bearerToken(request);
-      const memberId = token && (await accounts.memberOfToken(token));
+      const language = namedLanguage(request.headers['accept-language']);
+      const memberId = token && (await accounts.memberOfToken({ token, language }));
       if (!memberId) throw signInNeeded();
       request.userId = memberId;
     } else if (access !== 'signed') {

@@ -2,6 +2,7 @@ import type { Account } from '@domain/schemas/account';
 import type { Language } from '@domain/vocabulary';
 import { Refusal } from '../core/refusal';
 import { releaseMember } from './entries/cancelling';
+import { forgetNotices } from './notices/read';
 import type { Site } from './site';
 
 export async function describeAccount({ portal }: Site, id: string): Promise<Account> {
@@ -21,6 +22,7 @@ export async function describeAccount({ portal }: Site, id: string): Promise<Acc
 export const closeAccount = ({ db, clock, portal }: Site, id: string): Promise<void> =>
   db.transaction(async (tx) => {
     await releaseMember(tx, id, clock.now());
+    await forgetNotices(tx, id);
     await portal.accounts.deleteAccount(tx, id);
   });
 

@@ -1,4 +1,5 @@
 import { systemClock, type Clock } from '../core/clock';
+import type { Mailer } from '../core/mail';
 import type { Settings } from '../core/settings';
 import { openRuntime, type Runtime } from '../db/runtime';
 import { createBuiltInPortal, type Portal } from '../portal/portal';
@@ -12,8 +13,12 @@ export interface Site extends Runtime {
   entryDesk: EntryDesk;
 }
 
-export async function openSite(settings: Settings, clock: Clock = systemClock): Promise<Site> {
-  const runtime = await openRuntime(settings, clock);
+export async function openSite(
+  settings: Settings,
+  clock: Clock = systemClock,
+  mailer?: Mailer,
+): Promise<Site> {
+  const runtime = await openRuntime(settings, clock, mailer);
   return {
     ...runtime,
     portal: createBuiltInPortal(runtime),

@@ -165,7 +165,7 @@ test('two processes that start at once migrate once, and free each overdue place
       const desk = createEntryDesk(tenDaysAgo);
       for (const { token, json: request } of calls) {
         await desk.enter({
-          userId: await site.portal.accounts.memberOfToken(token),
+          userId: await site.portal.accounts.memberOfToken({ token }),
           request,
           language: 'en',
         });

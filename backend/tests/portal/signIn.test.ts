@@ -116,7 +116,9 @@ describe('tokens', () => {
   test('tokens that arrive together each find their own member', async () => {
     const members = await context.site.portal.accounts.enrol(50);
     const tokens = [...members.map(({ token }) => token), 'unknown'];
-    const holders = await Promise.all(tokens.map(context.site.portal.accounts.memberOfToken));
+    const holders = await Promise.all(
+      tokens.map((token) => context.site.portal.accounts.memberOfToken({ token })),
+    );
     expect(holders).toEqual([...members.map(({ id }) => id), null]);
   });
 

@@ -1,5 +1,6 @@
 // The sign-in library reads and writes these by their property names, with its times as Date objects.
 import { boolean, index, integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '@domain/vocabulary';
 import { instant } from './columns';
 
 const moment = () => timestamp({ withTimezone: true });
@@ -18,6 +19,8 @@ export const users = pgTable('users', {
   emailVerified: boolean().notNull().default(false),
   image: text(),
   isEditor: boolean().notNull().default(false),
+  /** The one that the app last asked for. Mail is written in it. */
+  language: text({ enum: LANGUAGES }),
 });
 
 const owner = () =>

@@ -17,13 +17,13 @@ import {
   type NewMember,
 } from './members';
 import { createSessions, type PortalSessions } from './sessions';
-import { createTokenLookup } from './tokens';
+import { createTokenLookup, type Caller } from './tokens';
 
 export { ENROLLED_PASSWORD } from './members';
 
 export interface PortalAccounts extends PortalSessions, AppSignIn, AccountLinks {
-  /** The id of the member who holds a bearer token. */
-  memberOfToken(token: string): Promise<string | null>;
+  /** The id of the member who holds a bearer token. The language that they ask for is kept for their mail. */
+  memberOfToken(caller: Caller): Promise<string | null>;
   readAccount(id: string): Promise<Member>;
   /** Returns the new member's id. */
   createAccount(member: NewMember): Promise<string>;

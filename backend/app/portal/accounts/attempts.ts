@@ -56,6 +56,14 @@ async function spend({ db, clock }: Runtime, email: string, { activity, max, win
 
 export const countMail = (runtime: Runtime, email: string) => spend(runtime, email, MAILS);
 
+/** A mail that never went out troubles nobody, so it leaves the allowance as it was. */
+export async function uncountMail(db: Database, email: string): Promise<void> {
+  await db
+    .update(attempts)
+    .set({ count: sql`greatest(least(${attempts.count}, ${MAILS.max}) - 1, 0)` })
+    .where(and(eq(attempts.emailHash, digest(email)), eq(attempts.activity, MAILS.activity)));
+}
+
 /** Called before the password is checked, so that guesses sent at once are all counted. */
 export async function countSignIn(runtime: Runtime, email: string, clientAddress: string): Promise<void> {
   await spend(runtime, email, signInsFrom(clientAddress));

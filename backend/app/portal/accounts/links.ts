@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, gt } from 'drizzle-orm';
 import { DAY_MS, HOUR_MS, isoInstant } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
+import type { Mail } from '../../core/mail';
 import { orNotFound, Refusal } from '../../core/refusal';
 import type { Database } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
 import { accountLinks, credentials, users } from '../../db/tables/accounts';
-import { createMailer } from '../mail';
 import { attachResults } from '../results';
-import { countMail, forgiveSignIns } from './attempts';
+import { countMail, forgiveSignIns, uncountMail } from './attempts';
 import { passwordMail, verificationMail } from './mailTexts';
 import { readMember, type Member } from './members';
 import { credentialOf, hashOfPassword } from './passwords';
@@ -44,8 +44,14 @@ async function lockOut(tx: Database, userId: string) {
 }
 
 export function createAccountLinks(runtime: Runtime): AccountLinks {
-  const { db, clock, settings } = runtime;
-  const sendMail = createMailer(runtime);
+  const { db, clock, settings, mailer, log } = runtime;
+
+  /** With no mail to send it asks whether one would have gone, so that an outage does not show who has an account. */
+  async function sendCounted(to: string, mail?: Omit<Mail, 'to'>): Promise<boolean> {
+    const wentOut = mail ? !(await mailer.send({ to, ...mail })) : await mailer.isUp();
+    if (!wentOut) await uncountMail(db, to);
+    return wentOut;
+  }
 
   async function issue(purpose: LinkPurpose, userId: string, lifeMs: number) {
     const token = randomToken();
@@ -83,15 +89,14 @@ export function createAccountLinks(runtime: Runtime): AccountLinks {
       const { email, emailVerified } = await readMember(db, userId);
       if (emailVerified) return true;
       await countMail(runtime, email);
-      return sendMail({ to: email, ...verificationMail(await issue('verify', userId, DAY_MS), language) });
+      return sendCounted(email, verificationMail(await issue('verify', userId, DAY_MS), language));
     },
 
     async mailPasswordReset(email, language) {
       await countMail(runtime, email);
       const [member] = await db.select().from(users).where(eq(users.email, email));
-      if (!member) return;
-      const link = await issue('set-password', member.id, HOUR_MS);
-      void sendMail({ to: email, ...passwordMail(link, language) });
+      const mail = member && passwordMail(await issue('set-password', member.id, HOUR_MS), language);
+      sendCounted(email, mail).catch((err: unknown) => log.error({ err }, 'mail allowance not restored'));
     },
 
     async verifyAddress(token) {

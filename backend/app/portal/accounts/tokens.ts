@@ -2,6 +2,7 @@
 // site's clock, which a test may set.
 import { hash, randomBytes } from 'node:crypto';
 import { eq, inArray, sql } from 'drizzle-orm';
+import type { Language } from '@domain/vocabulary';
 import { batched } from '../../core/batching';
 import type { Database } from '../../db/database';
 import { prepared, send } from '../../db/pipelined';
@@ -15,17 +16,44 @@ export const digest = (token: string) => hash('sha256', token, 'base64url');
 const READ_HOLDERS = prepared(
   'read_token_holders',
   sql`
-    select token, user_id as "userId" from access_tokens
+    select token, user_id as "userId", (select language from users where id = user_id) from access_tokens
     where token = any(${sql.placeholder('digests')}::text[]) and expires_at > now() and revoked is null`,
 );
 
+export interface Caller {
+  token: string;
+  /** Left out where the request names none of ours. */
+  language?: Language;
+}
+
+interface Holder {
+  token: string;
+  userId: string;
+  language: Language | null;
+}
+
+/** A member who is locked just now is passed over, so that nobody's request waits. Their next one makes up for it. */
+const rememberLanguages = (db: Database, languages: Map<string, Language>) =>
+  db.execute(sql`
+    update users set language = ${JSON.stringify(Object.fromEntries(languages))}::text::jsonb ->> id
+    where id in (
+      select id from users where id = any(${sql.param([...languages.keys()])}::text[]) for no key update skip locked)`);
+
 /** One query for all the requests that arrive together. Nothing is cached, so a revocation holds at once. */
-export const createTokenLookup = (db: Database): ((token: string) => Promise<string | null>) =>
-  batched(async (tokens: string[]) => {
-    const digests = tokens.map(digest);
-    const rows = await send<{ token: string; userId: string }>(db, READ_HOLDERS, { digests });
-    const holders = new Map(rows.map(({ token, userId }) => [token, userId]));
-    return digests.map((token) => holders.get(token) ?? null);
+export const createTokenLookup = (db: Database): ((caller: Caller) => Promise<string | null>) =>
+  batched(async (callers: Caller[]) => {
+    const digests = callers.map(({ token }) => digest(token));
+    const rows = await send<Holder>(db, READ_HOLDERS, { digests });
+    const byToken = new Map(rows.map((holder) => [holder.token, holder]));
+    const holders = digests.map((token) => byToken.get(token));
+
+    const changed = new Map<string, Language>();
+    callers.forEach(({ language }, index) => {
+      const holder = holders[index];
+      if (holder && language && language !== holder.language) changed.set(holder.userId, language);
+    });
+    if (changed.size > 0) await rememberLanguages(db, changed);
+    return holders.map((holder) => holder?.userId ?? null);
   });
 
 /**

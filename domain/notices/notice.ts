@@ -1,0 +1,40 @@
+// What a member is told about an entry. A notice keeps the facts of its moment; its words are made when it is read.
+
+interface ToPay {
+  dueYen: number;
+  /** Null where there is no deadline. */
+  payBy: string | null;
+}
+
+interface OwedBack {
+  refundDueYen: number;
+}
+
+export type Notice =
+  /** With nothing due, the place is confirmed. */
+  | ({ kind: 'entered' } & ToPay)
+  | { kind: 'applied'; resultAt: string | null }
+  | ({ kind: 'won' } & ToPay)
+  | { kind: 'lost'; next: 'none' | 'waiting' | 'next_round' }
+  | { kind: 'waitlisted' }
+  | { kind: 'offered'; until: string }
+  | { kind: 'offer_lapsed' }
+  | { kind: 'waiting_ended' }
+  | ({ kind: 'paid' } & OwedBack)
+  | ({ kind: 'short' } & ToPay)
+  | ({ kind: 'payment_corrected' } & ToPay & OwedBack)
+  | ({ kind: 'payment_reminder' } & ToPay)
+  | { kind: 'expired' }
+  | ({ kind: 'cancelled' } & OwedBack)
+  | ({ kind: 'changed'; dueYen: number } & OwedBack)
+  | { kind: 'released' }
+  | { kind: 'release_taken_back' }
+  | ({ kind: 'handed_on' } & OwedBack)
+  | ({ kind: 'refund_due' } & OwedBack)
+  | { kind: 'refund_paid'; yen: number }
+  | ({ kind: 'called_off' } & OwedBack)
+  | { kind: 'moved'; date: string }
+  /** An editor's words, which are stored once for all who get them. */
+  | { kind: 'message'; messageId: string };
+
+export type NoticeKind = Notice['kind'];
