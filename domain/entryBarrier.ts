@@ -1,41 +1,64 @@
 // Why something cannot be entered here. Null means that nothing stands in the way but, perhaps, a lack of places.
-import { eventStatus, windowStatus, type EntryWindow, type EventTiming } from './entryWindow';
+import { eventStatus, type EventTiming } from './entryWindow';
+import { adultFee, type PricedDistance } from './fees';
+import {
+  leadingRound,
+  roundsFor,
+  roundsOf,
+  roundStatus,
+  servesDistance,
+  type RaceWithRounds,
+} from './rounds';
+import type { Round } from './schemas/round';
 import { endOfTokyoDay } from './time';
 import type { Disruption, WindowStatus } from './vocabulary';
 
 /** These do not pass with time: the app says why and links to the organiser's site. */
-export type StandingBarrier = Disruption | 'entered_elsewhere' | 'no_fee';
-export type EntryBarrier = StandingBarrier | Exclude<WindowStatus, 'open'>;
+export type LastingBarrier = Disruption | 'entered_elsewhere' | 'no_fee';
+export type EntryBarrier = LastingBarrier | Exclude<WindowStatus, 'open'>;
 
-interface Priced {
-  feeYen: number | null;
-}
+type Distance = PricedDistance & { id: string };
 
-interface EnterableRace extends EntryWindow {
+interface HeldRace {
   raceDate: string;
   disruption: Disruption | null;
-  enteredElsewhere: boolean;
 }
 
-/** For one distance. */
-export const distanceBarrier = (race: EnterableRace, distance: Priced, now: number): EntryBarrier | null =>
-  raceBarrier({ ...race, distances: [distance] }, now);
-
-/** For a race as a whole: it can be entered while any of its distances can. */
-export function raceBarrier(
-  race: EnterableRace & { distances: readonly Priced[] },
-  now: number,
-): EntryBarrier | null {
+function barrierOf(race: HeldRace, round: Round | undefined, distances: readonly Distance[], now: number) {
   if (race.disruption) return race.disruption;
-  if (race.enteredElsewhere) return 'entered_elsewhere';
-  const status = now > endOfTokyoDay(race.raceDate) ? 'closed' : windowStatus(race, now);
+  if (!round) return 'unannounced';
+  if (round.method === 'elsewhere') return 'entered_elsewhere';
+  const status = now > endOfTokyoDay(race.raceDate) ? 'closed' : roundStatus(round, now);
   if (status === 'closed') return status;
-  if (race.distances.every(({ feeYen }) => feeYen === null)) return 'no_fee';
+  const served = distances.filter(({ id }) => servesDistance(round, id));
+  if (served.every((distance) => adultFee(distance, round) === null)) return 'no_fee';
   return status === 'open' ? null : status;
 }
 
+/** For one distance in one round. */
+export const roundBarrier = (
+  race: HeldRace,
+  round: Round,
+  distance: Distance,
+  now: number,
+): EntryBarrier | null => barrierOf(race, round, [distance], now);
+
+/** For one distance, in its leading round. */
+export const distanceBarrier = (
+  race: HeldRace & RaceWithRounds,
+  distance: Distance,
+  now: number,
+): EntryBarrier | null => barrierOf(race, leadingRound(roundsFor(race, distance.id), now), [distance], now);
+
+/** For a race as a whole, in the given round or its leading one: it can be entered while any of its distances can. */
+export const raceBarrier = (
+  race: HeldRace & RaceWithRounds & { distances: readonly Distance[] },
+  now: number,
+  round = leadingRound(roundsOf(race), now),
+): EntryBarrier | null => barrierOf(race, round, race.distances, now);
+
 export function eventBarrier(
-  event: EventTiming & Priced & { disruption: Disruption | null },
+  event: EventTiming & { feeYen: number | null; disruption: Disruption | null },
   now: number,
 ): EntryBarrier | null {
   if (event.disruption) return event.disruption;

@@ -4,7 +4,7 @@ import { minutesOfDay } from './time';
 const MINUTES_A_DAY = 24 * 60;
 
 export interface TimedDistance {
-  distanceKm: number;
+  distanceKm: number | null;
   startTime: string | null;
   timeLimitMin: number | null;
   gates: readonly { km: number; closesAt: string }[];
@@ -47,7 +47,7 @@ export interface FinishOutlook {
  * even share of the time limit, which matters where gates stand more than a day apart.
  */
 function gateCutoffs({ distanceKm, startTime, timeLimitMin, gates }: TimedDistance): Cutoff[] {
-  if (startTime === null) return [];
+  if (startTime === null || distanceKm === null) return [];
   let previousMin = 0;
   return [...gates]
     .sort((a, b) => a.km - b.km)
@@ -66,7 +66,10 @@ function gateCutoffs({ distanceKm, startTime, timeLimitMin, gates }: TimedDistan
 /** The gates in order, then the finish. Gates need a start time, and the finish a time limit. */
 export function cutoffsOf(distance: TimedDistance): Cutoff[] {
   const { distanceKm: km, timeLimitMin: limitMin } = distance;
-  return [...gateCutoffs(distance), ...(limitMin === null ? [] : [{ km, closesAt: null, limitMin }])];
+  return [
+    ...gateCutoffs(distance),
+    ...(limitMin === null || km === null ? [] : [{ km, closesAt: null, limitMin }]),
+  ];
 }
 
 /** The slowest pace, in seconds a kilometre, that reaches a cutoff as it closes. */

@@ -13,6 +13,12 @@ export type Disruption = (typeof DISRUPTIONS)[number];
 export const WINDOW_STATUSES = ['open', 'opening_soon', 'closed', 'unannounced'] as const;
 export type WindowStatus = (typeof WINDOW_STATUSES)[number];
 
+export const ROUND_METHODS = ['first_come', 'lottery', 'elsewhere'] as const;
+export type RoundMethod = (typeof ROUND_METHODS)[number];
+
+export const FEE_UNITS = ['person', 'party'] as const;
+export const DIVISION_SEXES = ['female', 'male'] as const;
+
 export const RACE_CATEGORIES = ['road', 'trail', 'ekiden', 'castle', 'other'] as const;
 export type RaceCategory = (typeof RACE_CATEGORIES)[number];
 

@@ -26,6 +26,33 @@ export const aRace = (overrides = {}) => ({
   ...overrides,
 });
 
+/** Open at TEST_NOW, first come and for anybody. */
+export const aRound = (overrides = {}) => ({
+  id: uniqueId('round'),
+  label: '一般エントリー',
+  method: 'first_come',
+  opensAt: '2026-04-01T01:00:00.000Z',
+  closesAt: '2026-06-30T14:59:59.999Z',
+  ...overrides,
+});
+
+export const aDivision = (overrides = {}) => ({
+  id: uniqueId('division'),
+  label: '一般',
+  sex: null,
+  minAge: null,
+  maxAge: null,
+  feeYen: null,
+  ...overrides,
+});
+
+export const aQuestion = (overrides = {}) => ({
+  id: 'parking',
+  label: '駐車場',
+  options: [{ label: '利用する', feeYen: 1000, stock: 10 }],
+  ...overrides,
+});
+
 export const anEvent = (overrides = {}) => ({
   id: uniqueId('event'),
   title: '木曜ナイトラン',

@@ -1,14 +1,29 @@
 // A detail is its list item plus what is related to it, so a screen can paint from the item while the rest loads.
 import { z } from 'zod';
+import { instantSchema } from './common';
 import { courseSchema } from './course';
 import { eventSchema } from './event';
 import { articleSchema } from './feed';
 import { raceSchema } from './race';
+import { raceQuestionSchema } from './round';
 
 const terms = z.string().describe("Its own entry terms, or else the operator's in the Accept-Language");
 
 export const raceDetailSchema = raceSchema.extend({
   terms,
+  questions: z.array(raceQuestionSchema),
+  asksAddress: z.boolean(),
+  givesShirt: z.boolean(),
+  allowsSeveralDistances: z.boolean().describe('One person may enter more than one of its distances'),
+  hasWaitingList: z.boolean(),
+  daysToPay: z.int(),
+  refundDeadline: z
+    .string()
+    .nullable()
+    .describe('The last instant at which cancelling is refunded, or "never". Null refunds always'),
+  changeDeadline: instantSchema.describe('Waiting, offers, releases and changes end here'),
+  certifications: z.array(z.string()),
+  gifts: z.array(z.string()),
   alternatives: z.array(raceSchema).describe('Open races like it, when it is full, closed or cancelled'),
   events: z.array(eventSchema).describe('Coming events that prepare for it'),
   articles: z.array(articleSchema),

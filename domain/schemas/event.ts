@@ -45,6 +45,7 @@ export const eventSchema = z
     payment: z.enum(EVENT_PAYMENTS).nullable(),
     capacity: z.int().nullable(),
     placesLeft: z.int().nullable().describe('Null where the capacity is unknown'),
+    hasWaitingList: z.boolean(),
     raceId: z.string().nullable().describe('The race that it prepares for'),
     courseId: z.string().nullable(),
     officialUrl: z.string().nullable(),

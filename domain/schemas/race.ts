@@ -4,28 +4,50 @@ import {
   BIB_PICKUPS,
   DISRUPTIONS,
   DISTANCE_BANDS,
+  DIVISION_SEXES,
+  FEE_UNITS,
   RACE_CATEGORIES,
   RACE_SORTS,
+  ROUND_METHODS,
   WINDOW_STATUSES,
 } from '../vocabulary';
 import { dateSchema, instantSchema, prefectureCodeSchema, timeOfDaySchema } from './common';
+import { raceRoundSchema } from './round';
 import { commaList, flagParam, numberParam, paceParam, placeQuery, yenParam } from './search';
 
 export const gateSchema = z.object({ km: z.number(), closesAt: timeOfDaySchema });
 export type Gate = z.infer<typeof gateSchema>;
+
+export const divisionSchema = z
+  .object({
+    id: z.string(),
+    label: z.string(),
+    sex: z.enum(DIVISION_SEXES).nullable(),
+    minAge: z.int().nullable().describe('On race day'),
+    maxAge: z.int().nullable(),
+    feeYen: z.int().nullable().describe("In place of the round's or the distance's fee"),
+  })
+  .meta({ id: 'Division' });
+export type Division = z.infer<typeof divisionSchema>;
 
 export const raceDistanceSchema = z
   .object({
     id: z.string(),
     raceId: z.string(),
     label: z.string(),
-    distanceKm: z.number(),
+    distanceKm: z.number().nullable().describe('Null for a timed distance, which lasts for timeLimitMin'),
+    date: dateSchema.nullable().describe("Null for the race's own day"),
     feeYen: z.int().nullable(),
+    feeUnit: z.enum(FEE_UNITS),
+    partyMin: z.int().describe('The runners in one entry'),
+    partyMax: z.int(),
+    elevationGainM: z.int().nullable(),
     timeLimitMin: z.int().nullable(),
     startTime: timeOfDaySchema.nullable(),
-    capacity: z.int().nullable(),
+    capacity: z.int().nullable().describe('Counts parties'),
     placesLeft: z.int().nullable().describe('Null where the capacity is unknown'),
     gates: z.array(gateSchema),
+    divisions: z.array(divisionSchema),
   })
   .meta({ id: 'RaceDistance' });
 export type RaceDistance = z.infer<typeof raceDistanceSchema>;
@@ -43,7 +65,8 @@ export const raceSchema = z
     raceDate: dateSchema,
     entryOpensAt: instantSchema.nullable(),
     entryClosesAt: instantSchema.nullable(),
-    status: z.enum(WINDOW_STATUSES),
+    status: z.enum(WINDOW_STATUSES).describe("Like entryOpensAt and entryClosesAt, its leading round's"),
+    rounds: z.array(raceRoundSchema).describe('At least one: a race without rounds has one of its own'),
     isFull: z.boolean().describe('No distance has a place left'),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),
@@ -53,10 +76,11 @@ export const raceSchema = z
     bibPickup: z.enum(BIB_PICKUPS).nullable(),
     officialUrl: z.string().nullable(),
     imageUrl: z.string().nullable(),
-    enteredElsewhere: z.boolean().describe('Entry is taken by the organiser, by lottery for example'),
+    enteredElsewhere: z.boolean().describe("The leading round's entries are taken by the organiser"),
     asksRunnerDetails: z.boolean(),
     disruption: z.enum(DISRUPTIONS).nullable(),
     notice: z.string().nullable(),
+    tags: z.array(z.string()),
     isSample: z.boolean(),
     distances: z.array(raceDistanceSchema).describe('In a search, those that meet the filters'),
   })
@@ -77,6 +101,7 @@ export const raceQuerySchema = placeQuery.extend(
       feeMin: yenParam,
       feeMax: yenParam,
       status: commaList(z.enum(WINDOW_STATUSES)),
+      method: commaList(z.enum(ROUND_METHODS)),
       soon: z.enum(['opening', 'closing']).describe("The races of the feed's section"),
       hasPlaces: flagParam,
       noDayBeforePickup: flagParam,

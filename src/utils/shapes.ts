@@ -53,7 +53,7 @@ export const isRace = withFields({
   entryOpensAt: orAbsent(isDated),
   entryClosesAt: orAbsent(isDated),
   category: among(RACE_CATEGORIES),
-  distances: listOf(withFields({ label: isText, distanceKm: isAmount })),
+  distances: listOf(withFields({ label: isText, distanceKm: orAbsent(isAmount) })),
 });
 
 export const isCourse = withFields({

@@ -1,9 +1,12 @@
 import { markChanged } from './catalogueChanges';
 import { inChunks, type Database } from './database';
 import { articles, courses, events, raceDistances, races, teams } from './tables/catalogue';
+import { raceQuestions, raceRounds } from './tables/rounds';
 
 export type NewRace = typeof races.$inferInsert & {
   distances: Omit<typeof raceDistances.$inferInsert, 'raceId'>[];
+  rounds?: Omit<typeof raceRounds.$inferInsert, 'raceId'>[];
+  questions?: Omit<typeof raceQuestions.$inferInsert, 'raceId'>[];
 };
 
 export interface NewListings {
@@ -17,9 +20,12 @@ export interface NewListings {
 /** Adds listings that a program made, such as the demo's. What people supply goes through the importer. */
 export function insertListings(db: Database, listings: NewListings): Promise<void> {
   const tables = { races, events, courses, teams, articles };
-  const distances = (listings.races ?? []).flatMap((race) =>
-    race.distances.map((distance, position) => ({ ...distance, position, raceId: race.id })),
-  );
+  const partsOfRaces = <Part>(partsOf: (race: NewRace) => Part[] | undefined) =>
+    inChunks(
+      (listings.races ?? []).flatMap((race) =>
+        (partsOf(race) ?? []).map((part, position) => ({ ...part, position, raceId: race.id })),
+      ),
+    );
   return db.transaction(async (tx) => {
     for (const kind of Object.keys(listings) as (keyof NewListings)[]) {
       const rows: { id: string }[] = listings[kind] ?? [];
@@ -30,6 +36,8 @@ export function insertListings(db: Database, listings: NewListings): Promise<voi
         rows.map(({ id }) => id),
       );
     }
-    for (const chunk of inChunks(distances)) await tx.insert(raceDistances).values(chunk);
+    for (const chunk of partsOfRaces((race) => race.distances)) await tx.insert(raceDistances).values(chunk);
+    for (const chunk of partsOfRaces((race) => race.rounds)) await tx.insert(raceRounds).values(chunk);
+    for (const chunk of partsOfRaces((race) => race.questions)) await tx.insert(raceQuestions).values(chunk);
   });
 }

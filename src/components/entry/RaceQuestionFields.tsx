@@ -17,7 +17,7 @@ export function RaceQuestionFields({ race, form, errors }: FormSectionProps & { 
   const finishError = errors['answers.estimatedFinishMin'];
   const detailOf = ({ label, distanceKm, placesLeft }: RaceDistance) =>
     format.joined(
-      !isJustKm({ label, distanceKm }) && format.km(distanceKm),
+      distanceKm !== null && !isJustKm({ label, distanceKm }) && format.km(distanceKm),
       placesLeft !== null &&
         (placesLeft ? t('common.placesLeft', { count: placesLeft }) : t('entry.fullNow')),
     );

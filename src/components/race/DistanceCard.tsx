@@ -40,7 +40,7 @@ export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistanc
   const { t } = useTexts();
   const format = useFormats();
   const { label, feeYen, timeLimitMin, capacity, gates } = distance;
-  const km = format.km(distance.distanceKm);
+  const km = distance.distanceKm === null ? format.duration(timeLimitMin) : format.km(distance.distanceKm);
   return (
     <Panel>
       <Inline wrap spread>

@@ -43,7 +43,7 @@ export function RaceHero({ race }: { race: Race }) {
 export function RaceFigures({ race: { distances } }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
-  const [longest] = [...distances].sort((a, b) => b.distanceKm - a.distanceKm);
+  const [longest] = [...distances].sort((a, b) => (b.distanceKm ?? 0) - (a.distanceKm ?? 0));
   if (!longest) return null;
 
   const fees = distances.flatMap(({ feeYen }) => feeYen ?? []);
@@ -59,7 +59,7 @@ export function RaceFigures({ race: { distances } }: { race: Race }) {
       figures={[
         {
           label: t(isLone ? 'common.fact.distance' : 'race.longestDistance'),
-          value: kmFigure(longest.distanceKm),
+          value: kmFigure(longest.distanceKm ?? 0),
           unit: 'km',
           accent: true,
         },

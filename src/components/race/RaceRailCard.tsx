@@ -16,7 +16,9 @@ export function RaceRailCard({ race, ...card }: ListingCardProps & { race: Race 
   const format = useFormats();
   const deadline = useRaceDeadline(race);
   const raceDay = useClock((now) => format.nearDate(race.raceDate, now));
-  const kms = [...new Set(race.distances.map(({ distanceKm }) => distanceKm))].sort((a, b) => b - a);
+  const kms = [...new Set(race.distances.flatMap(({ distanceKm }) => distanceKm ?? []))].sort(
+    (a, b) => b - a,
+  );
   const named = kms.length > DISTANCES_NAMED ? kms.slice(0, 1) : kms;
   const distances = format.joined(
     ...named.map(format.distance),

@@ -67,7 +67,9 @@ function DistanceLine({ distance, marksFull }: { distance: RaceDistance; marksFu
   const format = useFormats();
   return (
     <Inline wrap>
-      <AppText variant="bodyBold">{format.distance(distance.distanceKm)}</AppText>
+      <AppText variant="bodyBold">
+        {distance.distanceKm === null ? distance.label : format.distance(distance.distanceKm)}
+      </AppText>
       {marksFull && distance.placesLeft === 0 && (
         <AppText variant="captionBold" color="error">
           {t('common.full')}

@@ -11,7 +11,7 @@ import {
   smallint,
   text,
 } from 'drizzle-orm/pg-core';
-import type { Gate } from '@domain/schemas/race';
+import type { Division, Gate } from '@domain/schemas/race';
 import {
   ARTICLE_KINDS,
   BIB_PICKUPS,
@@ -23,6 +23,7 @@ import {
   EVENT_LEVELS,
   EVENT_PAYMENTS,
   EVENT_TYPES,
+  FEE_UNITS,
   PICK_TARGETS,
   RACE_CATEGORIES,
   RAIN_POLICIES,
@@ -42,6 +43,7 @@ const enterableColumns = () => ({
   terms: text(),
   disruption: text({ enum: DISRUPTIONS }),
   notice: text(),
+  hasWaitingList: boolean().notNull().default(true),
 });
 
 export const races = pgTable(
@@ -55,6 +57,7 @@ export const races = pgTable(
     raceDate: day().notNull(),
     entryOpensAt: instant(),
     entryClosesAt: instant(),
+    closesWhenFull: boolean().notNull().default(false),
     ratingAvg: numeric({ precision: 2, scale: 1, mode: 'number' }),
     ratingCount: integer().notNull().default(0),
     category: text({ enum: RACE_CATEGORIES }).notNull().default('road'),
@@ -62,6 +65,19 @@ export const races = pgTable(
     bibPickup: text({ enum: BIB_PICKUPS }),
     enteredElsewhere: boolean().notNull().default(false),
     asksRunnerDetails: boolean().notNull().default(false),
+    asksAddress: boolean().notNull().default(false),
+    givesShirt: boolean().notNull().default(true),
+    allowsSeveralDistances: boolean().notNull().default(false),
+    daysToPay: smallint().notNull().default(7),
+    /** Null takes the operator's. */
+    paymentInstructions: text(),
+    /** The last instant at which cancelling is refunded, or `never`. Null refunds always. */
+    refundDeadline: text(),
+    /** Read it through `changeDeadlineOf`, which knows the default. */
+    changeDeadline: instant(),
+    tags: textList(),
+    certifications: textList(),
+    gifts: textList(),
     ...enterableColumns(),
   },
   (table) => [
@@ -80,12 +96,24 @@ export const raceDistances = pgTable(
       .references(() => races.id, { onDelete: 'cascade' }),
     position: smallint().notNull().default(0),
     label: text().notNull(),
-    distanceKm: kilometres().notNull(),
+    /** Null for a timed distance, which lasts for its time limit. */
+    distanceKm: kilometres(),
+    /** Null for the race's own day. */
+    date: day(),
     feeYen: integer(),
+    feeUnit: text({ enum: FEE_UNITS }).notNull().default('person'),
+    partyMin: smallint().notNull().default(1),
+    partyMax: smallint().notNull().default(1),
+    elevationGainM: integer(),
     timeLimitMin: integer(),
     startTime: text(),
     capacity: integer(),
     gates: jsonb().$type<Gate[]>().notNull().default([]),
+    bibFrom: integer(),
+    bibTo: integer(),
+    /** Fastest first, each for estimated times up to `upToMin`. */
+    startBlocks: jsonb().$type<{ label: string; upToMin: number | null }[]>().notNull().default([]),
+    divisions: jsonb().$type<Division[]>().notNull().default([]),
   },
   (table) => [index().on(table.raceId)],
 );

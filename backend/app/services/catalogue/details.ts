@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { distanceBand } from '@domain/distance';
-import { raceBarrier } from '@domain/entryBarrier';
 import { regionOf } from '@domain/prefectures';
+import { changeDeadlineOf } from '@domain/rounds';
 import type { CourseInDetail, EventInDetail, RaceInDetail } from '@domain/schemas/details';
 import type { Article } from '@domain/schemas/feed';
 import type { Race } from '@domain/schemas/race';
 import type { Team } from '@domain/schemas/team';
+import { isoInstant, tokyoDate } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
 import { orNotFound } from '../../core/refusal';
 import { courseTracks } from '../../db/tables/catalogue';
@@ -18,7 +19,7 @@ import { linkedEvents } from './plans/events';
 import { dayNumber } from './indexes/listing';
 import { distanceTests, isNotFull, raceFilters } from './plans/races';
 import { showCourse, showTeam } from './presenting';
-import type { ArticleRow, CourseRow } from './rows';
+import type { ArticleRow, CourseRow, RaceRow } from './rows';
 import type { CatalogueView } from './view';
 
 const RELATED_COUNT = 10;
@@ -34,7 +35,9 @@ const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
   catalogue.read(
     (view, show) => {
       const { races } = view;
-      const bands = race.distances.map(({ distanceKm }) => distanceBand(distanceKm));
+      const bands = race.distances.flatMap(({ distanceKm }) =>
+        distanceKm === null ? [] : distanceBand(distanceKm),
+      );
       const sameDistance = distanceTests(view, { distance: bands.length > 0 ? bands : undefined });
       const [day, prefecture] = [races.columns.reader('day'), races.columns.reader('prefecture')];
       const [raceDay, region] = [dayNumber(race.raceDate), regionOf(race.prefectureCode).prefectureCodes];
@@ -56,8 +59,27 @@ const alternativesTo = ({ catalogue }: Site, race: Race): Promise<Race[]> =>
     { fullPools: true },
   );
 
+const entrySettingsOf = (race: RaceRow) => ({
+  questions: race.questions.map(({ id, label, isRequired, distanceIds, options }) => ({
+    id,
+    label,
+    isRequired,
+    distanceIds,
+    options: options.map((option) => ({ ...option, stockLeft: option.stock })),
+  })),
+  asksAddress: race.asksAddress,
+  givesShirt: race.givesShirt,
+  allowsSeveralDistances: race.allowsSeveralDistances,
+  hasWaitingList: race.hasWaitingList,
+  daysToPay: race.daysToPay,
+  refundDeadline: race.refundDeadline,
+  changeDeadline: isoInstant(changeDeadlineOf(race)),
+  certifications: race.certifications,
+  gifts: race.gifts,
+});
+
 export async function raceDetail(site: Site, id: string, language: Language): Promise<RaceInDetail> {
-  const { race, ownTerms, isShut, ...related } = await site.catalogue.read((view, show) => {
+  const { race, ownTerms, ...related } = await site.catalogue.read((view, show) => {
     const row = orNotFound(view.races.listedRow(id));
     const articles = firstRows(view.articles, {
       slots: view.articles.linkedSlots(id),
@@ -68,12 +90,13 @@ export async function raceDetail(site: Site, id: string, language: Language): Pr
     return {
       race: show.race(row),
       ownTerms: row.terms,
-      isShut:
-        row.disruption !== null || raceBarrier({ ...row, enteredElsewhere: false }, view.now) === 'closed',
+      ...entrySettingsOf(row),
       events: linkedEvents(view, 'race', id, RELATED_COUNT).map((event) => show.event(event)),
       articles: articles.map((article) => show.article(article)),
     };
   });
+  const isShut =
+    race.disruption !== null || race.status === 'closed' || race.raceDate < tokyoDate(site.clock.now());
   const [terms, alternatives] = await Promise.all([
     termsOf(site, ownTerms, language),
     isShut || race.isFull ? alternativesTo(site, race) : [],

@@ -1,9 +1,11 @@
 // Turns rows into the API's items. Places left are never kept in memory: they are filled in afterwards.
-import { eventStatus, windowStatus } from '@domain/entryWindow';
+import { eventStatus } from '@domain/entryWindow';
+import { leadingRound, roundsOf, roundStatus, servesDistance } from '@domain/rounds';
 import type { Course } from '@domain/schemas/course';
 import type { RunEvent } from '@domain/schemas/event';
 import type { Article, EditorsPick } from '@domain/schemas/feed';
 import type { Race, RaceDistance } from '@domain/schemas/race';
+import type { RaceRound, Round } from '@domain/schemas/round';
 import type { Team } from '@domain/schemas/team';
 import { seriesOfName } from '@domain/series';
 import { terrainOf } from '@domain/terrain';
@@ -23,21 +25,42 @@ export const showCourse = ({ reading, aliases, withdrawn, ...course }: CourseRow
 
 export const showTeam = ({ reading, aliases, withdrawn, ...team }: TeamRow): Team => team;
 
-function showDistance(row: DistanceRow): RaceDistance {
-  const { id, raceId, label, distanceKm, feeYen, timeLimitMin, startTime, capacity, gates } = row;
-  return {
-    id,
-    raceId,
-    label,
-    distanceKm,
-    feeYen,
-    timeLimitMin,
-    startTime,
-    capacity,
-    placesLeft: capacity,
-    gates,
-  };
-}
+const showDistance = (row: DistanceRow): RaceDistance => ({
+  id: row.id,
+  raceId: row.raceId,
+  label: row.label,
+  distanceKm: row.distanceKm,
+  date: row.date,
+  feeYen: row.feeYen,
+  feeUnit: row.feeUnit,
+  partyMin: row.partyMin,
+  partyMax: row.partyMax,
+  elevationGainM: row.elevationGainM,
+  timeLimitMin: row.timeLimitMin,
+  startTime: row.startTime,
+  capacity: row.capacity,
+  placesLeft: row.capacity,
+  gates: row.gates,
+  divisions: row.divisions,
+});
+
+const showRound = (round: Round, now: number): RaceRound => ({
+  id: round.id,
+  label: round.label,
+  method: round.method,
+  opensAt: round.opensAt,
+  closesAt: round.closesAt,
+  closesWhenFull: round.closesWhenFull,
+  resultAt: round.resultAt,
+  status: roundStatus(round, now),
+  eligibility: round.eligibility,
+  prefectureCodes: round.prefectureCodes,
+  distanceIds: round.distanceIds,
+  quota: round.quota,
+  feeYen: round.feeYen,
+  losersRoundId: round.losersRoundId,
+  url: round.url,
+});
 
 interface Capped {
   capacity: number | null;
@@ -59,6 +82,10 @@ export class Presenter {
     const allDistances = row.distances.map((distance) =>
       this.counted(distancePool(distance.id), showDistance(distance)),
     );
+    const { now } = this.view;
+    const servesShown = (round: Round) => shownDistances.some(({ id }) => servesDistance(round, id));
+    const rounds = roundsOf(row).map((round) => showRound(round, now));
+    const leading = leadingRound(row.distances.length > 0 ? rounds.filter(servesShown) : rounds, now);
     // Spelt out, since copying with a spread is a tenth of the time that a search takes.
     const race: Race = {
       id: row.id,
@@ -70,9 +97,10 @@ export class Presenter {
       venue: row.venue,
       nearestStation: row.nearestStation,
       raceDate: row.raceDate,
-      entryOpensAt: row.entryOpensAt,
-      entryClosesAt: row.entryClosesAt,
-      status: windowStatus(row, this.view.now),
+      entryOpensAt: leading?.opensAt ?? null,
+      entryClosesAt: leading?.closesAt ?? null,
+      status: leading?.status ?? 'unannounced',
+      rounds,
       isFull: false,
       ratingAvg: row.ratingAvg,
       ratingCount: row.ratingCount,
@@ -82,10 +110,11 @@ export class Presenter {
       bibPickup: row.bibPickup,
       officialUrl: row.officialUrl,
       imageUrl: row.imageUrl,
-      enteredElsewhere: row.enteredElsewhere,
+      enteredElsewhere: leading?.method === 'elsewhere',
       asksRunnerDetails: row.asksRunnerDetails,
       disruption: row.disruption,
       notice: row.notice,
+      tags: row.tags,
       isSample: row.isSample,
       distances: allDistances.filter(({ id }) => shownDistances.some((shown) => shown.id === id)),
     };

@@ -1,18 +1,18 @@
 import { asc, gt } from 'drizzle-orm';
 import { isAmong, type Database } from '../../db/database';
+import { withRaceParts, type StoredDistance, type StoredRace } from '../../db/raceParts';
 import {
   articles,
   courses,
   courseTracks,
   events,
-  raceDistances,
   races,
   teams,
   type CatalogueKind,
 } from '../../db/tables/catalogue';
 
-export type DistanceRow = typeof raceDistances.$inferSelect;
-export type RaceRow = typeof races.$inferSelect & { distances: DistanceRow[] };
+export type DistanceRow = StoredDistance;
+export type RaceRow = StoredRace;
 export type EventRow = typeof events.$inferSelect;
 export type CourseRow = typeof courses.$inferSelect & { hasGpx: boolean };
 export type TeamRow = typeof teams.$inferSelect;
@@ -31,17 +31,6 @@ const TABLES = { races, events, courses, teams, articles };
 /** Small enough that indexing them holds up other requests for only a moment. */
 export const ROWS_AT_A_TIME = 500;
 
-async function withDistances(tx: Database, rows: { id: string }[]) {
-  const byId = new Map(rows.map((row) => [row.id, { ...row, distances: [] as DistanceRow[] }]));
-  const distances = await tx
-    .select()
-    .from(raceDistances)
-    .where(isAmong(raceDistances.raceId, [...byId.keys()]))
-    .orderBy(asc(raceDistances.position), asc(raceDistances.id));
-  for (const distance of distances) byId.get(distance.raceId)?.distances.push(distance);
-  return [...byId.values()];
-}
-
 async function withTrackFlags(tx: Database, rows: { id: string }[]) {
   const tracks = await tx
     .select({ id: courseTracks.courseId })
@@ -56,8 +45,10 @@ async function withTrackFlags(tx: Database, rows: { id: string }[]) {
   return rows.map((row) => ({ ...row, hasGpx: tracked.has(row.id) }));
 }
 
-const COMPLETIONS: Partial<Record<CatalogueKind, typeof withTrackFlags | typeof withDistances>> = {
-  races: withDistances,
+const COMPLETIONS: Partial<
+  Record<CatalogueKind, (tx: Database, rows: { id: string }[]) => Promise<object[]>>
+> = {
+  races: withRaceParts,
   courses: withTrackFlags,
 };
 
@@ -69,7 +60,7 @@ export function readRows<Kind extends CatalogueKind>(
 ): Promise<RowOfKind[Kind][]> {
   const table: (typeof TABLES)[CatalogueKind] = TABLES[kind];
   const condition = 'ids' in which ? isAmong(table.id, which.ids) : gt(table.id, which.afterId);
-  // One snapshot, so that a race and its distances are of the same commit.
+  // One snapshot, so that a race and its parts are of the same commit.
   return db.transaction(
     async (tx) => {
       const rows = await tx

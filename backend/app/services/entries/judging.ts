@@ -28,9 +28,12 @@ function whyNotOpen(offer: Offer, mustPay: boolean, now: number): NotOpenCause |
   if (offer.withdrawn) return 'withdrawn';
   const { kind, date, startTime, disruption } = offer.listing;
   const { feeYen, entryClosesAt: applicationDeadline } = offer;
+  const [entryOpensAt, entryClosesAt] = [offer.entryOpensAt, offer.entryClosesAt] as (string | null)[];
+  const window = { entryOpensAt: entryOpensAt ?? null, entryClosesAt: entryClosesAt ?? null, rounds: [] };
+  const race = { ...offer, ...window, id: offer.rosterId, raceDate: date, disruption };
   const barrier =
     kind === 'race'
-      ? distanceBarrier({ ...offer, raceDate: date, disruption }, offer, now)
+      ? distanceBarrier(race, { id: offer.poolId, feeYen, divisions: [] }, now)
       : eventBarrier({ startDate: date, startTime, applicationDeadline, feeYen, disruption }, now);
   // A window that runs into race day would give an entry that has expired as it is made.
   return barrier ?? (mustPay && now > changesEndAt(offer.listing) ? 'closed' : null);

@@ -9,7 +9,7 @@ import { dayNumber, ifGiven, instantMeasure, placeTexts } from './listing';
 
 /** The slowest pace that meets every cutoff. Without a time limit nobody can be said to finish. */
 export const slowestPace = (distance: DistanceRow, startDelayMin: number): number =>
-  distance.timeLimitMin === null
+  distance.timeLimitMin === null || distance.distanceKm === null
     ? NaN
     : Math.min(...cutoffsOf(distance).map((cutoff) => paceToReach(cutoff, startDelayMin)));
 
@@ -35,12 +35,12 @@ export const createRaceIndex = () =>
     }),
     parts: (race) =>
       race.distances.map((distance) => ({
-        band: bitsOf(DISTANCE_BANDS, distanceBand(distance.distanceKm)),
+        band: bitsOf(DISTANCE_BANDS, ifGiven(distance.distanceKm, distanceBand) ?? null),
         fee: distance.feeYen,
         startMin: ifGiven(distance.startTime, minutesOfDay) ?? null,
         timeLimit: distance.timeLimitMin,
         capacity: distance.capacity,
         slowestPace: slowestPace(distance, 0),
-        firstCutoffKm: Math.min(distance.distanceKm, ...distance.gates.map(({ km }) => km)),
+        firstCutoffKm: Math.min(distance.distanceKm ?? Infinity, ...distance.gates.map(({ km }) => km)),
       })),
   });

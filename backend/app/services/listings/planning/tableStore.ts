@@ -10,11 +10,14 @@ import type { ListingStore } from './listingRules';
 
 /** The rows travel as one JSON value, which is many times quicker than a parameter a cell. */
 export async function upsert(tx: Database, table: TableWithId, records: readonly object[]): Promise<void> {
-  const fields = Object.keys(getTableColumns(table)).filter((key) => key in (records[0] ?? {}));
+  const columns: Record<string, PgColumn> = getTableColumns(table);
+  const valueOf = (record: object, key: string) =>
+    key in record ? (record as Values)[key] : columns[key]?.default;
+  const fields = Object.keys(columns).filter((key) => key in (records[0] ?? {}));
   if (fields.length === 0) return;
   const names = fields.map((key) => [key, toSnakeCase(key)] as const);
   const json = JSON.stringify(
-    records.map((record) => Object.fromEntries(names.map(([key, name]) => [name, (record as Values)[key]]))),
+    records.map((record) => Object.fromEntries(names.map(([key, name]) => [name, valueOf(record, key)]))),
   );
   const list = (prefix = '') => sql.raw(names.map(([, name]) => `${prefix}"${name}"`).join(', '));
   await tx.execute(sql`

@@ -47,7 +47,7 @@ const rainPolicy = choice({
   indoors: ['屋内', 'Indoors', '屋内開催', '室内'],
 });
 
-const columns = listColumns<EventRow>({
+const columns = listColumns<Omit<EventRow, 'hasWaitingList'>>({
   id: idColumn('イベントID', 'Event ID'),
   title: column('イベント名', 'Title', line(), {
     required: true,

@@ -14,6 +14,7 @@ export interface WithDistances {
 
 const hasLabel = (given: Given, stored: DistanceRow) => given.label === stored.label;
 const isAsLong = ({ distanceKm }: Given, stored: DistanceRow) =>
+  stored.distanceKm !== null &&
   Math.abs((distanceKm ?? Infinity) - stored.distanceKm) <= stored.distanceKm / 100;
 
 /** Ways to tell which stored distance a row without an id means, the surest first. */
@@ -45,7 +46,7 @@ function pairUp(rows: Given[], stored: DistanceRow[]): Map<Given, DistanceRow> {
 
 function distanceOf(row: ParsedRow, stored: DistanceRow | undefined, draft: Draft<WithDistances>) {
   const given = overlay(DISTANCE_COLUMNS, [row], stored, draft.faults) as Given;
-  const hadOwnLabel = stored && stored.label !== labelFor(stored.distanceKm);
+  const hadOwnLabel = stored && stored.label !== labelFor(stored.distanceKm ?? 0);
   const label = row.values.label || hadOwnLabel ? given.label : null;
   const distanceKm = given.distanceKm ?? (statedKilometres(label ?? '') || null);
   requireValues(DISTANCE_COLUMNS, { distanceKm }, row, draft.faults);

@@ -14,6 +14,17 @@ export type DistanceRow = Omit<typeof raceDistances.$inferSelect, 'id' | 'raceId
   distanceId: string;
 };
 
+type UneditedKey =
+  | 'date'
+  | 'divisions'
+  | 'elevationGainM'
+  | 'feeUnit'
+  | 'partyMin'
+  | 'partyMax'
+  | 'bibFrom'
+  | 'bibTo'
+  | 'startBlocks';
+
 const GATES_EXAMPLE = '15.8km 12:45; 25.6km 13:33';
 
 function parseGate(text: string): Gate {
@@ -34,7 +45,7 @@ const gates: CellType<Gate[]> = {
   format: (list) => list.map(({ km, closesAt }) => `${km}km ${closesAt}`).join('; '),
 };
 
-export const DISTANCE_COLUMNS = listColumns<DistanceRow>({
+export const DISTANCE_COLUMNS = listColumns<Omit<DistanceRow, UneditedKey>>({
   label: column('種目', 'Label', line(100), {
     aliases: ['種目名', '部門', 'distance label', 'distance name'],
     hint: { ja: '空欄なら距離から付きます', en: 'Left blank, it is named after the distance' },
@@ -65,6 +76,7 @@ const WAVE_ALLOWANCE_MIN = 60;
 
 export function distanceProblem(distance: DistanceRow): [key: keyof DistanceRow, Bilingual] | null {
   const { distanceKm, timeLimitMin, gates } = distance;
+  if (distanceKm === null) return null;
   if (timeLimitMin !== null && timeLimitMin < distanceKm) {
     return [
       'timeLimitMin',

@@ -21,7 +21,21 @@ export const raceCategory = choice<RaceCategory>({
   other: ['その他', 'Other'],
 });
 
-const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances'>>({
+type UneditedKey =
+  | 'closesWhenFull'
+  | 'asksAddress'
+  | 'givesShirt'
+  | 'allowsSeveralDistances'
+  | 'daysToPay'
+  | 'paymentInstructions'
+  | 'refundDeadline'
+  | 'changeDeadline'
+  | 'tags'
+  | 'certifications'
+  | 'gifts'
+  | 'hasWaitingList';
+
+const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances' | UneditedKey>>({
   id: idColumn('大会ID', 'Race ID'),
   name: column('大会名', 'Name', line(), { required: true, aliases: ['大会名称', 'レース名', 'race name'] }),
   nameEn: englishName,
