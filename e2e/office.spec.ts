@@ -58,6 +58,7 @@ test('an editor runs a race on an empty server, from its listing to a badge', as
   page: app,
 }) => {
   await test.step('the editor uploads a race and publishes a pick', async () => {
+    await link(office, 'Races').click();
     await expect(office.getByText('Nothing is here yet.')).toBeVisible();
     await link(office, 'Import and export').click();
     await upload(

@@ -1,4 +1,5 @@
 import type { Bilingual } from '@domain/vocabulary';
+import { lockCatalogue } from '../db/catalogueChanges';
 import type { Database } from '../db/database';
 import { readSiteValue, writeSiteValue } from '../db/siteValues';
 
@@ -33,5 +34,8 @@ export const OPERATOR_TEXTS_KEY = 'operatorTexts';
 export const readOperatorTexts = async (db: Database): Promise<OperatorTexts> =>
   (await readSiteValue<OperatorTexts>(db, OPERATOR_TEXTS_KEY)) ?? INITIAL_TEXTS;
 
-export const writeOperatorTexts = (db: Database, texts: OperatorTexts) =>
-  writeSiteValue(db, OPERATOR_TEXTS_KEY, texts);
+/** `change` gets the texts as they are under the lock, so two editors' saves take turns. */
+export async function changeOperatorTexts(tx: Database, change: (stored: OperatorTexts) => OperatorTexts) {
+  await lockCatalogue(tx);
+  await writeSiteValue(tx, OPERATOR_TEXTS_KEY, change(await readOperatorTexts(tx)));
+}

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS } from '@domain/time';
 import { tidyEmbeddedDatabase } from '../db/maintenance';
+import { discardOldPosts } from '../services/formPosts';
 import { discardOldUploads } from '../services/office/uploads';
 import type { Site } from '../services/site';
 import { pollArticles } from './pollArticles';
@@ -18,6 +19,7 @@ const TASKS: PeriodicTask[] = [
   { run: sweepEntries, everyMs: MINUTE_MS },
   { run: pollArticles, everyMs: 30 * MINUTE_MS },
   { run: discardExpiredSignIns, everyMs: HOUR_MS },
+  { run: discardOldPosts, everyMs: HOUR_MS },
   { run: discardOldUploads, everyMs: HOUR_MS },
   { run: tidyEmbeddedDatabase, everyMs: HOUR_MS },
 ];

@@ -164,7 +164,7 @@ test.each([
   const before = fieldsOn(await editor.get(form));
   const saved = await editor.edit(form);
   expect(saved.text).toContain('Saved.');
-  expect(fieldsOn(saved)).toEqual(before);
+  expect(fieldsOn(saved)).toEqual({ ...before, _once: expect.any(String) });
 });
 
 test('a pick that points to a race reaches the feed', async () => {

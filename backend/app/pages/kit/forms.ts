@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { attributes, html, type Content } from './html';
 import { button, row } from './parts';
 
@@ -65,14 +66,19 @@ export const uploadForm = (action: string, ...content: Content[]) =>
 export const hidden = (name: string, value: string) =>
   html`<input type="hidden" name="${name}" value="${value}" />`;
 
-/** An empty action posts back to the page's own address. The post needs no token: see forgery.ts. */
+/** Differs each time that a form is printed: see actOnce.ts. */
+export const ONCE_FIELD = '_once';
+
+/** An empty action posts back to the page's own address. */
 export const postForm = (action: string, ...content: Content[]) =>
-  html`<form method="post" ${attributes({ action: action || undefined })}>${content}</form>`;
+  html`<form method="post" ${attributes({ action: action || undefined })}>
+    ${hidden(ONCE_FIELD, randomUUID())}${content}
+  </form>`;
 
 export const SEARCH = { ja: '検索', en: 'Search' };
 
-/** Asks for the same page again, with the field in its address. */
-export const searchForm = (spec: Field, buttonLabel: string) =>
+/** Asks for the same page again, with the fields in its address. `filters` are further fields, hidden ones too. */
+export const searchForm = (spec: Field, buttonLabel: string, ...filters: Content[]) =>
   html`<form role="search">
-    ${row(field({ ...spec, input: { type: 'search' } }), button(buttonLabel, 'quiet'))}
+    ${row(field({ ...spec, input: { type: 'search', ...spec.input } }), filters, button(buttonLabel, 'quiet'))}
   </form>`;

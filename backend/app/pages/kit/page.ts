@@ -3,6 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { sentQuery } from './address';
 import { html, type Content } from './html';
 import { notice } from './parts';
+import { script } from './scripts';
 import { STYLES } from './styles';
 
 export interface Page {
@@ -20,13 +21,18 @@ const BROKEN_OFF = {
   en: 'Something went wrong on our side, and this did not finish.',
 };
 
+const RESTORED = {
+  ja: '入力中の内容を復元しました。まだ送信されていません。',
+  en: 'What you typed is back in the form. It has not been sent yet.',
+};
+
 function masthead(request: FastifyRequest) {
   const [other, name] = request.language === 'ja' ? ['en', 'English'] : ['ja', '日本語'];
   const query = sentQuery(request);
   query.set('lang', other);
   return html`<header class="masthead">
     <span class="wordmark" lang="en">RACE <span>ENTRY</span></span>
-    <a href="?${query.toString()}" lang="${other}" hreflang="${other}">${name}</a>
+    <a id="language-switch" href="?${query.toString()}" lang="${other}" hreflang="${other}">${name}</a>
   </header>`;
 }
 
@@ -40,12 +46,14 @@ const layOut = (request: FastifyRequest, { title, body, menu, isInApp }: Page) =
         <style>
           ${STYLES}
         </style>
+        ${script('typedInput')}
       </head>
       <body>
         <div class="column ${menu ? 'wide' : ''}">
           ${!isInApp && masthead(request)} ${menu}
           <main>
             <h1>${title}</h1>
+            <div id="input-restored" hidden>${notice(RESTORED[request.language])}</div>
             ${body}
           </main>
         </div>

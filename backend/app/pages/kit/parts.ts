@@ -15,6 +15,38 @@ export const row = (...content: Content[]) => html`<div class="row">${content}</
 /** As many columns as fit. */
 export const grid = (...content: Content[]) => html`<div class="grid">${content}</div>`;
 
+export const heading = (text: Content) => html`<h2>${text}</h2>`;
+
+export const muted = (text: Content) => html`<p class="muted">${text}</p>`;
+
+/** Shows its content when its title is pressed. Fields inside it are sent all the same. */
+export const fold = (title: Content, content: Content, isOpen = false) =>
+  html`<details class="fold" ${attributes({ open: isOpen })}>
+    <summary>${title}</summary>
+    ${content}
+  </details>`;
+
+export const figureCard = (label: string, figure: Content) =>
+  html`<div class="card tally">
+    ${label}
+    <p class="figure">${figure}</p>
+  </div>`;
+
+export interface Tab {
+  href: string;
+  label: Content;
+  isCurrent: boolean;
+}
+
+/** Links between pages that belong together. They wrap, and never scroll. */
+export const tabs = (name: string, look: 'menu' | 'tabs', links: readonly Tab[]) =>
+  html`<nav class="${look}" aria-label="${name}">
+    ${links.map(
+      ({ href, label, isCurrent }) =>
+        html`<a ${attributes({ href, 'aria-current': isCurrent && 'true' })}>${label}</a>`,
+    )}
+  </nav>`;
+
 export const link = (href: string, label: Content) => html`<a href="${href}">${label}</a>`;
 
 export const linkButton = (href: string, label: string, look: ButtonLook = 'primary') =>
@@ -37,13 +69,15 @@ export const facts = (pairs: readonly (readonly [label: string, value: Content])
     )}
   </dl>`;
 
+const isEmpty = (cell: Content) => !cell && cell !== 0;
+
 /** A date, a number or a word, which should stay on one line. */
 const isShort = (cell: Content) => !cell || (typeof cell !== 'object' && String(cell).length <= 16);
 
-/** On a narrow screen it scrolls sideways, by keyboard too. */
+/** On a narrow screen each row becomes a card, with its headings beside its cells. */
 export const table = (name: string, headings: readonly string[], rows: readonly (readonly Content[])[]) =>
-  html`<div class="table" role="region" aria-label="${name}" tabindex="0">
-    <table>
+  html`<div class="table ${headings.length > 5 && 'many'}">
+    <table aria-label="${name}">
       <thead>
         <tr>
           ${headings.map((heading) => html`<th scope="col">${heading}</th>`)}
@@ -53,7 +87,7 @@ export const table = (name: string, headings: readonly string[], rows: readonly 
         ${rows.map(
           (cells) =>
             html`<tr>
-              ${cells.map((cell) => html`<td class="${isShort(cell) && 'short'}">${cell}</td>`)}
+              ${cells.map((cell, index) => html`<td class="${isShort(cell) && 'short'}" data-heading="${headings[index]}">${!isEmpty(cell) && html`<div>${cell}</div>`}</td>`)}
             </tr>`,
         )}
       </tbody>

@@ -4,7 +4,9 @@ import { notFound } from '../../core/refusal';
 import { refuse } from '../../http/refusals';
 import { forGuests } from '../../http/routes';
 import type { Site } from '../../services/site';
+import { actOnce } from './actOnce';
 import { refuseForgedPosts } from './forgery';
+import { html } from './html';
 import { followLanguageChoice, sayIn } from './language';
 import { sendPage } from './page';
 import { linkButton, notice } from './parts';
@@ -17,6 +19,11 @@ export const forEditors = { access: 'editor' } as const;
 
 /** No session, the wrong member's, or a mailed link that is spent. */
 const SIGNING_IN_HELPS = [401, 403, 410];
+
+const SESSION_ENDED = {
+  ja: 'ログインの有効期限が切れたため、送信できませんでした。もう一度ログインすると、入力した内容が残ったフォームに戻ります。',
+  en: 'Your session has ended, so this was not sent. Sign in again, and you return to the form with what you typed.',
+};
 
 const signInThen = (next: string) => `${SIGN_IN_PAGE}?${new URLSearchParams({ next })}`;
 
@@ -36,15 +43,19 @@ function showRefusal(error: FastifyError, request: FastifyRequest, reply: Fastif
         ? { ja: '完了できませんでした', en: 'That did not work' }
         : { ja: 'ページを表示できません', en: 'This page cannot be shown' },
     ),
-    body: [notice(say(messages), 'error'), wayOut],
+    // typedInput.js looks for this id, and keeps the form's input for when its page opens again.
+    body: html`<div id="${isPost ? 'post-failed' : 'page-failed'}">
+      ${notice(say(status === 401 ? SESSION_ENDED : messages), 'error')} ${wayOut}
+    </div>`,
   });
 }
 
 /** Sets up a group of pages: form posts, the choice of language, and refusals shown as pages. */
-export async function servePages(server: FastifyInstance, { settings }: Site): Promise<void> {
+export async function servePages(server: FastifyInstance, site: Site): Promise<void> {
   await server.register(formBody);
+  actOnce(server, site);
   followLanguageChoice(server);
-  refuseForgedPosts(server, settings.publicUrl);
+  refuseForgedPosts(server, site.settings.publicUrl);
 
   server.setErrorHandler(showRefusal);
   server.get('/*', { config: forGuests }, () => {

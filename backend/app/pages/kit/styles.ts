@@ -6,6 +6,17 @@ const variables = (palette: Palette) =>
     .map(([name, colour]) => `--${name}: ${colour};`)
     .join(' ');
 
+const ROWS_AS_CARDS = `
+& thead, & td:empty { display: none; }
+& table, & tbody, & tr { display: block; }
+& tr { padding: 10px 14px; }
+& tr + tr { border-top: 1px solid var(--border); }
+& td { display: flex; align-items: baseline; gap: 12px; min-width: 0; padding: 2px 0; border: 0; }
+& td.short, & td .button { white-space: normal; }
+& td > div { min-width: 0; }
+& td::before { content: attr(data-heading); flex: 0 0 min(30%, 9rem); color: var(--textSecond); font-size: 0.8125rem; }
+`;
+
 export const STYLES = raw(`
 :root { color-scheme: light dark; ${variables(PALETTES.light)} }
 @media (prefers-color-scheme: dark) { :root { ${variables(PALETTES.dark)} } }
@@ -37,7 +48,8 @@ img { max-width: 100%; border-radius: 18px; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; margin: 0 0 16px; }
 .row > *, .row > .field { margin: 0; }
 .row:has(> .field) { align-items: end; }
-.row > .field { flex: 0 1 26rem; }
+.row > .field { flex: 0 1 26rem; min-width: 0; }
+.row > .field:has(select) { flex-basis: 13rem; }
 .grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 16rem), 1fr)); gap: 0 20px; }
 .grid > .long { grid-column: 1 / -1; }
 .links { padding: 0; list-style: none; text-align: center; }
@@ -84,17 +96,35 @@ progress { width: 100%; height: 24px; accent-color: var(--brand); }
 .button.danger { border-color: var(--error); color: var(--error); }
 .column:not(.wide) .button.primary { width: 100%; min-height: 56px; margin-bottom: 12px; font-size: 1.0625rem; }
 
-.menu { display: flex; flex-wrap: wrap; gap: 0 4px; margin-bottom: 12px; padding-bottom: 8px; border-bottom: 1px solid var(--border); }
-.menu a { padding: 10px 12px; border-radius: 999px; color: var(--text); font-size: 0.875rem; font-weight: 700; text-decoration: none; }
+.menu, .tabs { display: flex; flex-wrap: wrap; gap: 0 4px; }
+.menu a, .tabs a { padding: 10px 12px; color: var(--text); font-size: 0.875rem; font-weight: 700; text-decoration: none; }
+.menu a { border-radius: 999px; }
 .menu a[aria-current] { background: var(--brand); color: var(--onBrand); }
-@media (max-width: 40rem) { .menu { flex-wrap: nowrap; overflow-x: auto; white-space: nowrap; } }
-.table { overflow-x: auto; margin: 0 0 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--card); }
-table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
+.tabs { margin: 4px 0 16px; border-bottom: 1px solid var(--border); }
+.tabs a { color: var(--textSecond); border-bottom: 3px solid transparent; }
+.tabs a[aria-current] { color: var(--text); border-color: var(--brand); }
+
+.fold { margin: 0 0 12px; padding: 0 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--card); }
+.fold summary { padding: 12px 0; font-weight: 700; cursor: pointer; }
+.help .fold { margin-top: 32px; background: none; }
+.help li { margin-bottom: 8px; max-width: 48rem; }
+.tallies { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(46%, 11rem), 1fr)); gap: 0 12px; }
+.tally { padding: 14px 16px; }
+a.tally { color: inherit; text-decoration: none; }
+a.tally .figure { color: var(--brandText); }
+
+.table { margin: 0 0 16px; border: 1px solid var(--border); border-radius: 14px; background: var(--card); }
+table { width: 100%; border-collapse: collapse; }
 th, td { padding: 10px 14px; text-align: left; }
-th { color: var(--textSecond); font-size: 0.8125rem; white-space: nowrap; }
+th { color: var(--textSecond); font-size: 0.8125rem; word-break: keep-all; overflow-wrap: normal; }
 td { border-top: 1px solid var(--border); }
-td.short { white-space: nowrap; }
-td:not(.short) { min-width: 8rem; }
-td .row { flex-wrap: nowrap; margin: 0; }
-td .button { white-space: nowrap; }
+td.short, td .button { white-space: nowrap; }
+td:not(.short) { min-width: 6rem; }
+td .row { margin: 0; }
+@media (max-width: 44rem) { .table { ${ROWS_AS_CARDS} } .column.wide { padding-inline: 16px; } }
+@media (max-width: 70rem) { .table.many { ${ROWS_AS_CARDS} } }
+
+/* A page can arrive between the two clicks of a double click, with the next row's button under the pointer. */
+body::after { content: ''; position: fixed; inset: 0; visibility: hidden; animation: arriving 500ms; }
+@keyframes arriving { from, to { visibility: visible; } }
 `);

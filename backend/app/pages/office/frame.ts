@@ -1,34 +1,16 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Bilingual } from '@domain/vocabulary';
-import { SHEET_NAMES, sheetOf } from '../../services/listings/allSheets';
 import { SHEET_MEDIA_TYPES, type SheetFormat } from '../../imports/spreadsheets/writeSheet';
 import { sentQuery } from '../kit/address';
-import { attributes, html, type Content } from '../kit/html';
+import { html, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { sendPage } from '../kit/page';
-import { linkButton, notice } from '../kit/parts';
+import { fold, linkButton, notice, tabs } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
+import { MENU, SECTION_NAMES, type Section } from './menu';
 
 export const ROWS_A_PAGE = 100;
-
-const DESK_SECTIONS = {
-  featured: { ja: 'おすすめコース', en: 'Featured courses' },
-  payments: { ja: '入金確認', en: 'Payments' },
-  refunds: { ja: '返金', en: 'Refunds' },
-  passes: { ja: '受付', en: 'Check-in' },
-  'team-requests': { ja: '入会申請', en: 'Team requests' },
-  texts: { ja: '規約・お支払い方法', en: 'Terms and payment' },
-  log: { ja: '変更履歴', en: 'Log' },
-};
-
-/** By their paths under /office, in the menu's order. */
-const SECTIONS: Record<string, Bilingual> = {
-  ...Object.fromEntries(SHEET_NAMES.map((kind) => [kind, sheetOf(kind).title])),
-  ...DESK_SECTIONS,
-};
-
-export type Section = (typeof SHEET_NAMES)[number] | keyof typeof DESK_SECTIONS;
 
 /** An address under /office. Parameters that are empty are left out. */
 export function officePath(path: string, query: Record<string, string | number | null | undefined> = {}) {
@@ -36,24 +18,47 @@ export function officePath(path: string, query: Record<string, string | number |
   return `/office/${path}${given.length > 0 ? `?${new URLSearchParams(given)}` : ''}`;
 }
 
-/** The title and the menu of a page of a section. */
+/** The title and the menu of a page of a section. The menu names the groups, then the sections of this one. */
 export function frameOf(say: Say, section: Section, title?: string) {
-  const links = Object.entries(SECTIONS).map(
-    ([path, name]) =>
-      html`<a ${attributes({ href: officePath(path), 'aria-current': path === section && 'true' })}
-        >${say(name)}</a
-      >`,
-  );
+  const current = MENU.find(({ sections }) => section in sections);
+  const groups = MENU.map((group) => ({
+    href: officePath(Object.keys(group.sections)[0] ?? ''),
+    label: say(group.name),
+    isCurrent: group === current,
+  }));
+  const neighbours = Object.entries(current?.sections ?? {}).map(([path, name]) => ({
+    href: officePath(path),
+    label: say(name),
+    isCurrent: path === section,
+  }));
+  const account = {
+    href: '/portal/account',
+    label: say({ ja: 'アカウント', en: 'Account' }),
+    isCurrent: false,
+  };
   return {
     title: title ?? sectionName(say, section),
-    menu: html`<nav class="menu">
-      ${links}<a href="/portal/account">${say({ ja: 'アカウント', en: 'Account' })}</a>
-    </nav>`,
+    menu: [
+      tabs(say({ ja: 'メニュー', en: 'Menu' }), 'menu', [...groups, account]),
+      current && neighbours.length > 1 && tabs(say(current.name), 'tabs', neighbours),
+    ],
   };
 }
 
 export const sectionName = (say: Say, section: string) =>
-  say(SECTIONS[section] ?? { ja: section, en: section });
+  say(SECTION_NAMES[section] ?? { ja: section, en: section });
+
+/** How the page is used. It stands at the page's foot. */
+export const help = (say: Say, ...points: Bilingual[]) =>
+  html`<aside class="help">
+    ${fold(
+      say({ ja: 'このページの使い方', en: 'How this page works' }),
+      html`<ul>
+        ${points.map((point) => html`<li>${say(point)}</li>`)}
+      </ul>`,
+      true,
+    )}
+  </aside>`;
 
 /** A redirect after a change adds `done`, and the page that it leads to says so. */
 const DONE = new Map([

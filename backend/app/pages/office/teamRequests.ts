@@ -8,7 +8,7 @@ import { postForm } from '../kit/forms';
 import { sayIn } from '../kit/language';
 import { button, notice, row, table } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
-import { nextPageLink, officePath, pageQuery, ROWS_A_PAGE, sectionName, sendOfficePage } from './frame';
+import { help, nextPageLink, officePath, pageQuery, ROWS_A_PAGE, sectionName, sendOfficePage } from './frame';
 
 const HEADINGS = [
   { ja: 'チーム', en: 'Team' },
@@ -48,6 +48,10 @@ export const teamRequestPages: Routes = async (server, { site }) => {
           ? table(sectionName(say, 'team-requests'), HEADINGS.map(say), rows)
           : notice(say({ ja: '回答待ちの申請はありません。', en: 'No request is waiting.' })),
         waiting.length > ROWS_A_PAGE && nextPageLink(say, officePath('team-requests', { page: page + 1 })),
+        help(say, {
+          ja: '承認とお断りは取り消せません。お断りされた会員は、もう一度申請できます。',
+          en: 'Accept and Decline are final. A member who was declined may ask again.',
+        }),
       ]);
     },
   );

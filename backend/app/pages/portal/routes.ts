@@ -1,4 +1,5 @@
 import type { Routes } from '../../http/routes';
+import { scriptRoutes } from '../kit/scripts';
 import { servePages } from '../kit/servePages';
 import { accountPages } from './account';
 import { articlePages } from './articles';
@@ -12,5 +13,6 @@ const PAGES = [oauthRoutes, signInPages, mailedLinkPages, accountPages, payPages
 
 export const portalPages: Routes = async (server, { site }) => {
   await servePages(server, site);
+  await scriptRoutes(server);
   for (const pages of PAGES) await server.register(pages, { site });
 };

@@ -1,0 +1,55 @@
+import type { Bilingual } from '@domain/vocabulary';
+
+/** The office's sections by their paths under /office, in their groups. A group opens on its first. */
+export const MENU = [
+  { name: { ja: 'やること', en: 'To do' }, sections: { '': { ja: 'やること', en: 'To do' } } },
+  { name: { ja: '大会', en: 'Races' }, sections: { races: { ja: '大会', en: 'Races' } } },
+  {
+    name: { ja: '掲載情報', en: 'Listings' },
+    sections: {
+      events: { ja: 'イベント', en: 'Events' },
+      courses: { ja: 'コース', en: 'Courses' },
+      featured: { ja: 'おすすめコース', en: 'Featured courses' },
+      teams: { ja: 'チーム', en: 'Teams' },
+      articles: { ja: '記事', en: 'Articles' },
+      picks: { ja: '編集部のおすすめ', en: "Editors' picks" },
+    },
+  },
+  {
+    name: { ja: 'お金', en: 'Money' },
+    sections: {
+      payments: { ja: '入金確認', en: 'Payments' },
+      refunds: { ja: '返金', en: 'Refunds' },
+    },
+  },
+  {
+    name: { ja: '大会当日', en: 'Race day' },
+    sections: {
+      passes: { ja: '受付', en: 'Check-in' },
+      results: { ja: '大会結果', en: 'Results' },
+    },
+  },
+  {
+    name: { ja: '会員', en: 'Members' },
+    sections: {
+      'team-requests': { ja: '入会申請', en: 'Team requests' },
+      activity: { ja: '会員のアクティビティ', en: "Members' activity" },
+      badges: { ja: 'バッジ', en: 'Badges' },
+    },
+  },
+  {
+    name: { ja: '設定', en: 'Settings' },
+    sections: {
+      texts: { ja: '規約・お支払い方法', en: 'Terms and payment' },
+      log: { ja: '変更履歴', en: 'Log' },
+    },
+  },
+] as const;
+
+type PathsOf<Group> = Group extends { sections: infer Sections } ? keyof Sections : never;
+export type Section = PathsOf<(typeof MENU)[number]>;
+
+export const SECTION_NAMES: Record<string, Bilingual> = Object.assign(
+  {},
+  ...MENU.map(({ sections }) => sections),
+);

@@ -1,0 +1,58 @@
+import type { Bilingual } from '@domain/vocabulary';
+import type { Routes } from '../../http/routes';
+import type { Site } from '../../services/site';
+import { countWaitingTeamRequests } from '../../services/office/waiting';
+import { grouped } from '../kit/format';
+import { html } from '../kit/html';
+import { sayIn } from '../kit/language';
+import { notice } from '../kit/parts';
+import { forEditors } from '../kit/servePages';
+import { help, officePath, sendOfficePage } from './frame';
+
+interface Chore {
+  label: Bilingual;
+  /** Under /office, where it is done. */
+  path: string;
+  count(site: Site): Promise<number>;
+}
+
+/** The most pressing first. One whose count is 0 is not shown. */
+const CHORES: Chore[] = [
+  {
+    label: { ja: '回答待ちの入会申請', en: 'Team requests to answer' },
+    path: 'team-requests',
+    count: countWaitingTeamRequests,
+  },
+];
+
+const HELP = [
+  {
+    ja: 'はじめに「設定」で申込規約とお支払い方法を書き、「大会」で大会を登録します。種目、受付、申込者、結果は、大会ごとのページにあります。',
+    en: 'Start by writing the terms and how to pay under Settings, then list a race under Races. Its distances, rounds, entrants and results are all on its page.',
+  },
+  { ja: '管理画面の日時は、すべて日本時間です。', en: "All dates and times here are Japan's." },
+];
+
+export const toDoPages: Routes = async (server, { site }) => {
+  server.get('/', { config: forEditors }, async ({ language }, reply) => {
+    const say = sayIn(language);
+    const counted = await Promise.all(
+      CHORES.map(async (chore) => ({ ...chore, due: await chore.count(site) })),
+    );
+    const cards = counted
+      .filter(({ due }) => due > 0)
+      .map(
+        ({ label, path, due }) =>
+          html`<a class="card tally" href="${officePath(path)}"
+            >${say(label)}
+            <p class="figure">${grouped(due)}</p></a
+          >`,
+      );
+    return sendOfficePage(reply, '', [
+      cards.length > 0
+        ? html`<div class="tallies">${cards}</div>`
+        : notice(say({ ja: '対応が必要なものはありません。', en: 'Nothing needs doing.' })),
+      help(say, ...HELP),
+    ]);
+  });
+};
