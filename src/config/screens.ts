@@ -33,6 +33,7 @@ export const SCREENS: Record<ScreenName, ScreenFacts> = {
   My: { path: 'my', tab: 'MyTab' },
   Records: { path: 'my/records', tab: 'MyTab', forMembers: true },
   Record: { path: 'my/records/:id', tab: 'MyTab', forMembers: true },
+  Notices: { path: 'my/notices', tab: 'MyTab', forMembers: true },
   Clips: { path: 'my/clips', tab: 'MyTab', forMembers: true },
   Badges: { path: 'my/badges', tab: 'MyTab', forMembers: true },
   Settings: { path: 'my/settings', tab: 'MyTab' },

@@ -12,6 +12,8 @@ import { entryTexts } from './texts/entry';
 import { eventTexts } from './texts/event';
 import { homeTexts } from './texts/home';
 import { myTexts } from './texts/my';
+import { moneyTexts } from './texts/money';
+import { noticeTexts } from './texts/notices';
 import { raceTexts } from './texts/race';
 import { screenTexts } from './texts/screens';
 import { searchTexts } from './texts/search';
@@ -30,6 +32,8 @@ const TEXTS = {
   course: courseTexts,
   team: teamTexts,
   my: myTexts,
+  money: moneyTexts,
+  notices: noticeTexts,
 };
 
 declare module 'i18next' {

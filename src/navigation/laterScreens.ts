@@ -16,6 +16,7 @@ export { FeedSectionScreen as FeedSection } from '@/screens/home/FeedSectionScre
 export { BadgesScreen as Badges } from '@/screens/my/BadgesScreen';
 export { ClipsScreen as Clips } from '@/screens/my/ClipsScreen';
 export { MyScreen as My } from '@/screens/my/MyScreen';
+export { NoticesScreen as Notices } from '@/screens/my/NoticesScreen';
 export { RecordScreen as Record } from '@/screens/my/RecordScreen';
 export { RecordsScreen as Records } from '@/screens/my/RecordsScreen';
 export { SettingsScreen as Settings } from '@/screens/my/SettingsScreen';

@@ -15,6 +15,7 @@ export async function noteEntry(entry: Entry): Promise<void> {
   const listings = entry.eventId ? '/events' : '/races';
   void refreshRoutes(
     '/me/entries',
+    '/me/notices/unread',
     '/me/reminders',
     '/me/runner',
     '/me/summary',

@@ -27,6 +27,7 @@ export type ScreenParams = {
   My: undefined;
   Records: undefined;
   Record: { id: string };
+  Notices: undefined;
   Clips: undefined;
   Badges: undefined;
   Settings: undefined;

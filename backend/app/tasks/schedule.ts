@@ -5,6 +5,7 @@ import { discardOldPosts } from '../services/formPosts';
 import { discardOldUploads } from '../services/office/uploads';
 import type { Site } from '../services/site';
 import { pollArticles } from './pollArticles';
+import { sendMail } from './sendMail';
 import { sweepEntries } from './sweepEntries';
 
 interface PeriodicTask {
@@ -17,6 +18,7 @@ const discardExpiredSignIns = (site: Site) => site.portal.accounts.discardExpire
 /** Every process runs every task, so each must be safe to run twice at once. */
 const TASKS: PeriodicTask[] = [
   { run: sweepEntries, everyMs: MINUTE_MS },
+  { run: sendMail, everyMs: 1000 },
   { run: pollArticles, everyMs: 30 * MINUTE_MS },
   { run: discardExpiredSignIns, everyMs: HOUR_MS },
   { run: discardOldPosts, everyMs: HOUR_MS },

@@ -22,6 +22,7 @@ export const screenTexts = defineTexts({
   My: { ja: 'マイページ', en: 'My page' },
   Records: { ja: '大会記録', en: 'Race records' },
   Record: { ja: '記録の詳細', en: 'Record' },
+  Notices: { ja: 'お知らせ', en: 'Notices' },
   Clips: { ja: 'クリップ', en: 'Clips' },
   Badges: { ja: 'バッジ', en: 'Badges' },
   Settings: { ja: '設定', en: 'Settings' },

@@ -15,6 +15,7 @@ import { useClips } from '@/hooks/useClips';
 import { useClock } from '@/hooks/useClock';
 import { useKnownEntries } from '@/hooks/useEntries';
 import { useSummary } from '@/hooks/useMyPages';
+import { useUnreadCount } from '@/hooks/useNotices';
 import { useTexts } from '@/i18n';
 import { MembersOnly } from '@/screens/auth/MembersOnly';
 import { refreshRoutes } from '@/services/apiQueries';
@@ -23,7 +24,7 @@ import { syncMember } from '@/stores/memberSync';
 import { useSession } from '@/stores/session';
 import { HERO_HEIGHT } from '@/theme';
 
-const refresh = () => Promise.all([refreshRoutes('/me/summary'), syncMember()]);
+const refresh = () => Promise.all([refreshRoutes('/me/summary', '/me/notices/unread'), syncMember()]);
 
 function Summary() {
   const skeleton = (
@@ -48,6 +49,7 @@ function MemberLinks() {
     (now) =>
       entries.filter((entry) => isUpcomingEntry(entry, now) && holdsPlace(entryStatusAt(entry, now))).length,
   );
+  const unreadCount = useUnreadCount();
   const links = [
     { screen: 'Upcoming', icon: 'ticket', count: upcomingCount },
     { screen: 'Clips', icon: 'bookmark', count: clips.length },
@@ -56,6 +58,12 @@ function MemberLinks() {
   ] as const;
   return (
     <RowGroup>
+      <LinkRow
+        icon="notifications"
+        label={t('screens.Notices')}
+        value={unreadCount > 0 ? t('notices.unreadCount', { count: unreadCount }) : undefined}
+        onPress={() => openScreen('Notices')}
+      />
       {links.map(({ screen, icon, count }) => (
         <LinkRow
           key={screen}

@@ -1,0 +1,70 @@
+// Every bank names its columns in its own way, so they are known by the words in them.
+import { withoutSpaces } from '../../services/listings/cells/cellType';
+import { HEADER_SEARCH_ROWS } from '../spreadsheets/headers';
+
+/** Positions, from 0. */
+export interface StatementColumns {
+  /** -1 where the file has no header. */
+  headerRow: number;
+  /** One column, or the year, the month and the day. */
+  date: number[];
+  /** Deposits, or one signed amount. */
+  amount: number;
+  payer: number[];
+  /** Says 入金 or 出金 beside an amount that has no sign. */
+  direction?: number;
+  balance?: number;
+}
+
+/** A header plays the first role that fits it. Notes are the account holder's own, and may change between downloads. */
+const ROLES = [
+  ['note', /メモ|ラベル|コメント|memo|note|label|番号|通番|id$|コード|時刻|time$|件数|小切手|通貨|currency/],
+  ['balance', /残高|現在.*高|balance/],
+  ['direction', /(入出金?|入払|受払|貸借|取引)(区分|種別)|^(取引名|区分|type|dr\/cr|cr\/dr)$/],
+  ['year', /^年$|日\(?年\)?$/],
+  ['month', /^月$|日\(?月\)?$/],
+  ['day', /^日$|日\(?日\)?$/],
+  ['date', /日付|日時|日$|date/],
+  [
+    'payer',
+    /内容|摘要|詳細|名義|依頼人|振込人|送金人|氏名|名前|相手|先$|明細$|参考情報|備考|descri|detail|payer|payee|sender|remitter|name|reference|narrative|particulars/,
+  ],
+  ['amount', /入出金|出入金|受払/],
+  ['withdrawal', /出金|引き?出|支払|払い?出|払い?戻|引き?落|debit|withdraw|paidout|moneyout/],
+  ['deposit', /入金|預|受け?入|受け?取|credit|deposit|paidin|moneyin/],
+  ['amount', /金額|額(\(円\))?$|amount/],
+] as const;
+type Role = (typeof ROLES)[number][0];
+
+const MAX_HEADER_LENGTH = 40;
+
+function roleOf(header: string): Role | undefined {
+  if (header.length > MAX_HEADER_LENGTH) return undefined;
+  const spelling = withoutSpaces(header);
+  return ROLES.find(([, words]) => words.test(spelling))?.[0];
+}
+
+function columnsIn(header: readonly string[], headerRow: number): StatementColumns | undefined {
+  const roles = header.map(roleOf);
+  const all = (role: Role) => roles.flatMap((played, position) => (played === role ? position : []));
+  // A bank that splits its dates may also split the day of the download, in columns named 年, 月 and 日 alone.
+  const datePart = (role: Role) =>
+    all(role).find((at) => (header[at]?.trim().length ?? 0) > 1) ?? all(role)[0];
+  const dateParts = (['year', 'month', 'day'] as const).flatMap((role) => datePart(role) ?? []);
+
+  const date = dateParts.length === 3 ? dateParts : all('date').slice(0, 1);
+  const [deposit] = all('deposit');
+  const amount = deposit ?? all('amount')[0];
+  const payer = all('payer');
+  if (date.length === 0 || amount === undefined || payer.length === 0) return undefined;
+  const direction = deposit === undefined ? all('direction')[0] : undefined;
+  return { headerRow, date, amount, payer, direction, balance: all('balance')[0] };
+}
+
+/** The first row that names a date, an amount and a payer. A heading may stand above it. */
+export function findColumns(rows: readonly string[][]): StatementColumns | undefined {
+  return rows
+    .slice(0, HEADER_SEARCH_ROWS)
+    .map(columnsIn)
+    .find((columns) => columns !== undefined);
+}

@@ -1,0 +1,30 @@
+// Banks write a name in half-width katakana, with small kana large and a hyphen for the long vowel.
+
+const SMALL_KANA = 'ァィゥェォッャュョヮヵヶヲ';
+const LARGE_KANA = 'アイウエオツヤユヨワカケオ';
+const HIRAGANA_TO_KATAKANA = 0x60;
+
+/** What some banks put before the name. */
+const BANK_WORDS = /^(フリコミ|ソウキン|フリカエ|ニユウキン|パソコン|インタネツト|モバイル)+/;
+
+const inLargeKatakana = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
+    .replace(/[ァィゥェォッャュョヮヵヶヲ]/g, (kana) => LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)))
+    .replace(/[\s\-‐-―−ー・.]/g, '');
+
+/** A name as two spellings of it are compared. It is empty for a name that is not all kana. */
+export function nameKey(name: string): string {
+  const key = inLargeKatakana(name);
+  return /^[ア-ヴ]+$/.test(key) ? key : '';
+}
+
+/** The cells of a statement's line are joined by this, so that a name never runs into the next cell. */
+export const PAYER_CELL_SEPARATOR = ' / ';
+
+/** Each whole run of kana, so that サトウケン is not found in サトウケンイチ. */
+export function namesIn(payerText: string): string[] {
+  const runs = inLargeKatakana(payerText).match(/[ア-ヴ]+/g) ?? [];
+  return [...new Set(runs.flatMap((run) => [run, run.replace(BANK_WORDS, '')]))].filter(Boolean);
+}

@@ -1,0 +1,5 @@
+import { defineTexts } from '../textTree';
+
+export const moneyTexts = defineTexts({
+  title: { ja: 'お支払い', en: 'Payment' },
+});
