@@ -1,3 +1,4 @@
+import { isOpenToAll, leadingRound, roundsFor, type RaceWithRounds } from './rounds';
 import type { Division } from './schemas/race';
 
 const ADULT_AGE = 18;
@@ -37,5 +38,29 @@ export function adultFee(distance: PricedDistance, round?: Priced | null): numbe
   return fees.length > 0 ? Math.min(...fees) : null;
 }
 
-export const isChildrensDistance = ({ label, divisions }: PricedDistance & { label: string }): boolean =>
+type ListedDistance = PricedDistance & { id: string; label: string };
+
+const isChildrensDistance = ({ label, divisions }: ListedDistance): boolean =>
   divisions.length > 0 ? divisions.every(isForChildren) : isForChildren({ label });
+
+/** What a distance costs as things stand: an adult's fee in its leading round, of those for anybody where it has any. */
+export function currentFee(race: RaceWithRounds, distance: ListedDistance, now: number): number | null {
+  if (race.rounds.every(({ feeYen }) => feeYen === null)) return adultFee(distance);
+  const rounds = roundsFor(race, distance.id);
+  const forAll = rounds.filter(isOpenToAll);
+  return adultFee(distance, leadingRound(forAll.length > 0 ? forAll : rounds, now));
+}
+
+/** The distances whose fees may stand for the race's: those for adults, unless it is a race for children. */
+export function pricedDistances<Each extends ListedDistance>(distances: readonly Each[]): readonly Each[] {
+  const forAdults = distances.filter((distance) => !isChildrensDistance(distance));
+  return forAdults.length > 0 ? forAdults : distances;
+}
+
+/** The fee by which a distance is filtered and sorted. A children's run beside the main race has none. */
+export const listedFee = (
+  race: RaceWithRounds & { distances: readonly ListedDistance[] },
+  distance: ListedDistance,
+  now: number,
+): number | null =>
+  pricedDistances(race.distances).includes(distance) ? currentFee(race, distance, now) : null;

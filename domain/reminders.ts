@@ -24,40 +24,44 @@ const OFFSETS_MIN: Record<DeadlineTopic, number[]> = {
 
 export interface Deadline {
   type: DeadlineTopic;
-  /** The race, or for a payment the entry. */
+  /** The race or one of its rounds, or for a payment the entry. */
   subjectId: string;
   at: Instant;
   hasDraft?: boolean;
 }
 
 export interface ReminderMoment {
-  /** The duplicate key. It holds no date, so a moved deadline moves the reminder and makes no second one. */
+  /** The duplicate key. A reminder that is still to come keeps it when its deadline moves. */
   id: string;
   offsetMin: number;
   fireAt: number;
 }
 
-/** Earliest first. */
-export function momentsOf({ type, subjectId, at, hasDraft }: Deadline): ReminderMoment[] {
+/** The reminders that were delivered, by id, each with the deadline that it told of. */
+export type Delivered = ReadonlyMap<string, Instant | null>;
+
+/** Earliest first. A deadline that has moved since it was told of is told of again, under a new id. */
+export function momentsOf(
+  { type, subjectId, at, hasDraft }: Deadline,
+  delivered: Delivered,
+): ReminderMoment[] {
+  const idFor = (first: string) =>
+    epochMs(delivered.get(first) ?? at) === epochMs(at) ? first : `${first}@${epochMs(at)}`;
   const offsets = [
     ...OFFSETS_MIN[type],
     ...(type === 'clip_entry_open' && hasDraft ? [DRAFT_OFFSET_MIN] : []),
   ];
   return offsets.map((offsetMin) => ({
-    id: `${type}:${offsetMin}:${subjectId}`,
+    id: idFor(`${type}:${offsetMin}:${subjectId}`),
     offsetMin,
     fireAt: epochMs(at) - offsetMin * MINUTE_MS,
   }));
 }
 
 /** What is still owed for a deadline: the moments to come and the latest overdue one, less those delivered. */
-export function momentsOwed(
-  deadline: Deadline,
-  delivered: ReadonlySet<string>,
-  now: number,
-): ReminderMoment[] {
+export function momentsOwed(deadline: Deadline, delivered: Delivered, now: number): ReminderMoment[] {
   if (now >= epochMs(deadline.at)) return [];
-  const moments = momentsOf(deadline);
+  const moments = momentsOf(deadline, delivered);
   const overdueCount = moments.filter(({ fireAt }) => fireAt <= now).length;
   return moments.slice(Math.max(overdueCount - 1, 0)).filter(({ id }) => !delivered.has(id));
 }

@@ -60,6 +60,13 @@ export const servesDistance = ({ distanceIds }: Pick<Round, 'distanceIds'>, dist
 export const roundsFor = (race: RaceWithRounds, distanceId: string): Round[] =>
   roundsOf(race).filter((round) => servesDistance(round, distanceId));
 
+/** Where no distances are known, every round counts. */
+export const roundsServing = <Each extends Pick<Round, 'distanceIds'>>(
+  rounds: readonly Each[],
+  distances: readonly { id: string }[],
+): Each[] =>
+  rounds.filter((round) => distances.length === 0 || distances.some(({ id }) => servesDistance(round, id)));
+
 export const isOpenToAll = ({ eligibility, prefectureCodes }: Audience): boolean =>
   eligibility === null && prefectureCodes.length === 0;
 

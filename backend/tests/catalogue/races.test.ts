@@ -213,14 +213,14 @@ test("a detail holds the terms and the race's coming events and published articl
   expect([...(await context.site.catalogue.racesById(['gone', 'never'])).keys()]).toEqual(['gone']);
 });
 
-test('the calendar holds the race and both ends of its window', async () => {
+test('the calendar holds the race from its start to its limit, and both ends of its window', async () => {
   await listOnly({ races: [aRace({ id: 'ics', name: '改行\nと;記号,のラン' })] });
   const { headers, body } = await context.api('GET /races/ics/calendar.ics?lang=ja');
   expect(headers['content-type']).toContain('text/calendar');
   expect(body.split('\r\n')).toEqual(
     expect.arrayContaining([
-      'DTSTART;VALUE=DATE:20261101',
-      'DTEND;VALUE=DATE:20261102',
+      'DTSTART:20261101T000000Z',
+      'DTEND:20261101T060000Z',
       'DTSTART:20260401T010000Z',
       'DTSTART:20260630T145959Z',
       'SUMMARY:申込締切: 改行\\nと\\;記号\\,のラン',

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { deviceTokens } from '@backend/db/tables/member';
 import { recordPayment } from '@backend/services/entries/payments';
-import { anArticle, anEvent, publish } from '../listings';
+import { anArticle, anEvent, aRound, publish } from '../listings';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { changeRace, enter, publishRace } from './support';
 
@@ -68,7 +68,7 @@ describe('a clipped race', () => {
     expect(await offsets()).toEqual([1440, 2880]);
   });
 
-  it('keeps its ids when its dates move, and does not repeat what was delivered', async () => {
+  it('moves with its dates, and tells once more of an opening that was postponed', async () => {
     const race = await clippedRace();
     const [opening, closing] = await schedule();
     await report({ delivered: [opening] });
@@ -76,7 +76,32 @@ describe('a clipped race', () => {
       entryOpensAt: '2026-05-12T11:00:00Z',
       entryClosesAt: '2026-05-25T08:00:00Z',
     });
-    expect(await schedule()).toMatchObject([{ id: closing.id, fireAt: '2026-05-23T08:00:00.000Z' }]);
+    const [again, ...rest] = await schedule();
+    expect(again).toMatchObject({ type: 'clip_entry_open', fireAt: '2026-05-11T11:00:00.000Z' });
+    expect(rest).toMatchObject([{ id: closing.id, fireAt: '2026-05-23T08:00:00.000Z' }]);
+    await report({ delivered: [again] });
+    expect(await schedule()).toEqual(rest);
+  });
+
+  it('follows every round, names it, and tells once of those that open together', async () => {
+    const first = { opensAt: '2026-05-10T01:00:00Z', closesAt: '2026-05-15T08:00:00Z' };
+    const race = await clippedRace({
+      rounds: [
+        aRound({ label: '県民枠', ...first }),
+        aRound({ label: 'アスリート枠', ...first }),
+        aRound({ label: '一般枠', opensAt: '2026-06-01T01:00:00Z' }),
+      ],
+    });
+    const reminders = await schedule();
+    expect(
+      reminders.map(({ type, body }) => `${type} ${body.match(/[【[](.*)[】\]]/)[1].replace(' / ', '／')}`),
+    ).toEqual([
+      'clip_entry_open 県民枠／アスリート枠',
+      'clip_entry_close 県民枠／アスリート枠',
+      'clip_entry_open 一般枠',
+      'clip_entry_close 一般枠',
+    ]);
+    expect(reminders.map(({ opens }) => opens.id)).toEqual(Array(4).fill(race.id));
   });
 
   it.each([

@@ -28,7 +28,7 @@ describe('reminders, for a device that syncs at any times', () => {
       shown.push(
         ...armed.filter(({ fireAt }) => fireAt <= now).map((moment) => ({ ...moment, at: moment.fireAt })),
       );
-      const owed = momentsOwed(deadline, new Set(shown.map(({ id }) => id)), now);
+      const owed = momentsOwed(deadline, new Map(shown.map(({ id }) => [id, AT])), now);
       shown.push(...owed.filter(({ fireAt }) => fireAt <= now).map((moment) => ({ ...moment, at: now })));
       armed = owed.filter(({ fireAt }) => fireAt > now);
     }
@@ -50,7 +50,7 @@ describe('reminders, for a device that syncs at any times', () => {
       fc.property(deadlines, syncTimes, (deadline, times) => {
         fc.pre(times[0] < AT);
         const ids = shownOver(deadline, times).map(({ id }) => id);
-        const moments = momentsOf(deadline);
+        const moments = momentsOf(deadline, new Map());
         expect(ids).toEqual(
           expect.arrayContaining(moments.filter(({ fireAt }) => fireAt >= times[0]).map(({ id }) => id)),
         );

@@ -66,6 +66,8 @@ export const reminderDeliveries = pgTable(
     reminderId: text().notNull(),
     deviceToken: text().notNull(),
     shownAt: instant().notNull(),
+    /** What it tells of. Null for news. */
+    deadline: instant(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.reminderId, table.deviceToken] })],
 );

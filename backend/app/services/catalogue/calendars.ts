@@ -1,6 +1,7 @@
 import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { prefectureOf } from '@domain/prefectures';
-import { addDays, tokyoInstant } from '@domain/time';
+import { roundNameIn, roundsOf } from '@domain/rounds';
+import { addDays, MINUTE_MS, tokyoInstant } from '@domain/time';
 import type { Bilingual, Language } from '@domain/vocabulary';
 import { orNotFound } from '../../core/refusal';
 import type { Site } from '../site';
@@ -14,6 +15,7 @@ export interface CalendarFile {
 const MOMENTS = {
   opens: { ja: '受付開始', en: 'Entry opens' },
   closes: { ja: '申込締切', en: 'Entry closes' },
+  result: { ja: '抽選結果', en: 'Lottery result' },
 } satisfies Record<string, Bilingual>;
 
 type Timing = Pick<ICalEventData, 'start' | 'end' | 'allDay'>;
@@ -35,6 +37,43 @@ function eventTiming({ startDate, startTime, endDate, endTime }: EventRow): Timi
   return { start, end: new Date(tokyoInstant(endsNextDay ? addDays(lastDate, 1) : lastDate, endTime)) };
 }
 
+/** From the first gun to the last time limit. Whole days stand in for what is not known. */
+function raceTiming({ raceDate, distances }: RaceRow): Timing {
+  const days = distances.map(({ date }) => date ?? raceDate);
+  const lastDay = days.reduce((last, day) => (day > last ? day : last), raceDate);
+  const guns = distances.flatMap(({ date, startTime, timeLimitMin }) => {
+    const start = startTime === null ? null : tokyoInstant(date ?? raceDate, startTime);
+    return start === null ? [] : { start, end: start + (timeLimitMin ?? NaN) * MINUTE_MS };
+  });
+  const start = new Date(Math.min(...guns.map((gun) => gun.start)));
+  const end = Math.max(...guns.map((gun) => gun.end));
+  if (guns.length === distances.length && Number.isFinite(end)) return { start, end: new Date(end) };
+  return guns.length > 0 && lastDay === raceDate ? { start } : wholeDays(raceDate, lastDay);
+}
+
+interface Moment {
+  key: string;
+  kind: keyof typeof MOMENTS;
+  at: string | null;
+  roundName?: string | null;
+}
+
+const roundMoments = (race: RaceRow): Moment[] =>
+  roundsOf(race).flatMap((round) => {
+    const roundName = roundNameIn(race, round);
+    const moment = (kind: Moment['kind'], at: string | null): Moment => ({
+      key: roundName === null ? kind : `${kind}-${encodeURIComponent(round.id)}`,
+      kind,
+      at,
+      roundName,
+    });
+    return [
+      moment('opens', round.opensAt),
+      moment('closes', round.closesWhenFull ? null : round.closesAt),
+      moment('result', round.resultAt),
+    ];
+  });
+
 interface Calendared {
   /** Its path in the app, which also makes its items' ids: adding it again updates them. */
   path: string;
@@ -42,7 +81,7 @@ interface Calendared {
   listing: RaceRow | EventRow;
   place: string | null;
   timing: Timing;
-  moments: Partial<Record<keyof typeof MOMENTS, string | null>>;
+  moments: Moment[];
 }
 
 function calendarOf({ settings, clock }: Site, language: Language, item: Calendared): CalendarFile {
@@ -64,11 +103,10 @@ function calendarOf({ settings, clock }: Site, language: Language, item: Calenda
       .join(', '),
     status: listing.disruption === 'cancelled' ? ICalEventStatus.CANCELLED : null,
   });
-  for (const moment of ['opens', 'closes'] as const) {
-    const instant = moments[moment];
-    if (!instant || listing.disruption) continue;
-    const summary = `${MOMENTS[moment][language]}: ${name}`;
-    calendar.createEvent({ ...common, id: `${url}#${moment}`, summary, start: new Date(instant) });
+  for (const { key, kind, at, roundName } of listing.disruption ? [] : moments) {
+    if (at === null) continue;
+    const summary = `${MOMENTS[kind][language]}: ${[name, roundName].filter(Boolean).join(' ')}`;
+    calendar.createEvent({ ...common, id: `${url}#${key}`, summary, start: new Date(at) });
   }
   return { name, ics: calendar.toString() };
 }
@@ -81,8 +119,8 @@ export const raceCalendar = (site: Site, id: string, language: Language): Promis
       name: (language === 'en' && race.nameEn) || race.name,
       listing: race,
       place: race.venue,
-      timing: wholeDays(race.raceDate, race.raceDate),
-      moments: { opens: race.entryOpensAt, closes: race.entryClosesAt },
+      timing: raceTiming(race),
+      moments: roundMoments(race),
     });
   });
 
@@ -95,6 +133,6 @@ export const eventCalendar = (site: Site, id: string, language: Language): Promi
       listing: event,
       place: event.meetingPoint ?? event.venue,
       timing: eventTiming(event),
-      moments: { closes: event.applicationDeadline },
+      moments: [{ key: 'closes', kind: 'closes', at: event.applicationDeadline }],
     });
   });

@@ -1,6 +1,6 @@
 // Turns rows into the API's items. Places left are never kept in memory: they are filled in afterwards.
 import { eventStatus } from '@domain/entryWindow';
-import { leadingRound, roundsOf, roundStatus, servesDistance } from '@domain/rounds';
+import { leadingRound, roundsOf, roundsServing, roundStatus } from '@domain/rounds';
 import type { Course } from '@domain/schemas/course';
 import type { RunEvent } from '@domain/schemas/event';
 import type { Article, EditorsPick } from '@domain/schemas/feed';
@@ -80,12 +80,14 @@ export class Presenter {
 
   race(row: RaceRow, shownDistances: DistanceRow[] = row.distances): Race {
     const allDistances = row.distances.map((distance) =>
-      this.counted(distancePool(distance.id), showDistance(distance)),
+      this.counted(
+        distancePool(distance.id),
+        showDistance(shownDistances.find(({ id }) => id === distance.id) ?? distance),
+      ),
     );
     const { now } = this.view;
-    const servesShown = (round: Round) => shownDistances.some(({ id }) => servesDistance(round, id));
     const rounds = roundsOf(row).map((round) => showRound(round, now));
-    const leading = leadingRound(row.distances.length > 0 ? rounds.filter(servesShown) : rounds, now);
+    const leading = leadingRound(roundsServing(rounds, shownDistances), now);
     // Spelt out, since copying with a spread is a tenth of the time that a search takes.
     const race: Race = {
       id: row.id,

@@ -1,19 +1,10 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { entryStatusAt, holdsPlace } from '@domain/entryRules';
-import type { Deadline } from '@domain/reminders';
-import type { Bilingual } from '@domain/vocabulary';
 import type { Database } from '../../db/database';
 import { events, races } from '../../db/tables/catalogue';
 import { entries } from '../../db/tables/entries';
 import type { Site } from '../site';
-
-export interface MemberDeadline extends Deadline {
-  name: Bilingual;
-  raceId: string | null;
-  entryId: string | null;
-}
-
-const bothNames = (name: string, nameEn: string | null): Bilingual => ({ ja: name, en: nameEn ?? name });
+import { bothNames, clipDeadlines, type MemberDeadline } from './clipDeadlines';
 
 const liveEntriesOf = (db: Database, userId: string) =>
   db
@@ -29,37 +20,6 @@ const liveEntriesOf = (db: Database, userId: string) =>
     .leftJoin(races, eq(races.id, entries.raceId))
     .leftJoin(events, eq(events.id, entries.eventId))
     .where(and(eq(entries.userId, userId), inArray(entries.status, ['pending_payment', 'paid'])));
-
-async function clipDeadlines({ db, portal }: Site, userId: string, enteredRaceIds: Set<string | null>) {
-  const drafts = new Map((await portal.plans.of(userId)).map(({ raceId, hasDraft }) => [raceId, hasDraft]));
-  const { id, name, nameEn, entryOpensAt, entryClosesAt } = races;
-  const clipped = await db
-    .select({ id, name, nameEn, entryOpensAt, entryClosesAt })
-    .from(races)
-    .where(and(inArray(id, [...drafts.keys()]), isNull(races.disruption), eq(races.withdrawn, false)));
-
-  const deadlines: MemberDeadline[] = [];
-  for (const race of clipped) {
-    const about = {
-      subjectId: race.id,
-      raceId: race.id,
-      entryId: null,
-      name: bothNames(race.name, race.nameEn),
-    };
-    if (race.entryOpensAt) {
-      deadlines.push({
-        ...about,
-        type: 'clip_entry_open',
-        at: race.entryOpensAt,
-        hasDraft: drafts.get(race.id),
-      });
-    }
-    if (race.entryClosesAt && !enteredRaceIds.has(race.id)) {
-      deadlines.push({ ...about, type: 'clip_entry_close', at: race.entryClosesAt });
-    }
-  }
-  return deadlines;
-}
 
 /** Every deadline that a member can be reminded of, whatever the topics. */
 export async function deadlinesOf(site: Site, userId: string, now: number): Promise<MemberDeadline[]> {

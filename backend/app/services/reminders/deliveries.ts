@@ -1,16 +1,17 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Delivered } from '@domain/reminders';
 import type { DeviceRegistration } from '@domain/schemas/member';
 import { isoInstant } from '@domain/time';
 import { inChunks, type Database } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
 import { deviceTokens, reminderDeliveries as deliveries } from '../../db/tables/member';
 
-export async function deliveredIds(db: Database, userId: string, now: number): Promise<Set<string>> {
+export async function deliveredTo(db: Database, userId: string, now: number): Promise<Delivered> {
   const rows = await db
-    .select({ id: deliveries.reminderId })
+    .select({ id: deliveries.reminderId, deadline: deliveries.deadline })
     .from(deliveries)
     .where(and(eq(deliveries.userId, userId), lte(deliveries.shownAt, isoInstant(now))));
-  return new Set(rows.map(({ id }) => id));
+  return new Map(rows.map(({ id, deadline }) => [id, deadline]));
 }
 
 const awaitedOn = (token: string, now: number) =>
@@ -20,16 +21,13 @@ const awaitedOn = (token: string, now: number) =>
 export async function replaceDeliveries(
   tx: Database,
   { userId, token }: { userId: string; token: string },
-  shownAtById: ReadonlyMap<string, number>,
+  byId: ReadonlyMap<string, { shownAt: string; deadline: string | null }>,
   now: number,
 ): Promise<void> {
   await tx.delete(deliveries).where(and(eq(deliveries.userId, userId), awaitedOn(token, now)));
-  const rows = [...shownAtById.keys()].sort().map((reminderId) => ({
-    userId,
-    reminderId,
-    deviceToken: token,
-    shownAt: isoInstant(shownAtById.get(reminderId) ?? now),
-  }));
+  const rows = [...byId]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([reminderId, delivery]) => ({ userId, reminderId, deviceToken: token, ...delivery }));
   for (const chunk of inChunks(rows)) await tx.insert(deliveries).values(chunk).onConflictDoNothing();
 }
 

@@ -3,8 +3,9 @@ import type { Reminder, ReminderReport } from '@domain/schemas/member';
 import { epochMs, isoInstant } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
 import type { Site } from '../site';
-import { deadlinesOf, type MemberDeadline } from './deadlines';
-import { deliveredIds, replaceDeliveries } from './deliveries';
+import type { MemberDeadline } from './clipDeadlines';
+import { deadlinesOf } from './deadlines';
+import { deliveredTo, replaceDeliveries } from './deliveries';
 import { recentNews } from './news';
 import { topicsOf } from './topics';
 import { wordReminder } from './wording';
@@ -25,7 +26,7 @@ const toReminder = (
   offsetMin: moment.offsetMin,
   deadline: isoInstant(deadline.at),
   ...wordReminder(deadline, moment.offsetMin, language),
-  opens: { kind: deadline.entryId ? 'entry' : 'race', id: deadline.subjectId },
+  opens: { kind: deadline.entryId ? 'entry' : 'race', id: deadline.entryId ?? deadline.raceId ?? '' },
   raceId: deadline.raceId,
   entryId: deadline.entryId,
 });
@@ -35,7 +36,7 @@ export async function scheduleOf(site: Site, userId: string, language: Language)
   const now = site.clock.now();
   const [topics, delivered, deadlines] = await Promise.all([
     topicsOf(site.db, userId),
-    deliveredIds(site.db, userId, now),
+    deliveredTo(site.db, userId, now),
     deadlinesOf(site, userId, now),
   ]);
   const reminders = deadlines
@@ -56,11 +57,22 @@ export async function acceptReport(
   { token, scheduled, delivered }: ReminderReport,
 ) {
   const now = site.clock.now();
-  const [deadlines, news] = await Promise.all([deadlinesOf(site, userId, now), recentNews(site, 'en')]);
-  const ownIds = new Set([...deadlines.flatMap(momentsOf), ...news].map(({ id }) => id));
-  const shownAt = [
-    ...scheduled.map(({ id, fireAt }) => [id, epochMs(fireAt)] as const),
-    ...delivered.map((id) => [id, now] as const),
-  ].filter(([id]) => ownIds.has(id));
-  await site.db.transaction((tx) => replaceDeliveries(tx, { userId, token }, new Map(shownAt), now));
+  const [deadlines, news, earlier] = await Promise.all([
+    deadlinesOf(site, userId, now),
+    recentNews(site, 'en'),
+    deliveredTo(site.db, userId, now),
+  ]);
+  const deadlinesById = new Map<string, string | null>([
+    ...deadlines.flatMap((deadline) =>
+      momentsOf(deadline, earlier).map(({ id }) => [id, isoInstant(deadline.at)] as const),
+    ),
+    ...news.map(({ id }) => [id, null] as const),
+  ]);
+  const reported = [...scheduled, ...delivered.map((id) => ({ id, fireAt: now }))].flatMap(
+    ({ id, fireAt }) => {
+      const deadline = deadlinesById.get(id);
+      return deadline === undefined ? [] : [[id, { shownAt: isoInstant(fireAt), deadline }] as const];
+    },
+  );
+  await site.db.transaction((tx) => replaceDeliveries(tx, { userId, token }, new Map(reported), now));
 }

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { DEFAULT_TOPICS, type TopicChoices } from '@domain/reminders';
+import { isoInstant } from '@domain/time';
 import { TOPIC_KEYS } from '@domain/vocabulary';
 import type { Database } from '../../db/database';
 import { topicChoices } from '../../db/tables/member';
@@ -30,7 +31,7 @@ export async function chooseTopics(site: Site, userId: string, changes: Partial<
       await replaceDeliveries(
         tx,
         { userId, token: NO_DEVICE },
-        new Map(oldNews.map(({ id }) => [id, now])),
+        new Map(oldNews.map(({ id }) => [id, { shownAt: isoInstant(now), deadline: null }])),
         now,
       );
     }

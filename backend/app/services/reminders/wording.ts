@@ -1,7 +1,7 @@
 import { momentInWords } from '@domain/dateWording';
 import { DRAFT_OFFSET_MIN, type DeadlineTopic } from '@domain/reminders';
 import type { Language } from '@domain/vocabulary';
-import type { MemberDeadline } from './deadlines';
+import type { MemberDeadline } from './clipDeadlines';
 
 // No text says "tomorrow" or "in 3 days": an overdue reminder is shown later than planned.
 const WORDINGS: Record<DeadlineTopic | 'draft', Record<Language, (when: string) => string>> = {
@@ -23,7 +23,17 @@ const WORDINGS: Record<DeadlineTopic | 'draft', Record<Language, (when: string) 
   },
 };
 
-export function wordReminder({ type, name, at }: MemberDeadline, offsetMin: number, language: Language) {
+const BRACKETS: Record<Language, (names: string[]) => string> = {
+  ja: (names) => `【${names.join('／')}】`,
+  en: (names) => `[${names.join(' / ')}] `,
+};
+
+export function wordReminder(
+  { type, name, at, roundNames = [] }: MemberDeadline,
+  offsetMin: number,
+  language: Language,
+) {
   const wording = WORDINGS[offsetMin === DRAFT_OFFSET_MIN ? 'draft' : type];
-  return { title: name[language], body: wording[language](momentInWords(at)[language]) };
+  const rounds = roundNames.length > 0 ? BRACKETS[language](roundNames) : '';
+  return { title: name[language], body: rounds + wording[language](momentInWords(at)[language]) };
 }

@@ -38,16 +38,20 @@ export class Columns<Name extends string> {
   private readonly keptSets = new Map<string, SlotSet>();
 
   append(measures: Measures<Name>): void {
+    this.put(this.size, measures);
+  }
+
+  put(slot: number, measures: Partial<Measures<Name>>): void {
     for (const name in measures) {
       let values = this.values(name);
-      if (this.size === values.length) {
-        const grown = new Float64Array(Math.max(64, 2 * this.size));
+      if (slot >= values.length) {
+        const grown = new Float64Array(Math.max(64, 2 * slot));
         grown.set(values);
         this.arrays[name] = values = grown;
       }
-      values[this.size] = measures[name] ?? NaN;
+      values[slot] = measures[name] ?? NaN;
     }
-    this.size += 1;
+    this.size = Math.max(this.size, slot + 1);
     if (this.keptSets.size > 0) this.keptSets.clear();
   }
 

@@ -88,6 +88,11 @@ export class ListingIndex<Row extends Listed, Measure extends string, PartMeasur
     return this.stored.get(id)?.slot;
   }
 
+  /** Undefined where a changed or removed listing has left the slot empty. */
+  rowOrNoneAt(slot: number): Row | undefined {
+    return this.rows[slot];
+  }
+
   rowAt(slot: number): Row {
     const row = this.rows[slot];
     if (!row) throw new RangeError(`Slot ${slot} is empty`);
@@ -116,9 +121,9 @@ export class ListingIndex<Row extends Listed, Measure extends string, PartMeasur
     return tests.length > 0 ? somePartMeets(this.partLayout, tests) : undefined;
   }
 
-  /** Reads the lowest of a measure among the parts that meet the tests; NaN where none has it. */
-  leastOfParts(name: PartMeasure, tests: PartTest[]): (slot: number) => number {
-    const [starts, values, meetsAll] = [this.partLayout.starts, this.parts.values(name), allOf(tests)];
+  /** Reads the lowest of these values, which go by part, among the parts that meet the tests; NaN where none has it. */
+  leastOfParts(values: Float64Array, tests: PartTest[]): (slot: number) => number {
+    const [starts, meetsAll] = [this.partLayout.starts, allOf(tests)];
     return (slot) => {
       let least = NaN;
       for (let part = starts[slot] ?? 0, end = starts[slot + 1] ?? 0; part < end; part += 1) {

@@ -5,7 +5,7 @@ import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
 import { ListingIndex } from '../../search/listingIndex';
 import type { DistanceRow, RaceRow } from '../rows';
-import { dayNumber, ifGiven, instantMeasure, placeTexts } from './listing';
+import { dayNumber, ifGiven, placeTexts } from './listing';
 
 /** The slowest pace that meets every cutoff. Without a time limit nobody can be said to finish. */
 export const slowestPace = (distance: DistanceRow, startDelayMin: number): number =>
@@ -28,15 +28,12 @@ export const createRaceIndex = () =>
       prefecture: race.prefectureCode,
       categories: bitsOf(RACE_CATEGORIES, race.category, race.isCastleMarathon ? 'castle' : null),
       rating: race.ratingAvg,
-      opensAt: instantMeasure(race.entryOpensAt),
-      closesAt: instantMeasure(race.entryClosesAt),
       goesAhead: Number(race.disruption === null),
       hasNoDayBeforePickup: Number(race.bibPickup === 'mail' || race.bibPickup === 'race_day'),
     }),
     parts: (race) =>
       race.distances.map((distance) => ({
         band: bitsOf(DISTANCE_BANDS, ifGiven(distance.distanceKm, distanceBand) ?? null),
-        fee: distance.feeYen,
         startMin: ifGiven(distance.startTime, minutesOfDay) ?? null,
         timeLimit: distance.timeLimitMin,
         capacity: distance.capacity,

@@ -1,49 +1,113 @@
-// What the clock makes of each race's entry window, as columns that are kept until some race's next change.
-import { closesSoon, lastInstantsBeforeChanges, opensSoon, windowStatus } from '@domain/entryWindow';
-import { WINDOW_STATUSES } from '@domain/vocabulary';
+// What the clock makes of each race's rounds, as columns. A race is worked out again only when its next change is due.
+import { listedFee } from '@domain/fees';
+import {
+  closesSoon,
+  lastInstantsBeforeChanges,
+  leadingRound,
+  opensSoon,
+  roundsOf,
+  roundsServing,
+  roundStatus,
+} from '@domain/rounds';
+import type { Round } from '@domain/schemas/round';
+import { epochMs } from '@domain/time';
+import { ROUND_METHODS, WINDOW_STATUSES } from '@domain/vocabulary';
 import { bitsOf, Columns } from '../../search/columns';
+import { dayNumber } from '../indexes/listing';
+import type { RaceRow } from '../rows';
 import type { CatalogueView } from '../view';
-
-interface RaceWindows {
-  columns: Columns<'status' | 'statusThenDay' | 'opening' | 'closing'>;
-  /** They hold from this instant through `until`. */
-  from: number;
-  until: number;
-}
 
 const STATUS_RANKS = { open: 0, opening_soon: 1, unannounced: 2, closed: 3 };
 /** More days than lie between any two races. */
 const DAYS_A_RANK = 1_000_000;
 
+const methodsOf = (rounds: Round[]) => bitsOf(ROUND_METHODS, ...rounds.map(({ method }) => method));
+
+function earliest(rounds: Round[], end: 'opensAt' | 'closesAt'): number | null {
+  return rounds.length > 0 ? Math.min(...rounds.map((round) => epochMs(round[end] ?? Infinity))) : null;
+}
+
+/** For all of a race's rounds, or those of one distance. */
+function measuresOf(race: RaceRow, rounds: Round[], now: number) {
+  const leading = leadingRound(rounds, now);
+  const status = leading ? roundStatus(leading, now) : 'unannounced';
+  const goesAhead = race.disruption === null;
+  const isOffered = goesAhead || (status !== 'open' && status !== 'opening_soon');
+  const offered = goesAhead ? rounds : [];
+  const remaining = rounds.filter((round) => roundStatus(round, now) !== 'closed');
+  const closesAt = epochMs(leading?.closesAt ?? NaN);
+  return {
+    status: bitsOf(WINDOW_STATUSES, isOffered ? status : null),
+    statusThenDay: STATUS_RANKS[goesAhead ? status : 'closed'] * DAYS_A_RANK + dayNumber(race.raceDate),
+    // A round that is over says nothing of how the race can still be entered.
+    methods: methodsOf(remaining.length > 0 ? remaining : rounds),
+    methodsInStatus: methodsOf(rounds.filter((round) => roundStatus(round, now) === status)),
+    nextOpening: earliest(
+      rounds.filter((round) => roundStatus(round, now) === 'opening_soon'),
+      'opensAt',
+    ),
+    nextClosing: closesAt >= now ? closesAt : null,
+    opening: earliest(
+      offered.filter((round) => opensSoon(round, now)),
+      'opensAt',
+    ),
+    closing: earliest(
+      offered.filter((round) => closesSoon(round, now)),
+      'closesAt',
+    ),
+  };
+}
+
+export type WindowMeasure = keyof ReturnType<typeof measuresOf>;
+
+interface RaceWindows {
+  races: Columns<WindowMeasure | 'differsByDistance' | 'until'>;
+  distances: Columns<WindowMeasure | 'fee'>;
+  anyDiffersByDistance: boolean;
+  /** They hold from this instant through `until`. */
+  from: number;
+  until: number;
+}
+
+function workOut(windows: RaceWindows, { races, now }: CatalogueView, slot: number): void {
+  const race = races.rowOrNoneAt(slot);
+  if (!race) return windows.races.put(slot, { until: Infinity });
+
+  const rounds = roundsOf(race);
+  const measures = measuresOf(race, rounds, now);
+  const differsByDistance = rounds.some(({ distanceIds }) => distanceIds.length > 0);
+  const until = Math.min(...rounds.flatMap(lastInstantsBeforeChanges).filter((instant) => instant >= now));
+  windows.races.put(slot, { ...measures, differsByDistance: Number(differsByDistance), until });
+  windows.anyDiffersByDistance ||= differsByDistance;
+  race.distances.forEach((distance, index) => {
+    const own = differsByDistance ? measuresOf(race, roundsServing(rounds, [distance]), now) : measures;
+    windows.distances.put(races.firstPartOf(slot) + index, { ...own, fee: listedFee(race, distance, now) });
+  });
+}
+
 const kept = new WeakMap<CatalogueView['races'], RaceWindows>();
 
-export function raceWindows({ races, now }: CatalogueView): RaceWindows {
+export function raceWindows(view: CatalogueView): RaceWindows {
+  const { races, now } = view;
   let windows = kept.get(races);
-  if (!windows || now < windows.from || now > windows.until) {
-    kept.set(races, (windows = { columns: new Columns(), from: now, until: Infinity }));
+  if (!windows || now < windows.from) {
+    windows = {
+      races: new Columns(),
+      distances: new Columns(),
+      anyDiffersByDistance: false,
+      from: now,
+      until: -Infinity,
+    };
+    kept.set(races, windows);
   }
+  if (now <= windows.until && windows.races.size === races.columns.size) return windows;
 
-  const { columns } = windows;
-  const known = (measure: 'opensAt' | 'closesAt', slot: number) => {
-    const instant = races.columns.values(measure)[slot] ?? NaN;
-    return Number.isNaN(instant) ? null : instant;
-  };
-  for (let slot = columns.size; slot < races.columns.size; slot += 1) {
-    const window = { entryOpensAt: known('opensAt', slot), entryClosesAt: known('closesAt', slot) };
-    const status = windowStatus(window, now);
-    const goesAhead = races.columns.values('goesAhead')[slot] === 1;
-    const day = races.columns.values('day')[slot] ?? 0;
-    const isOffered = goesAhead || (status !== 'open' && status !== 'opening_soon');
-    columns.append({
-      status: bitsOf(WINDOW_STATUSES, isOffered ? status : null),
-      statusThenDay: STATUS_RANKS[goesAhead ? status : 'closed'] * DAYS_A_RANK + day,
-      opening: Number(goesAhead && opensSoon(window, now)),
-      closing: Number(goesAhead && closesSoon(window, now)),
-    });
-    windows.from = now;
-    for (const instant of lastInstantsBeforeChanges(window)) {
-      if (instant >= now && instant < windows.until) windows.until = instant;
-    }
+  windows.from = now;
+  windows.until = Infinity;
+  for (let slot = 0; slot < races.columns.size; slot += 1) {
+    const holdsUntil = () => windows.races.values('until')[slot] ?? -Infinity;
+    if (slot >= windows.races.size || now > holdsUntil()) workOut(windows, view, slot);
+    windows.until = Math.min(windows.until, holdsUntil());
   }
   return windows;
 }

@@ -1,16 +1,18 @@
+import { currentFee } from '@domain/fees';
 import type { RaceQuery } from '@domain/schemas/race';
 import { minutesOfDay } from '@domain/time';
-import { DISTANCE_BANDS, RACE_CATEGORIES, WINDOW_STATUSES } from '@domain/vocabulary';
+import { DISTANCE_BANDS, RACE_CATEGORIES, ROUND_METHODS, WINDOW_STATUSES } from '@domain/vocabulary';
 import { distancePool } from '../../entries/places';
+import type { Columns } from '../../search/columns';
 import { testsAmong, type Filters } from '../../search/narrowing';
 import { allOf, type PartTest } from '../../search/parts';
-import { highestFirst, type Order } from '../../search/ranking';
+import { highestFirst, type Order, type RankKey } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { daysAskedFor, ifGiven } from '../indexes/listing';
 import { slowestPace } from '../indexes/races';
 import type { DistanceRow, RaceRow } from '../rows';
 import type { CatalogueView } from '../view';
-import { raceWindows } from './raceWindows';
+import { raceWindows, type WindowMeasure } from './raceWindows';
 
 export type RaceCriteria = Omit<RaceQuery, 'limit'>;
 
@@ -34,25 +36,36 @@ export const isNotFull =
   (part, slot) =>
     view.fullPools.size === 0 || !view.fullPools.has(distancePool(distanceAt(view, part, slot)?.id ?? ''));
 
-/** One and the same distance must meet all of these. */
+/** A status and a method are asked of the same round. */
+function roundTests(columns: Columns<WindowMeasure>, { status, method, soon }: RaceCriteria): Filters {
+  return [
+    soon && columns.between(soon, 0),
+    columns.anyOf('status', WINDOW_STATUSES, status),
+    columns.anyOf(status ? 'methodsInStatus' : 'methods', ROUND_METHODS, method),
+  ];
+}
+
+/** One and the same distance must meet all of these. Once a query asks about distances, only their own rounds count. */
 export function distanceTests(view: CatalogueView, query: RaceCriteria): PartTest[] {
   const { parts } = view.races;
-  return testsAmong<PartTest>([
+  const { distances } = raceWindows(view);
+  const tests = testsAmong<PartTest>([
     parts.anyOf('band', DISTANCE_BANDS, query.distance),
-    parts.between('fee', query.feeMin, query.feeMax),
+    distances.between('fee', query.feeMin, query.feeMax),
     parts.between('startMin', ifGiven(query.startFrom, minutesOfDay), ifGiven(query.startTo, minutesOfDay)),
     parts.between('timeLimit', query.minTimeLimit),
     query.hasPlaces && parts.between('capacity', 1),
     query.pace !== undefined && canBeFinished(view, query.pace, query.startDelay ?? 0),
     query.hasPlaces && isNotFull(view),
   ]);
+  return tests.length > 0 ? [...testsAmong(roundTests(distances, query)), ...tests] : [];
 }
 
 export function raceFilters(view: CatalogueView, query: RaceCriteria): Filters {
   const { races, today } = view;
   const { columns } = races;
   const { first, last } = daysAskedFor(query, today);
-  const { status, soon } = query;
+  const someDistance = races.somePart(distanceTests(view, query));
   return [
     columns.oneOf('prefecture', query.prefecture),
     columns.between('day', first, last),
@@ -60,44 +73,53 @@ export function raceFilters(view: CatalogueView, query: RaceCriteria): Filters {
     columns.between('rating', query.minRating),
     query.noDayBeforePickup && columns.isSet('hasNoDayBeforePickup'),
     query.hasPlaces && columns.isSet('goesAhead'),
-    soon && raceWindows(view).columns.isSet(soon),
-    status && raceWindows(view).columns.anyOf('status', WINDOW_STATUSES, status),
-    races.somePart(distanceTests(view, query)),
+    ...(someDistance ? [someDistance] : roundTests(raceWindows(view).races, query)),
   ];
 }
 
+/** Reads a measure of the rounds that count for the query. */
+function windowKey(view: CatalogueView, query: RaceCriteria, measure: WindowMeasure): RankKey {
+  const { races, distances, anyDiffersByDistance } = raceWindows(view);
+  const [ofRace, tests] = [races.reader(measure), distanceTests(view, query)];
+  if (tests.length === 0 || !anyDiffersByDistance) return ofRace;
+  const differs = races.reader('differsByDistance');
+  const ofDistances = view.races.leastOfParts(distances.values(measure), tests);
+  return (slot) => (differs(slot) ? ofDistances(slot) : ofRace(slot));
+}
+
 export function raceOrder(view: CatalogueView, query: RaceCriteria): Order {
-  const { races, now } = view;
+  const { races } = view;
   const [day, prefecture] = [races.columns.reader('day'), races.columns.reader('prefecture')];
-  const ifAhead = (measure: 'opensAt' | 'closesAt') => {
-    const instant = races.columns.reader(measure);
-    return (slot: number) => (instant(slot) >= now ? instant(slot) : NaN);
-  };
   switch (query.sort ?? query.soon ?? 'date') {
     case 'status':
-      return [raceWindows(view).columns.reader('statusThenDay'), prefecture];
+      return [windowKey(view, query, 'statusThenDay'), prefecture];
     case 'date':
       return [day, prefecture];
     case 'closing':
-      return [ifAhead('closesAt'), day];
+      return [windowKey(view, query, query.soon === 'closing' ? 'closing' : 'nextClosing'), day];
     case 'opening':
-      return [ifAhead('opensAt'), day];
+      return [windowKey(view, query, 'nextOpening'), day];
     case 'fee':
-      return [races.leastOfParts('fee', distanceTests(view, query)), day];
+      return [races.leastOfParts(raceWindows(view).distances.values('fee'), distanceTests(view, query)), day];
     case 'rating':
       return [highestFirst(races.columns.values('rating')), day];
   }
 }
 
-/** Gives the distances of a listed race that meet the query's filters. */
+/** Gives the distances of a listed race that meet the query's filters, each at the fee that it has now. */
 export function matchingDistances(
   view: CatalogueView,
   query: RaceCriteria,
 ): (race: RaceRow) => DistanceRow[] {
   const meetsAll = allOf(distanceTests(view, query));
-  return ({ id, distances }) => {
-    const slot = view.races.slotOf(id) ?? 0;
-    return distances.filter((_, index) => meetsAll(view.races.firstPartOf(slot) + index, slot));
+  return (race) => {
+    const slot = view.races.slotOf(race.id) ?? 0;
+    return race.distances
+      .filter((_, index) => meetsAll(view.races.firstPartOf(slot) + index, slot))
+      .map((distance) => {
+        const feeYen = currentFee(race, distance, view.now);
+        return feeYen === distance.feeYen ? distance : { ...distance, feeYen };
+      });
   };
 }
 
@@ -116,6 +138,7 @@ export const racePlan = (view: CatalogueView): SearchPlan<RaceRow, RaceQuery> =>
     ['minTimeLimit'],
     ['feeMin', 'feeMax'],
     ['status'],
+    ['method'],
     ['soon'],
     ['hasPlaces'],
     ['noDayBeforePickup'],

@@ -1,0 +1,61 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Deadline } from '@domain/reminders';
+import { roundNameIn, roundsOf } from '@domain/rounds';
+import type { Bilingual } from '@domain/vocabulary';
+import { isAmong } from '../../db/database';
+import { withRaceParts, type StoredRace } from '../../db/raceParts';
+import { races } from '../../db/tables/catalogue';
+import type { Site } from '../site';
+import { groupedBy } from '../slices';
+
+export interface MemberDeadline extends Deadline {
+  name: Bilingual;
+  /** The rounds that open or close, where the race has several. */
+  roundNames?: string[];
+  raceId: string | null;
+  entryId: string | null;
+}
+
+export const bothNames = (name: string, nameEn: string | null): Bilingual => ({
+  ja: name,
+  en: nameEn ?? name,
+});
+
+const ENDS = { clip_entry_open: 'opensAt', clip_entry_close: 'closesAt' } as const;
+
+/** Rounds that open or close together make one reminder. */
+function deadlinesAt(race: StoredRace, type: keyof typeof ENDS, hasDraft?: boolean): MemberDeadline[] {
+  return [...groupedBy(roundsOf(race), (round) => round[ENDS[type]] ?? '')].flatMap(([at, rounds]) =>
+    at === ''
+      ? []
+      : {
+          type,
+          at,
+          hasDraft,
+          subjectId: race.rounds.length > 1 ? `${race.id}:${rounds[0]?.id}` : race.id,
+          name: bothNames(race.name, race.nameEn),
+          roundNames: rounds.flatMap((round) => roundNameIn(race, round) ?? []),
+          raceId: race.id,
+          entryId: null,
+        },
+  );
+}
+
+/** The opening and closing of every round of the races that a member has clipped and not entered. */
+export async function clipDeadlines(
+  { db, portal }: Site,
+  userId: string,
+  enteredRaceIds: ReadonlySet<string | null>,
+): Promise<MemberDeadline[]> {
+  const plans = (await portal.plans.of(userId)).filter(({ raceId }) => !enteredRaceIds.has(raceId));
+  if (plans.length === 0) return [];
+  const drafts = new Map(plans.map(({ raceId, hasDraft }) => [raceId, hasDraft]));
+  const clipped = await db
+    .select()
+    .from(races)
+    .where(and(isAmong(races.id, [...drafts.keys()]), isNull(races.disruption), eq(races.withdrawn, false)));
+  return (await withRaceParts(db, clipped)).flatMap((race) => [
+    ...deadlinesAt(race, 'clip_entry_open', drafts.get(race.id)),
+    ...deadlinesAt(race, 'clip_entry_close'),
+  ]);
+}
