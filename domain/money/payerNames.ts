@@ -7,16 +7,17 @@ const HIRAGANA_TO_KATAKANA = 0x60;
 /** What some banks put before the name. */
 const BANK_WORDS = /^(フリコミ|ソウキン|フリカエ|ニユウキン|パソコン|インタネツト|モバイル)+/;
 
-const inLargeKatakana = (text: string): string =>
+export const inLargeKatakana = (text: string): string =>
   text
     .normalize('NFKC')
     .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
-    .replace(/[ァィゥェォッャュョヮヵヶヲ]/g, (kana) => LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)))
-    .replace(/[\s\-‐-―−ー・.]/g, '');
+    .replace(/[ァィゥェォッャュョヮヵヶヲ]/g, (kana) => LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)));
+
+const folded = (text: string) => inLargeKatakana(text).replace(/[\s\-‐-―−ー・.]/g, '');
 
 /** A name as two spellings of it are compared. It is empty for a name that is not all kana. */
 export function nameKey(name: string): string {
-  const key = inLargeKatakana(name);
+  const key = folded(name);
   return /^[ア-ヴ]+$/.test(key) ? key : '';
 }
 
@@ -25,6 +26,6 @@ export const PAYER_CELL_SEPARATOR = ' / ';
 
 /** Each whole run of kana, so that サトウケン is not found in サトウケンイチ. */
 export function namesIn(payerText: string): string[] {
-  const runs = inLargeKatakana(payerText).match(/[ア-ヴ]+/g) ?? [];
+  const runs = folded(payerText).match(/[ア-ヴ]+/g) ?? [];
   return [...new Set(runs.flatMap((run) => [run, run.replace(BANK_WORDS, '')]))].filter(Boolean);
 }
