@@ -1,4 +1,5 @@
 const { availableParallelism } = require('node:os');
+const { androidFiles } = require('./src/tests/support/androidTests.cjs');
 
 // Far from Tokyo, and with daylight saving, so that any use of the device's zone shows.
 process.env.TZ = 'America/Los_Angeles';
@@ -10,7 +11,7 @@ function projectFor(platform) {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/src'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch: platform === 'android' ? androidFiles : ['**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/src/tests/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/src/tests/support/setUp.ts'],
     transformIgnorePatterns: [
@@ -23,8 +24,8 @@ function projectFor(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   testTimeout: 90_000,
-  // A test spends much of its time waiting for the stand-in, so two cores also take two workers.
-  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // A test spends much of its time waiting for its worker's stand-in.
+  maxWorkers: Math.min(6, availableParallelism()),
   // Node frees little of a finished file's modules, and a worker that ran them all would exhaust its heap.
   workerIdleMemoryLimit: '1GB',
 };

@@ -1,5 +1,6 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { require: requireTypeScript } = require('tsx/cjs/api');
+const { runsOnAndroid } = require('./androidTests.cjs');
 const { spawnStandin } = require('./standinProcess.cjs');
 
 const { freePort } = requireTypeScript('../../../backend/app/core/network.ts', module.filename);
@@ -10,6 +11,17 @@ let standin;
 
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   #timers = [];
+  #runs;
+
+  constructor(config, context) {
+    super(config, context);
+    const isAndroid = config.projectConfig.displayName?.name === 'android';
+    this.#runs = (name) => !isAndroid || runsOnAndroid(context.testPath, name);
+  }
+
+  handleTestEvent({ name, test }) {
+    if (name === 'test_start' && !this.#runs(test.name)) test.mode = 'skip';
+  }
 
   async setup() {
     await super.setup();

@@ -6,7 +6,12 @@ import { replaceDevice } from './device';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// React takes a stack trace for each element, and jest's 100 frames make that the slowest part of a test.
+// React takes a stack trace for each element until it has taken too many, which is the slowest part of a test.
+Object.defineProperty(
+  require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+  'recentlyCreatedOwnerStacks',
+  { get: () => Infinity, set: () => undefined },
+);
 Error.stackTraceLimit = 6;
 
 Object.defineProperty(globalThis, 'fetch', { configurable: true, writable: true, value: fetchFromDevice });
