@@ -5,8 +5,7 @@ const folder = (name: string) => path.resolve(import.meta.dirname, name);
 
 /** `npm test` runs the last of these; `npm run test:full` the other two. */
 function suite(mode: string) {
-  if (mode === 'release')
-    return { include: ['release/*.test.ts'], testTimeout: 1_800_000 };
+  if (mode === 'release') return { include: ['release/*.test.ts'], testTimeout: 1_800_000 };
   if (process.env.TEST_DATABASE_URL) return { include: ['backend/tests/**/*.test.ts'] };
   return { include: ['{backend,domain,standin}/**/*.test.ts'], exclude: ['**/*.full.test.ts'] };
 }
