@@ -15,6 +15,12 @@ export interface Address {
 
 const MAX_LINE_LENGTH = 100;
 
+export const POSTAL_CODE_PROBLEM = problem(
+  'address.postalCode',
+  '郵便番号を7桁で入力してください',
+  'Enter the 7 digits of the postal code',
+);
+
 /** Reads 100-0001, 1000001 and 〒１００－０００１; null for anything else. */
 export function readPostalCode(typed: string): string | null {
   const digits = plainDigits(typed).replace(/[〒\s-]/g, '');
@@ -66,14 +72,7 @@ export function addressProblems(
     if (isLimited) problems.push(residentsOnly('country', prefectureCodes));
     else problems.push(...lineProblems('country', country, '国・地域', 'country'));
   } else {
-    if (!readPostalCode(postalCode))
-      problems.push(
-        problem(
-          'address.postalCode',
-          '郵便番号を7桁で入力してください',
-          'Enter the 7 digits of the postal code',
-        ),
-      );
+    if (!readPostalCode(postalCode)) problems.push(POSTAL_CODE_PROBLEM);
     if (prefectureCode === null || !PREFECTURES.some(({ code }) => code === prefectureCode))
       problems.push(problem('address.prefectureCode', '都道府県を選んでください', 'Choose a prefecture'));
     else if (isLimited && !prefectureCodes.includes(prefectureCode))

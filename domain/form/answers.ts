@@ -1,5 +1,6 @@
 // What each participant answers: the shirt, the finish time and the organiser's own questions.
-import { takesParty, type FormRules, type QuestionRule } from './rules';
+import type { Question } from '../schemas/round';
+import { takesParty, type FormRules } from './rules';
 import { cleanText, folded, hasLengthUpTo, problem, type FormProblem } from './typing';
 
 export const SHIRT_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'] as const;
@@ -34,13 +35,13 @@ export function finishRange({
   return [Math.min(MIN_FINISH_MIN, limit), limit];
 }
 
-const answerTo = ({ id }: QuestionRule, { questions = {} }: Answers): string =>
+const answerTo = ({ id }: Question, { questions = {} }: Answers): string =>
   Object.hasOwn(questions, id) ? cleanText(questions[id] ?? '') : '';
 
-export function chosenOption<Question extends QuestionRule>(
-  question: Question,
+export function chosenOption<Asked extends Question>(
+  question: Asked,
   answers: Answers,
-): Question['options'][number] | undefined {
+): Asked['options'][number] | undefined {
   const answer = answerTo(question, answers);
   return (
     question.options.find(({ label }) => label === answer) ??
@@ -48,7 +49,7 @@ export function chosenOption<Question extends QuestionRule>(
   );
 }
 
-function questionProblems(question: QuestionRule, answers: Answers): FormProblem[] {
+function questionProblems(question: Question, answers: Answers): FormProblem[] {
   const { id, label, isRequired, options } = question;
   const field = `answers.questions.${id}`;
   const answer = answerTo(question, answers);

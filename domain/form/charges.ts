@@ -1,4 +1,5 @@
 // The itemised total of an entry, and what it takes of the options' stock.
+import { unitFee } from '../fees';
 import { chosenOption } from './answers';
 import type { Participant } from './participants';
 import { takesParty, type FormRules } from './rules';
@@ -21,13 +22,13 @@ export interface TakenOption {
 function feeLines(participants: readonly Participant[], rules: FormRules): ChargeLine[] {
   const lines = participants.map(({ divisionId }, participant): ChargeLine => {
     const division = rules.divisions.find(({ id }) => id === divisionId);
-    const amountYen = division?.feeYen ?? rules.feeYen;
+    const amountYen = unitFee(rules, null, division) ?? 0;
     return { kind: 'fee', label: division?.label ?? null, participant, amountYen };
   });
   if (!takesParty(rules) || rules.feeUnit === 'person') return lines;
   // So that one child does not make a relay of adults a children's team.
   const dearest = lines.sort((a, b) => b.amountYen - a.amountYen)[0];
-  return [{ kind: 'fee', label: null, amountYen: rules.feeYen, ...dearest, participant: null }];
+  return [{ kind: 'fee', label: null, amountYen: rules.feeYen ?? 0, ...dearest, participant: null }];
 }
 
 const optionsOf = (participants: readonly Participant[], rules: FormRules) =>

@@ -1,24 +1,26 @@
 // Which of a distance's divisions a runner belongs in, by sex and age on race day.
+import { unitFee } from '../fees';
 import { birthDateOf, type RunnerDetails } from '../runnerDetails';
+import type { Division } from '../schemas/race';
 import { ageOn } from './age';
-import type { DivisionRule, FormRules } from './rules';
+import type { FormRules } from './rules';
 import { problem, type FormProblem } from './typing';
 
-type Divided = Pick<FormRules, 'divisions' | 'raceDay'>;
+type Divided = Pick<FormRules, 'divisions' | 'raceDay' | 'feeYen'>;
 type TypedRunner = Partial<RunnerDetails> | null | undefined;
 
 const FIELD = 'answers.divisionId';
 const SEXES = { female: { ja: '女性', en: 'women' }, male: { ja: '男性', en: 'men' } };
 
-const fitsAge = ({ minAge, maxAge }: DivisionRule, age: number) =>
+const fitsAge = ({ minAge, maxAge }: Division, age: number) =>
   age >= (minAge ?? 0) && age <= (maxAge ?? Infinity);
 
 /** A runner who is neither female nor male chooses among all, rather than being shut out. */
-const fitsSex = (division: DivisionRule, sex: string | undefined) =>
+const fitsSex = (division: Division, sex: string | undefined) =>
   division.sex === null || division.sex === sex || sex === 'other';
 
 /** None until the birth date is known. */
-export function fittingDivisions({ divisions, raceDay }: Divided, runner: TypedRunner): DivisionRule[] {
+export function fittingDivisions({ divisions, raceDay }: Divided, runner: TypedRunner): Division[] {
   const birthDate = birthDateOf(runner);
   if (birthDate === null) return [];
   const age = ageOn(birthDate, raceDay);
@@ -26,16 +28,12 @@ export function fittingDivisions({ divisions, raceDay }: Divided, runner: TypedR
 }
 
 /** The only one that fits, or the chosen one of several. */
-export function divisionFor(
-  rules: Divided,
-  runner: TypedRunner,
-  chosenId?: string,
-): DivisionRule | undefined {
+export function divisionFor(rules: Divided, runner: TypedRunner, chosenId?: string): Division | undefined {
   const fitting = fittingDivisions(rules, runner);
   return fitting.length === 1 ? fitting[0] : fitting.find(({ id }) => id === chosenId);
 }
 
-function whyNoneFits(divisions: readonly DivisionRule[], age: number, sex: string | undefined): FormProblem {
+function whyNoneFits(divisions: readonly Division[], age: number, sex: string | undefined): FormProblem {
   const open = divisions.filter((division) => fitsSex(division, sex));
   const onlySex = open.length === 0 && divisions[0]?.sex;
   if (onlySex)
@@ -73,5 +71,15 @@ export function divisionProblems(rules: Divided, runner: TypedRunner, chosenId?:
         `${chosen.label} is not for the runner's age or sex`,
       ),
     ];
-  return fitting.length > 1 && !chosen ? [problem(FIELD, '部門を選んでください', 'Choose a division')] : [];
+  const division = divisionFor(rules, runner, chosenId);
+  if (!division) return [problem(FIELD, '部門を選んでください', 'Choose a division')];
+  return unitFee(rules, null, division) === null
+    ? [
+        problem(
+          FIELD,
+          `「${division.label}」の参加料は未定です`,
+          `The fee for ${division.label} is not announced`,
+        ),
+      ]
+    : [];
 }

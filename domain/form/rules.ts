@@ -1,58 +1,32 @@
 // What one distance of a race asks in one round. A stored race and one from the API both give it.
+import { unitFee } from '../fees';
+import { servesDistance } from '../rounds';
+import type { RaceDistance } from '../schemas/race';
+import type { Question, Round } from '../schemas/round';
 
-export interface DivisionRule {
-  id: string;
-  label: string;
-  sex: 'female' | 'male' | null;
-  minAge: number | null;
-  maxAge: number | null;
-  feeYen: number | null;
-}
-
-export interface QuestionRule {
-  id: string;
-  label: string;
-  isRequired: boolean;
-  /** None for all. */
-  distanceIds: readonly string[];
-  /** None for free text. */
-  options: readonly { label: string; feeYen: number }[];
-}
-
-interface AskingRace<Question> {
+interface AskingRace<Asked> {
   raceDate: string;
   asksRunnerDetails: boolean;
   asksAddress: boolean;
   givesShirt: boolean;
-  questions: readonly Question[];
+  questions: readonly Asked[];
 }
 
-interface AskingDistance {
-  id: string;
-  date: string | null;
-  feeYen: number | null;
-  timeLimitMin: number | null;
-  partyMin: number;
-  partyMax: number;
-  feeUnit: 'person' | 'party';
-  divisions: readonly DivisionRule[];
-}
+type AskingDistance = Pick<
+  RaceDistance,
+  'id' | 'date' | 'feeYen' | 'timeLimitMin' | 'partyMin' | 'partyMax' | 'feeUnit' | 'divisions'
+>;
+type AskingRound = Pick<Round, 'feeYen' | 'eligibility' | 'prefectureCodes'>;
 
-interface AskingRound {
-  feeYen: number | null;
-  eligibility: string | null;
-  prefectureCodes: readonly number[];
-}
-
-export interface FormRules<Question extends QuestionRule = QuestionRule>
+export interface FormRules<Asked extends Question = Question>
   extends
     Omit<AskingDistance, 'id' | 'date' | 'feeYen'>,
     Omit<AskingRound, 'feeYen'>,
-    Omit<AskingRace<Question>, 'raceDate'> {
+    Omit<AskingRace<Asked>, 'raceDate'> {
   /** The day on which ages are counted: the distance's own, or the race's. */
   raceDay: string;
   /** For a head or a party, where the division has no fee of its own. */
-  feeYen: number;
+  feeYen: number | null;
 }
 
 /** Stands in while the form has no distance yet. */
@@ -67,23 +41,21 @@ const ANY_DISTANCE: AskingDistance = {
   divisions: [],
 };
 
-export function formRulesFor<Question extends QuestionRule>(
-  race: AskingRace<Question>,
+export function formRulesFor<Asked extends Question>(
+  race: AskingRace<Asked>,
   distance: AskingDistance = ANY_DISTANCE,
   round?: AskingRound,
-): FormRules<Question> {
+): FormRules<Asked> {
   const prefectureCodes = round?.prefectureCodes ?? [];
   return {
     raceDay: distance.date ?? race.raceDate,
-    feeYen: round?.feeYen ?? distance.feeYen ?? 0,
+    feeYen: unitFee(distance, round),
     timeLimitMin: distance.timeLimitMin,
     partyMin: distance.partyMin,
     partyMax: distance.partyMax,
     feeUnit: distance.feeUnit,
     divisions: distance.divisions,
-    questions: race.questions.filter(
-      ({ distanceIds }) => distanceIds.length === 0 || distanceIds.includes(distance.id),
-    ),
+    questions: race.questions.filter((question) => servesDistance(question, distance.id)),
     asksRunnerDetails: race.asksRunnerDetails,
     asksAddress: race.asksAddress || prefectureCodes.length > 0,
     givesShirt: race.givesShirt,

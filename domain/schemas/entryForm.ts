@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { SHIRT_SIZES } from '../form/answers';
 import { RUNNER_SEXES } from '../runnerDetails';
-import { idSchema, prefectureCodeSchema, textUpTo } from './common';
+import { dateSchema, idSchema, prefectureCodeSchema, textUpTo, timeOfDaySchema } from './common';
 
 const MAX_PARTICIPANTS = 100;
 
@@ -59,6 +59,16 @@ export const entryFormShape = z
     agreedToTerms: z.boolean().describe('Must be true'),
   })
   .partial().shape;
+
+export const shownListingSchema = z
+  .object({
+    date: dateSchema,
+    startTime: timeOfDaySchema.nullable(),
+    venue: textUpTo(2000).nullable(),
+    termsChecksum: z.int().describe("Of the terms, as Java's String.hashCode"),
+  })
+  .partial()
+  .describe('What the runner saw. The entry is refused with listing_changed if any of it has changed since');
 
 export const chargeLineSchema = z.object({
   kind: z.enum(['fee', 'option']),

@@ -119,6 +119,11 @@ describe('divisions', () => {
     expect(problemsOf(values, rules)['answers.divisionId']).toMatch(reason);
   });
 
+  test('whose fee is unknown are not entered for nothing', () => {
+    const unpriced = rulesOf({ distance: { divisions, feeYen: null } });
+    expect(problemsOf(person('', '1985-04-01'), unpriced)['answers.divisionId']).toMatch(/not announced/);
+  });
+
   test('leave the choice to a runner who is neither female nor male', () => {
     expect(problemsOf(person('', '1960-01-01', 'other'), rules)).toEqual({
       'answers.divisionId': 'Choose a division',

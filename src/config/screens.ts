@@ -36,6 +36,8 @@ export const SCREENS: Record<ScreenName, ScreenFacts> = {
   Notices: { path: 'my/notices', tab: 'MyTab', forMembers: true },
   Clips: { path: 'my/clips', tab: 'MyTab', forMembers: true },
   Badges: { path: 'my/badges', tab: 'MyTab', forMembers: true },
+  Companions: { path: 'my/companions', tab: 'MyTab', forMembers: true },
+  Companion: { path: 'my/companions/:id', tab: 'MyTab', forMembers: true },
   Settings: { path: 'my/settings', tab: 'MyTab' },
   SignIn: { path: 'sign-in', tab: 'MyTab', covers: true },
 };

@@ -10,6 +10,7 @@ import { commonTexts } from './texts/common';
 import { courseTexts } from './texts/course';
 import { entryTexts } from './texts/entry';
 import { eventTexts } from './texts/event';
+import { formTexts } from './texts/form';
 import { homeTexts } from './texts/home';
 import { myTexts } from './texts/my';
 import { moneyTexts } from './texts/money';
@@ -28,6 +29,7 @@ const TEXTS = {
   search: searchTexts,
   race: raceTexts,
   entry: entryTexts,
+  form: formTexts,
   event: eventTexts,
   course: courseTexts,
   team: teamTexts,

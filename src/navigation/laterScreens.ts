@@ -15,6 +15,8 @@ export { ArticlesScreen as Articles } from '@/screens/home/ArticlesScreen';
 export { FeedSectionScreen as FeedSection } from '@/screens/home/FeedSectionScreen';
 export { BadgesScreen as Badges } from '@/screens/my/BadgesScreen';
 export { ClipsScreen as Clips } from '@/screens/my/ClipsScreen';
+export { CompanionScreen as Companion } from '@/screens/my/CompanionScreen';
+export { CompanionsScreen as Companions } from '@/screens/my/CompanionsScreen';
 export { MyScreen as My } from '@/screens/my/MyScreen';
 export { NoticesScreen as Notices } from '@/screens/my/NoticesScreen';
 export { RecordScreen as Record } from '@/screens/my/RecordScreen';

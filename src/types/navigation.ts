@@ -18,7 +18,7 @@ export type ScreenParams = {
   Featured: undefined;
   SavedCourses: undefined;
   Team: { id: string };
-  EntryForm: { raceId: string };
+  EntryForm: { raceId: string; roundId?: string };
   EventApplication: { eventId: string };
   Upcoming: undefined;
   Entry: { id: string; justEntered?: boolean };
@@ -30,6 +30,8 @@ export type ScreenParams = {
   Notices: undefined;
   Clips: undefined;
   Badges: undefined;
+  Companions: undefined;
+  Companion: { id: string };
   Settings: undefined;
   SignIn: undefined;
 };

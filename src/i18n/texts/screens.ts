@@ -25,6 +25,8 @@ export const screenTexts = defineTexts({
   Notices: { ja: 'お知らせ', en: 'Notices' },
   Clips: { ja: 'クリップ', en: 'Clips' },
   Badges: { ja: 'バッジ', en: 'Badges' },
+  Companions: { ja: '家族・仲間', en: 'Companions' },
+  Companion: { ja: '家族・仲間の情報', en: 'Companion' },
   Settings: { ja: '設定', en: 'Settings' },
   SignIn: { ja: 'ログイン', en: 'Sign in' },
 });

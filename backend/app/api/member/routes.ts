@@ -2,11 +2,19 @@ import type { Routes } from '../../http/routes';
 import { achievementRoutes } from './achievements';
 import { clipRoutes } from './clips';
 import { noticeRoutes } from './notices';
+import { companionRoutes } from './companions';
 import { reminderRoutes } from './reminders';
 import { teamRequestRoutes } from './teamRequests';
 
 export const memberRoutes: Routes = async (server, { site }) => {
-  for (const routes of [clipRoutes, noticeRoutes, reminderRoutes, achievementRoutes, teamRequestRoutes]) {
+  for (const routes of [
+    clipRoutes,
+    companionRoutes,
+    noticeRoutes,
+    reminderRoutes,
+    achievementRoutes,
+    teamRequestRoutes,
+  ]) {
     await server.register(routes, { site });
   }
 };
