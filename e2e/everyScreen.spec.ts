@@ -43,7 +43,9 @@ async function finished({ standin, member }: Scene) {
 async function savedCourse({ page }: Scene) {
   await page.goto('/courses/course-night-loop');
   await page.getByRole('button', { name: SAVE_COURSE }).click();
-  await expect.poll(() => page.evaluate(() => localStorage['v1/device/savedCourses'])).toMatch(NIGHT_LOOP);
+  await expect
+    .poll(() => page.evaluate(() => localStorage['v2/personal/guest/savedCourses']))
+    .toMatch(NIGHT_LOOP);
 }
 
 const VISITS: Record<ScreenName, Visit> = {
@@ -113,7 +115,7 @@ async function expectUsable(
   for (const { language, textPercent } of READERS) {
     await page.goto('/healthz');
     await page.evaluate(
-      (row) => localStorage.setItem('v1/device/preferences', row),
+      (row) => localStorage.setItem('v2/device/language', row),
       JSON.stringify({ language }),
     );
     await devTools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textPercent) / 100 } });

@@ -70,7 +70,7 @@ test('a saved course opens after a restart with the server out of reach', async 
   await page.goto('/healthz');
   await page.evaluate(() => {
     for (const key of Object.keys(localStorage))
-      if (key.startsWith('v1/device/reply/')) localStorage.removeItem(key);
+      if (key.startsWith('v2/device/reply/')) localStorage.removeItem(key);
   });
   await page.route('**/api/**', (route) => route.abort());
 

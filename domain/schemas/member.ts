@@ -33,13 +33,13 @@ export const clipSchema = z
 export type Clip = z.infer<typeof clipSchema>;
 
 export const clippedRaceSchema = z.object({ raceId: idSchema });
-export const clipWishSchema = clippedRaceSchema.extend({
+export const clipRequestSchema = clippedRaceSchema.extend({
   hasDraft: z
     .boolean()
     .optional()
     .describe('An entry is prepared on the device. Left out, it stays as it is'),
 });
-export type ClipWish = z.infer<typeof clipWishSchema>;
+export type ClipRequest = z.infer<typeof clipRequestSchema>;
 
 export const reminderSchema = z
   .object({

@@ -1,10 +1,39 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { standinControls, type TestMember } from '../../src/tests/support/standinControls';
 import { spawnStandin } from '../../src/tests/support/standinProcess.cjs';
 import { storedSession } from '../../src/tests/support/storedSession';
 
 export { expect };
+
+/** Playwright clicks faster than a person, so the app would take two clicks in one place for a double tap. */
+function tapAtLeisure() {
+  let delayMs = 0;
+  function delay(event: Event) {
+    if (event.type === 'mousedown' && !('isDoubleTapping' in window)) delayMs += 1000;
+    Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + delayMs });
+  }
+  for (const type of ['mousedown', 'mouseup', 'click']) addEventListener(type, delay, true);
+}
+
+/** Taps a control, and the same place again a moment later, whatever is there by then. */
+export async function doubleTap(control: Locator): Promise<void> {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const devTools = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000;
+  for (const timestamp of [start, start + 0.3]) {
+    const mouse = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp } as const;
+    await devTools.send('Input.dispatchMouseEvent', { type: 'mousePressed', ...mouse });
+    await devTools.send('Input.dispatchMouseEvent', { type: 'mouseReleased', ...mouse });
+    await page.evaluate((isFirst) => {
+      if (isFirst) Object.assign(window, { isDoubleTapping: true });
+      else Reflect.deleteProperty(window, 'isDoubleTapping');
+      return new Promise(requestAnimationFrame);
+    }, timestamp === start);
+  }
+}
 
 export const test = base.extend<{ standin: ReturnType<typeof standinControls> }, { origin: string }>({
   origin: [
@@ -29,6 +58,7 @@ export const test = base.extend<{ standin: ReturnType<typeof standinControls> },
       (url) => url.origin !== origin,
       (route) => route.abort(),
     );
+    await page.addInitScript(tapAtLeisure);
     await provide(page);
     expect(faults).toEqual([]);
   },

@@ -29,7 +29,8 @@ export function usePagedQuery<R extends ListRoute>(route: R, options: AddressOf<
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage<ListPage<R>>(route, call, pageParam),
-    initialPageParam: undefined as string | undefined,
+    // Not undefined, which a kept list would read back as null.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     enabled: useMayAsk(queryKey) && enabled,
     placeholderData: (previous, previousQuery) =>

@@ -43,7 +43,7 @@ export function useFeed() {
   useEffect(
     () =>
       usePreferences.subscribe(({ homeRegions }, before) => {
-        if (homeRegions !== before.homeRegions) void refreshRoutes('/feed');
+        if (homeRegions.join() !== before.homeRegions.join()) void refreshRoutes('/feed');
       }),
     [],
   );

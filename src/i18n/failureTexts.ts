@@ -14,5 +14,7 @@ export function describeFailure(error: unknown) {
 /** One line for a toast or a form, after an action failed. */
 export function failureLine(error: unknown): string {
   if (error instanceof CallError && error.message) return error.message;
+  if (error instanceof CallError && error.kind === 'unconfirmed')
+    return translator.t('common.failure.unconfirmed');
   return translator.t(`common.failure.${describeFailure(error).kind}.line`);
 }

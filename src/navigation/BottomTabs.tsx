@@ -5,6 +5,7 @@ import { Icon } from '@/components/common';
 import type { TabName } from '@/config/screens';
 import { useTexts } from '@/i18n';
 import { haptics } from '@/services/haptics';
+import { useDepartures } from '@/stores/session';
 import { TYPE_SCALE, useAppTheme } from '@/theme';
 import { TabStack } from './TabStack';
 
@@ -20,6 +21,7 @@ const TABS = [
 export function BottomTabs() {
   const { t } = useTexts();
   const { colors } = useAppTheme();
+  const departures = useDepartures(({ count }) => count);
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -41,6 +43,8 @@ export function BottomTabs() {
         <Tabs.Screen
           key={name}
           name={name}
+          // A search's address holds its keyword and pace, which the next person must not find.
+          navigationKey={name === 'SearchTab' ? String(departures) : undefined}
           component={TabStack}
           options={{
             title: t(`common.tabs.${label}`),

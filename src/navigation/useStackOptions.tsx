@@ -14,7 +14,7 @@ export function useStackOptions(): (name: ScreenName) => NativeStackNavigationOp
 
   const close = () => <IconButton icon="close" label={t('common.close')} onPress={goBack} />;
   // The library's web button is small and is named in English only.
-  const back = () => <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />;
+  const back = () => <IconButton repeats icon="chevron-back" label={t('common.back')} onPress={goBack} />;
 
   return (name) => ({
     title: t(`screens.${name}`),

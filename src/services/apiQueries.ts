@@ -37,8 +37,8 @@ export function apiQuery<R extends RouteFor<'GET'>>(route: R, ...[options]: Quer
   });
 }
 
-export const fetchPage = <Page>(route: ApiRoute, call: ApiQuery, cursor: string | undefined) =>
-  fetchJson<Page>(route, { ...call, query: { ...call.query, cursor } });
+export const fetchPage = <Page>(route: ApiRoute, call: ApiQuery, cursor: string | null) =>
+  fetchJson<Page>(route, { ...call, query: { ...call.query, cursor: cursor ?? undefined } });
 
 /** Every page of a list as one array, for a member's own lists. */
 export function wholeListQuery<R extends ListRoute>(route: R, ...[options]: QueryArgument<R>) {
@@ -48,11 +48,11 @@ export function wholeListQuery<R extends ListRoute>(route: R, ...[options]: Quer
     async queryFn() {
       const inLargePages = { ...call, query: { ...call.query, limit: LARGEST_PAGE } };
       const items: ListItem<R>[] = [];
-      let cursor: string | undefined;
+      let cursor: string | null = null;
       do {
-        const page = await fetchPage<PageOf<ListItem<R>>>(route, inLargePages, cursor);
+        const page: PageOf<ListItem<R>> = await fetchPage(route, inLargePages, cursor);
         items.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
+        cursor = page.nextCursor;
       } while (cursor);
       return items;
     },

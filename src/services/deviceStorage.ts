@@ -1,19 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand';
+import { upgradeRow } from './storageUpgrade';
 
-/** Raise this when stored data changes shape, and convert the older keys in `load`. */
-const FORMAT_PREFIX = 'v1/';
+/** A release that stores something differently raises this, and converts the older rows in `storageUpgrade/`. */
+const FORMAT_PREFIX = 'v2/';
+const OLDER_PREFIX = 'v1/';
 
 /** Android writes a row of over 2 MB without complaint, and then cannot read it. */
 export const MAX_ROW_BYTES = 1_900_000;
 
-export type StorageKey = `${'device' | 'member'}/${string}`;
+export type StorageKey = `${'device' | 'member' | 'personal'}/${string}`;
 
 /** Null stands for a row that is there and could not be read. */
 let rows = new Map<StorageKey, string | null>();
 let isListed = false;
 const lastWrites = new Map<StorageKey, Promise<boolean>>();
+/** The older row that each converted one came from. It stays on the device until all that it became is there. */
+const olderRows = new Map<StorageKey, string>();
 
 /** The rows that only memory holds, because the device refused them. */
 export const unsavedRows = createStore(() => ({ keys: [] as StorageKey[] }));
@@ -26,6 +30,14 @@ function markUnsaved(key: StorageKey, isUnsaved: boolean): void {
 
 export const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
 
+const erase = (fullKey: string) => AsyncStorage.removeItem(fullKey).catch(() => undefined);
+
+async function releaseOlderRow(key: StorageKey): Promise<void> {
+  const older = olderRows.get(key);
+  olderRows.delete(key);
+  if (older && ![...olderRows.values()].includes(older)) await erase(older);
+}
+
 async function write(key: StorageKey, text: string): Promise<boolean> {
   const isStored =
     bytesOf(text) <= MAX_ROW_BYTES &&
@@ -34,11 +46,35 @@ async function write(key: StorageKey, text: string): Promise<boolean> {
       () => false,
     ));
   if (rows.get(key) === text) markUnsaved(key, !isStored);
+  if (isStored) await releaseOlderRow(key);
   return isStored;
 }
 
 const ourKey = (key: string | null) =>
   key?.startsWith(FORMAT_PREFIX) ? (key.slice(FORMAT_PREFIX.length) as StorageKey) : undefined;
+
+/** One by one, because a single unreadable row fails a whole multiGet. */
+const readRowsUnder = (prefix: string, fullKeys: readonly string[]) =>
+  Promise.all(
+    fullKeys
+      .filter((fullKey) => fullKey.startsWith(prefix))
+      .map(async (fullKey) => {
+        const text = await AsyncStorage.getItem(fullKey).catch(() => null);
+        return [fullKey.slice(prefix.length) as StorageKey, text] as const;
+      }),
+  );
+
+/** A row that is there in both formats was converted by a launch that ended early, and may have changed since. */
+async function convertOlderRow([olderKey, text]: readonly [StorageKey, string | null]): Promise<void> {
+  const converted = upgradeRow({ key: olderKey, value: parseJson(text) ?? null })
+    .map(({ key, value }) => ({ key: key as StorageKey, value }))
+    .filter(({ key }) => !rows.has(key));
+  if (converted.length === 0) return erase(OLDER_PREFIX + olderKey);
+  for (const { key } of converted) olderRows.set(key, OLDER_PREFIX + olderKey);
+  await Promise.all(
+    converted.map(({ key, value }) => (text === null ? rows.set(key, null) : writeStored(key, value))),
+  );
+}
 
 /**
  * Text kept on the device. It is read once at launch and served from memory, so reads are immediate, and storage
@@ -47,14 +83,12 @@ const ourKey = (key: string | null) =>
 export const deviceStorage = {
   async load(): Promise<void> {
     const listed = await AsyncStorage.getAllKeys().catch(() => undefined);
-    // One by one, because a single unreadable row fails a whole multiGet.
-    const reads = (listed ?? [])
-      .flatMap((key) => ourKey(key) ?? [])
-      .map(async (key) => [key, await AsyncStorage.getItem(FORMAT_PREFIX + key).catch(() => null)] as const);
-    rows = new Map(await Promise.all(reads));
+    rows = new Map(await readRowsUnder(FORMAT_PREFIX, listed ?? []));
     isListed = listed !== undefined;
     lastWrites.clear();
+    olderRows.clear();
     unsavedRows.setState({ keys: [] });
+    for (const row of await readRowsUnder(OLDER_PREFIX, listed ?? [])) await convertOlderRow(row);
   },
 
   /** Whether the row may be there although `getItem` has nothing. */
@@ -80,7 +114,7 @@ export const deviceStorage = {
     rows.delete(key);
     lastWrites.delete(key);
     markUnsaved(key, false);
-    await AsyncStorage.removeItem(FORMAT_PREFIX + key).catch(() => undefined);
+    await Promise.all([releaseOlderRow(key), erase(FORMAT_PREFIX + key)]);
   },
 };
 
@@ -102,8 +136,8 @@ export const readStored = (key: StorageKey): unknown => parseJson(deviceStorage.
 export const writeStored = (key: StorageKey, value: unknown) =>
   deviceStorage.setItem(key, JSON.stringify(value));
 
-export function eraseMemberStorage(): void {
-  for (const key of deviceStorage.keysUnder('member/')) void deviceStorage.removeItem(key);
+export function eraseRowsUnder(prefix: StorageKey): void {
+  for (const key of deviceStorage.keysUnder(prefix)) void deviceStorage.removeItem(key);
 }
 
 /** Takes in what another tab of the browser stores, and calls back with its key. Returns the way to stop. */

@@ -66,7 +66,7 @@ export async function keepPasses(entries: readonly Entry[]): Promise<void> {
     }
     const isCurrent = JSON.stringify(kept?.listing) === JSON.stringify(entry.listing);
     if (entry.hasPass && !isCurrent && isUpcomingEntry(entry, serverNow()))
-      await queryClient.prefetchQuery(passQuery(entry.id, true));
+      await queryClient.fetchQuery(passQuery(entry.id, true));
   });
   await Promise.all(fetches);
 }

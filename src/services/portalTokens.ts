@@ -2,6 +2,7 @@ import { SIGN_IN } from '@domain/signIn';
 import { isDefiniteRefusal } from '@/types/callError';
 import { jsonOf, askBackend } from './http';
 import { keychain, type Tokens } from './keychain';
+import { retried } from './retries';
 
 const postForm = (path: string, fields: Record<string, string>) =>
   askBackend(path, {
@@ -30,13 +31,15 @@ function changeUnrevoked(change: (tokens: string[]) => string[]): Promise<void> 
   return lastChange;
 }
 
-/** Tells the portal of the sign-outs that it has missed. What does not get through waits for the next time. */
-export async function sendRevocations(): Promise<void> {
-  for (const token of (await keychain.read('unrevoked').catch(() => undefined)) ?? []) {
-    const isSettled = await postForm(SIGN_IN.revokePath, { token }).then(() => true, isDefiniteRefusal);
-    if (isSettled) await changeUnrevoked((tokens) => tokens.filter((other) => other !== token));
+/** Tells the portal of the sign-outs that it has missed. */
+export const sendRevocations = retried(async () => {
+  for (const token of (await keychain.read('unrevoked')) ?? []) {
+    await postForm(SIGN_IN.revokePath, { token }).catch((error: unknown) => {
+      if (!isDefiniteRefusal(error)) throw error;
+    });
+    await changeUnrevoked((tokens) => tokens.filter((other) => other !== token));
   }
-}
+});
 
 /** `lastCall` is a request that still needs them. */
 export async function revokeTokens(

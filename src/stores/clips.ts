@@ -6,6 +6,7 @@ import { queryClient } from '@/services/queryCache';
 import { isDefiniteRefusal } from '@/types/callError';
 import { isFlag, isRace, orAbsent, withFields } from '@/utils/shapes';
 import { defineStore } from './defineStore';
+import { draftOf } from './entryDrafts';
 import { inTurnForMember } from './memberWork';
 import { asMember } from './signIn';
 
@@ -16,15 +17,15 @@ interface PendingClip {
   hasDraft?: boolean;
 }
 
-/** The last wish for each race, by its id, until the backend has acknowledged it. */
-export const usePendingClips = defineStore<{ wishes: Record<string, PendingClip> }>(
-  { wishes: {} },
+/** The last change for each race, by its id, until the backend has acknowledged it. */
+export const usePendingClips = defineStore<{ changes: Record<string, PendingClip> }>(
+  { changes: {} },
   'member/pendingClips',
-  { wishes: withFields({ race: isRace, isClipped: isFlag, hasDraft: orAbsent(isFlag) }) },
+  { changes: withFields({ race: isRace, isClipped: isFlag, hasDraft: orAbsent(isFlag) }) },
 );
 
 export const useClipSending = defineStore({
-  /** The runner has just made a wish, so a 401 may open Sign-in. */
+  /** The runner has just made a change, so a 401 may open Sign-in. */
   isFresh: false,
   /** The last attempt did not get through. */
   isHeldUp: false,
@@ -35,27 +36,27 @@ export const clipsQuery = (quiet = true) => apiQuery('/me/clips', { keep: 'alway
 
 const CLIPS_KEY = clipsQuery().queryKey;
 
-const wishFor = (raceId: string) => usePendingClips.getState().wishes[raceId];
+const changeOf = (raceId: string) => usePendingClips.getState().changes[raceId];
 
 /** A race's clip as the runner sees it. Undefined where the device has not heard from the backend yet. */
 export function clipStateOf(raceId: string): { isClipped: boolean; hasDraft: boolean } | undefined {
-  const wish = wishFor(raceId);
+  const change = changeOf(raceId);
   const clips = queryClient.getQueryData(CLIPS_KEY)?.items;
-  if (!wish && !clips) return undefined;
+  if (!change && !clips) return undefined;
   const clip = clips?.find((each) => each.raceId === raceId);
-  return { isClipped: wish?.isClipped ?? !!clip, hasDraft: wish?.hasDraft ?? clip?.hasDraft ?? false };
+  return { isClipped: change?.isClipped ?? !!clip, hasDraft: change?.hasDraft ?? clip?.hasDraft ?? false };
 }
 
 export const fetchClips = () => queryClient.fetchQuery({ ...clipsQuery(), staleTime: 0 });
 
-async function sendWish({ race, isClipped, hasDraft }: PendingClip, quiet: boolean) {
+async function sendChange({ race, isClipped, hasDraft }: PendingClip, quiet: boolean) {
   const raceId = race.id;
   if (isClipped) return callApi('PUT', '/me/clips', { body: { raceId, hasDraft }, quiet });
   await callApi('DELETE', '/me/clips', { query: { raceId }, quiet });
   return undefined;
 }
 
-/** Puts an acknowledged wish into the cached list. A list that was already on its way may not have it. */
+/** Puts an acknowledged change into the cached list. A list that was already on its way may not have it. */
 async function recordAcknowledged(raceId: string, clip: Clip | undefined): Promise<void> {
   const state = queryClient.getQueryState(CLIPS_KEY);
   void queryClient.cancelQueries({ queryKey: CLIPS_KEY });
@@ -68,43 +69,54 @@ async function recordAcknowledged(raceId: string, clip: Clip | undefined): Promi
     void queryClient.prefetchQuery({ ...clipsQuery(), staleTime: 0 });
 }
 
-function settle(wish: PendingClip): void {
-  const { [wish.race.id]: latest, ...others } = usePendingClips.getState().wishes;
-  if (latest === wish) usePendingClips.setState({ wishes: others });
+function settle(change: PendingClip): void {
+  const { [change.race.id]: latest, ...others } = usePendingClips.getState().changes;
+  if (latest === change) usePendingClips.setState({ changes: others });
 }
 
-/** Sends the pending wishes. Whatever cannot be sent now stays for the next time. */
+/** Sends the pending changes. Whatever cannot be sent now stays, and is tried again. */
 export const sendPendingClips = inTurnForMember(async (isStillIn) => {
   const quiet = !useClipSending.getState().isFresh;
   useClipSending.setState({ isFresh: false });
-  for (const raceId of Object.keys(usePendingClips.getState().wishes)) {
-    const wish = wishFor(raceId);
-    if (!wish || !isStillIn()) continue;
+  for (const raceId of Object.keys(usePendingClips.getState().changes)) {
+    const change = changeOf(raceId);
+    if (!change || !isStillIn()) continue;
     try {
-      await recordAcknowledged(raceId, await sendWish(wish, quiet));
+      await recordAcknowledged(raceId, await sendChange(change, quiet));
     } catch (error) {
-      if (!isDefiniteRefusal(error)) return useClipSending.setState({ isHeldUp: isStillIn() });
+      if (!isDefiniteRefusal(error)) {
+        useClipSending.setState({ isHeldUp: isStillIn() });
+        throw error;
+      }
       useClipSending.setState({ refusal: error });
     }
-    settle(wish);
+    settle(change);
   }
   useClipSending.setState({ isHeldUp: false });
 });
 
-function makeWish(wish: PendingClip): void {
-  usePendingClips.setState(({ wishes }) => ({ wishes: { ...wishes, [wish.race.id]: wish } }));
+function queueChange(change: PendingClip): void {
+  usePendingClips.setState(({ changes }) => ({ changes: { ...changes, [change.race.id]: change } }));
   useClipSending.setState({ isFresh: true });
   void sendPendingClips();
 }
 
 /** Sets the clip. A guest signs in first, and keeps the clip even if their account had it already. */
 export const clipRace = (race: Race) =>
-  asMember(() => makeWish({ race, isClipped: true, hasDraft: wishFor(race.id)?.hasDraft }));
+  asMember(() => {
+    const hasDraft = draftOf({ raceId: race.id })?.isPrepared || changeOf(race.id)?.hasDraft;
+    queueChange({ race, isClipped: true, hasDraft });
+  });
 
-export const unclipRace = (race: Race) => makeWish({ race, isClipped: false });
+/** Returns the way to undo it. */
+export function unclipRace(race: Race): () => void {
+  const before = clipStateOf(race.id);
+  queueChange({ race, isClipped: false });
+  return () => queueChange({ ...before, race, isClipped: true });
+}
 
 /** A prepared entry clips its race and earns a reminder just before opening. Discarding it leaves the clip. */
 export function setClipDraft(race: Race, hasDraft: boolean): void {
   const clip = clipStateOf(race.id);
-  if (hasDraft !== (!!clip?.isClipped && clip.hasDraft)) makeWish({ race, isClipped: true, hasDraft });
+  if (hasDraft !== (!!clip?.isClipped && clip.hasDraft)) queueChange({ race, isClipped: true, hasDraft });
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import {
   deviceStorage,
-  eraseMemberStorage,
+  eraseRowsUnder,
   readStored,
   writeStored,
   type StorageKey,
@@ -9,9 +9,9 @@ import {
 import { isRecord, type Shape } from '@/utils/shapes';
 
 /** For a list or a record, the shape of each item; for any other field, its own. */
-type Shapes<State> = Record<keyof State, Shape>;
+export type Shapes<State> = Record<keyof State, Shape>;
 
-const restorers: { key?: StorageKey; restore(): void }[] = [];
+const restorers: { rowOf(): StorageKey | undefined; restore(): void }[] = [];
 const memberResets = new Set<() => void>();
 
 /** One damaged item costs only itself. */
@@ -22,7 +22,11 @@ function usablePart(stored: unknown, initial: unknown, shape: Shape): unknown {
   return { ...initial, ...Object.fromEntries(items) };
 }
 
-function withStored<State extends object>(initial: State, key: StorageKey, shapes: Shapes<State>): State {
+export function withStored<State extends object>(
+  initial: State,
+  key: StorageKey,
+  shapes: Shapes<State>,
+): State {
   const stored: Record<string, unknown> = Object(readStored(key));
   const fields = Object.entries(initial).map(([name, value]) => [
     name,
@@ -31,29 +35,49 @@ function withStored<State extends object>(initial: State, key: StorageKey, shape
   return Object.fromEntries(fields);
 }
 
-/**
- * A zustand store of plain data; its actions are functions beside it that call `setState`. Under a `device/` key
- * it outlasts a restart. Under a `member/` key it does too, until that member signs out or another signs in.
- * Without a key it lasts for this run.
- */
-export function defineStore<State extends object>(
+/** A store that follows whichever row `rowOf` names when it is restored. */
+export function storeAtRow<State extends object>(
   initial: State,
-  ...[key, shapes]: [] | [key: StorageKey, shapes: Shapes<State>]
+  rowOf: () => StorageKey | undefined,
+  shapes?: Shapes<State>,
 ) {
-  const read = () => (key && shapes ? withStored(initial, key, shapes) : initial);
+  function read() {
+    const row = rowOf();
+    return row && shapes ? withStored(initial, row, shapes) : initial;
+  }
   const store = create<State>(read);
   let restored: State | undefined;
   const restore = () => store.setState((restored = read()), true);
+  restorers.push({ rowOf, restore });
 
-  restorers.push({ key, restore });
-  if (key?.startsWith('member/')) memberResets.add(restore);
-  if (key) store.subscribe((state) => state === restored || writeStored(key, state));
-  return Object.assign(store, { isStored: async () => !!key && deviceStorage.isStored(key) });
+  store.subscribe((state) => {
+    const row = rowOf();
+    if (row && state !== restored) void writeStored(row, state);
+  });
+  async function isStored(): Promise<boolean> {
+    const row = rowOf();
+    return !!row && deviceStorage.isStored(row);
+  }
+  return Object.assign(store, { restore, isStored });
+}
+
+/**
+ * A zustand store of plain data; its actions are functions beside it that call `setState`. Under a `device/` key
+ * it outlasts a restart. Under a `member/` key it does too, until that member signs out or another signs in.
+ * Without a key it lasts for this run. For what only the device knows of a person, see `definePersonalStore`.
+ */
+export function defineStore<State extends object>(
+  initial: State,
+  ...[key, shapes]: [] | [key: `${'device' | 'member'}/${string}`, shapes: Shapes<State>]
+) {
+  const store = storeAtRow(initial, () => key, shapes);
+  if (key?.startsWith('member/')) memberResets.add(store.restore);
+  return store;
 }
 
 export const restoreStores = () => restorers.forEach(({ restore }) => restore());
 
-export const restoreStoreAt = (key: StorageKey) => restorers.find((each) => each.key === key)?.restore();
+export const restoreStoreAt = (key: StorageKey) => restorers.find((each) => each.rowOf() === key)?.restore();
 
 /** For what a member leaves outside the stores and the query cache, such as scheduled notifications. */
 export function onMemberCleared(clear: () => void): void {
@@ -61,6 +85,6 @@ export function onMemberCleared(clear: () => void): void {
 }
 
 export function clearMemberStores(): void {
-  eraseMemberStorage();
+  eraseRowsUnder('member/');
   memberResets.forEach((reset) => reset());
 }

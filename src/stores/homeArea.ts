@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { JAPAN_REGIONS } from '@domain/prefectures';
 import type { HomeArea } from '@/utils/feedSections';
 import { isFlag } from '@/utils/shapes';
-import { defineStore } from './defineStore';
+import { definePersonalStore } from './personalStore';
 import { usePreferences } from './preferences';
 
-const useNarrowing = defineStore({ isNarrowed: false }, 'device/homeNarrowing', { isNarrowed: isFlag });
+const useNarrowing = definePersonalStore({ isNarrowed: false }, 'homeNarrowing', { isNarrowed: isFlag });
 
 export const narrowHome = (isNarrowed: boolean): void => useNarrowing.setState({ isNarrowed });
 

@@ -1,5 +1,4 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
-import type { Entry } from '@domain/schemas/entry';
 import { entriesQuery } from '@/services/entries';
 import { onForeground } from '@/services/foreground';
 import { onReconnect } from '@/services/network';
@@ -11,24 +10,35 @@ import { usePermission } from './notificationPermission';
 import { mirrorReminders, syncReminders } from './reminders';
 import { syncTopics, useTopics } from './topics';
 
+const refreshClips = inTurnForMember(async () => void (await fetchClips()));
+
+const refreshPasses = inTurnForMember(() =>
+  keepPasses(queryClient.getQueryData(entriesQuery().queryKey) ?? []),
+);
+
+export const refreshEntries = inTurnForMember(async () => {
+  await queryClient.fetchQuery({ ...entriesQuery(true), staleTime: 0 });
+  await refreshPasses();
+});
+
 /** Sends what is pending, and fetches what must be on the device before it next goes offline. */
 export const syncMember = inTurnForMember(async (isStillIn) => {
-  await Promise.allSettled([
+  await Promise.all([
     mirrorReminders(),
     syncTopics(),
-    sendPendingClips().then(() => (isStillIn() ? fetchClips() : undefined)),
-    queryClient.fetchQuery({ ...entriesQuery(true), staleTime: 0 }).then(keepPasses),
+    sendPendingClips().then(() => (isStillIn() ? refreshClips() : undefined)),
+    refreshEntries(),
   ]);
   await syncReminders();
 });
 
-function onDataChanged<Data>(queryKey: QueryKey, listener: (data: Data) => void): () => void {
+function onDataChanged(queryKey: QueryKey, listener: () => void): () => void {
   const hash = hashKey(queryKey);
   let last = queryClient.getQueryData(queryKey);
   return queryClient.getQueryCache().subscribe(({ type, query }) => {
     if (type !== 'updated' || query.queryHash !== hash || query.state.data === last) return;
     last = query.state.data;
-    if (last) listener(last as Data);
+    if (last) listener();
   });
 }
 
@@ -44,9 +54,9 @@ export function followMember(): () => void {
     onReconnect(syncMember),
     usePendingClips.subscribe(mirrorReminders),
     onDataChanged(clipsQuery().queryKey, updateReminders),
-    onDataChanged<Entry[]>(entriesQuery().queryKey, (entries) => {
+    onDataChanged(entriesQuery().queryKey, () => {
       updateReminders();
-      void keepPasses(entries);
+      void refreshPasses();
     }),
     useTopics.subscribe(({ pending }, before) => {
       if (JSON.stringify(pending) !== JSON.stringify(before.pending)) updateReminders();

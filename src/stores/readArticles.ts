@@ -1,9 +1,9 @@
 import { isText } from '@/utils/shapes';
-import { defineStore } from './defineStore';
+import { definePersonalStore } from './personalStore';
 
 const REMEMBERED = 500;
 
-const useReadArticles = defineStore<{ ids: string[] }>({ ids: [] }, 'device/readArticles', { ids: isText });
+const useReadArticles = definePersonalStore<{ ids: string[] }>({ ids: [] }, 'readArticles', { ids: isText });
 
 export const useIsRead = (id: string): boolean => useReadArticles(({ ids }) => ids.includes(id));
 

@@ -125,21 +125,17 @@ async function reportToBackend(): Promise<void> {
   useReminders.setState(({ shown }) => ({ shown: shown.filter((id) => !delivered.includes(id)) }));
 }
 
-/** Fetches the backend's schedule, acts on it and reports back. What fails is done again by the next sync. */
+/** Fetches the backend's schedule, acts on it and reports back. Until it gets through, what is scheduled stands. */
 export const syncReminders = inTurnForMember(async (isStillIn) => {
-  try {
-    if (!useReminderRun.getState().isRegistered) await pushGateway.register(installToken());
-    useReminderRun.setState({ isRegistered: true });
-    const { items } = await callApi('GET', '/me/reminders', { quiet: true });
-    useReminders.setState({ schedule: items.filter(({ isOverdue }) => !isOverdue) });
-    useReminderRun.setState({ isAnyOwed: items.length > 0 });
-    await mirrorReminders();
-    const overdue = items.filter(({ isOverdue }) => isOverdue);
-    await showOverdue(overdue, isStillIn).catch(() => undefined);
-    if (isStillIn()) await reportToBackend();
-  } catch {
-    // Offline, or the session has expired. What is scheduled stands.
-  }
+  if (!useReminderRun.getState().isRegistered) await pushGateway.register(installToken());
+  useReminderRun.setState({ isRegistered: true });
+  const { items } = await callApi('GET', '/me/reminders', { quiet: true });
+  useReminders.setState({ schedule: items.filter(({ isOverdue }) => !isOverdue) });
+  useReminderRun.setState({ isAnyOwed: items.length > 0 });
+  await mirrorReminders();
+  const overdue = items.filter(({ isOverdue }) => isOverdue);
+  await showOverdue(overdue, isStillIn).catch(() => undefined);
+  if (isStillIn()) await reportToBackend();
 });
 
 /** Tells the backend that this device will fire nothing more, so that the reminders are still owed elsewhere. */

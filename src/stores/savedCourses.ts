@@ -1,7 +1,8 @@
 import type { Course } from '@domain/schemas/course';
 import type { CourseInDetail } from '@domain/schemas/details';
+import { putBack } from '@/utils/putBack';
 import { isCourse, isEpochMs, withFields } from '@/utils/shapes';
-import { defineStore } from './defineStore';
+import { definePersonalStore } from './personalStore';
 
 interface SavedCourse {
   course: Course;
@@ -10,15 +11,20 @@ interface SavedCourse {
 }
 
 // Apart from the query cache, which lets its oldest replies go.
-const useShelf = defineStore<{ saved: SavedCourse[] }>({ saved: [] }, 'device/savedCourses', {
-  saved: withFields({ course: isCourse, fetchedAt: isEpochMs }),
-});
+const useCourseCopies = definePersonalStore<{ saved: SavedCourse[] }>(
+  { saved: [] },
+  'savedCourses',
+  {
+    saved: withFields({ course: isCourse, fetchedAt: isEpochMs }),
+  },
+  ({ course }: SavedCourse) => course.id,
+);
 
 /** The last saved first. */
-export const useSavedCourses = () => useShelf(({ saved }) => saved);
+export const useSavedCourses = () => useCourseCopies(({ saved }) => saved);
 
 export const useSavedCourse = (id: string) =>
-  useShelf(({ saved }) => saved.find(({ course }) => course.id === id));
+  useCourseCopies(({ saved }) => saved.find(({ course }) => course.id === id));
 
 const copyOf = ({ events: _events, nearby: _nearby, ...course }: CourseInDetail, fetchedAt: number) => ({
   course,
@@ -27,21 +33,32 @@ const copyOf = ({ events: _events, nearby: _nearby, ...course }: CourseInDetail,
 
 const without = (saved: SavedCourse[], id: string) => saved.filter(({ course }) => course.id !== id);
 
-/** Resolves to whether the device has it. If not, it is taken off the shelf again. */
+/** Resolves to whether the device has it. If not, it is taken off the list again. */
 export async function saveCourse(detail: CourseInDetail, fetchedAt: number): Promise<boolean> {
-  useShelf.setState(({ saved }) => ({ saved: [copyOf(detail, fetchedAt), ...without(saved, detail.id)] }));
-  const isStored = await useShelf.isStored();
+  useCourseCopies.setState(({ saved }) => ({
+    saved: [copyOf(detail, fetchedAt), ...without(saved, detail.id)],
+  }));
+  const isStored = await useCourseCopies.isStored();
   if (!isStored) forgetCourse(detail.id);
   return isStored;
 }
 
-export const forgetCourse = (id: string): void =>
-  useShelf.setState(({ saved }) => ({ saved: without(saved, id) }));
+/** Returns the way to undo it. */
+export function forgetCourse(id: string): () => void {
+  const before = useCourseCopies.getState().saved;
+  useCourseCopies.setState({ saved: without(before, id) });
+  return () =>
+    useCourseCopies.setState(({ saved }) => ({
+      saved: putBack(saved, before, ({ course }) => course.id === id),
+    }));
+}
 
 /** Changes nothing unless an older copy of that course is saved. */
 export function renewSavedCourse(detail: CourseInDetail, fetchedAt: number): void {
-  const { saved } = useShelf.getState();
+  const { saved } = useCourseCopies.getState();
   const older = saved.find((copy) => copy.course.id === detail.id && copy.fetchedAt < fetchedAt);
   if (!older) return;
-  useShelf.setState({ saved: saved.map((copy) => (copy === older ? copyOf(detail, fetchedAt) : copy)) });
+  useCourseCopies.setState({
+    saved: saved.map((copy) => (copy === older ? copyOf(detail, fetchedAt) : copy)),
+  });
 }

@@ -6,6 +6,7 @@ import type { Tokens } from '@/services/keychain';
 import { queryClient } from '@/services/queryCache';
 import { isFlag, isText, withFields } from '@/utils/shapes';
 import { clearMemberStores, defineStore, restoreStoreAt } from './defineStore';
+import { showPersonalDataOf } from './personalStore';
 
 export type Identity = Pick<Account, 'id' | 'displayName' | 'email'>;
 
@@ -23,11 +24,15 @@ export const useSession = defineStore<Session>({ member: null, isExpired: false 
   isExpired: isFlag,
 });
 
+/** Counts the members who have left in this run, so that what they left on screen can go with them. */
+export const useDepartures = defineStore({ count: 0 });
+
 export const useMember = (): Identity | null => useSession(({ member }) => member);
 
 export function resumeSession(): void {
   const memberId = useSession.getState().member?.id;
   resumeCredentials(memberId);
+  showPersonalDataOf(memberId);
   tagCrashReports(memberId);
   // The app may have been ended halfway through a sign-out. A session that could not be read is not gone.
   if (!memberId && !deviceStorage.isUnreadable(SESSION_KEY)) forgetMember();
@@ -45,10 +50,13 @@ export const followOtherTabs = () =>
   });
 
 function forgetMember(): void {
+  const { member } = useSession.getState();
   queryClient.removeQueries({ queryKey: ['member'] });
   queryClient.getMutationCache().clear();
   clearMemberStores();
+  showPersonalDataOf(undefined);
   tagCrashReports(undefined);
+  if (member) useDepartures.setState(({ count }) => ({ count: count + 1 }));
 }
 
 /** Takes effect at once, also offline; the portal is told when it can be reached, and after `lastCall`. */
@@ -61,6 +69,7 @@ export async function signOut(lastCall?: Promise<void>): Promise<void> {
 export async function beginSession({ id, displayName, email }: Identity, tokens: Tokens): Promise<void> {
   if (useSession.getState().member?.id !== id) await signOut();
   await keepTokens(id, tokens);
+  showPersonalDataOf(id);
   useSession.setState({ member: { id, displayName, email }, isExpired: false });
   tagCrashReports(id);
   void queryClient.invalidateQueries({ queryKey: ['member'] });

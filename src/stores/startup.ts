@@ -11,14 +11,14 @@ import { restoreClockOffset } from '@/services/serverClock';
 import { replyRowOf, replyRows, restoreQueries } from '@/services/storedQueries';
 import { isEntry, listOf, withFields } from '@/utils/shapes';
 import { restoreStores } from './defineStore';
-import { preferredLanguage, usePreferences } from './preferences';
+import { preferredLanguage, useChosenLanguage } from './preferences';
 import { followOtherTabs, resumeSession } from './session';
 
 type Stop = () => void;
 
 function followLanguage(): Stop {
   void translator.changeLanguage(preferredLanguage());
-  return usePreferences.subscribe(({ language }, before) => {
+  return useChosenLanguage.subscribe(({ language }, before) => {
     if (language === before.language) return;
     void translator.changeLanguage(preferredLanguage());
     // Some of the backend's text comes in the language asked for.

@@ -34,8 +34,9 @@ export const syncTopics = inTurnForMember(async (isStillIn) => {
       ([topic, isOn]) => sent[topic as TopicKey] !== isOn,
     );
     useTopics.setState({ saved, pending: Object.fromEntries(unsent), hasFailed: false });
-  } catch {
+  } catch (error) {
     if (isStillIn()) useTopics.setState({ hasFailed: hasChanges });
+    throw error;
   }
 });
 

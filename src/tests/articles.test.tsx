@@ -25,7 +25,7 @@ test('a new article opens in the web view, and is marked as read from then on', 
   expect(device.requests.map(({ line }) => line)).toContainEqual(
     expect.stringContaining('GET /portal/articles/article-packing?lang=en'),
   );
-  await waitFor(() => expect(device.storage.has('v1/device/readArticles')).toBe(true));
+  await waitFor(() => expect(device.storage.has('v2/personal/guest/readArticles')).toBe(true));
 
   await launchApp();
   expect((await articleRail()).getAllByText('Read')).toHaveLength(1);

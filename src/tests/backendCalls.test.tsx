@@ -4,7 +4,7 @@ import { apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
 import { saveFile } from '@/services/saveFile';
 import { serverNow } from '@/services/serverClock';
-import { setPreferences } from '@/stores/preferences';
+import { chooseLanguage } from '@/stores/preferences';
 import { device, goOffline, launchApp, standin, TEST_START } from './support/app';
 import { deviceEvents } from './support/device';
 
@@ -14,7 +14,7 @@ const keptTeam = () => apiQuery<{ id: string }>('/teams/{id}', { ...TEAM, keep: 
 
 test("a refusal carries the backend's code and its message in the chosen language", async () => {
   await launchApp();
-  await act(async () => setPreferences({ language: 'ja' }));
+  await act(async () => chooseLanguage('ja'));
   await expect(callApi('GET', '/teams/{id}', { params: { id: 'none/?' } })).rejects.toMatchObject({
     kind: 'refusal',
     status: 404,

@@ -31,7 +31,7 @@ class Reference {
   who = 0;
   isOnline = true;
   heard: string[] = [];
-  wishes: Record<string, boolean> = {};
+  unsent: Record<string, boolean> = {};
 
   store(changes: Record<string, boolean>) {
     this.plans[this.who] = withChanges(this.plans[this.who]!, changes);
@@ -39,8 +39,8 @@ class Reference {
 
   sync() {
     if (!this.isOnline) return;
-    this.store(this.wishes);
-    this.wishes = {};
+    this.store(this.unsent);
+    this.unsent = {};
     this.heard = this.plans[this.who]!;
   }
 }
@@ -55,18 +55,17 @@ test.each([1, 2, 3])(
     async function signInAs(who: number) {
       await press('Sign in or create an account');
       await signIn(members[who]!);
-      Object.assign(model, { who, wishes: {} });
+      Object.assign(model, { who, unsent: {} });
     }
 
     async function tap({ raceId, isClipped, losesReply }) {
-      const isLost = losesReply && model.isOnline && Object.keys(model.wishes).length === 0;
+      const isLost = losesReply && model.isOnline && Object.keys(model.unsent).length === 0;
       const route = `${isClipped ? 'PUT' : 'DELETE'} /me/clips`;
       if (isLost) await standin.fault({ route, drop: 'reply' });
       await act(async () => (isClipped ? clipRace : unclipRace)(races.find(({ id }) => id === raceId)));
-      model.wishes[raceId] = isClipped;
-      if (!isLost) return model.sync();
-      await waitFor(() => expect(useClipSending.getState().isHeldUp).toBe(true));
-      model.store(model.wishes);
+      model.unsent[raceId] = isClipped;
+      if (isLost) await waitFor(() => expect(useClipSending.getState().isHeldUp).toBe(true));
+      model.sync();
     }
 
     async function take(step) {
@@ -96,7 +95,7 @@ test.each([1, 2, 3])(
         .filter(({ nameEn }) => screen.queryByLabelText(`Remove ${nameEn}`))
         .map(({ id }) => id)
         .sort(),
-      pending: Object.keys(usePendingClips.getState().wishes).sort(),
+      pending: Object.keys(usePendingClips.getState().changes).sort(),
       plans: await Promise.all(members.map((member) => plansOf(standin, member))),
     });
 
@@ -107,8 +106,8 @@ test.each([1, 2, 3])(
     for (const step of fc.sample(aStep, { seed, numRuns: STEPS })) {
       taken.push(step);
       await take(step);
-      const pending = Object.keys(model.wishes).sort();
-      const expected = { shown: withChanges(model.heard, model.wishes), pending, plans: model.plans };
+      const pending = Object.keys(model.unsent).sort();
+      const expected = { shown: withChanges(model.heard, model.unsent), pending, plans: model.plans };
       await waitFor(async () => expect({ taken, ...(await observe()) }).toEqual({ taken, ...expected }));
       // Only after the comparison, so that a retry that the app missed is not made up for.
       if (pending.length === 0) await synced();

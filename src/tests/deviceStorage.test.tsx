@@ -125,7 +125,7 @@ describe('a full device', () => {
     await launchApp();
     device.isStorageFull = true;
     await act(async () => setPreferences({ paceSecPerKm: 450 }));
-    expect(unsavedRows.getState().keys).toContain('device/preferences');
+    expect(unsavedRows.getState().keys).toContain('personal/guest/preferences');
 
     device.isStorageFull = false;
     await returnToForeground();
@@ -159,7 +159,7 @@ describe("a member's rows", () => {
     await launchWithPass();
     await waitFor(() => expect(phone.scheduled.size).toBe(2));
     await quitApp();
-    device.storage.delete('v1/member/session');
+    device.storage.delete('v2/member/session');
     await launchApp();
     expect(memberRows()).toEqual([]);
     expect(queryClient.getQueryData(entriesQuery().queryKey)).toBeUndefined();
@@ -169,7 +169,7 @@ describe("a member's rows", () => {
   test('stay when the session merely could not be read', async () => {
     const { passPath } = await launchWithPass();
     await goOffline();
-    device.unreadableRows.add('v1/member/session');
+    device.unreadableRows.add('v2/member/session');
     await launchApp();
     device.unreadableRows.clear();
     await launchApp({ link: passPath });
@@ -179,7 +179,7 @@ describe("a member's rows", () => {
   test('are erased at sign-out even if they could not be read', async () => {
     const { entryId } = await launchWithPass();
     await goOffline();
-    device.unreadableRows.add(`v1/member/pass/${entryId}`);
+    device.unreadableRows.add(`v2/member/pass/${entryId}`);
     await launchApp();
     await act(signOut);
     expect(storedText()).not.toContain(entryId);

@@ -143,7 +143,7 @@ test("a prepared entry survives a restart, and Enter comes on by the server's cl
   await press('Submit entry');
   await seeText('Entry received');
   expect(submittedKeys()).toHaveLength(1);
-  expect(device.storage.get('v1/member/entryDrafts')).not.toContain('race-opening');
+  expect(device.storage.get('v2/member/entryDrafts')).not.toContain('race-opening');
 });
 
 test('discarding a draft removes its reminder and leaves the clip', async () => {

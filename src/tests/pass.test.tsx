@@ -20,7 +20,7 @@ import { phone } from './support/phone';
 
 const findCode = () => screen.findByLabelText('Check-in QR code');
 const expectKept = (entryId: string, isKept = true) =>
-  waitFor(() => expect(device.storage.has(`v1/member/pass/${entryId}`)).toBe(isKept));
+  waitFor(() => expect(device.storage.has(`v2/member/pass/${entryId}`)).toBe(isKept));
 const fetchesEnded = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
 test('check 8: a pass, kept without being opened, shows with its time after an offline cold start', async () => {
@@ -95,7 +95,7 @@ test("a moved race's notice reaches the kept pass", async () => {
     'ID,中止・変更,お知らせ\nrace-open,日程変更,台風のため延期します',
   );
   await returnToForeground();
-  await waitFor(() => expect(device.storage.get(`v1/member/pass/${entryId}`)).toContain('台風'));
+  await waitFor(() => expect(device.storage.get(`v2/member/pass/${entryId}`)).toContain('台風'));
   await goOffline();
   await launchApp({ link: passPath });
   await screen.findByText('台風のため延期します');

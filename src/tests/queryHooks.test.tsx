@@ -3,7 +3,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useApiQuery, usePagedQuery } from '@/hooks/useApiQuery';
 import { apiQuery, wholeListQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
-import { setPreferences } from '@/stores/preferences';
+import { chooseLanguage } from '@/stores/preferences';
 import { signOut } from '@/stores/session';
 import { device, goOffline, goOnline, launchApp, returnToForeground, standin } from './support/app';
 
@@ -44,7 +44,7 @@ test('a query is fetched again in the foreground, on reconnecting and in a new l
   await goOffline();
   await goOnline();
   await expectFetches(3);
-  await act(async () => setPreferences({ language: 'ja' }));
+  await act(async () => chooseLanguage('ja'));
   await expectFetches(4);
   expect(asked().at(-1)!.headers['Accept-Language']).toBe('ja');
   expect(team.current.data).toMatchObject({ id: 'team-osaka' });

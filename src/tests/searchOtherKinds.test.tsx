@@ -140,6 +140,7 @@ test('a saved "this weekend" means this weekend after a restart a week later, an
 
   await press('Saved searches');
   await press('Delete Tokyo · This weekend');
+  await press('Close');
   expect(screen.queryByText('Saved searches')).not.toBeOnTheScreen();
 });
 

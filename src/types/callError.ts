@@ -1,8 +1,9 @@
 /**
  * Why a call failed. `refusal` is any answer with an error status. `dropped` is a reply for a member who has
- * signed out since; nobody is waiting for it, so it needs no message.
+ * signed out since; nobody is waiting for it, so it needs no message. `unconfirmed` is a change that was sent and
+ * may have been made: neither its reply nor a look afterwards came through.
  */
-type CallErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped';
+type CallErrorKind = 'offline' | 'timeout' | 'refusal' | 'dropped' | 'unconfirmed';
 
 interface RefusalFacts {
   status: number;
@@ -43,3 +44,7 @@ export const isDefiniteRefusal = (error: unknown): boolean =>
   !!error.code &&
   (error.status ?? 500) < 500 &&
   !hasStatus(error, 401, 408, 429);
+
+/** No verdict came, and the same request may well get one later. */
+export const isPassingFailure = (error: unknown): error is CallError =>
+  error instanceof CallError && error.kind !== 'dropped' && !isDefiniteRefusal(error) && error.status !== 401;

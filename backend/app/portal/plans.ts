@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 import { MAX_CLIPS, type ClipSource } from '@domain/activity';
-import type { ClipWish } from '@domain/schemas/member';
+import type { ClipRequest } from '@domain/schemas/member';
 import type { MemberReceipt, PlanReport } from '@domain/schemas/portalCalls';
 import { isoInstant } from '@domain/time';
 import { orNotFound, Refusal } from '../core/refusal';
@@ -15,7 +15,7 @@ export interface PortalPlans {
   /** The newest first. */
   of(userId: string): Promise<Plan[]>;
   /** A plan that is there already keeps its source and its date. */
-  add(userId: string, wish: ClipWish, source: ClipSource): Promise<Plan>;
+  add(userId: string, request: ClipRequest, source: ClipSource): Promise<Plan>;
   remove(userId: string, raceId: string): Promise<void>;
   report(reports: readonly PlanReport[]): Promise<MemberReceipt>;
 }

@@ -1,5 +1,5 @@
 import type { ClipSource } from '@domain/activity';
-import type { Clip, ClipWish } from '@domain/schemas/member';
+import type { Clip, ClipRequest } from '@domain/schemas/member';
 import { orNotFound } from '../core/refusal';
 import type { Site } from './site';
 
@@ -15,9 +15,9 @@ export async function clipsOf({ portal, catalogue }: Site, userId: string): Prom
 export async function clipRace(
   { portal, catalogue }: Site,
   userId: string,
-  wish: ClipWish,
+  request: ClipRequest,
   source: ClipSource = 'app',
 ): Promise<Clip> {
-  const race = orNotFound((await catalogue.racesById([wish.raceId])).get(wish.raceId));
-  return { ...(await portal.plans.add(userId, wish, source)), race };
+  const race = orNotFound((await catalogue.racesById([request.raceId])).get(request.raceId));
+  return { ...(await portal.plans.add(userId, request, source)), race };
 }

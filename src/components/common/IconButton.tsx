@@ -16,10 +16,11 @@ interface IconButtonProps extends LabelledAction {
   /** Makes it a toggle. */
   checked?: boolean;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton(props: IconButtonProps) {
-  const { icon, label, onPress, filled, size = 'medium', color = 'text', checked, disabled } = props;
+  const { icon, label, onPress, filled, size = 'medium', color = 'text', checked, disabled, repeats } = props;
   const styles = useStyles();
   const disc = { width: DISCS[size], height: DISCS[size] };
   return (
@@ -28,6 +29,7 @@ export function IconButton(props: IconButtonProps) {
       aria-checked={checked}
       aria-label={label}
       disabled={disabled}
+      repeats={repeats}
       onPress={onPress}
       style={styles.round}
     >

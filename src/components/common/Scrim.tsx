@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/theme';
+import { isSecondTap } from './secondTap';
 
 interface ScrimProps {
   visible: boolean;
@@ -26,7 +27,7 @@ export function Scrim({ visible, title, onClose, position, children }: PropsWith
       <View
         aria-hidden
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(event) => isSecondTap(event) || onClose()}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <KeyboardAvoidingView

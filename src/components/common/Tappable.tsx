@@ -7,9 +7,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TAP_TARGET } from '@/theme';
+import { isSecondTap } from './secondTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** It is meant to be tapped again at once, as Back or a stepper is. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,15 +25,17 @@ const spaceBar = (onPress: () => void): object => ({
   },
 });
 
-/** The base of every control: a role, a target for a thumb and a pressed state. */
-export function Tappable({ role = 'button', style, onPress, disabled, ...rest }: TappableProps) {
+/** The base of every control: a role, a target for a thumb, a pressed state, and no effect from a second tap. */
+export function Tappable({ role = 'button', style, onPress, disabled, repeats, ...rest }: TappableProps) {
   const needsSpaceBar = Platform.OS === 'web' && !disabled && role !== 'button' && role !== 'link';
   return (
     <Pressable
       role={role}
       disabled={disabled}
       aria-disabled={disabled ?? undefined}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (repeats || !isSecondTap(event)) onPress();
+      }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...(needsSpaceBar && spaceBar(onPress))}
       {...rest}

@@ -10,6 +10,7 @@ import { FileButton, ListingActions } from '../detail/ListingActions';
 
 export function SaveCourseButton({ course, fetchedAt }: { course: CourseInDetail; fetchedAt: number }) {
   const { t } = useTexts();
+  const format = useFormats();
   const toasts = useToasts();
   const isSaved = !!useSavedCourse(course.id);
 
@@ -26,7 +27,9 @@ export function SaveCourseButton({ course, fetchedAt }: { course: CourseInDetail
       icon="heart"
       label={t('course.saved.isSaved')}
       spokenLabel={t('course.saved.undo')}
-      onPress={() => forgetCourse(course.id)}
+      onPress={() =>
+        toasts.offerUndo(t('common.removed', { name: format.name(course) }), forgetCourse(course.id))
+      }
     />
   ) : (
     <PillButton size="large" icon="heart-outline" label={t('course.saved.save')} onPress={save} />

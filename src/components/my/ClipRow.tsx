@@ -24,8 +24,7 @@ export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: {
   function remove() {
     isSwiping.current = false;
     haptics.tap();
-    unclipRace(race);
-    toasts.confirm(t('my.clips.removed'));
+    toasts.offerUndo(t('my.clips.removed'), unclipRace(race));
   }
 
   const behind = () => (

@@ -56,10 +56,8 @@ function SaveButton({ search }: { search: Search }) {
   const isSaved = useKeptSearches(({ saved }) => saved.some((each) => isSameSearch(each, search)));
 
   async function toggle() {
-    if (isSaved) {
-      deleteSavedSearch(search);
-      toasts.confirm(t('search.unsavedNow'));
-    } else if (await saveSearch(search)) toasts.confirm(t('search.savedNow'));
+    if (isSaved) toasts.offerUndo(t('search.unsavedNow'), deleteSavedSearch(search));
+    else if (await saveSearch(search)) toasts.confirm(t('search.savedNow'));
     else toasts.fail(t('common.notSaved'));
   }
 

@@ -15,6 +15,9 @@ export const commonTexts = defineTexts({
   back: { ja: '戻る', en: 'Back' },
   cancel: { ja: 'キャンセル', en: 'Cancel' },
   done: { ja: '完了', en: 'Done' },
+  undo: { ja: '元に戻す', en: 'Undo' },
+  undoOf: { ja: '元に戻す：{{what}}', en: 'Undo: {{what}}' },
+  removed: { ja: '{{name}}を削除しました', en: 'Removed {{name}}' },
   save: { ja: '保存', en: 'Save' },
   share: { ja: '共有', en: 'Share' },
   addToCalendar: { ja: 'カレンダーに追加', en: 'Add to calendar' },
@@ -56,6 +59,10 @@ export const commonTexts = defineTexts({
         ja: '混み合っている可能性があります。もう一度お試しください。',
         en: 'The server may be busy. Please try again.',
       },
+    },
+    unconfirmed: {
+      ja: '応答がなく、完了したかどうか確認できませんでした。もう一度お試しいただいても、二重にはなりません。',
+      en: 'No answer came, so this may or may not have gone through. Trying again will not do it twice.',
     },
     missing: {
       title: { ja: '見つかりません', en: 'Not found' },

@@ -1,4 +1,4 @@
-import { AppText, Column, IconButton, ScreenFrame } from '@/components/common';
+import { AppText, Column, IconButton, ScreenFrame, useToasts } from '@/components/common';
 import { CourseRow } from '@/components/course/CourseRow';
 import { SearchInstead } from '@/components/search/SearchInstead';
 import { useTexts } from '@/i18n';
@@ -9,6 +9,7 @@ import { forgetCourse, useSavedCourses } from '@/stores/savedCourses';
 export function SavedCoursesScreen() {
   const { t } = useTexts();
   const format = useFormats();
+  const toasts = useToasts();
   const saved = useSavedCourses();
   return (
     <ScreenFrame>
@@ -35,7 +36,12 @@ export function SavedCoursesScreen() {
                   size="small"
                   color="textSecond"
                   label={t('course.saved.remove', { name: format.name(course) })}
-                  onPress={() => forgetCourse(course.id)}
+                  onPress={() =>
+                    toasts.offerUndo(
+                      t('common.removed', { name: format.name(course) }),
+                      forgetCourse(course.id),
+                    )
+                  }
                 />
               }
             />

@@ -4,7 +4,7 @@ import { AccountExits, AccountStatus } from '@/components/my/AccountSettings';
 import { NotificationSettings } from '@/components/my/NotificationSettings';
 import { useTexts } from '@/i18n';
 import { openScreen } from '@/services/navigation';
-import { setPreferences } from '@/stores/preferences';
+import { chooseLanguage } from '@/stores/preferences';
 import { useMember } from '@/stores/session';
 
 export function SettingsScreen() {
@@ -18,7 +18,7 @@ export function SettingsScreen() {
           label={t('my.settings.language')}
           options={LANGUAGES.map((value) => ({ value, label: t(`common.languageName.${value}`) }))}
           value={language}
-          onChange={(chosen) => setPreferences({ language: chosen })}
+          onChange={chooseLanguage}
         />
       </TitledSection>
       <TitledSection title={t('my.settings.account')}>

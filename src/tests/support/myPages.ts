@@ -5,7 +5,7 @@ import { device, openLink, press } from './app';
 /** Resolves once the syncs that are under way, and one more, have ended. */
 export const synced = () => act(() => syncMember());
 
-export const memberRows = () => [...device.storage.keys()].filter((key) => key.startsWith('v1/member/'));
+export const memberRows = () => [...device.storage.keys()].filter((key) => key.startsWith('v2/member/'));
 export const storedText = () => [...device.storage.values()].join('\n');
 
 export async function signOutInSettings(): Promise<void> {

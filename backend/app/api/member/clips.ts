@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageOf } from '@domain/schemas/common';
-import { clippedRaceSchema, clipSchema, clipWishSchema } from '@domain/schemas/member';
+import { clippedRaceSchema, clipSchema, clipRequestSchema } from '@domain/schemas/member';
 import { forMembers, type Routes } from '../../http/routes';
 import { clipRace, clipsOf } from '../../services/clips';
 
@@ -21,7 +21,7 @@ export const clipRoutes: Routes = async (server, { site }) => {
     '/me/clips',
     {
       config: forMembers,
-      schema: { summary: 'Clip a race', body: clipWishSchema, response: { 200: clipSchema } },
+      schema: { summary: 'Clip a race', body: clipRequestSchema, response: { 200: clipSchema } },
     },
     ({ userId, body }) => clipRace(site, userId, body),
   );

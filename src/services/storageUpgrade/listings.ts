@@ -1,0 +1,38 @@
+import { changeDeadlineOf, roundsOf, type RaceWithRounds } from '@domain/rounds';
+import { isoInstant } from '@domain/time';
+import { every, replyTo } from './steps';
+
+/** Each race of format 1 was a plain one: one window, one runner and one price. */
+export const LISTING_STEPS = [
+  every('distance', (distance) => ({
+    ...distance,
+    date: null,
+    feeUnit: 'person',
+    partyMin: 1,
+    partyMax: 1,
+    elevationGainM: null,
+    divisions: [],
+  })),
+  every('race', (race) => ({
+    ...race,
+    rounds: roundsOf({ ...(race as RaceWithRounds), rounds: [] }).map((round) => ({
+      ...round,
+      status: race.status,
+    })),
+    tags: [],
+  })),
+  replyTo('/races/{id}', (race) => ({
+    ...race,
+    questions: [],
+    asksAddress: false,
+    givesShirt: true,
+    allowsSeveralDistances: false,
+    hasWaitingList: true,
+    daysToPay: 7,
+    refundDeadline: null,
+    changeDeadline: isoInstant(changeDeadlineOf({ ...(race as RaceWithRounds), changeDeadline: null })),
+    certifications: [],
+    gifts: [],
+  })),
+  every('event', (event) => ({ ...event, hasWaitingList: true })),
+];
