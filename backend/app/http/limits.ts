@@ -1,9 +1,11 @@
 import rateLimit from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../core/refusal';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 const MEMBER_REQUESTS_A_MINUTE = 600;
+/** Stops a flood from one network address. A carrier's members cannot reach it: a process hashes fewer passwords. */
+const ACCOUNT_POSTS_A_MINUTE = 3000;
 
 const tooManyRequests = (retryAfterSec: number) =>
   new Refusal(
@@ -15,6 +17,15 @@ const tooManyRequests = (retryAfterSec: number) =>
     },
     { retryAfterSec },
   );
+
+/** For a form that anybody may post. It is called while the form is acted on, so a refusal keeps the form. */
+export function floodGuard(server: FastifyInstance): (request: FastifyRequest) => Promise<void> {
+  const count = server.createRateLimit({ max: ACCOUNT_POSTS_A_MINUTE });
+  return async (request) => {
+    const limit = await count(request);
+    if (!limit.isAllowed && limit.isExceeded) throw tooManyRequests(limit.ttlInSeconds);
+  };
+}
 
 /**
  * Members are counted one by one, since thousands can share a mobile carrier's address. Other routes are limited

@@ -73,6 +73,7 @@ describe('resetting a password', () => {
     expect((await browser.post(link, { password: 'short' })).status).toBe(400);
     const { location } = await browser.post(link, { password: 'a new password' });
     expect((await browser.get(location)).text).toContain('Your password is set.');
+    expect((await browser.get('/portal/account')).status).toBe(303);
 
     expect(await app.isSignedIn(tokens)).toBe(false);
     expect((await app.refresh(tokens)).error).toBe('invalid_grant');

@@ -31,7 +31,7 @@ test('signing up from the app signs the member in', async () => {
   expect(mailsTo(member.email)).toHaveLength(1);
 });
 
-test('asking for a reset sends one mail, and the new password leaves the member signed in', async () => {
+test('asking for a reset sends one mail, and the new password is said to be set', async () => {
   const member = aNewcomer();
   await context.site.portal.accounts.createAccount(member);
   await tapRepeatedly('/portal/forgot-password', { email: member.email });

@@ -9,20 +9,14 @@ import { button, card, facts, linkButton, notice, row } from '../kit/parts';
 import { forVisitors } from '../kit/servePages';
 import { ACCOUNT_PAGE } from './destination';
 
-const DONE = {
-  password: {
-    ja: 'パスワードを設定しました。アプリでも新しいパスワードでログインしてください。',
-    en: 'Your password is set. Sign in to the app with it.',
-  },
-  mail: { ja: '確認メールを送信しました。', en: 'The verification mail is on its way.' },
-};
+const MAIL_SENT = { ja: '確認メールを送信しました。', en: 'The verification mail is on its way.' };
 
 const UNVERIFIED = {
   ja: 'メールアドレスが未確認です。確認すると、大会の記録が表示されるようになります。',
   en: 'Your address is not verified yet. Your race results appear once it is.',
 };
 
-const accountQuery = z.object({ done: z.enum(['password', 'mail']).optional() });
+const accountQuery = z.object({ done: z.literal('mail').optional() });
 
 export const accountPages: Routes = async (server, { site }) => {
   server.get('/', { config: forGuests }, (_request, reply) => reply.redirect(ACCOUNT_PAGE));
@@ -37,7 +31,7 @@ export const accountPages: Routes = async (server, { site }) => {
       return sendPage(reply, {
         title: say({ ja: 'アカウント', en: 'Your account' }),
         body: [
-          done && notice(say(DONE[done]), 'success'),
+          done && notice(say(MAIL_SENT), 'success'),
           card(
             facts([
               [say({ ja: 'お名前', en: 'Name' }), name],

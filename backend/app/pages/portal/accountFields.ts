@@ -5,9 +5,6 @@ import type { Say } from '../kit/language';
 import { link } from '../kit/parts';
 import { stateOf, type FormState } from '../kit/submission';
 
-/** Stops a flood from one network address. It is far above what a mobile carrier's members send together. */
-export const forCrowds = { access: 'guest', rateLimit: { max: 600 } } as const;
-
 export const FAULTS = {
   name: {
     ja: `お名前を${MAX_NAME_LENGTH}文字以内で入力してください`,

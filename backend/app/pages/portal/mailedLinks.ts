@@ -1,15 +1,17 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { accountEmailSchema, passwordSchema } from '@domain/schemas/account';
+import { floodGuard } from '../../http/limits';
 import { forGuests, type Routes } from '../../http/routes';
 import { postForm } from '../kit/forms';
 import { html } from '../kit/html';
 import { sayIn } from '../kit/language';
 import { sendPage } from '../kit/page';
-import { button, notice } from '../kit/parts';
+import { button, linkButton, notice } from '../kit/parts';
+import { SIGN_IN_LABEL } from '../kit/servePages';
 import { EMPTY_FORM, refusalNotice, submit, type FormState } from '../kit/submission';
-import { emailField, FAULTS, forCrowds, linkList, passwordField } from './accountFields';
-import { ACCOUNT_PAGE, sameWayTo } from './destination';
+import { emailField, FAULTS, linkList, passwordField } from './accountFields';
+import { sameWayTo } from './destination';
 
 const withToken = { querystring: z.object({ token: z.string().max(200) }) };
 
@@ -31,6 +33,10 @@ const WORDS = {
     en: 'Setting it signs you out on every device.',
   },
   set: { ja: '設定する', en: 'Set password' },
+  passwordSet: {
+    ja: 'パスワードを設定しました。アプリに戻り、新しいパスワードでログインしてください。',
+    en: 'Your password is set. Go back to the app and sign in with it.',
+  },
   verify: { ja: 'メールアドレスの確認', en: 'Verify your address' },
   verifyHelp: {
     ja: 'このメールアドレスでご自身が登録した場合は、ボタンを押してください。',
@@ -65,14 +71,16 @@ const addressAnd = (email: string, help: string) => html`<p><strong>${email}</st
 /** Opening a link changes nothing, since mail scanners open links too. Its page's button does. */
 export const mailedLinkPages: Routes = async (server, { site }) => {
   const { accounts } = site.portal;
+  const refuseFlood = floodGuard(server);
 
   server.get('/forgot-password', { config: forGuests }, (_, reply) => showResetRequest(reply, EMPTY_FORM));
-  server.post('/forgot-password', { config: forCrowds }, (request, reply) =>
+  server.post('/forgot-password', { config: forGuests }, (request, reply) =>
     submit(reply, {
       schema: z.object({ email: accountEmailSchema }),
       faults: FAULTS,
       show: (form) => showResetRequest(reply, form),
       async act({ email }) {
+        await refuseFlood(request);
         await accounts.mailPasswordReset(email, request.language);
         return showResetRequest(reply, 'sent');
       },
@@ -95,19 +103,28 @@ export const mailedLinkPages: Routes = async (server, { site }) => {
   server.get('/set-password', { config: forGuests, schema: withToken }, (request, reply) =>
     showNewPassword(reply, request.query.token, EMPTY_FORM),
   );
-  server.post('/set-password', { config: forCrowds, schema: withToken }, ({ query, ip }, reply) =>
+  server.post('/set-password', { config: forGuests, schema: withToken }, (request, reply) =>
     submit(reply, {
       schema: z.object({ password: passwordSchema }),
       faults: FAULTS,
-      show: (form) => showNewPassword(reply, query.token, form),
+      show: (form) => showNewPassword(reply, request.query.token, form),
       async act({ password }) {
-        const { email, isEditor } = await accounts.setPassword(query.token, password);
-        const session = await accounts.signIn({ email, password, clientAddress: ip });
-        const landing = isEditor ? '/office' : `${ACCOUNT_PAGE}?done=password`;
-        return reply.header('set-cookie', session).redirect(landing, 303);
+        await refuseFlood(request);
+        const { email, isEditor } = await accounts.setPassword(request.query.token, password);
+        // A member gets no session: the link opens in the phone's browser, where the next person would find it.
+        if (!isEditor) return reply.redirect('/portal/password-set', 303);
+        const session = await accounts.signIn({ email, password, clientAddress: request.ip });
+        return reply.header('set-cookie', session).redirect('/office', 303);
       },
     }),
   );
+  server.get('/password-set', { config: forGuests }, (request, reply) => {
+    const say = sayIn(request.language);
+    return sendPage(reply, {
+      title: say(WORDS.choose),
+      body: [notice(say(WORDS.passwordSet), 'success'), linkButton('/sign-in', say(SIGN_IN_LABEL))],
+    });
+  });
 
   server.get('/verify', { config: forGuests, schema: withToken }, async (request, reply) => {
     const { email } = await accounts.holderOfLink('verify', request.query.token);
@@ -117,7 +134,7 @@ export const mailedLinkPages: Routes = async (server, { site }) => {
       body: [addressAnd(email, say(WORDS.verifyHelp)), postForm('', button(say(WORDS.confirm)))],
     });
   });
-  server.post('/verify', { config: forCrowds, schema: withToken }, async (request, reply) => {
+  server.post('/verify', { config: forGuests, schema: withToken }, async (request, reply) => {
     await accounts.verifyAddress(request.query.token);
     const say = sayIn(request.language);
     return sendPage(reply, { title: say(WORDS.verify), body: notice(say(WORDS.verified), 'success') });

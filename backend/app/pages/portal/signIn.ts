@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { accountEmailSchema, displayNameSchema, passwordSchema } from '@domain/schemas/account';
+import { floodGuard } from '../../http/limits';
 import { forGuests, type Routes } from '../../http/routes';
 import { postForm } from '../kit/forms';
 import { html } from '../kit/html';
@@ -9,7 +10,7 @@ import { sendPage } from '../kit/page';
 import { button } from '../kit/parts';
 import { SIGN_IN_LABEL, SIGN_IN_PAGE } from '../kit/servePages';
 import { EMPTY_FORM, refusalNotice, submit, type FormState } from '../kit/submission';
-import { emailField, FAULTS, forCrowds, linkList, nameField, passwordField } from './accountFields';
+import { emailField, FAULTS, linkList, nameField, passwordField } from './accountFields';
 import { ACCOUNT_PAGE, destinationOf, sameWayTo } from './destination';
 
 const signInSchema = z.object({ email: accountEmailSchema, password: passwordSchema });
@@ -62,6 +63,7 @@ function showSignUp(reply: FastifyReply, form: FormState) {
 
 export const signInPages: Routes = async (server, { site }) => {
   const { accounts } = site.portal;
+  const refuseFlood = floodGuard(server);
 
   /** A sign-in for the app leaves no cookie, so signing out of the app leaves nothing behind in the browser. */
   async function signIn(reply: FastifyReply, given: z.infer<typeof signInSchema>) {
@@ -73,22 +75,23 @@ export const signInPages: Routes = async (server, { site }) => {
   }
 
   server.get('/sign-in', { config: forGuests }, (_request, reply) => showSignIn(reply, EMPTY_FORM));
-  server.post('/sign-in', { config: forCrowds }, (_request, reply) =>
+  server.post('/sign-in', { config: forGuests }, (request, reply) =>
     submit(reply, {
       schema: signInSchema,
       faults: FAULTS,
       show: (form) => showSignIn(reply, form),
-      act: (given) => signIn(reply, given),
+      act: (given) => refuseFlood(request).then(() => signIn(reply, given)),
     }),
   );
 
   server.get('/sign-up', { config: forGuests }, (_request, reply) => showSignUp(reply, EMPTY_FORM));
-  server.post('/sign-up', { config: forCrowds }, (request, reply) =>
+  server.post('/sign-up', { config: forGuests }, (request, reply) =>
     submit(reply, {
       schema: signUpSchema,
       faults: FAULTS,
       show: (form) => showSignUp(reply, form),
       async act(given) {
+        await refuseFlood(request);
         const id = await accounts.createAccount({ ...given, emailVerified: false });
         // Entering does not wait for the mail, which can be asked for again.
         accounts

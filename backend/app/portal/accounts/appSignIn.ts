@@ -1,10 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SIGN_IN } from '@domain/signIn';
 import { Refusal } from '../../core/refusal';
 import type { Runtime } from '../../db/runtime';
 import { oauthClients } from '../../db/tables/accounts';
 import { isReturnAddress, NEEDS_SIGN_IN, type Auth } from './auth';
 import type { Cookies } from './sessions';
-import { isGrantStanding, revokeSignIn } from './tokens';
+import { endPortalSessionsOf, isBeingRefreshed, isGrantStanding, revokeSignIn } from './tokens';
 
 type Parameters = Record<string, string | undefined>;
 
@@ -60,9 +61,15 @@ export const createAppSignIn = ({ db, settings }: Runtime, auth: Auth): AppSignI
   },
 
   async grantTokens(body) {
-    const reply = await auth.api.oauth2Token({ body, headers: new Headers(), asResponse: true });
-    const granted: { access_token?: string } = await reply.json();
+    const grant = () => auth.api.oauth2Token({ body, headers: new Headers(), asResponse: true });
     const usedRefreshToken = body.grant_type === 'refresh_token' ? body.refresh_token : undefined;
+    let reply = await grant();
+    // Of two refreshes at once the library refuses the second, until it can repeat the first one's reply.
+    while (!reply.ok && usedRefreshToken && (await isBeingRefreshed(db, usedRefreshToken))) {
+      await sleep(100);
+      reply = await grant();
+    }
+    const granted: { access_token?: string } = await reply.json();
     if (granted.access_token && !(await isGrantStanding(db, granted.access_token, usedRefreshToken))) {
       await revokeSignIn(db, granted.access_token);
       return { status: 400, body: { error: 'invalid_grant' } };
@@ -70,5 +77,8 @@ export const createAppSignIn = ({ db, settings }: Runtime, auth: Auth): AppSignI
     return { status: reply.status, body: granted };
   },
 
-  revoke: (token) => revokeSignIn(db, token),
+  async revoke(token) {
+    await endPortalSessionsOf(db, token);
+    await revokeSignIn(db, token);
+  },
 });

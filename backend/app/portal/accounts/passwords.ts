@@ -1,23 +1,33 @@
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { overloaded } from '../../core/refusal';
 import type { Database } from '../../db/database';
 import { credentials, users } from '../../db/tables/accounts';
+import { digest } from './tokens';
 
-/** scrypt is slow on purpose. With more than this in hand, a caller would time out before its turn. */
-const MAX_HASHES_IN_HAND = 100;
-let hashesInHand = 0;
+/** scrypt is slow on purpose, and runs on the four threads that Node also needs for files and host names. */
+const inTurn = pLimit(2);
+/** With more than this waiting, a caller would time out before its turn. */
+const MAX_WAITING = 200;
 
-async function unlessOverloaded<Result>(hash: () => Promise<Result>): Promise<Result> {
-  if (hashesInHand >= MAX_HASHES_IN_HAND) throw overloaded();
-  hashesInHand += 1;
-  return hash().finally(() => (hashesInHand -= 1));
+const unlessOverloaded = <Result>(hash: () => Promise<Result>): Promise<Result> =>
+  inTurn.pendingCount >= MAX_WAITING ? Promise.reject(overloaded()) : inTurn(hash);
+
+/** The sign-in that follows a sign-up is checked against these, so it cannot be told "busy" with the account made. */
+const justHashed = new Set<string>();
+const JUST_HASHED_MS = 30_000;
+
+export async function hashOfPassword(password: string): Promise<string> {
+  const hash = await unlessOverloaded(() => hashPassword(password));
+  const pair = digest(hash + password);
+  justHashed.add(pair);
+  setTimeout(() => justHashed.delete(pair), JUST_HASHED_MS).unref();
+  return hash;
 }
 
-export const hashOfPassword = (password: string) => unlessOverloaded(() => hashPassword(password));
-
-export const matchesHash = (given: { hash: string; password: string }) =>
-  unlessOverloaded(() => verifyPassword(given));
+export const matchesHash = async (given: { hash: string; password: string }): Promise<boolean> =>
+  justHashed.delete(digest(given.hash + given.password)) || unlessOverloaded(() => verifyPassword(given));
 
 /** The row of `credentials` in which the sign-in library looks for a member's password. */
 export const credentialOf = (userId: string, passwordHash: string) => ({

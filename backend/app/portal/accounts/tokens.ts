@@ -1,7 +1,7 @@
 // The sign-in library stamps sessions and tokens with the system's time, so they are judged by it and not by the
 // site's clock, which a test may set.
 import { hash, randomBytes } from 'node:crypto';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Language } from '@domain/vocabulary';
 import { batched } from '../../core/batching';
 import type { Database } from '../../db/database';
@@ -69,6 +69,19 @@ export async function revokeSignIn(db: Database, token: string): Promise<void> {
   const signIn = signInOf(accessTokens).union(signInOf(refreshTokens));
   await db.delete(refreshTokens).where(inArray(refreshTokens.authorizationCodeId, signIn));
   await db.delete(accessTokens).where(eq(accessTokens.token, digest(token)));
+}
+
+/** The app cannot reach the cookies of its phone's browser, so its sign-out ends the member's sessions in all. */
+export async function endPortalSessionsOf(db: Database, token: string): Promise<void> {
+  const holderIn = (table: typeof accessTokens | typeof refreshTokens) =>
+    db.select({ id: table.userId }).from(table).where(eq(table.token, digest(token)));
+  await db.delete(portalSessions).where(inArray(portalSessions.userId, holderIn(accessTokens).union(holderIn(refreshTokens))));
+}
+
+/** Whether a refresh under this token began in the last seconds, and so may not have stored its reply yet. */
+export async function isBeingRefreshed(db: Database, refreshToken: string): Promise<boolean> {
+  const isRecent = gt(refreshTokens.rotatedAt, new Date(Date.now() - 10_000));
+  return (await db.$count(refreshTokens, and(eq(refreshTokens.token, digest(refreshToken)), isRecent))) > 0;
 }
 
 /** A code that is not yet exchanged dies with its session. */
