@@ -17,7 +17,9 @@ services:
     restart: unless-stopped
     environment:
       PUBLIC_URL: https://${DOMAIN:?}
-      DATABASE_URL: postgres://race_entry:${POSTGRES_PASSWORD:?}@postgres/race_entry
+      # The password stays out of the address, where a / or a # in it would be misread.
+      DATABASE_URL: postgres://race_entry@postgres/race_entry
+      PGPASSWORD: ${POSTGRES_PASSWORD:?}
       SMTP_URL: ${SMTP_URL:?}
       MAIL_FROM: ${MAIL_FROM:-}
       PORTAL_SECRET: ${PORTAL_SECRET:-}

@@ -4,7 +4,7 @@ import { OperatorError, readSettings, type Settings } from '../core/settings';
 import { buildServer } from '../server';
 import type { Site } from '../services/site';
 import { startTasks } from '../tasks/schedule';
-import { openBackupHatch } from './backupHatch';
+import { offerLiveBackups } from './liveBackup';
 
 export const SETTINGS_HELP = `
 Settings come from the environment:
@@ -24,7 +24,9 @@ export async function listeningSettings(environment: Record<string, string | und
   );
 }
 
-/** Serves until SIGINT or SIGTERM, then finishes the requests and tasks under way. */
+const STOP_WITHIN_MS = 9000;
+
+/** Serves until SIGINT or SIGTERM, then finishes the requests and tasks under way, for as long as Docker waits. */
 export async function serveUntilStopped(site: Site, announce: () => void): Promise<void> {
   const { port, host, dataDir, databaseUrl } = site.settings;
   await site.catalogue.refresh();
@@ -34,12 +36,18 @@ export async function serveUntilStopped(site: Site, announce: () => void): Promi
       ? new OperatorError(`Port ${port} is taken. Set PORT to another.`)
       : error;
   });
-  const closeHatch = dataDir && !databaseUrl ? await openBackupHatch(site, dataDir) : undefined;
+  const stopBackups = dataDir && !databaseUrl ? await offerLiveBackups(site, dataDir) : undefined;
   const stopTasks = startTasks(site);
 
   const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   announce();
   await stopSignal;
   site.log.info('stopping');
-  await Promise.all([server.close(), stopTasks(), closeHatch?.()]);
+  // A connection that is kept alive after its last reply would otherwise hold the server open.
+  setInterval(() => server.server.closeIdleConnections(), 50).unref();
+  setTimeout(() => {
+    site.log.error('stopped with work under way');
+    process.exit(1);
+  }, STOP_WITHIN_MS).unref();
+  await Promise.all([server.close(), stopTasks(), stopBackups?.()]);
 }

@@ -1,5 +1,7 @@
-/** Socket errors, and PostgreSQL's classes for a lost connection, too many connections and a shutdown. */
-const OUTAGE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53300|57P0.)$/;
+const NETWORK_CODE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)$/;
+/** A lost connection; no disk, memory or connection left; a shutdown; a lock or a transaction that took too long. */
+const POSTGRES_CODE = /^(08...|53...|57P0.|55P03|25P03)$/;
 /** `pg` gives these no code. */
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a conn)/;
@@ -7,5 +9,10 @@ const OUTAGE_MESSAGE =
 export function isDatabaseDown(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
-  return OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(error.message) || isDatabaseDown(error.cause);
+  return (
+    NETWORK_CODE.test(code) ||
+    POSTGRES_CODE.test(code) ||
+    OUTAGE_MESSAGE.test(error.message) ||
+    isDatabaseDown(error.cause)
+  );
 }

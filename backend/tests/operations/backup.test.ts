@@ -1,4 +1,6 @@
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
@@ -17,7 +19,7 @@ const rowsIn = (file: string) =>
     .flatMap(({ table, rows = [] }) => rows.map((row) => `${table} ${row}`))
     .sort();
 
-test('a backup of a running embedded site restores whole, into either database', async () => {
+test('a backup of a running embedded site restores whole into either database, and goes through a pipe', async () => {
   const source = { DATA_DIR: scratchFolder() };
   const [member] = await withSite(
     async (site) => {
@@ -36,7 +38,11 @@ test('a backup of a running embedded site restores whole, into either database',
 
   const target = await scratchEnvironment();
   expect(await runCli(['restore', first], target)).toMatchObject({ code: 0, stderr: '' });
-  await runCli(['backup', second], target);
+  const pipe = `${second}.pipe`;
+  execFileSync('mkfifo', [pipe]);
+  const [piped] = await Promise.all([readFile(pipe), runCli(['backup', pipe], target)]);
+  expect(statSync(pipe).isFIFO()).toBe(true);
+  writeFileSync(second, piped);
   expect(rowsIn(first).length).toBeGreaterThan(1000);
   expect(rowsIn(second)).toEqual(rowsIn(first));
   expect((await runCli(['restore', first], target)).stderr).toContain('already holds data');
@@ -57,4 +63,12 @@ test.each([
   const { code, stderr } = await runCli(['restore', file], await scratchEnvironment());
   expect(code).toBe(1);
   expect(stderr).toContain(message);
+});
+
+test('a mistyped DATA_DIR makes no site and leaves the last backup alone', async () => {
+  const [file, DATA_DIR] = ['site.gz', 'mistyped'].map((name) => path.join(scratchFolder(), name));
+  writeFileSync(file, 'yesterday');
+  const { code, stderr } = await runCli(['backup', file], { DATA_DIR });
+  expect([code, stderr]).toEqual([1, expect.stringContaining(`no site with any data in ${DATA_DIR}`)]);
+  expect([readFileSync(file, 'utf8'), existsSync(DATA_DIR)]).toEqual(['yesterday', false]);
 });

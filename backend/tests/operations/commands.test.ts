@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { runCli } from '../../../bench/support/serverProcess';
 import { scratchEnvironment, scratchFolder, serverForTest } from './scratch';
 
-test.each(['demo', 'serve', 'import', 'export', 'editor', 'backup', 'restore'])(
+test.concurrent.each(['demo', 'serve', 'import', 'export', 'editor', 'backup', 'restore'])(
   '%s has --help',
   async (name) => {
     const { code, stdout } = await runCli([name, '--help']);

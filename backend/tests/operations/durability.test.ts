@@ -1,24 +1,21 @@
-import { fsyncSync } from 'node:fs';
-import { expect, test, vi } from 'vitest';
+import fs from 'node:fs';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createLog } from '@backend/core/log';
 import { readSettings } from '@backend/core/settings';
 import { connect, DATABASE_FORMAT } from '@backend/db/connect';
 import { writeSiteValue } from '@backend/db/siteValues';
 import { scratchFolder } from './scratch';
 
-vi.mock('node:fs', async (original) => {
-  const fs = await original();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
-});
-
 const open = (DATA_DIR: string) => connect(readSettings({ DATA_DIR }), createLog('silent'));
 
 test('the embedded database syncs each commit to disk, locks its folder and refuses a newer format', async () => {
+  const fsyncSync = vi.spyOn(fs, 'fsyncSync');
+  onTestFinished(() => fsyncSync.mockRestore());
   const folder = scratchFolder();
   const { db, close } = await open(folder);
 
   for (const count of [1, 2, 3]) {
-    vi.mocked(fsyncSync).mockClear();
+    fsyncSync.mockClear();
     await writeSiteValue(db, 'probe', { count });
     expect(fsyncSync).toHaveBeenCalled();
   }

@@ -74,8 +74,13 @@ export async function revokeSignIn(db: Database, token: string): Promise<void> {
 /** The app cannot reach the cookies of its phone's browser, so its sign-out ends the member's sessions in all. */
 export async function endPortalSessionsOf(db: Database, token: string): Promise<void> {
   const holderIn = (table: typeof accessTokens | typeof refreshTokens) =>
-    db.select({ id: table.userId }).from(table).where(eq(table.token, digest(token)));
-  await db.delete(portalSessions).where(inArray(portalSessions.userId, holderIn(accessTokens).union(holderIn(refreshTokens))));
+    db
+      .select({ id: table.userId })
+      .from(table)
+      .where(eq(table.token, digest(token)));
+  await db
+    .delete(portalSessions)
+    .where(inArray(portalSessions.userId, holderIn(accessTokens).union(holderIn(refreshTokens))));
 }
 
 /** Whether a refresh under this token began in the last seconds, and so may not have stored its reply yet. */
