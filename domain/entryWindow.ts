@@ -1,35 +1,8 @@
-import { DAY_MS, endOfTokyoDay, epochMs, tokyoInstant, type Instant } from './time';
-import type { WindowStatus } from './vocabulary';
+import { endOfTokyoDay, epochMs, tokyoInstant, type Instant } from './time';
 
 export interface EntryWindow {
   entryOpensAt: Instant | null;
   entryClosesAt: Instant | null;
-}
-
-export const OPENING_SOON_DAYS = 14;
-export const CLOSING_SOON_DAYS = 7;
-
-/** Both ends belong to the window. */
-export function windowStatus({ entryOpensAt, entryClosesAt }: EntryWindow, now: number): WindowStatus {
-  if (entryOpensAt === null || entryClosesAt === null) return 'unannounced';
-  if (now < epochMs(entryOpensAt)) return 'opening_soon';
-  return now <= epochMs(entryClosesAt) ? 'open' : 'closed';
-}
-
-const isWithinDays = (instant: Instant | null, days: number, now: number): boolean =>
-  instant !== null && epochMs(instant) - now <= days * DAY_MS;
-
-export const opensSoon = (window: EntryWindow, now: number): boolean =>
-  windowStatus(window, now) === 'opening_soon' && isWithinDays(window.entryOpensAt, OPENING_SOON_DAYS, now);
-
-export const closesSoon = (window: EntryWindow, now: number): boolean =>
-  windowStatus(window, now) === 'open' && isWithinDays(window.entryClosesAt, CLOSING_SOON_DAYS, now);
-
-/** Just after each of these, a window's status changes or it starts to open or close soon. */
-export function lastInstantsBeforeChanges({ entryOpensAt, entryClosesAt }: EntryWindow): number[] {
-  if (entryOpensAt === null || entryClosesAt === null) return [];
-  const [opens, closes] = [epochMs(entryOpensAt), epochMs(entryClosesAt)];
-  return [opens - OPENING_SOON_DAYS * DAY_MS - 1, opens - 1, closes - CLOSING_SOON_DAYS * DAY_MS - 1, closes];
 }
 
 export interface EventTiming {

@@ -1,5 +1,6 @@
 import { isOpenToAll, leadingRound, roundsFor, type RaceWithRounds } from './rounds';
 import type { Division } from './schemas/race';
+import type { Round } from './schemas/round';
 
 const ADULT_AGE = 18;
 
@@ -43,13 +44,16 @@ type ListedDistance = PricedDistance & { id: string; label: string };
 const isChildrensDistance = ({ label, divisions }: ListedDistance): boolean =>
   divisions.length > 0 ? divisions.every(isForChildren) : isForChildren({ label });
 
-/** What a distance costs as things stand: an adult's fee in its leading round, of those for anybody where it has any. */
-export function currentFee(race: RaceWithRounds, distance: ListedDistance, now: number): number | null {
-  if (race.rounds.every(({ feeYen }) => feeYen === null)) return adultFee(distance);
-  const rounds = roundsFor(race, distance.id);
+/** The round whose fee a distance is shown at: its leading one, of those for anybody where it has any. */
+export function pricingRound(race: RaceWithRounds, distanceId: string, now: number): Round | undefined {
+  if (race.rounds.every(({ feeYen }) => feeYen === null)) return undefined;
+  const rounds = roundsFor(race, distanceId);
   const forAll = rounds.filter(isOpenToAll);
-  return adultFee(distance, leadingRound(forAll.length > 0 ? forAll : rounds, now));
+  return leadingRound(forAll.length > 0 ? forAll : rounds, now);
 }
+
+export const currentFee = (race: RaceWithRounds, distance: ListedDistance, now: number): number | null =>
+  adultFee(distance, pricingRound(race, distance.id, now));
 
 /** The distances whose fees may stand for the race's: those for adults, unless it is a race for children. */
 export function pricedDistances<Each extends ListedDistance>(distances: readonly Each[]): readonly Each[] {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { entryStatusAt } from '@domain/entryRules';
+import { entryStatusAt, holdsPlace } from '@domain/entryRules';
 import type { Entry } from '@domain/schemas/entry';
 import { callApi } from '@/services/api';
 import { entriesQuery, noteEntry } from '@/services/entries';
@@ -21,6 +21,12 @@ export const useEntryStatus = (entry: Entry) =>
 export function useStandingEntry(target: EntryTarget): Entry | undefined {
   const entries = useKnownEntries();
   return useClock((now) => standingEntry(entries, target, now));
+}
+
+/** The member's entry for it that has a place or hopes for one. */
+export function useLiveEntry(target: EntryTarget): Entry | undefined {
+  const entry = useStandingEntry(target);
+  return entry && holdsPlace(entry.status) ? entry : undefined;
 }
 
 export const useCancelEntry = (entry: Entry) =>

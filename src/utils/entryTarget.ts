@@ -28,8 +28,10 @@ export const awaitsPayment = (entry: Entry, now: number): boolean =>
 export const targetOf = ({ raceId, eventId }: Entry): EntryTarget =>
   eventId ? { eventId } : { raceId: raceId ?? '' };
 
-export const formOf = ({ raceId, eventId }: EntryTarget): Destination =>
-  eventId === undefined ? ['EntryForm', { raceId }] : ['EventApplication', { eventId }];
+export const formOf = ({ raceId, eventId }: EntryTarget, roundId?: string): Destination =>
+  eventId === undefined
+    ? ['EntryForm', { raceId, ...(roundId && { roundId }) }]
+    : ['EventApplication', { eventId }];
 
 export const detailOf = ({ raceId, eventId }: EntryTarget): Destination =>
   eventId === undefined ? ['Race', { id: raceId }] : ['Event', { id: eventId }];

@@ -1,11 +1,11 @@
 // What the feed's sections hold at a given time. The backend chose their items when it answered; these rules keep
 // them true as time passes and as the home regions change, which must also work from the cache.
-import { closesSoon, opensSoon } from '@domain/entryWindow';
 import type { Article, EditorsPick, Feed } from '@domain/schemas/feed';
 import type { Race } from '@domain/schemas/race';
 import { epochMs, tokyoDate } from '@domain/time';
+import { instantOfEnd, roundSoon, type RoundEnd } from './raceRounds';
 
-export type RaceSection = 'opening' | 'closing';
+export type RaceSection = RoundEnd;
 
 export interface HomeArea {
   prefectureCodes: readonly number[];
@@ -13,17 +13,21 @@ export interface HomeArea {
   isNarrowed: boolean;
 }
 
-export const instantOf = (race: Race, section: RaceSection): number =>
-  epochMs((section === 'opening' ? race.entryOpensAt : race.entryClosesAt) ?? Infinity);
+export const instantOf = (race: Race, section: RaceSection, now: number): number =>
+  instantOfEnd(roundSoon(race, section, now), section);
 
 /** A race that has opened since the feed was fetched may belong to the other section by now. */
-export const feedRaces = (feed: Feed): Race[] => [...feed.openingSoon, ...feed.closingSoon];
+export const feedRaces = (feed: Feed): Race[] => [
+  ...new Map([...feed.openingSoon, ...feed.closingSoon].map((race) => [race.id, race])).values(),
+];
 
 /** The nearest instant first. */
 export const racesSoon = (races: readonly Race[], section: RaceSection, now: number): Race[] =>
   races
-    .filter((race) => (section === 'opening' ? opensSoon : closesSoon)(race, now))
-    .sort((a, b) => instantOf(a, section) - instantOf(b, section));
+    .map((race) => ({ race, at: instantOf(race, section, now) }))
+    .filter(({ at }) => at < Infinity)
+    .sort((a, b) => a.at - b.at)
+    .map(({ race }) => race);
 
 const withFirst = <Item>(items: readonly Item[], leads: (item: Item) => boolean): Item[] => [
   ...items.filter(leads),

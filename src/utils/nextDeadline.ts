@@ -1,10 +1,11 @@
 import { isUpcomingEntry, lastDayOf } from '@domain/entryRules';
-import { eventStart, windowStatus } from '@domain/entryWindow';
+import { eventStart } from '@domain/entryWindow';
 import type { Entry } from '@domain/schemas/entry';
 import type { Race } from '@domain/schemas/race';
+import type { Round } from '@domain/schemas/round';
 import { endOfTokyoDay, epochMs } from '@domain/time';
 import { awaitsPayment, hasPlaceIn } from './entryTarget';
-import { instantOf, type RaceSection } from './feedSections';
+import { nextEndOf, type RoundEnd } from './raceRounds';
 
 export interface WatchedRace {
   race: Race;
@@ -12,7 +13,7 @@ export interface WatchedRace {
 }
 
 export type EntryDeadline = { kind: 'payment' | 'start'; at: number; entry: Entry };
-export type WindowDeadline = { kind: RaceSection; at: number } & WatchedRace;
+export type WindowDeadline = { kind: RoundEnd; at: number; round: Round } & WatchedRace;
 export type MemberDeadline = EntryDeadline | WindowDeadline;
 
 function entryDeadline(entry: Entry, now: number): EntryDeadline | [] {
@@ -25,11 +26,13 @@ function entryDeadline(entry: Entry, now: number): EntryDeadline | [] {
   return { kind: 'start', at: now <= start ? start : endOfTokyoDay(lastDayOf(listing)), entry };
 }
 
-function windowDeadline({ race, hasDraft }: WatchedRace, now: number): WindowDeadline | [] {
-  const status = windowStatus(race, now);
-  if (race.disruption || race.isFull || status === 'closed' || status === 'unannounced') return [];
-  const kind = status === 'open' ? 'closing' : 'opening';
-  return { kind, at: instantOf(race, kind), race, hasDraft };
+function windowDeadlines(watched: WatchedRace, now: number): WindowDeadline[] {
+  const { race } = watched;
+  if (race.disruption || race.isFull) return [];
+  return race.rounds.flatMap((round) => {
+    const next = nextEndOf(round, now);
+    return next ? { kind: next.end, at: next.at, round, ...watched } : [];
+  });
 }
 
 /** The nearest of: a payment, a start, and the opening or closing of a clipped or drafted race not yet entered. */
@@ -40,6 +43,6 @@ export function nextDeadline(
 ): MemberDeadline | undefined {
   return [
     ...entries.flatMap((entry) => entryDeadline(entry, now)),
-    ...watched.flatMap((each) => (hasPlaceIn(entries, each.race.id, now) ? [] : windowDeadline(each, now))),
+    ...watched.flatMap((each) => (hasPlaceIn(entries, each.race.id, now) ? [] : windowDeadlines(each, now))),
   ].sort((a, b) => a.at - b.at)[0];
 }

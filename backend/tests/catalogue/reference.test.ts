@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { inventRaces } from '@backend/demo/inventRaces';
 import { distanceBand } from '@domain/distance';
-import { windowStatus } from '@domain/entryWindow';
+import { roundStatus } from '@domain/rounds';
 import { finishOutlook } from '@domain/finishing';
 import { DISTANCE_BANDS, RACE_CATEGORIES, RACE_SORTS, WINDOW_STATUSES } from '@domain/vocabulary';
 import { publish } from '../listings';
@@ -60,14 +60,19 @@ const meets = (race, query) =>
   among(race.prefectureCode, query.prefecture) &&
   race.raceDate >= (query.dateFrom ?? TODAY) &&
   among(race.category, query.category) &&
-  among(windowStatus(race, NOW), query.status) &&
+  among(
+    roundStatus({ opensAt: race.entryOpensAt ?? null, closesAt: race.entryClosesAt ?? null }, NOW),
+    query.status,
+  ) &&
   atLeast(race.ratingAvg, query.minRating) &&
   distancesMeeting(race, query).length > 0;
 
 function sortKey(race, query) {
   const ifAhead = (instant) => (Date.parse(instant) >= NOW ? Date.parse(instant) : Infinity);
   const dayAndPrefecture = `${race.raceDate} ${String(race.prefectureCode).padStart(2, '0')}`;
-  const rank = ['open', 'opening_soon', 'unannounced', 'closed'].indexOf(windowStatus(race, NOW));
+  const rank = ['open', 'opening_soon', 'unannounced', 'closed'].indexOf(
+    roundStatus({ opensAt: race.entryOpensAt ?? null, closesAt: race.entryClosesAt ?? null }, NOW),
+  );
   return {
     status: `${rank} ${dayAndPrefecture}`,
     date: dayAndPrefecture,

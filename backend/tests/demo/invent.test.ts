@@ -5,8 +5,11 @@ import { inventEvents } from '@backend/demo/inventEvents';
 import { inventRaces } from '@backend/demo/inventRaces';
 import { inventTeams } from '@backend/demo/inventTeams';
 import { stagedRaces } from '@backend/demo/staged/races';
-import { windowStatus } from '@domain/entryWindow';
+import { roundStatus } from '@domain/rounds';
 import { addDays, calendarDay, DAY_MS, minutesOfDay, tokyoDate } from '@domain/time';
+
+const statusOf = ({ entryOpensAt: opensAt, entryClosesAt: closesAt }, now) =>
+  roundStatus({ opensAt, closesAt }, now);
 
 const START = Date.parse('2026-01-01T00:00:00+09:00');
 const instants = fc.integer({ min: START, max: START + 3000 * DAY_MS });
@@ -67,9 +70,9 @@ test('at any hour, one race opens later today and one closes today', () =>
     instants,
     (now) => {
       const race = (id: string) => stagedRaces(now).find((staged) => staged.id === id);
-      expect(windowStatus(race('sample-opening-today'), now)).toBe('opening_soon');
+      expect(statusOf(race('sample-opening-today'), now)).toBe('opening_soon');
       expect(tokyoDate(race('sample-opening-today').entryOpensAt)).toBe(tokyoDate(now));
-      expect(windowStatus(race('sample-closing-today'), now)).toBe('open');
+      expect(statusOf(race('sample-closing-today'), now)).toBe('open');
       expect(tokyoDate(race('sample-closing-today').entryClosesAt)).toBe(tokyoDate(now));
     },
     100,

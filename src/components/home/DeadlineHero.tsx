@@ -1,3 +1,4 @@
+import { roundNameIn } from '@domain/rounds';
 import { daysBetween, tokyoDate } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
@@ -10,7 +11,7 @@ export function DeadlineHero({ deadline }: { deadline: MemberDeadline }) {
   return deadline.kind === 'payment' ? <PaymentHero {...deadline} /> : <StartHero {...deadline} />;
 }
 
-function WindowHero({ kind, at, race, hasDraft }: WindowDeadline) {
+function WindowHero({ kind, at, race, round, hasDraft }: WindowDeadline) {
   const { t } = useTexts();
   const format = useFormats();
   const [figure, when] = useClock((now) =>
@@ -24,7 +25,7 @@ function WindowHero({ kind, at, race, hasDraft }: WindowDeadline) {
       label={t(`home.hero.${kind}`)}
       figure={figure}
       title={format.name(race)}
-      lines={[when]}
+      lines={[format.joined(roundNameIn(race, round), when)]}
       note={t(hasDraft ? 'home.hero.drafted' : 'home.hero.clipped')}
       action={t(hasDraft ? 'home.hero.action.draft' : 'home.hero.action.race')}
       destination={hasDraft ? ['EntryForm', { raceId: race.id }] : ['Race', { id: race.id }]}

@@ -24,7 +24,7 @@ function RaceRail({ feed, section }: { feed: Feed; section: RaceSection }) {
     <FeedRail
       section={section}
       items={arrangedFor(races, useHomeArea())}
-      renderCard={(race) => <ClippableRaceCard race={race} />}
+      renderCard={(race) => <ClippableRaceCard race={race} section={section} />}
     />
   );
 }

@@ -6,7 +6,7 @@ import { useFeedList } from '@/hooks/useFeedList';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { narrowHome, useHomeArea } from '@/stores/homeArea';
-import { arrangedFor, feedRaces, instantOf, type RaceSection } from '@/utils/feedSections';
+import { arrangedFor, feedRaces, instantOf, racesSoon, type RaceSection } from '@/utils/feedSections';
 import { EmptyNote } from '../common';
 import { PagedList } from '../common/PagedList';
 import { ClippableRaceRow } from '../race/ClippableRaces';
@@ -32,15 +32,19 @@ export function RacesByDay({ section }: { section: RaceSection }) {
   const today = useClock((now) => startOfTokyoDay(tokyoDate(now)));
   const prefecture = area.isNarrowed ? [...area.prefectureCodes] : undefined;
   const { query, items } = useFeedList('/races', { query: { soon: section, prefecture } }, feedRaces);
-  const dayOf = (race: Race) => tokyoDate(instantOf(race, section));
-  const races = arrangedFor(useRacesSoon(items, section), area).sort((a, b) =>
-    daysBetween(dayOf(b), dayOf(a)),
+  const soon = useRacesSoon(items, section);
+  const days = useClock((now) =>
+    Object.fromEntries(
+      racesSoon(soon, section, now).map((race) => [race.id, tokyoDate(instantOf(race, section, now))]),
+    ),
   );
+  const dayOf = (race: Race) => days[race.id] ?? race.raceDate;
+  const races = arrangedFor(soon, area).sort((a, b) => daysBetween(dayOf(b), dayOf(a)));
   return (
     <PagedList
       query={query}
       items={races}
-      renderItem={(race) => <ClippableRaceRow race={race} />}
+      renderItem={(race) => <ClippableRaceRow race={race} section={section} />}
       groupOf={(race) => t(`home.dayHeading.${section}`, { day: format.relativeDay(dayOf(race), today) })}
       header={<HomeRegions />}
       empty={<EmptySection section={section} />}

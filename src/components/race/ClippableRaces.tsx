@@ -1,15 +1,15 @@
-import type { Race } from '@domain/schemas/race';
 import { openScreen } from '@/services/navigation';
 import { ClipButton } from '../my/ClipButton';
 import { RaceRailCard } from './RaceRailCard';
 import { RaceRow } from './RaceRow';
+import type { ShownRace } from './useRaceStatus';
 
-const openingAndClipping = (race: Race) => ({
-  race,
-  onPress: () => openScreen('Race', { id: race.id }),
-  trailing: <ClipButton race={race} size="small" />,
+const openingAndClipping = (props: ShownRace) => ({
+  ...props,
+  onPress: () => openScreen('Race', { id: props.race.id }),
+  trailing: <ClipButton race={props.race} size="small" />,
 });
 
-export const ClippableRaceRow = ({ race }: { race: Race }) => <RaceRow {...openingAndClipping(race)} />;
+export const ClippableRaceRow = (props: ShownRace) => <RaceRow {...openingAndClipping(props)} />;
 
-export const ClippableRaceCard = ({ race }: { race: Race }) => <RaceRailCard {...openingAndClipping(race)} />;
+export const ClippableRaceCard = (props: ShownRace) => <RaceRailCard {...openingAndClipping(props)} />;

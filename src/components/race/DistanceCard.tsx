@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import type { RaceDistance } from '@domain/schemas/race';
+import { distanceBarrier } from '@domain/entryBarrier';
+import { currentFee, pricingRound } from '@domain/fees';
+import type { Race, RaceDistance } from '@domain/schemas/race';
+import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SPACE, useIsCramped } from '@/theme';
@@ -7,6 +10,7 @@ import { isJustKm } from '@/utils/entryOffer';
 import { hasFewPlaces } from '@/utils/places';
 import { AppText, Column, Inline, Panel, Rule, StatusTag } from '../common';
 import { CaptionedFigure } from '../detail/CaptionedFigure';
+import { DivisionList } from './DivisionList';
 
 function Figure({ label, value }: { label: string; value: string | null }) {
   const { t } = useTexts();
@@ -35,12 +39,28 @@ function PlacesTag({ distance }: { distance: RaceDistance }) {
   );
 }
 
-/** `countsPlaces` is off where the places are not given out here, so that the count would mislead. */
-export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistance; countsPlaces: boolean }) {
+export function DistanceCard({ race, distance }: { race: Race; distance: RaceDistance }) {
   const { t } = useTexts();
   const format = useFormats();
-  const { label, feeYen, timeLimitMin, capacity, gates } = distance;
-  const km = distance.distanceKm === null ? format.duration(timeLimitMin) : format.km(distance.distanceKm);
+  const { label, distanceKm, timeLimitMin, capacity, gates, partyMin, partyMax, elevationGainM } = distance;
+  const [round, feeYen, countsPlaces] = useClock(
+    (now) =>
+      [
+        pricingRound(race, distance.id, now),
+        currentFee(race, distance, now),
+        // Where the places are not given out here and now, a count would mislead.
+        distanceBarrier(race, distance, now) === null,
+      ] as const,
+  );
+  const km = distanceKm === null ? format.duration(timeLimitMin) : format.km(distanceKm);
+  const isParty = partyMax > 1;
+
+  function feeText(amount: number): string {
+    const fee = format.yen(amount);
+    if (!isParty || amount === 0) return fee;
+    return t(distance.feeUnit === 'party' ? 'race.party.fee' : 'race.party.feeEach', { fee });
+  }
+
   return (
     <Panel>
       <Inline wrap spread>
@@ -61,17 +81,37 @@ export function DistanceCard({ distance, countsPlaces }: { distance: RaceDistanc
         )}
       </Inline>
       <Inline wrap style={styles.figures}>
-        <Figure label={t('common.fact.fee')} value={feeYen === null ? null : format.yen(feeYen)} />
-        <Figure
-          label={t('race.timeLimit')}
-          value={timeLimitMin === null ? null : format.duration(timeLimitMin)}
-        />
+        <Figure label={t('common.fact.fee')} value={feeYen === null ? null : feeText(feeYen)} />
+        {distanceKm !== null && (
+          <Figure
+            label={t('race.timeLimit')}
+            value={timeLimitMin === null ? null : format.duration(timeLimitMin)}
+          />
+        )}
+        {!!distance.date && <Figure label={t('common.fact.date')} value={format.day(distance.date)} />}
         <Figure label={t('race.start')} value={distance.startTime} />
         <Figure
           label={t('common.fact.capacity')}
-          value={capacity === null ? null : t('race.people', { figure: format.number(capacity) })}
+          value={
+            capacity === null
+              ? null
+              : t(isParty ? 'race.party.capacity' : 'race.people', { figure: format.number(capacity) })
+          }
         />
+        {isParty && (
+          <Figure
+            label={t('race.party.size')}
+            value={t('race.party.runners', { size: format.range(String(partyMin), String(partyMax)) })}
+          />
+        )}
+        {elevationGainM !== null && <Figure label={t('race.gain')} value={format.metres(elevationGainM)} />}
       </Inline>
+      {distance.divisions.length > 0 && (
+        <>
+          <Rule />
+          <DivisionList distance={distance} round={round} />
+        </>
+      )}
       {gates.length > 0 && (
         <>
           <Rule />

@@ -1,6 +1,8 @@
 import type { Race } from '@domain/schemas/race';
+import type { Round } from '@domain/schemas/round';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { hasPlainEntry } from '@/utils/raceRounds';
 import { AppText, FactRow, TitledSection } from '../common';
 import { FactTable, type LabelledFact } from '../detail/FactTable';
 import { OfficialSiteRow } from '../detail/OfficialSiteRow';
@@ -8,12 +10,15 @@ import { OfficialSiteRow } from '../detail/OfficialSiteRow';
 export function RaceFacts({ race }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
-  const { entryOpensAt, entryClosesAt, bibPickup, officialUrl, ratingAvg, category } = race;
+  const { bibPickup, officialUrl, ratingAvg, category } = race;
   const isAlsoCastle = race.isCastleMarathon && category !== 'castle';
+  const windowFacts = ({ opensAt, closesAt, closesWhenFull }: Round): LabelledFact[] => [
+    [t('race.opens'), opensAt && format.dateTime(opensAt)],
+    [t('race.closes'), closesWhenFull ? t('race.rounds.untilFull') : closesAt && format.dateTime(closesAt)],
+  ];
   const facts: LabelledFact[] = [
     [t('common.fact.date'), format.date(race.raceDate)],
-    [t('race.opens'), entryOpensAt && format.dateTime(entryOpensAt)],
-    [t('race.closes'), entryClosesAt && format.dateTime(entryClosesAt)],
+    ...(hasPlainEntry(race) ? race.rounds.flatMap(windowFacts) : []),
     [t('common.fact.venue'), race.venue],
     [t('common.fact.station'), race.nearestStation],
     [t('race.bibPickup'), bibPickup && t(`common.bibPickup.${bibPickup}`)],

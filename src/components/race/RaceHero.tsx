@@ -1,13 +1,15 @@
+import { currentFee } from '@domain/fees';
 import type { Race } from '@domain/schemas/race';
 import { calendarDay } from '@domain/time';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { kmFigure } from '@/utils/figures';
-import { AppText, FigureStrip, Inline } from '../common';
+import { AppText, FigureStrip, Inline, type StripFigure } from '../common';
 import { DetailHead } from '../detail/DetailHead';
 import { RaceCover } from './RaceCover';
 import { RaceRating } from './RaceRating';
 import { RaceTags } from './RaceTags';
+import { useFeeSummary } from './useFeeSummary';
 
 export function RaceHero({ race }: { race: Race }) {
   const { t } = useTexts();
@@ -39,35 +41,30 @@ export function RaceHero({ race }: { race: Race }) {
   );
 }
 
-/** A lone distance's own figures. Several are summed up, so that no fee is taken for another distance's. */
-export function RaceFigures({ race: { distances } }: { race: Race }) {
+/** A lone distance's own figures. Several are summed up. */
+export function RaceFigures({ race }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
+  const { distances } = race;
+  const fee = useFeeSummary(distances, (distance, now) => currentFee(race, distance, now));
   const [longest] = [...distances].sort((a, b) => (b.distanceKm ?? 0) - (a.distanceKm ?? 0));
   if (!longest) return null;
 
-  const fees = distances.flatMap(({ feeYen }) => feeYen ?? []);
-  function feeSummary(sameFee: number | null): string {
-    if (distances.every(({ feeYen }) => feeYen === sameFee)) return format.yen(sameFee);
-    if (fees.length < distances.length || fees.includes(0)) return t('race.feeVaries');
-    return t('race.feeFrom', { fee: format.yen(Math.min(...fees)) });
-  }
-
   const isLone = distances.length === 1;
-  return (
-    <FigureStrip
-      figures={[
-        {
+  const limit = format.duration(longest.timeLimitMin);
+  const figures: (StripFigure | false)[] = [
+    longest.distanceKm === null
+      ? { label: t('race.duration'), value: limit, accent: true }
+      : {
           label: t(isLone ? 'common.fact.distance' : 'race.longestDistance'),
-          value: kmFigure(longest.distanceKm ?? 0),
+          value: kmFigure(longest.distanceKm),
           unit: 'km',
           accent: true,
         },
-        isLone
-          ? { label: t('race.timeLimit'), value: format.duration(longest.timeLimitMin) }
-          : { label: t('race.distanceCount'), value: String(distances.length) },
-        { label: t('common.fact.fee'), value: feeSummary(longest.feeYen) },
-      ]}
-    />
-  );
+    isLone
+      ? longest.distanceKm !== null && { label: t('race.timeLimit'), value: limit }
+      : { label: t('race.distanceCount'), value: String(distances.length) },
+    { label: t('common.fact.fee'), value: fee },
+  ];
+  return <FigureStrip figures={figures.filter((figure) => figure !== false)} />;
 }

@@ -1,4 +1,3 @@
-import type { Race, RaceDistance } from '@domain/schemas/race';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/i18n';
@@ -16,15 +15,22 @@ import {
 } from '../common';
 import { RaceRating } from './RaceRating';
 import { RaceTags } from './RaceTags';
-import { useRaceDeadline } from './useRaceStatus';
+import { useDistanceLines, type DistanceLineParts } from './useDistanceLines';
+import { useRaceDeadline, type ShownRace } from './useRaceStatus';
 
 const DISTANCES_SHOWN = 3;
 
 /** Children are further lines at its foot. */
-export function RaceRow({ race, children, ...card }: PropsWithChildren<ListingCardProps & { race: Race }>) {
+export function RaceRow({
+  race,
+  section,
+  children,
+  ...card
+}: PropsWithChildren<ListingCardProps & ShownRace>) {
   const { t } = useTexts();
   const format = useFormats();
-  const deadline = useRaceDeadline(race);
+  const deadline = useRaceDeadline(race, section);
+  const lines = useDistanceLines(race);
   const hidden = race.distances.length - DISTANCES_SHOWN;
   return (
     <ListingRow
@@ -35,7 +41,7 @@ export function RaceRow({ race, children, ...card }: PropsWithChildren<ListingCa
           <RaceRating race={race} compact />
         </Column>
       }
-      tags={<RaceTags race={race} />}
+      tags={<RaceTags race={race} section={section} />}
       title={format.name(race)}
     >
       <IconLine icon="location-outline">{format.place(race)}</IconLine>
@@ -48,8 +54,8 @@ export function RaceRow({ race, children, ...card }: PropsWithChildren<ListingCa
         <Rule />
       </View>
       <View>
-        {race.distances.slice(0, DISTANCES_SHOWN).map((distance) => (
-          <DistanceLine key={distance.id} distance={distance} marksFull={!race.isFull} />
+        {lines.slice(0, DISTANCES_SHOWN).map((line) => (
+          <DistanceLine key={line.distance.id} {...line} marksFull={!race.isFull} />
         ))}
         {(hidden > 0 || race.distances.length === 0) && (
           <AppText variant="small" color="textSecond">
@@ -62,21 +68,26 @@ export function RaceRow({ race, children, ...card }: PropsWithChildren<ListingCa
   );
 }
 
-function DistanceLine({ distance, marksFull }: { distance: RaceDistance; marksFull: boolean }) {
+function DistanceLine({
+  distance,
+  name,
+  fee,
+  feeYen,
+  marksFull,
+}: DistanceLineParts & { marksFull: boolean }) {
   const { t } = useTexts();
-  const format = useFormats();
   return (
     <Inline wrap>
-      <AppText variant="bodyBold">
-        {distance.distanceKm === null ? distance.label : format.distance(distance.distanceKm)}
+      <AppText variant="bodyBold" style={styles.name}>
+        {name}
       </AppText>
       {marksFull && distance.placesLeft === 0 && (
         <AppText variant="captionBold" color="error">
           {t('common.full')}
         </AppText>
       )}
-      <AppText variant="small" color={distance.feeYen === null ? 'textSecond' : 'text'} style={styles.fee}>
-        {format.fee(distance.feeYen)}
+      <AppText variant="small" color={feeYen === null ? 'textSecond' : 'text'} style={styles.fee}>
+        {fee}
       </AppText>
     </Inline>
   );
@@ -85,5 +96,6 @@ function DistanceLine({ distance, marksFull }: { distance: RaceDistance; marksFu
 const styles = StyleSheet.create({
   leading: { alignItems: 'center' },
   rule: { paddingVertical: SPACE.xs },
+  name: { flexShrink: 1 },
   fee: { marginLeft: 'auto' },
 });

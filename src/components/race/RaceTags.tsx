@@ -1,23 +1,23 @@
-import type { Race } from '@domain/schemas/race';
 import type { WindowStatus } from '@domain/vocabulary';
 import { useTexts } from '@/i18n';
 import type { Tone } from '@/theme';
 import { hasFewPlaces } from '@/utils/places';
 import { SampleTag, StatusTag } from '../common';
-import { useRaceStatus } from './useRaceStatus';
+import { useRaceStatus, useShownRound, type ShownRace } from './useRaceStatus';
 
-const STATUS_TONES: Record<WindowStatus, Tone> = {
+export const STATUS_TONES: Record<WindowStatus, Tone> = {
   open: 'success',
   opening_soon: 'info',
   closed: 'neutral',
   unannounced: 'neutral',
 };
 
-/** The status, with Full or "few left" beside it. Put it in a wrapping `Inline`. */
-export function RaceTags({ race }: { race: Race }) {
+/** The status, with Lottery, Full or "few left" beside it. Put it in a wrapping `Inline`. */
+export function RaceTags({ race, section }: ShownRace) {
   const { t } = useTexts();
-  const status = useRaceStatus(race);
-  const isScarce = status === 'open' && !race.disruption && hasFewPlaces(race.distances);
+  const status = useRaceStatus(race, section);
+  const isLottery = useShownRound(race, section)?.method === 'lottery';
+  const isScarce = status === 'open' && !race.disruption && !isLottery && hasFewPlaces(race.distances);
   return (
     <>
       {race.disruption ? (
@@ -25,7 +25,8 @@ export function RaceTags({ race }: { race: Race }) {
       ) : (
         <StatusTag tone={STATUS_TONES[status]} label={t(`common.windowStatus.${status}`)} />
       )}
-      {race.isFull && <StatusTag tone="error" label={t('common.full')} />}
+      {isLottery && <StatusTag tone="brand" label={t('race.rounds.method.lottery')} />}
+      {race.isFull && !isLottery && <StatusTag tone="error" label={t('common.full')} />}
       {isScarce && <StatusTag tone="warning" label={t('common.fewLeft')} />}
       {race.isSample && <SampleTag />}
     </>

@@ -1,34 +1,63 @@
-import { closesSoon, windowStatus } from '@domain/entryWindow';
+import { closesSoon, roundNameIn } from '@domain/rounds';
 import type { Race } from '@domain/schemas/race';
 import { endOfTokyoDay } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
+import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import {
+  leadingRoundOf,
+  nextEndOf,
+  roundInstants,
+  roundSoon,
+  statusIn,
+  type RoundEnd,
+} from '@/utils/raceRounds';
 
-/** From the instants and the server's clock, never from `race.status`, which ages in the cache. */
-export const useRaceStatus = (race: Race) => {
-  const raceEndsAt = endOfTokyoDay(race.raceDate);
-  return useClock(
-    (now) => (now > raceEndsAt ? 'closed' : windowStatus(race, now)),
-    [race.entryOpensAt, race.entryClosesAt, raceEndsAt],
+export interface ShownRace {
+  race: Race;
+  /** The section of Home that it stands in. */
+  section?: RoundEnd;
+}
+
+/** The round that a race is shown by: its leading one, or in a section of Home the one that put it there. */
+export const useShownRound = (race: Race, section?: RoundEnd) =>
+  useClock(
+    (now) => (section && roundSoon(race, section, now)) ?? leadingRoundOf(race, now),
+    roundInstants(race),
   );
-};
 
-/** The next end of the entry window, in words; null where there is none to wait for. */
-export function useRaceDeadline(race: Race) {
+export function useRaceStatus(race: Race, section?: RoundEnd) {
+  const round = useShownRound(race, section);
+  return useClock(
+    (now) => statusIn(race, round, now),
+    [round?.opensAt, round?.closesAt, endOfTokyoDay(race.raceDate)],
+  );
+}
+
+/** The next end of the shown round, in words; null where there is none to wait for. */
+export function useRaceDeadline(race: Race, section?: RoundEnd) {
+  const { t } = useTexts();
   const format = useFormats();
-  const { entryOpensAt: opensAt, entryClosesAt: closesAt } = race;
+  const round = useShownRound(race, section);
   return useClock(
     (now) => {
-      const status = windowStatus(race, now);
-      if (race.disruption || !opensAt || !closesAt || status === 'closed') return null;
-      return status === 'open'
-        ? {
-            text: format.closes(closesAt, now),
-            countdown: format.timeLeft(closesAt, now),
-            isUrgent: closesSoon(race, now),
-          }
-        : { text: format.opens(opensAt, now), countdown: format.timeUntil(opensAt, now), isUrgent: false };
+      if (!round || race.disruption || statusIn(race, round, now) === 'closed') return null;
+      const named = (text: string) => format.joined(roundNameIn(race, round), text);
+      const next = nextEndOf(round, now);
+      if (next?.end === 'opening') {
+        const countdown = format.timeUntil(next.at, now);
+        return { text: named(format.opens(next.at, now)), countdown, isUrgent: false };
+      }
+      if (round.closesWhenFull)
+        return { text: named(t('race.rounds.untilFull')), countdown: null, isUrgent: false };
+      return (
+        next && {
+          text: named(format.closes(next.at, now)),
+          countdown: format.timeLeft(next.at, now),
+          isUrgent: closesSoon(round, now),
+        }
+      );
     },
-    [opensAt, closesAt],
+    [round?.opensAt, round?.closesAt],
   );
 }

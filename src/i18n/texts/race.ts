@@ -1,4 +1,5 @@
 import { defineTexts } from '../textTree';
+import { roundTexts } from './rounds';
 
 export const raceTexts = defineTexts({
   longestDistance: { ja: '最長距離', en: 'Longest distance' },
@@ -22,6 +23,26 @@ export const raceTexts = defineTexts({
   alternatives: { ja: '受付中の似ている大会', en: 'Similar races that are open' },
   events: { ja: 'この大会に向けたイベント', en: 'Events that prepare for it' },
   articles: { ja: 'この大会の記事', en: 'Articles about it' },
+
+  duration: { ja: '競技時間', en: 'Duration' },
+  gain: { ja: '累積標高', en: 'Elevation gain' },
+  party: {
+    size: { ja: '1組の人数', en: 'Party size' },
+    runners: { ja: '{{size}}人', en: '{{size}} runners' },
+    fee: { ja: '{{fee}}／組', en: '{{fee}} a party' },
+    feeEach: { ja: '{{fee}}／人', en: '{{fee}} each' },
+    capacity: { ja: '{{figure}}組', en: '{{figure}} parties' },
+  },
+  divisions: {
+    title: { ja: '部門（年齢は大会当日）', en: 'Divisions (by age on race day)' },
+    female: { ja: '女子', en: 'Women' },
+    male: { ja: '男子', en: 'Men' },
+    from: { ja: '{{from}}歳以上', en: '{{from}} and over' },
+    upTo: { ja: '{{to}}歳以下', en: '{{to}} and under' },
+    between: { ja: '{{from}}〜{{to}}歳', en: '{{from}} to {{to}}' },
+    showAll: { ja: '{{count}}部門をすべて表示', en: 'Show all {{count}} divisions' },
+  },
+  rounds: roundTexts,
 
   finish: {
     title: { ja: '完走できる？', en: 'Can I finish?' },

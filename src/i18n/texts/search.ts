@@ -66,6 +66,7 @@ export const searchTexts = defineTexts({
     area: { ja: 'エリア', en: 'Area' },
     dates: { ja: '開催日', en: 'Dates' },
     distance: { ja: '距離', en: 'Distance' },
+    method: { ja: '先着・抽選', en: 'First come or lottery' },
     status: { ja: '受付状況', en: 'Entry status' },
     soon: { ja: '受付期間', en: 'Entry period' },
     fee: { ja: '参加料', en: 'Fee' },

@@ -1,4 +1,3 @@
-import { raceBarrier } from '@domain/entryBarrier';
 import type { RaceInDetail } from '@domain/schemas/details';
 import { ArticleRow } from '@/components/article/ArticleRow';
 import { AppText, QueryView, CardRail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
@@ -12,14 +11,16 @@ import { DistanceCard } from '@/components/race/DistanceCard';
 import { FinishCheck } from '@/components/race/FinishCheck';
 import { RaceFacts } from '@/components/race/RaceFacts';
 import { RaceFigures, RaceHero } from '@/components/race/RaceHero';
+import { RoundTimeline } from '@/components/race/RoundTimeline';
+import { useShownRound } from '@/components/race/useRaceStatus';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
-import { useClock } from '@/hooks/useClock';
 import { useRunnerProfile } from '@/hooks/useEntryForm';
 import { useListingDetail } from '@/hooks/useListingDetail';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import type { ScreenProps } from '@/types/navigation';
 import { raceOffer } from '@/utils/entryOffer';
+import { hasPlainEntry } from '@/utils/raceRounds';
 
 const NOT_IN_A_ROW = { terms: '', alternatives: [], events: [], articles: [] };
 
@@ -28,11 +29,8 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
   const race = query.data;
   // Fetched here, so that the form opens already filled in.
   useRunnerProfile();
-  const bar = race && (
-    <EnterBar offer={raceOffer(race)} leading={<ClipButton race={race} filled size="large" />} />
-  );
   return (
-    <ScreenFrame onRefresh={query.refetch} actionBar={bar}>
+    <ScreenFrame onRefresh={query.refetch} actionBar={race && <RaceBar race={race} />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(shown) => <RaceSections race={shown} />}
       </QueryView>
@@ -40,10 +38,14 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
   );
 }
 
+function RaceBar({ race }: { race: RaceInDetail }) {
+  const offer = raceOffer(race, useShownRound(race));
+  return <EnterBar offer={offer} leading={<ClipButton race={race} filled size="large" />} />;
+}
+
 function RaceSections({ race }: { race: RaceInDetail }) {
   const { t } = useTexts();
   const format = useFormats();
-  const barrier = useClock((now) => raceBarrier(race, now));
   return (
     <>
       <RaceHero race={race} />
@@ -59,13 +61,10 @@ function RaceSections({ race }: { race: RaceInDetail }) {
         </TitledSection>
       )}
       {!!race.description && <AppText selectable>{race.description}</AppText>}
+      {!hasPlainEntry(race) && <RoundTimeline race={race} />}
       <TitledSection title={t('race.distances')} icon="flag">
         {race.distances.map((distance) => (
-          <DistanceCard
-            key={distance.id}
-            distance={distance}
-            countsPlaces={!barrier && distance.feeYen !== null}
-          />
+          <DistanceCard key={distance.id} race={race} distance={distance} />
         ))}
         {race.distances.length === 0 && <AppText color="textSecond">{t('race.noDistances')}</AppText>}
       </TitledSection>

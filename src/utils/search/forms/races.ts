@@ -24,6 +24,11 @@ export function raceSearchForm(): SearchForm {
       dates,
       distance,
       status,
+      severalOf({
+        name: 'method',
+        values: lists.ROUND_METHODS,
+        label: (method, { t }) => t(`race.rounds.method.${method}`),
+      }),
       oneOf({ name: 'soon', values: ['closing', 'opening'], label: (end, { t }) => t(`search.soon.${end}`) }),
       HAS_PLACES,
       switchFilter('noDayBeforePickup', ({ t }) => t('search.hint.noDayBeforePickup')),
