@@ -11,6 +11,12 @@ const monthsOn = (date: string, months: number) =>
   calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
 const endOfMonth = (date: string) => calendarDay(date).endOf('month').format('YYYY-MM-DD');
 
+/** The whole month that a date, or a month written YYYY-MM, is in. */
+export function monthSpan(date: string): DateSpan {
+  const first = `${date.slice(0, 7)}-01`;
+  return span(first, endOfMonth(first));
+}
+
 /** The days that each preset means, given today's date in Tokyo. None reaches into the past. */
 export const DATE_PRESETS = {
   today: (today) => span(today),

@@ -5,6 +5,7 @@ export const SEARCH_LIMITS = {
   yen: [0, 100_000_000],
   timeLimitMin: [0, 100_000],
   rating: [1, 5],
+  withinKm: [0.1, 3000],
   courseKm: [0, 1000],
 } as const;
 

@@ -1,5 +1,6 @@
 // What the indexes of races, events, courses, teams and articles share.
 import { DAY_MS, epochMs } from '@domain/time';
+import { placeOfListing, type Located } from '../../places/placing';
 import { PREFECTURE_TEXTS } from './prefectureTexts';
 
 /** The position of what an editor has not ordered, which follows what they have. */
@@ -29,10 +30,9 @@ export function daysAskedFor({ dateFrom, dateTo }: { dateFrom?: string; dateTo?:
   };
 }
 
-interface Located {
-  prefectureCode: number;
-  town: string | null;
-  nearestStation?: string | null;
+export function placeMeasures(listing: Located) {
+  const place = placeOfListing(listing);
+  return { prefecture: listing.prefectureCode, lat: place?.lat ?? null, lng: place?.lng ?? null };
 }
 
 export const placeTexts = ({ prefectureCode, town, nearestStation = null }: Located): (string | null)[] => [

@@ -1,4 +1,6 @@
+import { toKatakana } from 'wanakana';
 import { PREFECTURES } from '@domain/prefectures';
+import { once, stemOf, townTable } from '../../../core/placeTables';
 import { dictionaryReadings, tokensOf } from './dictionary';
 import { remembered } from './memo';
 import { hasKanji, keyOf } from './spelling';
@@ -17,7 +19,18 @@ const PREFECTURE_READINGS = new Map(PREFECTURES.map(({ short, kana }) => [short,
 const PREFECTURE_KEYS = new Set(PREFECTURES.map(({ kana }) => keyOf(kana)));
 const LONGEST_COMPOUND = 12;
 
-const readingsOf = remembered(dictionaryReadings);
+const LONGEST_TOWN_IN_WORDS = 4;
+
+/** The dictionary dates from 2007, and lacks 北杜 and other towns that were made since. */
+const townReadings = once(() => {
+  const readings = new Map<string, string[]>();
+  for (const { name, kana } of townTable().map(stemOf)) {
+    if (name.length > 1) readings.set(name, [...(readings.get(name) ?? []), toKatakana(kana)]);
+  }
+  return readings;
+});
+
+const readingsOf = remembered((word) => [...dictionaryReadings(word), ...(townReadings().get(word) ?? [])]);
 
 /** A prefecture has one reading, and no hamlet's rare reading may pass for it: 川内 is not こうち. */
 function wordOf(written: string, reading: string, isSuffix: boolean): Word {
@@ -50,6 +63,23 @@ const kanaWord = (written: string): Word => ({
   isSuffix: false,
 });
 
+/** Joins the words into which the analyser cut a town that it does not know, and so misread it. */
+function withTownsJoined(words: Word[]): Word[] {
+  for (let start = 0; start < words.length; start += 1) {
+    for (let end = Math.min(words.length, start + LONGEST_TOWN_IN_WORDS); end > start + 1; end -= 1) {
+      const parts = words.slice(start, end);
+      const written = parts.map((part) => part.written).join('');
+      const [reading] = townReadings().get(written) ?? [];
+      if (!reading || dictionaryReadings(written).length > 0 || !parts.every((part) => hasKanji(part.written))) continue;
+      const asCut = parts.map((part) => part.reading).join('');
+      if (keyOf(asCut) === keyOf(reading)) continue;
+      words.splice(start, parts.length, { written, reading, otherReadings: [asCut], isSuffix: false });
+      break;
+    }
+  }
+  return words;
+}
+
 /** The words of a Japanese run. Kana in a row stay one word, since the analyser cuts names in kana at random. */
 export const wordsOf = remembered((run): Word[] => {
   if (!hasKanji(run)) return [kanaWord(run)];
@@ -60,5 +90,5 @@ export const wordsOf = remembered((run): Word[] => {
     else if (last && !hasKanji(last.written)) words.splice(-1, 1, kanaWord(last.written + written));
     else words.push(kanaWord(written));
   }
-  return words;
+  return withTownsJoined(words);
 });

@@ -24,6 +24,11 @@ const TRANSLATIONS = Object.entries({
   river: '川',
   park: '公園',
   station: '駅',
+  flat: 'フラット',
+  beginner: '初心者',
+  scenic: '景色',
+  towel: 'タオル',
+  medal: 'メダル',
 }).map(([english, japanese]) => ({ english, key: keyOf(japanese) }));
 
 const LETTERS_THAT_TELL_A_WORD = 4;
@@ -62,5 +67,5 @@ export const GENERAL_WORDS = new Set([
     '申込',
     '日程',
   ].map(keyOf),
-  ...['市民', '健康', '全国', '記念', '市', '区', '町', '村', '県', '駅'],
+  ...['市民', '健康', '全国', '記念', '市', '区', '町', '村', '県', '駅', 'station'],
 ]);

@@ -32,6 +32,10 @@ export class Lexicon<Entry extends { key: string }> {
     return this.entries.slice(first, this.firstFrom(prefix + LAST_CHARACTER));
   }
 
+  withKey(key: string): Entry[] {
+    return this.entries.slice(this.firstFrom(key), this.firstFrom(`${key}\0`));
+  }
+
   has(prefix: string): boolean {
     return this.entries[this.firstFrom(prefix)]?.key.startsWith(prefix) ?? false;
   }

@@ -117,3 +117,6 @@ export const keyOf = remembered((text) =>
     .replaceAll('ー', '')
     .replace(LONG_VOWEL, ''),
 );
+
+/** The key of a whole name, without its spaces and punctuation. */
+export const foldedKey = (name: string): string => keyOf(normalised(name).replace(/[^\p{L}\p{N}]/gu, ''));
