@@ -115,4 +115,3 @@ const OTHER_REGIONS = [
 
 // A name such as 九州・沖縄 would find each of the two for the other.
 export const SPOKEN_REGIONS = [...JAPAN_REGIONS.filter(({ ja }) => !ja.includes('・')), ...OTHER_REGIONS];
-

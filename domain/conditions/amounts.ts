@@ -21,7 +21,10 @@ const AT_MOST = '(?: ?(?:以下|以内|まで|or (?:less|under)))';
 const AT_LEAST = '(?: ?(?:以上|から|[~〜+]|or (?:more|over|longer)))';
 
 /** An amount with a bound or two: 5000円以下, 10〜20km, over 6 hours. */
-function boundedRules({ source, value = numberIn, step, limits }: Amount, read: (bounds: Bounds) => Conditions | undefined): Rule[] {
+function boundedRules(
+  { source, value = numberIn, step, limits }: Amount,
+  read: (bounds: Bounds) => Conditions | undefined,
+): Rule[] {
   const amount = `(${source})`;
   const rule = (pattern: string, boundsOf: (first: number, second: number) => Bounds) =>
     phrase(pattern, (match) => {
@@ -32,8 +35,13 @@ function boundedRules({ source, value = numberIn, step, limits }: Amount, read: 
     });
   const rounded = (figure: number) => Number(figure.toFixed(4));
   return [
-    rule(`(?:between |from )?(${source}|${NUMBER})${RANGE_MARK}${amount}(?:まで)?`, (min, max) => ({ min, max })),
-    rule(`${amount}${AT_MOST}|(?:under|below|up to|within|max|at most|[~〜<≤]) ?${amount}`, (max) => ({ max })),
+    rule(`(?:between |from )?(${source}|${NUMBER})${RANGE_MARK}${amount}(?:まで)?`, (min, max) => ({
+      min,
+      max,
+    })),
+    rule(`${amount}${AT_MOST}|(?:under|below|up to|within|max|at most|[~〜<≤]) ?${amount}`, (max) => ({
+      max,
+    })),
     rule(`${amount}${AT_LEAST}|(?:over|above|from|min|at least|[>≥]) ?${amount}`, (min) => ({ min })),
     rule(`${amount}未満|(?:less|shorter|cheaper) than ${amount}`, (max) => ({ max: rounded(max - step) })),
     rule(`${amount}超え?|(?:more|longer) than ${amount}`, (min) => ({ min: rounded(min + step) })),
@@ -43,7 +51,11 @@ function boundedRules({ source, value = numberIn, step, limits }: Amount, read: 
 const ABOUT = '(?:くらい|ぐらい|程度|前後|ほど)?';
 
 /** The amount alone, which the kind takes as it sees fit. */
-const bareRule = (make: typeof word, { source, value = numberIn, limits }: Amount, read: (figure: number) => Conditions | undefined) =>
+const bareRule = (
+  make: typeof word,
+  { source, value = numberIn, limits }: Amount,
+  read: (figure: number) => Conditions | undefined,
+) =>
   make(`(?:約|about |around )?(${source})${ABOUT}`, ([, text = '']) =>
     isWithin(value(text), limits) ? read(value(text)) : undefined,
   );
@@ -94,31 +106,42 @@ function minutesIn(text: string): number {
 }
 
 const timeLimit: Rule['read'] = ([text]) =>
-  isWithin(minutesIn(text), SEARCH_LIMITS.timeLimitMin) ? given({ minTimeLimit: minutesIn(text) }) : undefined;
+  isWithin(minutesIn(text), SEARCH_LIMITS.timeLimitMin)
+    ? given({ minTimeLimit: minutesIn(text) })
+    : undefined;
 
 export const TIME_LIMIT_RULES: Rule[] = [
   phrase(`${LIMIT}(?:[がは:]| of)? ?(?:at least |over )?${HOURS}${AT_LEAST}?(?!以下|以内)`, timeLimit),
   phrase(`(?:at least |over )?${HOURS}${AT_LEAST}?の? ?${LIMIT}|${HOURS}${AT_LEAST}`, timeLimit),
 ];
 
-const paceOf = (seconds: number) => (isWithin(seconds, SEARCH_LIMITS.paceSec) ? given({ pace: seconds }) : undefined);
+const paceOf = (seconds: number) =>
+  isWithin(seconds, SEARCH_LIMITS.paceSec) ? given({ pace: seconds }) : undefined;
 
-const LAP = "\\d{1,2}(?:[:']\\d\\d\"?|分(?:半|\\d{1,2}秒?)?| ?min)";
+const LAP = '\\d{1,2}(?:[:\']\\d\\d"?|分(?:半|\\d{1,2}秒?)?| ?min)';
 
 function typedPace([text]: RegExpExecArray) {
   const [, minutes, seconds = 0] = /(\d+)(?:[:'分](\d+))?/.exec(text.replace(/^1(km|キロ)/i, '')) ?? [];
-  return Number(seconds) < 60 ? paceOf(Number(minutes) * 60 + (text.includes('半') ? 30 : Number(seconds))) : undefined;
+  return Number(seconds) < 60
+    ? paceOf(Number(minutes) * 60 + (text.includes('半') ? 30 : Number(seconds)))
+    : undefined;
 }
 
 export const PACE_RULES: Rule[] = [
-  phrase(`(?:(?:ペース|pace) ?)?${LAP} ?(?:/ ?(?:km|キロ)|per km)(?: ?(?:ペース|pace))?|${LAP} ?(?:ペース|pace)|(?:ペース|pace) ?${LAP}`, typedPace),
+  phrase(
+    `(?:(?:ペース|pace) ?)?${LAP} ?(?:/ ?(?:km|キロ)|per km)(?: ?(?:ペース|pace))?|${LAP} ?(?:ペース|pace)|(?:ペース|pace) ?${LAP}`,
+    typedPace,
+  ),
   phrase(`(?:1km|1?キロ) ?${LAP}(?:ペース)?|キロ\\d(?![\\d月/,.千万円時])`, typedPace),
   // The pace of a marathon in that many hours.
-  word('(?:サブ|sub)[ -]?(\\d(?:\\.5)?)', ([, hours]) => paceOf(Math.floor((Number(hours) * 3600) / MARATHON_KM))),
+  word('(?:サブ|sub)[ -]?(\\d(?:\\.5)?)', ([, hours]) =>
+    paceOf(Math.floor((Number(hours) * 3600) / MARATHON_KM)),
+  ),
 ];
 
 const STARS = '[1-5](?:\\.\\d)?';
 export const RATING_RULE = phrase(
   `(?:評価|[★☆]|星|rated |rating )${STARS}${AT_LEAST}?|${STARS}\\+? ?stars?${AT_LEAST}?`,
-  ([text]) => (isWithin(numberIn(text), SEARCH_LIMITS.rating) ? given({ minRating: numberIn(text) }) : undefined),
+  ([text]) =>
+    isWithin(numberIn(text), SEARCH_LIMITS.rating) ? given({ minRating: numberIn(text) }) : undefined,
 );

@@ -4,11 +4,13 @@ import { addDays, calendarDay } from '../time';
 import { given, numberIn, phrase, RANGE_MARK, word, type Conditions, type Rule } from './rule';
 
 const days = (dateFrom: string, dateTo = dateFrom): DateSpan => ({ dateFrom, dateTo });
-const monthsOn = (date: string, months: number) => calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
+const monthsOn = (date: string, months: number) =>
+  calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
 const yearOf = (date: string) => Number(date.slice(0, 4));
 const wholeYear = (year: number) => days(`${year}-01-01`, `${year}-12-31`);
 const sundayAfter = (today: string, weeks: number) => addDays(DATE_PRESETS.weekend(today).dateTo, 7 * weeks);
-const week = (today: string, weeks: number) => days(addDays(sundayAfter(today, weeks), -6), sundayAfter(today, weeks));
+const week = (today: string, weeks: number) =>
+  days(addDays(sundayAfter(today, weeks), -6), sundayAfter(today, weeks));
 const twoDigits = (figure: number) => String(figure).padStart(2, '0');
 
 /** Longer words come before those that they begin with. */
@@ -27,7 +29,10 @@ const RELATIVE: [string, (today: string) => DateSpan][] = [
   ['今年|年内|this year', (today) => wholeYear(yearOf(today))],
   ['来年|next year', (today) => wholeYear(yearOf(today) + 1)],
 ];
-const RELATIVE_TESTS = RELATIVE.map(([source, spanOf]) => ({ pattern: new RegExp(`^(?:${source})`, 'i'), spanOf }));
+const RELATIVE_TESTS = RELATIVE.map(([source, spanOf]) => ({
+  pattern: new RegExp(`^(?:${source})`, 'i'),
+  spanOf,
+}));
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 // "mar" and "jun" begin other words, so they are months only beside a day.
@@ -72,10 +77,14 @@ function writtenIn(text: string, today: string): Written {
   };
   const reiwa = found(/令和(\d+)/);
   const yearsOn = /来年|next year/i.test(text) ? 1 : /今年/.test(text) ? 0 : undefined;
-  const year = found(/(20\d\d)/) ?? (reiwa && REIWA_ZERO + reiwa) ?? (yearsOn === undefined ? undefined : yearOf(today) + yearsOn);
+  const year =
+    found(/(20\d\d)/) ??
+    (reiwa && REIWA_ZERO + reiwa) ??
+    (yearsOn === undefined ? undefined : yearOf(today) + yearsOn);
   const named = MONTH_NAMES.findIndex((name) => text.toLowerCase().includes(name)) + 1;
   if (named) return { year, month: named, day: found(/\b(\d{1,2})(?!\d)/) };
-  if (/[月日]/.test(text)) return { year, month: found(/(\d+|[一二三四五六七八九十]+)月/), day: found(/(\d+)日/) };
+  if (/[月日]/.test(text))
+    return { year, month: found(/(\d+|[一二三四五六七八九十]+)月/), day: found(/(\d+)日/) };
   const [month, day] = (text.replace(/20\d\d/, '').match(/\d+/g) ?? []).map(Number);
   return { year, month, day };
 }
@@ -83,7 +92,11 @@ function writtenIn(text: string, today: string): Written {
 /** Undefined for a day that the month lacks. */
 function withinMonth(month: string, text: string, day: number | undefined): DateSpan | undefined {
   const lastDay = Number(monthSpan(month).dateTo.slice(8));
-  const [, first, last] = PARTS.find(([source]) => new RegExp(source, 'i').test(text)) ?? ['', day ?? 1, day ?? 31];
+  const [, first, last] = PARTS.find(([source]) => new RegExp(source, 'i').test(text)) ?? [
+    '',
+    day ?? 1,
+    day ?? 31,
+  ];
   if (first < 1 || first > lastDay) return undefined;
   const dated = (figure: number) => `${month.slice(0, 8)}${twoDigits(figure)}`;
   return days(dated(first), dated(Math.min(last, lastDay)));
@@ -101,7 +114,9 @@ function spanOf(point: string, today: string, earliest = today): DateSpan | unde
   if (month !== undefined && (month < 1 || month > 12)) return undefined;
   const inYear = (figure: number) => `${figure}-${twoDigits(month ?? 1)}-01`;
   if (year !== undefined) return withinMonth(inYear(year), text, day);
-  const months = [0, 1].map((on) => (month === undefined ? monthsOn(earliest, on) : inYear(yearOf(earliest) + on)));
+  const months = [0, 1].map((on) =>
+    month === undefined ? monthsOn(earliest, on) : inYear(yearOf(earliest) + on),
+  );
   return months.map((each) => withinMonth(each, text, day)).find((span) => span && span.dateTo >= earliest);
 }
 
@@ -118,7 +133,8 @@ function rangeOf(from: string, to: string, today: string): Conditions | undefine
   for (const earliest of [lastYear, today]) {
     const start = spanOf(from, today, earliest);
     const end = start && spanOf(to, today, start.dateFrom);
-    if (start && end && (end.dateTo >= today || earliest === today)) return conditionsOf(days(start.dateFrom, end.dateTo), today);
+    if (start && end && (end.dateTo >= today || earliest === today))
+      return conditionsOf(days(start.dateFrom, end.dateTo), today);
   }
   return undefined;
 }
@@ -144,16 +160,28 @@ function within([text]: RegExpExecArray, today: string): Conditions {
 }
 
 export const DATE_RULES: Rule[] = [
-  phrase(`(?:from |between )?(${POINT})${RANGE_MARK}(${POINT}|${DAY})(?:まで)?`, ([, from = '', to = ''], today) => rangeOf(from, to, today)),
-  phrase(`(${YEAR}?\\d{1,2})${RANGE_MARK}(\\d{1,2}月)`, ([, from, to = ''], today) => rangeOf(`${from}月`, to, today)),
-  pointRule(`(${POINT})(?:以降|以後|から|[~〜]| onwards?| or later)|from (${POINT})`, ({ dateFrom }) => ({ dateFrom })),
+  phrase(
+    `(?:from |between )?(${POINT})${RANGE_MARK}(${POINT}|${DAY})(?:まで)?`,
+    ([, from = '', to = ''], today) => rangeOf(from, to, today),
+  ),
+  phrase(`(${YEAR}?\\d{1,2})${RANGE_MARK}(\\d{1,2}月)`, ([, from, to = ''], today) =>
+    rangeOf(`${from}月`, to, today),
+  ),
+  pointRule(`(${POINT})(?:以降|以後|から|[~〜]| onwards?| or later)|from (${POINT})`, ({ dateFrom }) => ({
+    dateFrom,
+  })),
   pointRule(`(${POINT})(?:までに?|以前)|(?:until |by |[~〜])(${POINT})`, ({ dateTo }) => ({ dateTo })),
   pointRule(`after (${POINT})`, ({ dateTo }) => ({ dateFrom: addDays(dateTo, 1) })),
   pointRule(`before (${POINT})`, ({ dateFrom }) => ({ dateTo: addDays(dateFrom, -1) })),
   pointRule(`(${POINT})(?:中(?![国部])|頃|ごろ)?`, (span) => span),
-  phrase('\\d{1,2}(?:日|週間|[かカヶケヵ]月)以内|(?:within|(?:in )?the next|next) \\d{1,2} (?:day|week|month)s?', within),
+  phrase(
+    '\\d{1,2}(?:日|週間|[かカヶケヵ]月)以内|(?:within|(?:in )?the next|next) \\d{1,2} (?:day|week|month)s?',
+    within,
+  ),
   ...SEASONS.map(([name, first, last]) =>
-    word(`(?:今年の|[今来]|この|this |next )?(?:${name})`, (_, today) => rangeOf(`${first}月`, `${last}月`, today)),
+    word(`(?:今年の|[今来]|この|this |next )?(?:${name})`, (_, today) =>
+      rangeOf(`${first}月`, `${last}月`, today),
+    ),
   ),
 ];
 
@@ -164,7 +192,16 @@ export function joinedDates(spans: Partial<DateSpan>[], today: string): Conditio
   closed.sort((a, b) => a.dateFrom.localeCompare(b.dateFrom));
   const isMonth = ({ dateFrom, dateTo }: DateSpan) =>
     [today, monthSpan(dateFrom).dateFrom].includes(dateFrom) && dateTo === monthSpan(dateFrom).dateTo;
-  const hasGap = closed.some(({ dateFrom }, index) => index > 0 && addDays(dateFrom, -1) > (closed[index - 1]?.dateTo ?? ''));
-  if (hasGap && closed.every(isMonth)) return { month: [...new Set(closed.map(({ dateTo }) => dateTo.slice(0, 7)))].join() };
-  return given({ dateFrom: closed[0]?.dateFrom, dateTo: closed.map(({ dateTo }) => dateTo).sort().pop() });
+  const hasGap = closed.some(
+    ({ dateFrom }, index) => index > 0 && addDays(dateFrom, -1) > (closed[index - 1]?.dateTo ?? ''),
+  );
+  if (hasGap && closed.every(isMonth))
+    return { month: [...new Set(closed.map(({ dateTo }) => dateTo.slice(0, 7)))].join() };
+  return given({
+    dateFrom: closed[0]?.dateFrom,
+    dateTo: closed
+      .map(({ dateTo }) => dateTo)
+      .sort()
+      .pop(),
+  });
 }

@@ -1,12 +1,14 @@
 // Days of the week and times of day.
 import { DAYS_OF_WEEK } from '../daysOfWeek';
-import { given, phrase, word, type Conditions, type Rule } from './rule';
+import { phrase, word, type Conditions, type Rule } from './rule';
 
 const KANJI = '月火水木金土日';
 const ENGLISH = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 
 export const dayRules = (kinds: { weekday: Conditions; weekend: Conditions }): Rule[] => [
-  ...DAYS_OF_WEEK.map((day, index) => phrase(`(?:毎週)?${KANJI[index]}曜日?|${ENGLISH[index]}s?`, { dayOfWeek: day })),
+  ...DAYS_OF_WEEK.map((day, index) =>
+    phrase(`(?:毎週)?${KANJI[index]}曜日?|${ENGLISH[index]}s?`, { dayOfWeek: day }),
+  ),
   phrase('平日|weekdays?', kinds.weekday),
   phrase('土日(?:祝日?)?|週末|休日|weekends?', kinds.weekend),
 ];
@@ -26,7 +28,9 @@ const CLOCK = '(?:(?:午前|午後|朝|夜) ?)?\\d{1,2}(?:時(?!間)(?:半|\\d{1
 function timeIn(text: string): string | undefined {
   const [, figure, minutes = text.includes('半') ? '30' : '0'] = /(\d+)(?:[時:](\d+))?/.exec(text) ?? [];
   const hour = Number(figure) + (/午後|夜|pm/i.test(text) && Number(figure) < 12 ? 12 : 0);
-  return hour < 24 && Number(minutes) < 60 ? `${String(hour).padStart(2, '0')}:${minutes.padStart(2, '0')}` : undefined;
+  return hour < 24 && Number(minutes) < 60
+    ? `${String(hour).padStart(2, '0')}:${minutes.padStart(2, '0')}`
+    : undefined;
 }
 
 /** 9時以降, before 8am, 19:00. */
@@ -37,7 +41,12 @@ export function clockRules(read: (from: string | undefined, to: string | undefin
       return time === undefined ? undefined : read(isFrom ? time : undefined, isTo ? time : undefined);
     });
   return [
-    rule(phrase, `${CLOCK}(?:スタート)?(?:以降|以後|から|[~〜]| or later)|(?:after|from) ${CLOCK}`, true, false),
+    rule(
+      phrase,
+      `${CLOCK}(?:スタート)?(?:以降|以後|から|[~〜]| or later)|(?:after|from) ${CLOCK}`,
+      true,
+      false,
+    ),
     rule(phrase, `${CLOCK}(?:まで|以前|前)|(?:before|by) ${CLOCK}`, false, true),
     rule(word, CLOCK, true, true),
   ];

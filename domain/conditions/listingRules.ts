@@ -11,7 +11,9 @@ import { choices, given, phrase, word, type Rule } from './rule';
 /** How far "near" reaches until the runner says: people travel to a race, but not to a run. */
 export const USUAL_RADIUS_KM = { races: 50, events: 10, courses: 10 };
 
-const HAS_PLACES = phrase('空き(?:あり|有り?|[がの]ある)?|残席あり|(?:places|spots) (?:left|available)', { hasPlaces: 'true' });
+const HAS_PLACES = phrase('空き(?:あり|有り?|[がの]ある)?|残席あり|(?:places|spots) (?:left|available)', {
+  hasPlaces: 'true',
+});
 const ENTRY = '(?:(?:エントリー|申し?込み?|参加者?)(?:受付)?|受付|募集)';
 const OPEN = `${ENTRY}(?:中|可能?|できる)|申し込める|(?:now |still )?open(?: now| for entry| for entries)?|entries open|accepting entries`;
 
@@ -46,13 +48,19 @@ const RACE_RULES: Rule[] = [
   phrase('締め?切り?(?:間近|直前)|(?:まもなく|もうすぐ)締め?切り?|closing soon', { soon: 'closing' }),
   phrase(`(?:まもなく|もうすぐ)${ENTRY}(?:開始)?`, { soon: 'opening' }),
   phrase('抽選(?:制(?!限))?|lotter(?:y|ies)|ballots?', { method: 'lottery' }),
-  phrase('先着順?|抽選(?:なし|無し|[がの]?ない|以外)|first[ -]come(?:,? first[ -]served)?|no (?:lottery|ballot)', { method: 'first_come' }),
+  phrase(
+    '先着順?|抽選(?:なし|無し|[がの]?ない|以外)|first[ -]come(?:,? first[ -]served)?|no (?:lottery|ballot)',
+    { method: 'first_come' },
+  ),
   HAS_PLACES,
   phrase('前日受付(?:なし|無し|不要|[がの]?ない)|no day-before pick-?up', { noDayBeforePickup: 'true' }),
 ];
 
 const partsOfDayBetween = (from = '00:00', to = '23:59') =>
-  lists.TIMES_OF_DAY.slice(lists.TIMES_OF_DAY.indexOf(timeOfDayAt(from)), lists.TIMES_OF_DAY.indexOf(timeOfDayAt(to)) + 1);
+  lists.TIMES_OF_DAY.slice(
+    lists.TIMES_OF_DAY.indexOf(timeOfDayAt(from)),
+    lists.TIMES_OF_DAY.indexOf(timeOfDayAt(to)) + 1,
+  );
 
 const EVENT_RULES: Rule[] = [
   ...DATE_RULES,
@@ -68,7 +76,10 @@ const EVENT_RULES: Rule[] = [
     intermediate: '中級者?|intermediate',
     advanced: '上級者?|advanced',
   }),
-  ...choices('type', lists.EVENT_TYPES, { practice: '練習会|practices?(?: sessions?)?', seminar: 'セミナー|講習会|seminars?' }),
+  ...choices('type', lists.EVENT_TYPES, {
+    practice: '練習会|practices?(?: sessions?)?',
+    seminar: 'セミナー|講習会|seminars?',
+  }),
   ...distanceRules(aboutKm),
   ...feeRules(({ min, max }) => (min === undefined ? given({ feeMax: max }) : undefined)),
   ...PACE_RULES,
@@ -89,12 +100,32 @@ const COURSE_RULES: Rule[] = [
   AREA_RULE,
   ...nearnessRules(USUAL_RADIUS_KM.courses),
   ...distanceRules(aboutKm),
-  word('照明|街灯|ナイター|ナイトラン|夜(?:間|ラン|でも)?|(?:well[ -])?lit|light(?:s|ed|ing)|night(?: run(?:ning)?)?', { lit: 'true' }),
+  word(
+    '照明|街灯|ナイター|ナイトラン|夜(?:間|ラン|でも)?|(?:well[ -])?lit|light(?:s|ed|ing)|night(?: run(?:ning)?)?',
+    { lit: 'true' },
+  ),
   ...lists.COURSE_FACILITIES.map((facility) => word(FACILITIES[facility], { facility })),
-  phrase('信号(?:なし|無し|[がの]?ない)|(?:no|without) (?:traffic )?(?:signals|lights)', { noSignals: 'true' }),
-  ...choices('terrain', lists.COURSE_TERRAINS, { flat: 'フラット|平坦|flat', hilly: '坂道?(?:[がの]?多い)?|アップダウン|hilly|hills' }),
-  ...choices('shape', lists.COURSE_SHAPES, { loop: '周回|loops?', out_and_back: '往復|out[ -]and[ -]back', one_way: '片道|one[ -]way' }),
-  ...choices('surface', lists.COURSE_SURFACES, { paved: '舗装路?|paved', trail: 'トレイル|トレラン|trails?' }),
+  phrase('信号(?:なし|無し|[がの]?ない)|(?:no|without) (?:traffic )?(?:signals|lights)', {
+    noSignals: 'true',
+  }),
+  ...choices('terrain', lists.COURSE_TERRAINS, {
+    flat: 'フラット|平坦|flat',
+    hilly: '坂道?(?:[がの]?多い)?|アップダウン|hilly|hills',
+  }),
+  ...choices('shape', lists.COURSE_SHAPES, {
+    loop: '周回|loops?',
+    out_and_back: '往復|out[ -]and[ -]back',
+    one_way: '片道|one[ -]way',
+  }),
+  ...choices('surface', lists.COURSE_SURFACES, {
+    paved: '舗装路?|paved',
+    trail: 'トレイル|トレラン|trails?',
+  }),
 ];
 
-export const RULES = { races: RACE_RULES, events: EVENT_RULES, courses: COURSE_RULES, teams: [] } satisfies Record<lists.SearchKind, Rule[]>;
+export const RULES = {
+  races: RACE_RULES,
+  events: EVENT_RULES,
+  courses: COURSE_RULES,
+  teams: [],
+} satisfies Record<lists.SearchKind, Rule[]>;

@@ -25,16 +25,31 @@ interface Found {
 
 /** Their values add up, as in フルかハーフ. Of any other parameter the last value counts. */
 const LIST_PARAMS = new Set(
-  'prefecture distance category status method dayOfWeek timeOfDay level type facility terrain shape surface'.split(' '),
+  'prefecture distance category status method dayOfWeek timeOfDay level type facility terrain shape surface'.split(
+    ' ',
+  ),
 );
 
-const SCRIPTS = { letters: /[a-zÀ-ɏ]/i, digits: /\d/, katakana: /[ァ-ヺー]/, hiragana: /[ぁ-ゖ]/, kanji: /[一-鿿々]/ };
-const scriptOf = (character = '') => Object.entries(SCRIPTS).find(([, pattern]) => pattern.test(character))?.[0];
+const SCRIPTS = {
+  letters: /[a-zÀ-ɏ]/i,
+  digits: /\d/,
+  katakana: /[ァ-ヺー]/,
+  hiragana: /[ぁ-ゖ]/,
+  kanji: /[一-鿿々]/,
+};
+const scriptOf = (character = '') =>
+  Object.entries(SCRIPTS).find(([, pattern]) => pattern.test(character))?.[0];
 
 const QUOTED = /"[^"]+"|“[^”]+”|「[^」]+」/g;
-const [NEGATED_BEFORE, NEGATED_AFTER] = [new RegExp(`\\b${NEGATION.before}$`, 'i'), new RegExp(`^${NEGATION.after}`)];
+const [NEGATED_BEFORE, NEGATED_AFTER] = [
+  new RegExp(`\\b${NEGATION.before}$`, 'i'),
+  new RegExp(`^${NEGATION.after}`),
+];
 /** These may touch a condition although they are in the same script: 関東開催, 照明付き. */
-const [JOINED_BEFORE, JOINED_AFTER] = [/(?:参加[料費]|予算|[でのに])$/, /^(?:開催|大会|走|向け|歓迎|対象|付|有|コース|レース|スタート|[でのに])/];
+const [JOINED_BEFORE, JOINED_AFTER] = [
+  /(?:参加[料費]|予算|[でのに])$/,
+  /^(?:開催|大会|走|向け|歓迎|対象|付|有|コース|レース|スタート|[でのに])/,
+];
 
 /** The longest match at each point, from the left. */
 function matchesIn(text: string, rules: Rule[], today: string): Found[] {
@@ -48,7 +63,11 @@ function matchesIn(text: string, rules: Rule[], today: string): Found[] {
   let reached = 0;
   for (const { rule, match } of matches) {
     const [start, end] = [match.index, match.index + match[0].length];
-    const cutsAWord = [start, end].some((at) => ['letters', 'digits'].some((script) => [text[at - 1], text[at]].every((side) => scriptOf(side) === script)));
+    const cutsAWord = [start, end].some((at) =>
+      ['letters', 'digits'].some((script) =>
+        [text[at - 1], text[at]].every((side) => scriptOf(side) === script),
+      ),
+    );
     if (start < reached || cutsAWord) continue;
     reached = end;
     const conditions = rule.read(match, today);
@@ -60,7 +79,8 @@ function matchesIn(text: string, rules: Rule[], today: string): Found[] {
 
 /** フル is no condition in フルーツ, nor 大阪 in 大阪城, but both are in 大阪フル and 来月大阪. */
 function standingApart(text: string, found: Found[]): Found[] {
-  const isEdge = (at: number) => scriptOf(text[at]) === undefined || scriptOf(text[at - 1]) !== scriptOf(text[at]);
+  const isEdge = (at: number) =>
+    scriptOf(text[at]) === undefined || scriptOf(text[at - 1]) !== scriptOf(text[at]);
   const kept = found.filter(({ rule, start, end }, index) => {
     // A month in kanji numerals is found in names: 五月山.
     if (!rule.isFoundInNames && !/^[一二三四五六七八九十]+月$/.test(text.slice(start, end))) return true;
@@ -75,7 +95,10 @@ function standingApart(text: string, found: Found[]): Found[] {
 /** An area on its own is as good as a keyword, which also finds the names that hold it. Beside 周辺 it is the place. */
 function withoutLoneAreas(text: string, found: Found[]): Found[] {
   const others = found.filter(({ rule }) => rule !== AREA_RULE);
-  const isRegion = found.length === 1 && found[0]?.conditions.prefecture?.includes(',') && found[0].end - found[0].start === text.length;
+  const isRegion =
+    found.length === 1 &&
+    found[0]?.conditions.prefecture?.includes(',') &&
+    found[0].end - found[0].start === text.length;
   const asksNearness = others.some(({ conditions }) => conditions.withinKm);
   return asksNearness || (others.length === 0 && found.length < 2 && !isRegion) ? others : found;
 }
@@ -99,7 +122,10 @@ export function readConditions(typed: string, kind: SearchKind, today: string): 
   const found = withoutLoneAreas(text, standingApart(text, matchesIn(unquoted, RULES[kind], today)));
   if (found.length === 0) return undefined;
   return {
-    conditions: joined(found.map(({ conditions }) => conditions), today),
+    conditions: joined(
+      found.map(({ conditions }) => conditions),
+      today,
+    ),
     keyword: remainingKeyword(text, found),
     taken: found.map(({ start, end }) => text.slice(start, end)),
     mayBeName: found.every(({ rule }) => rule.isFoundInNames),

@@ -25,9 +25,13 @@ function searchable(word: string, followsCondition: boolean): string {
 }
 
 export function remainingKeyword(text: string, taken: { start: number; end: number }[]): string {
-  const stretches = [0, ...taken.map(({ end }) => end)].map((from, index) => text.slice(from, taken[index]?.start));
+  const stretches = [0, ...taken.map(({ end }) => end)].map((from, index) =>
+    text.slice(from, taken[index]?.start),
+  );
   return stretches
-    .flatMap((stretch, index) => stretch.split(SEPARATOR).map((word, place) => searchable(word, index > 0 && place === 0)))
+    .flatMap((stretch, index) =>
+      stretch.split(SEPARATOR).map((word, place) => searchable(word, index > 0 && place === 0)),
+    )
     .filter(Boolean)
     .join(' ');
 }

@@ -12,18 +12,23 @@ export interface Rule {
 
 type Meaning = Conditions | Rule['read'];
 
-const ruleOf = (isFoundInNames: boolean) => (source: string, meaning: Meaning): Rule => ({
-  pattern: new RegExp(source, 'gi'),
-  read: typeof meaning === 'function' ? meaning : () => meaning,
-  isFoundInNames,
-});
+const ruleOf =
+  (isFoundInNames: boolean) =>
+  (source: string, meaning: Meaning): Rule => ({
+    pattern: new RegExp(source, 'gi'),
+    read: typeof meaning === 'function' ? meaning : () => meaning,
+    isFoundInNames,
+  });
 
 /** For words that can only be a condition. */
 export const phrase = ruleOf(false);
 /** For words that may also be part of a name. */
 export const word = ruleOf(true);
 
-export const NEGATION = { before: '(?:no|not|non|without|except)[ -]', after: '(?:以外|を?除く|なし|無し|[がの]?ない|じゃない)' };
+export const NEGATION = {
+  before: '(?:no|not|non|without|except)[ -]',
+  after: '(?:以外|を?除く|なし|無し|[がの]?ない|じゃない)',
+};
 
 /** A rule for each value of a list parameter. Negated, as in トレイル以外, it means all the others. */
 export const choices = <Value extends string>(

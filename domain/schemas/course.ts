@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { SEARCH_LIMITS } from '../searchLimits';
 import {
   COURSE_FACILITIES,
   COURSE_LIGHTINGS,
@@ -10,7 +9,7 @@ import {
   COURSE_THEMES,
 } from '../vocabulary';
 import { dateSchema, prefectureCodeSchema } from './common';
-import { commaList, flagParam, numberParam, placeQuery } from './search';
+import { commaList, flagParam, kmParam, nearQuery, placedFields } from './search';
 
 export const courseSchema = z
   .object({
@@ -19,6 +18,7 @@ export const courseSchema = z
     nameEn: z.string().nullable(),
     prefectureCode: prefectureCodeSchema,
     town: z.string().nullable(),
+    ...placedFields,
     nearestStation: z.string().nullable(),
     distanceKm: z.number(),
     elevationGainM: z.int().nullable(),
@@ -52,20 +52,20 @@ export const courseSchema = z
   .meta({ id: 'Course' });
 export type Course = z.infer<typeof courseSchema>;
 
-export const courseQuerySchema = placeQuery.extend(
+export const courseQuerySchema = nearQuery.extend(
   z
     .object({
       featured: flagParam,
       theme: commaList(z.enum(COURSE_THEMES)),
-      distanceMin: numberParam(...SEARCH_LIMITS.courseKm),
-      distanceMax: numberParam(...SEARCH_LIMITS.courseKm),
+      distanceMin: kmParam,
+      distanceMax: kmParam,
       terrain: commaList(z.enum(COURSE_TERRAINS)),
       shape: commaList(z.enum(COURSE_SHAPES)),
       surface: commaList(z.enum(COURSE_SURFACES)),
       lit: flagParam.describe('Lit all the way or in part'),
       noSignals: flagParam,
       facility: commaList(z.enum(COURSE_FACILITIES)).describe('Has every one of these'),
-      sort: z.enum(COURSE_SORTS),
+      sort: z.enum([...COURSE_SORTS, 'near']),
     })
     .partial().shape,
 );

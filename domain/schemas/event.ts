@@ -10,7 +10,17 @@ import {
   TIMES_OF_DAY,
 } from '../vocabulary';
 import { dateSchema, instantSchema, prefectureCodeSchema, timeOfDaySchema } from './common';
-import { commaList, flagParam, paceParam, placeQuery, searchPageOf, yenParam } from './search';
+import {
+  commaList,
+  flagParam,
+  paceParam,
+  kmParam,
+  nearQuery,
+  placedFields,
+  dayParams,
+  searchPageOf,
+  yenParam,
+} from './search';
 
 export const eventSchema = z
   .object({
@@ -28,6 +38,7 @@ export const eventSchema = z
     status: z.enum(['open', 'closed']),
     prefectureCode: prefectureCodeSchema,
     town: z.string().nullable(),
+    ...placedFields,
     venue: z.string().nullable(),
     meetingPoint: z.string().nullable(),
     nearestStation: z.string().nullable(),
@@ -58,11 +69,12 @@ export const eventSchema = z
 /** The specification's Event, renamed to keep clear of the DOM's. */
 export type RunEvent = z.infer<typeof eventSchema>;
 
-export const eventQuerySchema = placeQuery.extend(
+export const eventQuerySchema = nearQuery.extend(
   z
     .object({
-      dateFrom: dateSchema,
-      dateTo: dateSchema,
+      ...dayParams,
+      distanceMin: kmParam,
+      distanceMax: kmParam,
       type: commaList(z.enum(EVENT_TYPES)),
       days: z
         .enum(DAY_KINDS)
@@ -72,7 +84,7 @@ export const eventQuerySchema = placeQuery.extend(
       pace: paceParam,
       feeMax: yenParam,
       hasPlaces: flagParam,
-      sort: z.enum(EVENT_SORTS),
+      sort: z.enum([...EVENT_SORTS, 'near']),
     })
     .partial().shape,
 );

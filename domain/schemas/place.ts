@@ -9,7 +9,10 @@ export const placeSchema = z
     name: z.string(),
     nameEn: z.string(),
     prefectureCode: prefectureCodeSchema,
-    town: z.string().nullable().describe('For a station whose name its prefecture has twice: the nearest town'),
+    town: z
+      .string()
+      .nullable()
+      .describe('For a station whose name its prefecture has twice: the nearest town'),
   })
   .meta({ id: 'Place' });
 export type PlaceChoice = z.infer<typeof placeSchema>;

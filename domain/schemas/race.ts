@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { SEARCH_LIMITS } from '../searchLimits';
+import { MAX_KEYWORD_LENGTH, SEARCH_LIMITS } from '../searchLimits';
 import {
   BIB_PICKUPS,
   DISRUPTIONS,
@@ -11,9 +11,20 @@ import {
   ROUND_METHODS,
   WINDOW_STATUSES,
 } from '../vocabulary';
-import { dateSchema, instantSchema, prefectureCodeSchema, timeOfDaySchema } from './common';
+import { dateSchema, instantSchema, prefectureCodeSchema, textUpTo, timeOfDaySchema } from './common';
 import { raceRoundSchema } from './round';
-import { commaList, flagParam, numberParam, paceParam, placeQuery, yenParam } from './search';
+import {
+  commaList,
+  flagParam,
+  numberParam,
+  paceParam,
+  kmParam,
+  nearQuery,
+  placedFields,
+  dayParams,
+  searchPageOf,
+  yenParam,
+} from './search';
 
 export const gateSchema = z.object({ km: z.number(), closesAt: timeOfDaySchema });
 export type Gate = z.infer<typeof gateSchema>;
@@ -60,6 +71,7 @@ export const raceSchema = z
     series: z.string(),
     prefectureCode: prefectureCodeSchema,
     town: z.string().nullable(),
+    ...placedFields,
     venue: z.string().nullable(),
     nearestStation: z.string().nullable(),
     raceDate: dateSchema,
@@ -87,13 +99,15 @@ export const raceSchema = z
   .meta({ id: 'Race' });
 export type Race = z.infer<typeof raceSchema>;
 
-export const raceQuerySchema = placeQuery.extend(
+export const raceQuerySchema = nearQuery.extend(
   z
     .object({
-      dateFrom: dateSchema,
-      dateTo: dateSchema,
+      ...dayParams,
+      distanceMin: kmParam,
+      distanceMax: kmParam,
       distance: commaList(z.enum(DISTANCE_BANDS)),
       category: commaList(z.enum(RACE_CATEGORIES)),
+      tag: commaList(textUpTo(MAX_KEYWORD_LENGTH).min(1)),
       minRating: numberParam(...SEARCH_LIMITS.rating),
       startFrom: timeOfDaySchema,
       startTo: timeOfDaySchema,
@@ -109,8 +123,23 @@ export const raceQuerySchema = placeQuery.extend(
       startDelay: numberParam(...SEARCH_LIMITS.startDelayMin).describe(
         'With pace: minutes from the gun to the start line',
       ),
-      sort: z.enum(RACE_SORTS),
+      includeUnknown: flagParam.describe('A value that is unknown passes the filters on it'),
+      sort: z.enum([...RACE_SORTS, 'near']),
     })
     .partial().shape,
 );
 export type RaceQuery = z.infer<typeof raceQuerySchema>;
+
+export const racePageSchema = searchPageOf(raceSchema).extend({
+  hiddenAsUnknown: z.int().optional().describe('On the first page: how many more includeUnknown would list'),
+  past: z
+    .int()
+    .optional()
+    .describe('On an empty result for a keyword without dates: how many were run before today'),
+});
+export type RacePage = z.infer<typeof racePageSchema>;
+
+export const raceTagsSchema = z.object({
+  items: z.array(z.object({ tag: z.string(), total: z.int() })),
+  nextCursor: z.null(),
+});

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { DAYS_OF_WEEK } from '../daysOfWeek';
 import { MAX_KEYWORD_LENGTH, SEARCH_LIMITS } from '../searchLimits';
 import { SEARCH_KINDS } from '../vocabulary';
-import { pageOf, pagingQuery, textUpTo, type PageOf } from './common';
+import { dateSchema, pageOf, pagingQuery, textUpTo, type PageOf } from './common';
+import { placeNameParam, placeSchema } from './place';
 
 /** A query parameter that takes several values, as `a,b`. */
 export const commaList = <Item extends z.ZodType>(item: Item) =>
@@ -20,9 +22,48 @@ export const paceParam = numberParam(...SEARCH_LIMITS.paceSec).describe('Seconds
 export const keywordQuery = pagingQuery(20).extend({ q: textUpTo(MAX_KEYWORD_LENGTH).optional() });
 export const placeQuery = keywordQuery.extend({ prefecture: prefecturesParam.optional() });
 
+const nearParams = z
+  .object({
+    near: placeNameParam.describe(
+      'A town or a station. A name that several share is refused, with the choices',
+    ),
+    withinKm: numberParam(...SEARCH_LIMITS.withinKm).describe('With near: in a straight line'),
+  })
+  .partial();
+export type NearQuery = z.infer<typeof nearParams>;
+export const nearQuery = placeQuery.extend(nearParams.shape);
+
+export const kmParam = numberParam(...SEARCH_LIMITS.courseKm);
+export const dayParams = {
+  dateFrom: dateSchema,
+  dateTo: dateSchema,
+  month: commaList(z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/)).describe('YYYY-MM'),
+  dayOfWeek: commaList(z.enum(DAYS_OF_WEEK)),
+};
+
+/** What a race, an event and a course have from the place tables. */
+export const placedFields = {
+  townEn: z.string().nullable(),
+  kmAway: z
+    .number()
+    .nullable()
+    .optional()
+    .describe('In a search near a place. Null where it cannot be placed'),
+};
+
 const searchFacts = z.object({
   total: z.int().optional().describe('On the first page'),
   approximate: z.boolean().optional().describe('Nothing matched exactly; the items are near spellings'),
+  understood: z
+    .record(z.string(), z.string())
+    .optional()
+    .describe(
+      'On the first page: the parameters that q was read as, with the words that remain as q. Empty where it states no condition',
+    ),
+  around: z
+    .object({ typed: z.string(), places: z.array(placeSchema) })
+    .optional()
+    .describe('On the first page: the place that q names, or the several that share the name'),
   loosen: z
     .array(z.object({ params: z.array(z.string()), total: z.int() }))
     .optional()

@@ -9,6 +9,7 @@ export const teamSchema = z
     nameEn: z.string().nullable(),
     prefectureCode: prefectureCodeSchema,
     town: z.string().nullable(),
+    townEn: z.string().nullable(),
     membersCount: z.int().nullable(),
     practiceDays: z.string().nullable(),
     intro: z.string().nullable(),

@@ -11,7 +11,9 @@ const KANTO = 'prefecture=8,9,10,11,12,13,14';
 function read(typed: string, kind) {
   const reading = readConditions(typed, kind, TODAY);
   const params = { ...reading?.conditions, ...(reading?.keyword && { q: reading.keyword }) };
-  return Object.entries(params).map((pair) => pair.join('=')).sort();
+  return Object.entries(params)
+    .map((pair) => pair.join('='))
+    .sort();
 }
 
 const CASES = {
@@ -88,7 +90,10 @@ const CASES = {
   courses: [
     ['lit, with showers', 'lit=true facility=showers'],
     ['夜走れるコース', 'lit=true'],
-    ['照明付きでシャワーとロッカーがある5キロ', 'lit=true facility=showers,lockers distanceMin=4 distanceMax=6'],
+    [
+      '照明付きでシャワーとロッカーがある5キロ',
+      'lit=true facility=showers,lockers distanceMin=4 distanceMax=6',
+    ],
     ['信号なし 周回コース 大阪', 'noSignals=true shape=loop prefecture=27'],
     ['flat loop near Umeda', 'terrain=flat shape=loop withinKm=10 q=Umeda'],
   ],
@@ -99,7 +104,25 @@ describe.each(Object.entries(CASES))('%s', (kind, cases) => {
 });
 
 test.each([
-  ['races', ['富山マラソン2026', '富士五湖100', '東京', 'フルーツマラソン', 'ふるさと', '五月山', '朝霧高原', '春日部', '2月30日', '13月', 'kanazawa mar', 'fullerton', '大阪城', '明日香']],
+  [
+    'races',
+    [
+      '富山マラソン2026',
+      '富士五湖100',
+      '東京',
+      'フルーツマラソン',
+      'ふるさと',
+      '五月山',
+      '朝霧高原',
+      '春日部',
+      '2月30日',
+      '13月',
+      'kanazawa mar',
+      'fullerton',
+      '大阪城',
+      '明日香',
+    ],
+  ],
   ['events', ['30km走', '朝倉', '上級者殿堂']],
   ['courses', ['照明なし', '3月', '松坂', '水道橋']],
   ['teams', ['3月 フル']],
@@ -110,9 +133,15 @@ test.each([
 test('conditions read the same in any order, with or without spaces and particles', () => {
   const words = ['3月', 'フル', '関西', '5000円以下', '受付中', '抽選', '日曜', '制限時間6時間'];
   fc.assert(
-    fc.property(fc.shuffledSubarray(words, { minLength: 2 }), fc.constantFrom('', ' ', '　', 'の', 'で', '、'), (chosen, joint) => {
-      expect(read(chosen.join(joint), 'races')).toEqual(chosen.flatMap((each) => read(each, 'races')).sort());
-    }),
+    fc.property(
+      fc.shuffledSubarray(words, { minLength: 2 }),
+      fc.constantFrom('', ' ', '　', 'の', 'で', '、'),
+      (chosen, joint) => {
+        expect(read(chosen.join(joint), 'races')).toEqual(
+          chosen.flatMap((each) => read(each, 'races')).sort(),
+        );
+      },
+    ),
     { seed: 17, numRuns: 300 },
   );
 });

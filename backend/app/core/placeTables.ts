@@ -17,7 +17,9 @@ export function once<Value>(make: () => Value): () => Value {
 }
 
 function readTable(name: string): PlaceRow[] {
-  const rows = parse(gunzipSync(readFileSync(packageFile('assets', 'places', `${name}.csv.gz`))), { from: 2 });
+  const rows = parse(gunzipSync(readFileSync(packageFile('assets', 'places', `${name}.csv.gz`))), {
+    from: 2,
+  });
   return rows.map(([prefecture, name = '', kana = '', lat, lng]) => ({
     prefectureCode: Number(prefecture),
     name,
@@ -30,7 +32,12 @@ function readTable(name: string): PlaceRow[] {
 export const townTable = once(() => readTable('towns'));
 export const stationTable = once(() => readTable('stations'));
 
-const SUFFIX_READINGS: Record<string, RegExp> = { 市: /し$/, 区: /く$/, 町: /(ちょう|まち)$/, 村: /(むら|そん)$/ };
+const SUFFIX_READINGS: Record<string, RegExp> = {
+  市: /し$/,
+  区: /く$/,
+  町: /(ちょう|まち)$/,
+  村: /(むら|そん)$/,
+};
 
 /** A town's or a ward's own name and reading, without 市, 区, 町 or 村. */
 export function stemOf({ name, kana }: Pick<PlaceRow, 'name' | 'kana'>) {

@@ -139,6 +139,7 @@ test('an empty result names what to loosen and where else the keyword is found',
   expect(await get('/races?q=桜&prefecture=13&feeMin=0&feeMax=5000')).toEqual({
     items: [],
     nextCursor: null,
+    understood: {},
     total: 0,
     loosen: [
       { params: ['feeMin', 'feeMax'], total: 2 },

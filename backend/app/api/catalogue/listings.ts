@@ -1,17 +1,31 @@
 import { courseQuerySchema, courseSchema } from '@domain/schemas/course';
 import { courseDetailSchema, eventDetailSchema, raceDetailSchema } from '@domain/schemas/details';
 import { eventPageSchema, eventQuerySchema } from '@domain/schemas/event';
-import { raceQuerySchema, raceSchema } from '@domain/schemas/race';
+import { racePageSchema, raceQuerySchema, raceTagsSchema } from '@domain/schemas/race';
 import { placeQuery, searchPageOf } from '@domain/schemas/search';
 import { teamSchema } from '@domain/schemas/team';
-import type { Routes } from '../../http/routes';
+import { forGuests, type Routes } from '../../http/routes';
 import { courseDetail, eventDetail, raceDetail, teamDetail } from '../../services/catalogue/details';
-import { searchCourses, searchEvents, searchRaces, searchTeams } from '../../services/catalogue/searches';
+import {
+  listRaceTags,
+  searchCourses,
+  searchEvents,
+  searchRaces,
+  searchTeams,
+} from '../../services/catalogue/searches';
 import { itemRoute, listRoute } from './guestRoute';
 
 export const listingRoutes: Routes = async (server, { site }) => {
-  server.get('/races', listRoute('Search races', raceQuerySchema, searchPageOf(raceSchema)), ({ query }) =>
+  server.get('/races', listRoute('Search races', raceQuerySchema, racePageSchema), ({ query }) =>
     searchRaces(site, query),
+  );
+  server.get(
+    '/race-tags',
+    {
+      config: forGuests,
+      schema: { summary: "The coming races' commonest tags", response: { 200: raceTagsSchema } },
+    },
+    async () => ({ items: await listRaceTags(site), nextCursor: null }),
   );
   server.get('/races/:id', itemRoute('A race and what is related to it', raceDetailSchema), (request) =>
     raceDetail(site, request.params.id, request.language),

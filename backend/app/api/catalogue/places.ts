@@ -6,7 +6,11 @@ import { listRoute } from './guestRoute';
 export const placeRoutes: Routes = async (server) => {
   server.get(
     '/places',
-    listRoute('Towns and stations by the beginning of their name, reading or romaji', placeLookupSchema, placeListSchema),
+    listRoute(
+      'Towns and stations by the beginning of their name, reading or romaji',
+      placeLookupSchema,
+      placeListSchema,
+    ),
     async ({ query }) => ({ items: suggestPlaces(query.q), nextCursor: null }),
   );
 };

@@ -5,5 +5,6 @@ import { newsRoutes } from './news';
 import { placeRoutes } from './places';
 
 export const catalogueRoutes: Routes = async (server, { site }) => {
-  for (const routes of [listingRoutes, placeRoutes, newsRoutes, downloadRoutes]) await server.register(routes, { site });
+  for (const routes of [listingRoutes, placeRoutes, newsRoutes, downloadRoutes])
+    await server.register(routes, { site });
 };

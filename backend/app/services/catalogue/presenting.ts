@@ -11,6 +11,7 @@ import { seriesOfName } from '@domain/series';
 import { terrainOf } from '@domain/terrain';
 import { isoInstant, tokyoInstant } from '@domain/time';
 import { distancePool, eventPool } from '../entries/places';
+import { townInEnglish } from '../places/placing';
 import { targetOf } from './plans/articles';
 import type { LiveFacts } from './liveFacts';
 import type { ArticleRow, CourseRow, DistanceRow, EventRow, RaceRow, TeamRow } from './rows';
@@ -20,10 +21,14 @@ const articlePagePath = (id: string): string => `/portal/articles/${encodeURICom
 
 export const showCourse = ({ reading, aliases, withdrawn, ...course }: CourseRow): Course => ({
   ...course,
+  townEn: townInEnglish(course),
   terrain: terrainOf(course),
 });
 
-export const showTeam = ({ reading, aliases, withdrawn, ...team }: TeamRow): Team => team;
+export const showTeam = ({ reading, aliases, withdrawn, ...team }: TeamRow): Team => ({
+  ...team,
+  townEn: townInEnglish(team),
+});
 
 const showDistance = (row: DistanceRow): RaceDistance => ({
   id: row.id,
@@ -96,6 +101,7 @@ export class Presenter {
       series: row.series ?? seriesOfName(row.name),
       prefectureCode: row.prefectureCode,
       town: row.town,
+      townEn: townInEnglish(row),
       venue: row.venue,
       nearestStation: row.nearestStation,
       raceDate: row.raceDate,
@@ -127,6 +133,7 @@ export class Presenter {
   event({ reading, aliases, withdrawn, terms, ...event }: EventRow): RunEvent {
     return this.counted(eventPool(event.id), {
       ...event,
+      townEn: townInEnglish(event),
       date: isoInstant(tokyoInstant(event.startDate, event.startTime ?? '00:00')),
       status: eventStatus(event, this.view.now),
       placesLeft: event.capacity,

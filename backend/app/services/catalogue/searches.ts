@@ -1,76 +1,93 @@
 import type { PageOf } from '@domain/schemas/common';
-import type { Course, CourseQuery } from '@domain/schemas/course';
-import type { EventPage, EventQuery } from '@domain/schemas/event';
+import { courseQuerySchema, type Course, type CourseQuery } from '@domain/schemas/course';
+import { eventQuerySchema, type EventPage, type EventQuery } from '@domain/schemas/event';
 import type { ArticlePage, ArticleQuery, EditorsPick, PickQuery } from '@domain/schemas/feed';
-import type { Race, RaceQuery } from '@domain/schemas/race';
+import { raceQuerySchema, type RacePage, type RaceQuery } from '@domain/schemas/race';
 import type { SearchPage } from '@domain/schemas/search';
 import type { Team, TeamQuery } from '@domain/schemas/team';
-import { SEARCH_KINDS } from '@domain/vocabulary';
-import { exactMatchCount, search, type SearchPlan, type SearchQuery } from '../search/search';
+import { countMeeting } from '../search/scanning';
+import { search, type SearchPlan, type SearchQuery } from '../search/search';
 import type { Site } from '../site';
+import { TAG_LINK } from './indexes/races';
+import { hitsElsewhere, listingSearch } from './listingSearch';
 import { articlePlan, mostUsedTags, pickPlan } from './plans/articles';
 import { coursePlan } from './plans/courses';
 import { comingHolidays, countByDay, eventPlan } from './plans/events';
-import { matchingDistances, racePlan } from './plans/races';
+import { matchingDistances, raceFilters, racePlan } from './plans/races';
 import { teamPlan } from './plans/teams';
 import { showCourse, showTeam } from './presenting';
 import type { CatalogueView } from './view';
 
-const PLANS = { races: racePlan, events: eventPlan, courses: coursePlan, teams: teamPlan };
+const RACE_TAGS_OFFERED = 40;
 
-function hitsElsewhere(view: CatalogueView, searched: string, keyword: string) {
-  const counts = SEARCH_KINDS.filter((kind) => kind !== searched).map(
-    (kind) => [kind, exactMatchCount(PLANS[kind](view), keyword)] as const,
-  );
-  return Object.fromEntries(counts.filter(([, count]) => count > 0));
+export function searchRaces(site: Site, asked: RaceQuery): Promise<RacePage> {
+  const { pageIn, needs } = listingSearch(site, 'races', raceQuerySchema, asked);
+  return site.catalogue.read((view, show) => {
+    const { query, found, page } = pageIn(view, racePlan(view));
+    const { withUnknown = found.count, past } = found.sideCounts;
+    const distancesOf = matchingDistances(view, query);
+    return {
+      ...page((race) => show.race(race, distancesOf(race))),
+      hiddenAsUnknown: withUnknown - found.count || undefined,
+      past: past || undefined,
+    };
+  }, needs);
 }
 
-function pageOf<Row extends { id: string }, Query extends SearchQuery, Item>(
+export const listRaceTags = ({ catalogue }: Site): Promise<{ tag: string; total: number }[]> =>
+  catalogue.read((view) => {
+    const isComing = raceFilters(view, {});
+    return view.races
+      .linksStartingWith(TAG_LINK)
+      .map((link) => ({
+        tag: link.slice(TAG_LINK.length),
+        total: countMeeting(view.races.linkedSlots(link), isComing),
+      }))
+      .filter(({ total }) => total > 0)
+      .sort((a, b) => b.total - a.total || (a.tag < b.tag ? -1 : 1))
+      .slice(0, RACE_TAGS_OFFERED);
+  });
+
+export function searchEvents(site: Site, asked: EventQuery): Promise<EventPage> {
+  const { pageIn, needs } = listingSearch(site, 'events', eventQuerySchema, asked);
+  return site.catalogue.read((view, show) => {
+    const { found, page } = pageIn(view, eventPlan(view));
+    const events = page((event) => show.event(event));
+    return found.sideSlots
+      ? { ...events, dayCounts: countByDay(view, found.sideSlots), holidays: comingHolidays(view) }
+      : events;
+  }, needs);
+}
+
+export function searchCourses(site: Site, asked: CourseQuery): Promise<SearchPage<Course>> {
+  const { pageIn } = listingSearch(site, 'courses', courseQuerySchema, asked);
+  return site.catalogue.read((view) => pageIn(view, coursePlan(view)).page(showCourse));
+}
+
+/** For the kinds whose keyword is only a keyword. */
+function plainPage<Row extends { id: string }, Query extends SearchQuery, Item>(
   { secret }: Site,
   view: CatalogueView,
   plan: SearchPlan<Row, Query>,
   query: Query,
   show: (row: Row) => Item,
-) {
-  const { items, sideSlots, ...facts } = search(plan, query, secret);
-  const elsewhere =
-    facts.total === 0 && query.q?.trim() ? hitsElsewhere(view, plan.name, query.q) : undefined;
-  return { page: { items: items.map(show), ...facts, elsewhere }, sideSlots };
+): SearchPage<Item> {
+  const { items, nextCursor, total, approximate, loosen } = search(plan, query, { secret });
+  const elsewhere = total === 0 ? hitsElsewhere(view, plan.name, query.q) : undefined;
+  return { items: items.map(show), nextCursor, total, approximate, loosen, elsewhere };
 }
 
-export const searchRaces = (site: Site, query: RaceQuery): Promise<SearchPage<Race>> =>
-  site.catalogue.read(
-    (view, show) => {
-      const distancesOf = matchingDistances(view, query);
-      return pageOf(site, view, racePlan(view), query, (race) => show.race(race, distancesOf(race))).page;
-    },
-    { fullPools: query.hasPlaces },
-  );
-
-export const searchEvents = (site: Site, query: EventQuery): Promise<EventPage> =>
-  site.catalogue.read(
-    (view, show) => {
-      const { page, sideSlots } = pageOf(site, view, eventPlan(view), query, (event) => show.event(event));
-      if (!sideSlots) return page;
-      return { ...page, dayCounts: countByDay(view, sideSlots), holidays: comingHolidays(view) };
-    },
-    { fullPools: query.hasPlaces },
-  );
-
-export const searchCourses = (site: Site, query: CourseQuery): Promise<SearchPage<Course>> =>
-  site.catalogue.read((view) => pageOf(site, view, coursePlan(view), query, showCourse).page);
-
 export const searchTeams = (site: Site, query: TeamQuery): Promise<SearchPage<Team>> =>
-  site.catalogue.read((view) => pageOf(site, view, teamPlan(view), query, showTeam).page);
+  site.catalogue.read((view) => plainPage(site, view, teamPlan(view), query, showTeam));
 
 export const searchArticles = (site: Site, query: ArticleQuery): Promise<ArticlePage> =>
   site.catalogue.read((view, show) => ({
-    ...pageOf(site, view, articlePlan(view), query, (article) => show.article(article)).page,
+    ...plainPage(site, view, articlePlan(view), query, (article) => show.article(article)),
     tags: query.cursor ? undefined : mostUsedTags(view),
   }));
 
 export const listPicks = (site: Site, query: PickQuery): Promise<PageOf<EditorsPick>> =>
   site.catalogue.read((view, show) => {
-    const { items, nextCursor } = search(pickPlan(view), query, site.secret);
+    const { items, nextCursor } = search(pickPlan(view), query, { secret: site.secret });
     return { items: items.map((pick) => show.pick(pick)), nextCursor };
   });

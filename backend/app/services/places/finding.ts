@@ -14,7 +14,9 @@ const MAX_SUGGESTIONS = 12;
 
 export const STATION_WORD = /(?<=.)(?:駅|[ -](?:station|sta\.?|eki))$/i;
 const TOWN_WORD = /[ -](?:city|town|village|ward|shi|ku|cho|machi|mura)$/i;
-const PREFECTURE_IN_FRONT = new RegExp(`^(${PREFECTURES.map(({ ja, short }) => `${ja}|${short}(?= )`).join('|')}) ?(?=.)`);
+const PREFECTURE_IN_FRONT = new RegExp(
+  `^(${PREFECTURES.map(({ ja, short }) => `${ja}|${short}(?= )`).join('|')}) ?(?=.)`,
+);
 const QUALIFIER = / ?\((.+)\)$|, ?(.+)$/;
 
 /** Parts 東京都府中駅 and "Fuchu Station, Tokyo" into the name and what narrows it down. */
@@ -42,7 +44,9 @@ const keysFor = (stem: string, fromRomaji: (word: string) => string[]): string[]
 
 function entriesNamed(typed: string): PlaceKey[] {
   const { stem, fits } = parted(typed);
-  const entries = keysFor(stem, romajiKeys).flatMap((key) => ALL_SPELLINGS.flatMap((names) => names.withKey(key))).filter(fits);
+  const entries = keysFor(stem, romajiKeys)
+    .flatMap((key) => ALL_SPELLINGS.flatMap((names) => names.withKey(key)))
+    .filter(fits);
   // 府中市 is a city before it is the reading or the stem of anything else.
   const inFull = entries.filter(({ isStem, isReading }) => !isStem && !isReading);
   return inFull.length > 0 ? inFull : entries;
@@ -51,24 +55,33 @@ function entriesNamed(typed: string): PlaceKey[] {
 /** One place for each that the name may mean. */
 export const placesNamed = remembered((typed): Place[] => {
   // A station is the finer position.
-  const all = entriesNamed(typed).map(({ place }) => place).sort((a, b) => Number(a.kind === 'town') - Number(b.kind === 'town'));
-  const isSame = (a: Place, b: Place) => a === b || (kmBetween(a, b) < SAME_PLACE_KM && !(a.hasNamesake && b.hasNamesake));
+  const all = entriesNamed(typed)
+    .map(({ place }) => place)
+    .sort((a, b) => Number(a.kind === 'town') - Number(b.kind === 'town'));
+  const isSame = (a: Place, b: Place) =>
+    a === b || (kmBetween(a, b) < SAME_PLACE_KM && !(a.hasNamesake && b.hasNamesake));
   return all.filter((place, index) => !all.slice(0, index).some((earlier) => isSame(earlier, place)));
 });
 
 /** The one place that a search's `near` names. The search's prefectures settle a name that several share. */
-export function placeMeant(near: string, prefectures: readonly number[] | undefined): Place {
+export function placeMeant(near: string, prefectures?: readonly number[]): Place {
   const all = placesNamed(near);
   const inArea = all.filter(({ prefectureCode }) => prefectures?.includes(prefectureCode));
   const [place, other] = inArea.length > 0 ? inArea : all;
   if (place && !other) return place;
   const choices = all.map((each) => showPlace(each).near);
   const [code, messages] = place
-    ? ['ambiguous_place', {
-        ja: `「${near}」は複数あります。どれか指定してください：${choices.join('、')}`,
-        en: `Several places are called ${near}. Give one of these: ${choices.join(', ')}`,
-      }]
-    : ['unknown_place', { ja: `「${near}」という市区町村や駅は見つかりません`, en: `No town or station is called ${near}` }];
+    ? [
+        'ambiguous_place',
+        {
+          ja: `「${near}」は複数あります。どれか指定してください：${choices.join('、')}`,
+          en: `Several places are called ${near}. Give one of these: ${choices.join(', ')}`,
+        },
+      ]
+    : [
+        'unknown_place',
+        { ja: `「${near}」という市区町村や駅は見つかりません`, en: `No town or station is called ${near}` },
+      ];
   throw new Refusal(400, code, messages, { field: 'near' });
 }
 
@@ -79,7 +92,10 @@ export function suggestPlaces(typed: string): PlaceChoice[] {
     .filter((key) => key.length > (hasKanji(key) ? 0 : 1))
     .flatMap((key) => ALL_SPELLINGS.flatMap((names) => names.startingWith(key)))
     .filter(fits);
-  const rank = ({ place, key }: PlaceKey) => Number(place.kind === 'station') * 100 + Number(place.name.includes(' ')) * 50 + key.length;
-  const entries = [entriesNamed(typed), beginning].flatMap((group) => group.toSorted((a, b) => rank(a) - rank(b)));
+  const rank = ({ place, key }: PlaceKey) =>
+    Number(place.kind === 'station') * 100 + Number(place.name.includes(' ')) * 50 + key.length;
+  const entries = [entriesNamed(typed), beginning].flatMap((group) =>
+    group.toSorted((a, b) => rank(a) - rank(b)),
+  );
   return [...new Set(entries.map(({ place }) => place))].slice(0, MAX_SUGGESTIONS).map(showPlace);
 }

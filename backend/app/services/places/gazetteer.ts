@@ -46,14 +46,26 @@ const stations = once(() => {
   for (const station of stationTable().map(plainStation)) {
     const key = `${station.prefectureCode} ${foldedKey(station.name)}`;
     const namesakes = byName.get(key) ?? [];
-    if (namesakes.every((other) => kmBetween(other, station) >= SAME_STATION_KM)) byName.set(key, [...namesakes, station]);
+    if (namesakes.every((other) => kmBetween(other, station) >= SAME_STATION_KM))
+      byName.set(key, [...namesakes, station]);
   }
-  return [...byName.values()].flatMap((all) => all.map((station) => ({ ...station, hasNamesake: all.length > 1 })));
+  return [...byName.values()].flatMap((all) =>
+    all.map((station) => ({ ...station, hasNamesake: all.length > 1 })),
+  );
 });
 
 function keysOf(place: Place, text: 'name' | 'kana'): PlaceKey[] {
-  const entry = (spelt: string, isStem: boolean) => ({ key: foldedKey(spelt), place, isStem, isReading: text === 'kana' });
-  if (place.kind === 'station') return [entry(place[text], true), ...(place.otherName && text === 'name' ? [entry(place.otherName, true)] : [])];
+  const entry = (spelt: string, isStem: boolean) => ({
+    key: foldedKey(spelt),
+    place,
+    isStem,
+    isReading: text === 'kana',
+  });
+  if (place.kind === 'station')
+    return [
+      entry(place[text], true),
+      ...(place.otherName && text === 'name' ? [entry(place.otherName, true)] : []),
+    ];
   const [, ward] = place[text].split(' ');
   return [entry(place[text], false), ...(ward ? [entry(ward, false)] : []), entry(stemOf(place)[text], true)];
 }
@@ -73,18 +85,29 @@ function lexiconOf(places: () => Place[], text: 'name' | 'kana') {
 
 export const TOWN_NAMES = lexiconOf(towns, 'name');
 export const STATION_NAMES = lexiconOf(stations, 'name');
-export const ALL_SPELLINGS = [TOWN_NAMES, STATION_NAMES, lexiconOf(towns, 'kana'), lexiconOf(stations, 'kana')];
+export const ALL_SPELLINGS = [
+  TOWN_NAMES,
+  STATION_NAMES,
+  lexiconOf(towns, 'kana'),
+  lexiconOf(stations, 'kana'),
+];
 
 const townOfStation = (station: Place): Place | undefined =>
-  nearestTo(station, towns().filter(({ prefectureCode }) => prefectureCode === station.prefectureCode));
+  nearestTo(
+    station,
+    towns().filter(({ prefectureCode }) => prefectureCode === station.prefectureCode),
+  );
 
-const japaneseName = ({ kind, name }: Place): string => (kind === 'station' ? `${name}駅` : name.replace(' ', ''));
+const japaneseName = ({ kind, name }: Place): string =>
+  kind === 'station' ? `${name}駅` : name.replace(' ', '');
 
 /** Hokuto; Chuo, Sapporo; Toyosu Station. */
 export function englishName(place: Place): string {
   if (place.kind === 'station') return `${romanised(place)} Station`;
   const readings = place.kana.split(' ');
-  const parts = place.name.split(' ').map((name, index) => romanised(stemOf({ name, kana: readings[index] ?? '' })));
+  const parts = place.name
+    .split(' ')
+    .map((name, index) => romanised(stemOf({ name, kana: readings[index] ?? '' })));
   return parts.reverse().join(', ');
 }
 

@@ -23,7 +23,9 @@ const RAILWAY_END = /(?:[^\p{L}]|[a-z線鉄急営道電武王成阪神海ロル�
 /** The town that an address begins with. */
 function townAtStart(address: string, prefectureCode: number): Place | undefined {
   const only = (text: string, mayBeStem: boolean) => {
-    const entries = TOWN_NAMES.withKey(foldedKey(text)).filter(({ place, isStem }) => place.prefectureCode === prefectureCode && (mayBeStem || !isStem));
+    const entries = TOWN_NAMES.withKey(foldedKey(text)).filter(
+      ({ place, isStem }) => place.prefectureCode === prefectureCode && (mayBeStem || !isStem),
+    );
     return new Set(entries.map(({ place }) => place)).size === 1 ? entries[0]?.place : undefined;
   };
   const local = address.replace(/〒?\d{3}-\d{4}|\s/g, '').replace(prefectureOf(prefectureCode).ja, '');
@@ -50,10 +52,16 @@ const townsIn = (text: string | null | undefined, prefectureCode: number): Place
 /** For each station that a text may name, in its order, the stations of that name. */
 const stationsIn = remembered((text): Place[][] =>
   partsOf(text.replace(/[(（].*?[)）]|[」』]/g, '')).flatMap((part) => {
-    const names = part.includes('駅') ? [part.slice(0, part.lastIndexOf('駅', part.indexOf('駅') + 2)).trim()] : part.split(' ').reverse();
+    const names = part.includes('駅')
+      ? [part.slice(0, part.lastIndexOf('駅', part.indexOf('駅') + 2)).trim()]
+      : part.split(' ').reverse();
     return names.flatMap((name) =>
       [...name]
-        .map((_, start) => (start === 0 || RAILWAY_END.test(name.slice(0, start)) ? STATION_NAMES.withKey(foldedKey(name.slice(start))) : []))
+        .map((_, start) =>
+          start === 0 || RAILWAY_END.test(name.slice(0, start))
+            ? STATION_NAMES.withKey(foldedKey(name.slice(start)))
+            : [],
+        )
         .filter((entries) => entries.length > 0)
         .map((entries) => entries.map(({ place }) => place)),
     );
@@ -69,7 +77,8 @@ function nearestOrOnly(town: Place | undefined, stations: Place[]): Place | unde
 function stationOf({ nearestStation, prefectureCode }: Located, town: Place | undefined): Place | undefined {
   for (const namesakes of stationsIn(nearestStation ?? '')) {
     const plausible = namesakes.filter(
-      (station) => station.prefectureCode === prefectureCode || (town && kmBetween(station, town) <= BORDER_STATION_KM),
+      (station) =>
+        station.prefectureCode === prefectureCode || (town && kmBetween(station, town) <= BORDER_STATION_KM),
     );
     if (plausible.length > 0) return nearestOrOnly(town, plausible);
   }
@@ -83,7 +92,9 @@ export function placeOfListing(listing: Located): Place | undefined {
   return stationOf(listing, town) ?? town;
 }
 
-const rememberedEnglish = remembered((question): string => rememberedTowns(question).map(englishName).join('–'));
+const rememberedEnglish = remembered((question): string =>
+  rememberedTowns(question).map(englishName).join('–'),
+);
 
 /** Maebashi–Takasaki. Null where the tables know no town in it. */
 export const townInEnglish = ({ prefectureCode, town }: Located): string | null =>

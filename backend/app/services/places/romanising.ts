@@ -1,7 +1,20 @@
 import { toRomaji } from 'wanakana';
 
 /** Kanji whose reading begins with a vowel that is not the long end of the one before: 松浦 is Matsuura. */
-const VOWEL_STARTS = Object.entries({ 浦: 'うら', 内: 'うち', 上: 'うえ', 海: 'うみ', 臼: 'うす', 牛: 'うし', 宇: 'うじ', 岡: 'おか', 丘: 'おか', 尾: 'お$', 大: 'おお', 沖: 'おき' });
+const VOWEL_STARTS = Object.entries({
+  浦: 'うら',
+  内: 'うち',
+  上: 'うえ',
+  海: 'うみ',
+  臼: 'うす',
+  牛: 'うし',
+  宇: 'うじ',
+  岡: 'おか',
+  丘: 'おか',
+  尾: 'お$',
+  大: 'おお',
+  沖: 'おき',
+});
 
 /** Hepburn as on station signs, without macrons. */
 export function romanised({ name, kana }: { name: string; kana: string }): string {
@@ -11,7 +24,9 @@ export function romanised({ name, kana }: { name: string; kana: string }): strin
   );
   const romaji = parted
     .split('|')
-    .map((part) => toRomaji(part).replace(/o[ou]/g, 'o').replace(/uu/g, 'u').replace(/'/g, '').replace(/\//g, ' '))
+    .map((part) =>
+      toRomaji(part).replace(/o[ou]/g, 'o').replace(/uu/g, 'u').replace(/'/g, '').replace(/\//g, ' '),
+    )
     .join('');
   return (name.startsWith('JR') ? 'JR ' : '') + romaji.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
 }

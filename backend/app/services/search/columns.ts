@@ -20,10 +20,13 @@ interface Bounds {
   low: number;
   high: number;
   table: Uint8Array | undefined;
+  passesUnknown: boolean;
 }
 
-const isWithin = ({ low, high, table }: Bounds, value = NaN): number =>
-  Number(value >= low) & Number(value <= high) & (table ? (table[value | 0] ?? 0) : 1);
+const isWithin = ({ low, high, table, passesUnknown }: Bounds, value = NaN): number =>
+  passesUnknown
+    ? Number(!(value < low || value > high))
+    : Number(value >= low) & Number(value <= high) & (table ? (table[value | 0] ?? 0) : 1);
 
 function setWithin(bounds: Bounds, values: Float64Array, size: number): SlotSet {
   const set = emptySet(size);
@@ -66,9 +69,9 @@ export class Columns<Name extends string> {
   }
 
   /** Both bounds are inclusive, and either may be left out. */
-  between(name: Name, min: number | undefined, max?: number): Test | undefined {
+  between(name: Name, min: number | undefined, max?: number, passesUnknown = false): Test | undefined {
     if (min === undefined && max === undefined) return undefined;
-    return this.test(name, { low: min ?? -Infinity, high: max ?? Infinity, table: undefined });
+    return this.test(name, { low: min ?? -Infinity, high: max ?? Infinity, table: undefined, passesUnknown });
   }
 
   /** For a measure that is 1 or 0. */
@@ -95,14 +98,14 @@ export class Columns<Name extends string> {
     const table = new Uint8Array(Math.max(high + 1, SMALLEST_TABLE)).map((_, value) =>
       Number(isWanted(value)),
     );
-    return this.test(name, { low: 0, high, table });
+    return this.test(name, { low: 0, high, table, passesUnknown: false });
   }
 
   private test(name: Name, bounds: Bounds): Test {
     const { keptSets, size } = this;
     const values = this.values(name);
     function setFor(slotCount: number): SlotSet | undefined {
-      const key = [name, bounds.low, bounds.high, bounds.table].join();
+      const key = [name, bounds.low, bounds.high, bounds.passesUnknown, bounds.table].join();
       if (!keptSets.has(key) && isWorthASet(slotCount, size)) {
         if (keptSets.size >= MAX_SETS_KEPT) keptSets.clear();
         keptSets.set(key, setWithin(bounds, values, size));

@@ -1,6 +1,6 @@
 import { Columns, type Measures } from './columns';
 import { KeywordIndex, type ListingTexts } from './keywords/keywordIndex';
-import type { Filters, Test } from './narrowing';
+import { among, type Filters, type Test } from './narrowing';
 import { allOf, somePartMeets, type PartLayout, type PartTest } from './parts';
 import { narrowed } from './scanning';
 
@@ -99,12 +99,29 @@ export class ListingIndex<Row extends Listed, Measure extends string, PartMeasur
     return row;
   }
 
+  namesAt(slot: number): string[] {
+    const { name, englishName, otherNames } = this.indexing.texts(this.rowAt(slot));
+    return [name, englishName, ...otherNames].filter((each) => each !== null);
+  }
+
   listedSlots(): Int32Array {
     return (this.listed ??= this.filled(Int32Array.from(this.rows.keys())));
   }
 
   slotsMeeting(filters: Filters): Int32Array {
     return narrowed(this.listedSlots(), filters);
+  }
+
+  /** Met by the listings that have any of these links. */
+  linkedTo(links: readonly string[]): Test {
+    return among(
+      links.flatMap((link) => this.links.get(link) ?? []),
+      this.columns.size,
+    );
+  }
+
+  linksStartingWith(prefix: string): string[] {
+    return [...this.links.keys()].filter((link) => link.startsWith(prefix));
   }
 
   linkedSlots(link: string): Int32Array {

@@ -1,4 +1,4 @@
-import { intersection, type SlotSet } from './slotSets';
+import { addBit, bitOf, emptySet, intersection, type SlotSet } from './slotSets';
 
 export interface HasSet {
   /** All that meet the test, where that is quicker than trying so many slots one by one. */
@@ -24,4 +24,19 @@ export function combined<Each extends HasSet>(tests: Each[], slotCount: number) 
     else others.push(test);
   }
   return { set, others };
+}
+
+/** Met by these slots, out of so many. */
+export function among(slots: Iterable<number>, size: number): Test {
+  const set = emptySet(size);
+  for (const slot of slots) addBit(set, slot, 1);
+  return Object.assign((slot: number) => bitOf(set, slot) === 1, { setFor: () => set });
+}
+
+export function either(first: Test, second: Test): Test {
+  function setFor(slotCount: number): SlotSet | undefined {
+    const [one, other] = [first.setFor?.(slotCount), second.setFor?.(slotCount)];
+    return one && other && one.map((word, index) => word | (other[index] ?? 0));
+  }
+  return Object.assign((slot: number) => first(slot) || second(slot), { setFor });
 }

@@ -1,9 +1,9 @@
 // The one search behind races, events, courses, teams and articles.
 import type { SearchPage } from '@domain/schemas/search';
 import { cursorsFor } from './cursor';
-import { bestMatch, exactMatch, type HasKeywords } from './matching';
+import { candidatesFor, exactMatch, type HasKeywords, type Leading, type Surroundings } from './matching';
 import type { Filters } from './narrowing';
-import { highestFirst, type Order } from './ranking';
+import type { Order } from './ranking';
 import { countMeeting, narrowed, rankMeeting } from './scanning';
 
 export interface SearchQuery {
@@ -15,7 +15,7 @@ export interface SearchQuery {
 
 interface Searchable<Row> extends HasKeywords {
   ids: readonly string[];
-  listedSlots(): Int32Array;
+  namesAt(slot: number): string[];
   rowAt(slot: number): Row;
 }
 
@@ -27,17 +27,22 @@ export interface SearchPlan<Row, Query> {
   filters(query: Query): Filters;
   order(query: Query): Order;
   /** The parameters that make up each filter, as the runner sees them. */
-  filterParams: (keyof Query & string)[][];
+  filterParams: (readonly (keyof Query & string)[])[];
   /** Other filters, for figures beside a first page's results. */
   sideFilters?(query: Query): Filters;
+  /** Other queries with the same keyword, whose results are counted beside a first page's. */
+  sideCounts?(query: Query, total: number): Record<string, Query | undefined>;
 }
 
 export interface Found<Row> extends SearchPage<Row> {
+  /** The total, on every page. */
+  count: number;
+  sideCounts: Partial<Record<string, number>>;
   /** On a first page, the listings that meet the keyword and the plan's side filters. */
   sideSlots?: Int32Array;
 }
 
-const isSet = (value: unknown): boolean => value !== undefined && value !== false;
+export const isSet = (value: unknown): boolean => value !== undefined && value !== false;
 
 /** The first few of some listings, for a section or a list of related ones. */
 export function firstRows<Row extends { id: string }>(
@@ -64,7 +69,7 @@ function loosenings<Query extends SearchQuery>(
   query: Query,
   matches: Int32Array,
 ) {
-  const groups: (keyof Query & string)[][] = [...filterParams, ['q']];
+  const groups: typeof filterParams = [...filterParams, ['q']];
   return groups
     .map((group) => group.filter((param) => isSet(query[param])))
     .filter((params) => params.length > 0)
@@ -77,31 +82,42 @@ function loosenings<Query extends SearchQuery>(
     .sort((a, b) => b.total - a.total);
 }
 
+export interface SearchOptions {
+  secret: string;
+  /** The keyword as it was typed, where the query has only a part of it. */
+  typed?: string;
+  leading?: Leading;
+  surroundings?: Surroundings;
+}
+
 export function search<Row extends { id: string }, Query extends SearchQuery>(
   plan: SearchPlan<Row, Query>,
   query: Query,
-  secret: string,
+  { secret, typed = query.q, ...leads }: SearchOptions,
 ): Found<Row> {
   const { index } = plan;
   const keyword = query.q?.trim() || undefined;
-  const cursors = cursorsFor(secret, JSON.stringify([plan.name, keyword, query.sort]));
+  const cursors = cursorsFor(secret, JSON.stringify([plan.name, typed?.trim() || undefined, query.sort]));
   const after = query.cursor ? cursors.read(query.cursor) : undefined;
 
-  const match = keyword === undefined ? undefined : bestMatch(index, keyword);
-  const matches = match?.slots ?? index.listedSlots();
-
+  const { slots, rank, isApproximate } = candidatesFor(index, keyword, leads);
   const asked = plan.order(query);
-  const order: Order = match && !query.sort ? [highestFirst(match.scores), asked[0]] : asked;
+  const order: Order = rank && !query.sort ? [rank, asked[0]] : asked;
   const ranking = { order, ids: index.ids, count: query.limit + 1, after };
-  const { ranked, total } = rankMeeting(matches, plan.filters(query), ranking);
+  const { ranked, total } = rankMeeting(slots, plan.filters(query), ranking);
   const lastShown = ranked.length > query.limit ? ranked[query.limit - 1] : undefined;
+  const sides = Object.entries(after ? {} : (plan.sideCounts?.(query, total) ?? {}));
 
   return {
     items: ranked.slice(0, query.limit).map(({ slot }) => index.rowAt(slot)),
     nextCursor: lastShown ? cursors.write(lastShown.position) : null,
     total: after ? undefined : total,
-    approximate: match?.isApproximate && total > 0 ? true : undefined,
-    loosen: !after && total === 0 ? loosenings(plan, { ...query, q: keyword }, matches) : undefined,
-    sideSlots: !after && plan.sideFilters ? narrowed(matches, plan.sideFilters(query)) : undefined,
+    approximate: isApproximate && total > 0 ? true : undefined,
+    loosen: !after && total === 0 ? loosenings(plan, { ...query, q: keyword }, slots) : undefined,
+    count: total,
+    sideCounts: Object.fromEntries(
+      sides.map(([name, each]) => [name, each && countMeeting(slots, plan.filters(each))]),
+    ),
+    sideSlots: !after && plan.sideFilters ? narrowed(slots, plan.sideFilters(query)) : undefined,
   };
 }

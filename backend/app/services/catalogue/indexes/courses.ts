@@ -9,7 +9,7 @@ import {
 import { bitsOf } from '../../search/columns';
 import { ListingIndex } from '../../search/listingIndex';
 import type { CourseRow } from '../rows';
-import { AFTER_THE_ORDERED, placeTexts } from './listing';
+import { AFTER_THE_ORDERED, placeMeasures, placeTexts } from './listing';
 
 export const createCourseIndex = () =>
   new ListingIndex({
@@ -22,7 +22,7 @@ export const createCourseIndex = () =>
       details: [],
     }),
     measures: (course) => ({
-      prefecture: course.prefectureCode,
+      ...placeMeasures(course),
       featured: Number(course.featured),
       featuredOrder: course.featured ? (course.featuredOrder ?? AFTER_THE_ORDERED) : null,
       distance: course.distanceKm,

@@ -1,25 +1,27 @@
 import holidayJp from '@holiday-jp/holiday_jp';
+import { DAYS_OF_WEEK, dayOfWeekOn } from '@domain/daysOfWeek';
 import { applicationsCloseAt, eventStart } from '@domain/entryWindow';
 import { timeOfDayAt } from '@domain/timeOfDay';
-import { DAY_MS } from '@domain/time';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
 import { ListingIndex } from '../../search/listingIndex';
 import type { EventRow } from '../rows';
-import { dateOfDay, dayNumber, ifGiven, placeTexts } from './listing';
+import { dateOfDay, dayNumber, ifGiven, placeMeasures, placeTexts } from './listing';
 
 export const isPublicHoliday = (date: string): boolean => date in holidayJp.holidays;
 
 function kindOfDay(day: number): (typeof DAY_KINDS)[number] {
-  const isWeekend = [0, 6].includes(new Date(day * DAY_MS).getUTCDay());
+  const isWeekend = ['sat', 'sun'].includes(dayOfWeekOn(day));
   return isWeekend || isPublicHoliday(dateOfDay(day)) ? 'holiday' : 'weekday';
 }
 
-/** Any fortnight holds both kinds of day. */
-const kindsOfDays = (first: number, last: number) =>
-  Array.from({ length: Math.min(last - first + 1, 14) }, (_, index) => kindOfDay(first + index));
-
 export const lastDayOf = ({ startDate, endDate }: EventRow): number => dayNumber(endDate ?? startDate);
+
+/** Any fortnight holds every kind of day. */
+function daysOf(event: EventRow): number[] {
+  const first = dayNumber(event.startDate);
+  return Array.from({ length: Math.min(lastDayOf(event) - first + 1, 14) }, (_, index) => first + index);
+}
 
 export const createEventIndex = () =>
   new ListingIndex({
@@ -36,9 +38,11 @@ export const createEventIndex = () =>
       lastDay: lastDayOf(event),
       startsAt: eventStart(event),
       closesAt: applicationsCloseAt(event),
-      prefecture: event.prefectureCode,
+      ...placeMeasures(event),
+      km: event.distanceKm,
       type: bitsOf(EVENT_TYPES, event.type),
-      dayKinds: bitsOf(DAY_KINDS, ...kindsOfDays(dayNumber(event.startDate), lastDayOf(event))),
+      dayKinds: bitsOf(DAY_KINDS, ...daysOf(event).map(kindOfDay)),
+      dayOfWeek: bitsOf(DAYS_OF_WEEK, ...daysOf(event).map(dayOfWeekOn)),
       timeOfDay: bitsOf(TIMES_OF_DAY, ifGiven(event.startTime, timeOfDayAt) ?? null),
       levels: bitsOf(EVENT_LEVELS, ...(event.level === 'all' ? EVENT_LEVELS : [event.level])),
       fastestPace: event.fastestPaceSec ?? event.slowestPaceSec,

@@ -21,15 +21,6 @@ export const instantMeasure = (instant: string | null): number | null =>
 export const ifGiven = <Value, Result>(value: Value | undefined | null, convert: (value: Value) => Result) =>
   value === undefined || value === null ? undefined : convert(value);
 
-/** What has not yet taken place, unless the dates ask for the past. */
-export function daysAskedFor({ dateFrom, dateTo }: { dateFrom?: string; dateTo?: string }, today: number) {
-  const last = ifGiven(dateTo, dayNumber);
-  return {
-    first: ifGiven(dateFrom, dayNumber) ?? (last !== undefined && last < today ? undefined : today),
-    last,
-  };
-}
-
 export function placeMeasures(listing: Located) {
   const place = placeOfListing(listing);
   return { prefecture: listing.prefectureCode, lat: place?.lat ?? null, lng: place?.lng ?? null };

@@ -2,6 +2,7 @@ import type { CourseQuery } from '@domain/schemas/course';
 import {
   COURSE_FACILITIES,
   COURSE_SHAPES,
+  COURSE_SORTS,
   COURSE_SURFACES,
   COURSE_TERRAINS,
   COURSE_THEMES,
@@ -10,10 +11,11 @@ import type { Order } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import type { CourseRow } from '../rows';
 import type { CatalogueView } from '../view';
+import { NEAR_PARAMS, nearestFirst, nearFilter } from './sharedFilters';
 
 export function coursePlan({ courses }: CatalogueView): SearchPlan<CourseRow, CourseQuery> {
   const { columns } = courses;
-  const orders: Record<NonNullable<CourseQuery['sort']>, Order> = {
+  const orders: Record<(typeof COURSE_SORTS)[number], Order> = {
     featured: [columns.reader('featuredOrder'), columns.reader('prefecture')],
     distance: [columns.reader('distance'), columns.reader('gain')],
     gain: [columns.reader('gain'), columns.reader('distance')],
@@ -23,6 +25,7 @@ export function coursePlan({ courses }: CatalogueView): SearchPlan<CourseRow, Co
     index: courses,
     filters: (query) => [
       columns.oneOf('prefecture', query.prefecture),
+      nearFilter(columns, query),
       query.featured && columns.isSet('featured'),
       columns.between('distance', query.distanceMin, query.distanceMax),
       columns.anyOf('themes', COURSE_THEMES, query.theme),
@@ -33,9 +36,11 @@ export function coursePlan({ courses }: CatalogueView): SearchPlan<CourseRow, Co
       query.noSignals && columns.between('signals', 0, 0),
       columns.allOf('facilities', COURSE_FACILITIES, query.facility),
     ],
-    order: ({ sort = 'featured' }) => orders[sort],
+    order: ({ sort = 'featured', near }) =>
+      sort === 'near' ? [nearestFirst(columns, { near }), orders.featured[0]] : orders[sort],
     filterParams: [
       ['prefecture'],
+      NEAR_PARAMS,
       ['featured'],
       ['distanceMin', 'distanceMax'],
       ['theme'],

@@ -1,3 +1,4 @@
+import { DAYS_OF_WEEK } from '@domain/daysOfWeek';
 import type { EventQuery } from '@domain/schemas/event';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { eventPool } from '../../entries/places';
@@ -5,19 +6,17 @@ import type { Filters } from '../../search/narrowing';
 import type { Order } from '../../search/ranking';
 import { firstRows, type SearchPlan } from '../../search/search';
 import { isPublicHoliday } from '../indexes/events';
-import { dateOfDay, daysAskedFor } from '../indexes/listing';
+import { dateOfDay } from '../indexes/listing';
 import type { EventRow } from '../rows';
 import type { CatalogueView } from '../view';
+import { DATE_PARAMS, dateFilters, NEAR_PARAMS, nearestFirst, nearFilter } from './sharedFilters';
 
 type EventCriteria = Omit<EventQuery, 'limit'>;
 
 const DAYS_COUNTED = 8 * 7;
 
-/** An event of several days is on each of them. */
-function dateFilters({ events: { columns }, today }: CatalogueView, query: EventCriteria): Filters {
-  const { first, last } = daysAskedFor(query, today);
-  return [columns.between('lastDay', first), columns.between('firstDay', undefined, last)];
-}
+const eventDates = ({ events, today }: CatalogueView, query: EventCriteria): Filters =>
+  dateFilters(events.columns, ['firstDay', 'lastDay'], query, today);
 
 export function eventFilters(view: CatalogueView, query: EventCriteria): Filters {
   const { events, fullPools, now } = view;
@@ -25,7 +24,10 @@ export function eventFilters(view: CatalogueView, query: EventCriteria): Filters
   const { hasPlaces } = query;
   return [
     columns.oneOf('prefecture', query.prefecture),
-    ...dateFilters(view, query),
+    ...eventDates(view, query),
+    nearFilter(columns, query),
+    columns.anyOf('dayOfWeek', DAYS_OF_WEEK, query.dayOfWeek),
+    columns.between('km', query.distanceMin, query.distanceMax),
     columns.anyOf('type', EVENT_TYPES, query.type),
     columns.anyOf('dayKinds', DAY_KINDS, query.days && [query.days]),
     columns.anyOf('timeOfDay', TIMES_OF_DAY, query.timeOfDay),
@@ -39,13 +41,18 @@ export function eventFilters(view: CatalogueView, query: EventCriteria): Filters
   ];
 }
 
-function eventOrder({ events: { columns }, now }: CatalogueView, { sort = 'date' }: EventCriteria): Order {
+function eventOrder(
+  { events: { columns }, now }: CatalogueView,
+  { sort = 'date', near }: EventCriteria,
+): Order {
   const [startsAt, closesAt] = [columns.reader('startsAt'), columns.reader('closesAt')];
   switch (sort) {
     case 'date':
       return [startsAt, columns.reader('prefecture')];
     case 'closing':
       return [(slot) => (closesAt(slot) >= now ? closesAt(slot) : NaN), startsAt];
+    case 'near':
+      return [nearestFirst(columns, { near }), startsAt];
     case 'fee':
       return [columns.reader('fee'), startsAt];
   }
@@ -83,7 +90,7 @@ export const linkedEvents = (
 ) =>
   firstRows(view.events, {
     slots: view.events.linkedSlots(`${label}:${value}`),
-    filters: dateFilters(view, {}),
+    filters: eventDates(view, {}),
     order: eventOrder(view, {}),
     count,
   });
@@ -93,11 +100,15 @@ export const eventPlan = (view: CatalogueView): SearchPlan<EventRow, EventQuery>
   index: view.events,
   filters: (query) => eventFilters(view, query),
   // The days are counted whatever dates are chosen.
-  sideFilters: (query) => eventFilters(view, { ...query, dateFrom: undefined, dateTo: undefined }),
+  sideFilters: (query) =>
+    eventFilters(view, { ...query, dateFrom: undefined, dateTo: undefined, month: undefined }),
   order: (query) => eventOrder(view, query),
   filterParams: [
     ['prefecture'],
-    ['dateFrom', 'dateTo'],
+    NEAR_PARAMS,
+    DATE_PARAMS,
+    ['dayOfWeek'],
+    ['distanceMin', 'distanceMax'],
     ['type'],
     ['days'],
     ['timeOfDay'],

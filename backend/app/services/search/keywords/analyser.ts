@@ -63,14 +63,14 @@ const kanaWord = (written: string): Word => ({
   isSuffix: false,
 });
 
-/** Joins the words into which the analyser cut a town that it does not know, and so misread it. */
+/** Joins the single characters into which the analyser cut a town that it does not know, and so misread it. */
 function withTownsJoined(words: Word[]): Word[] {
   for (let start = 0; start < words.length; start += 1) {
     for (let end = Math.min(words.length, start + LONGEST_TOWN_IN_WORDS); end > start + 1; end -= 1) {
       const parts = words.slice(start, end);
       const written = parts.map((part) => part.written).join('');
       const [reading] = townReadings().get(written) ?? [];
-      if (!reading || dictionaryReadings(written).length > 0 || !parts.every((part) => hasKanji(part.written))) continue;
+      if (!reading || dictionaryReadings(written).length > 0 || written.length > parts.length) continue;
       const asCut = parts.map((part) => part.reading).join('');
       if (keyOf(asCut) === keyOf(reading)) continue;
       words.splice(start, parts.length, { written, reading, otherReadings: [asCut], isSuffix: false });

@@ -63,7 +63,7 @@ export class KeywordIndex {
   }
 
   /** The slots that match, empty ones included. They and their scores last until the next call. */
-  score(keyword: string, allowsSlips: boolean): Tally {
+  score(keyword: string, { allowsSlips = false, namesOnly = false }): Tally {
     // With no listing the dictionary may not be loaded.
     const { steps, end } = stepsThrough(
       this.nameCosts.length > 0 ? keyword : '',
@@ -71,7 +71,7 @@ export class KeywordIndex {
       allowsSlips,
     );
     this.lastScored?.release();
-    return (this.lastScored = scoreSteps(steps, end, this.nameCosts));
+    return (this.lastScored = scoreSteps(steps, end, { nameCosts: this.nameCosts, namesOnly }));
   }
 
   private addTexts(slot: number, role: Role, texts: Text[]): void {

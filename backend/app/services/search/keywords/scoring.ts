@@ -29,21 +29,33 @@ function takeTerm(
   }
 }
 
-function take({ fits, share }: Step<Term>, before: Tally, after: Tally, nameCosts: readonly number[]): void {
+export interface Scoring {
+  /** An item for each slot. */
+  nameCosts: readonly number[];
+  namesOnly: boolean;
+}
+
+function take(
+  { fits, share }: Step<Term>,
+  before: Tally,
+  after: Tally,
+  { nameCosts, namesOnly }: Scoring,
+): void {
   if (!fits) {
     after.isOpen ||= before.isOpen;
     for (const slot of before.slots) after.raise(slot, before.scores[slot] ?? 0);
     return;
   }
   mergedTerms(fits, nameCosts.length).forEach((fit, term) => {
+    if (namesOnly && !term.isName) return;
     const gain = Math.max(share * term.weight * fit - COST_OF_A_PIECE, COST_OF_A_PIECE);
     takeTerm(term, gain, before, after, nameCosts);
   });
 }
 
-/** Takes the steps in order, keeping each listing's best way to each point. `nameCosts` has an item for each slot. */
-export function scoreSteps(steps: Step<Term>[], end: number, nameCosts: readonly number[]): Tally {
-  const blank = () => Tally.blank(nameCosts.length);
+/** Takes the steps in order, keeping each listing's best way to each point. */
+export function scoreSteps(steps: Step<Term>[], end: number, scoring: Scoring): Tally {
+  const blank = () => Tally.blank(scoring.nameCosts.length);
   const last = blank();
   const points = new Map([[0, Object.assign(blank(), { isOpen: true })]]);
   for (const step of steps) {
@@ -52,7 +64,7 @@ export function scoreSteps(steps: Step<Term>[], end: number, nameCosts: readonly
     const before = points.get(step.from);
     if (!before || (before.count === 0 && !before.isOpen)) continue;
     if (step.to !== end && !points.has(step.to)) points.set(step.to, blank());
-    take(step, before, points.get(step.to) ?? last, nameCosts);
+    take(step, before, points.get(step.to) ?? last, scoring);
   }
   for (const tally of points.values()) tally.release();
   return last;
