@@ -8,6 +8,8 @@ const schema = {
   querystring: z.object({
     name: z.string().default('upload'),
     skipInvalid: z.stringbool().optional(),
+    confirm: z.stringbool().optional(),
+    race: z.string().optional(),
     course: z.string().optional(),
   }),
 };
@@ -21,6 +23,11 @@ export const importControl: Routes = async (server, { site }) => {
   const options = { config: forGuests, bodyLimit: MAX_FILE_BYTES * 4, schema };
   server.post('/import/:kind', options, ({ params, query, body }) => {
     const file = { name: query.name, bytes: (body as Buffer | undefined) ?? new Uint8Array() };
-    return importFile(site, params.kind, file, { skipInvalid: query.skipInvalid, courseId: query.course });
+    return importFile(site, params.kind, file, {
+      skipInvalid: query.skipInvalid,
+      isConfirmed: query.confirm,
+      courseId: query.course,
+      raceId: query.race,
+    });
   });
 };

@@ -6,14 +6,17 @@ import { OperatorError } from '../core/settings';
 import { tooLarge } from '../imports/faults';
 import { IMPORT_KINDS, importFile, type ImportKind } from '../imports/importFile';
 import { MAX_FILE_BYTES } from '../imports/limits';
-import type { ImportError, ImportReport, Progress } from '../services/listings/report';
+import type { Progress } from '../services/listings/options';
+import type { ImportError, ImportReport } from '../services/listings/report';
 import { withSite } from './withSite';
 
 interface Flags {
   dryRun?: boolean;
   skipInvalid?: boolean;
+  confirm?: boolean;
   json?: boolean;
   course?: string;
+  race?: string;
   lang: Language;
 }
 
@@ -28,15 +31,31 @@ function describeError({ row, column, message }: ImportError): string {
   return place ? `${place}: ${message}` : message;
 }
 
-function printReport(report: ImportReport, { dryRun }: Flags) {
-  const { created, updated, unchanged, errors, unusedColumns } = report;
+function printChanges({ losses, changes }: ImportReport, { dryRun }: Flags) {
+  for (const { name, message, entrants } of losses)
+    console.log(`${name}: ${message} (entrants: ${entrants})`);
+  if (!dryRun) return;
+  for (const { name, values } of changes) {
+    for (const { part, column, before, after } of values) {
+      console.log(
+        `${[name, part, column].filter(Boolean).join(', ')}: ${JSON.stringify(before)} → ${JSON.stringify(after)}`,
+      );
+    }
+  }
+}
+
+function printReport(report: ImportReport, flags: Flags) {
+  const { created, updated, unchanged, unmatched, errors, unusedColumns } = report;
   for (const error of errors) console.error(describeError(error));
   for (const warning of report.warnings) console.error(`Warning: ${describeError(warning)}`);
   if (unusedColumns.length > 0) console.log(`Unused columns: ${unusedColumns.join(', ')}`);
   if (report.isRefused) return console.log('Nothing was imported.');
-  const counts = `${created} created, ${updated} updated, ${unchanged} unchanged`;
+  printChanges(report, flags);
+  const counts = `${created} created, ${updated} updated, ${unchanged} unchanged${unmatched ? `, ${unmatched} unmatched` : ''}`;
   const skipped = errors.length > 0 ? `; what had errors was skipped` : '';
-  console.log(dryRun ? `Dry run, nothing written: ${counts}${skipped}.` : `${counts}${skipped}.`);
+  if (flags.dryRun && report.needsConfirmation && !flags.confirm)
+    console.log('Importing this takes --confirm.');
+  console.log(flags.dryRun ? `Dry run, nothing written: ${counts}${skipped}.` : `${counts}${skipped}.`);
 }
 
 export const importCommand = new Command('import')
@@ -45,7 +64,9 @@ export const importCommand = new Command('import')
   .argument('<file>')
   .option('--dry-run', 'check the file and report, but write nothing')
   .option('--skip-invalid', 'import the sound listings of a file that has errors')
+  .option('--confirm', 'allow removing distances, divisions or options, and changing a length under entries')
   .option('--course <id>', 'the course that a GPX file belongs to')
+  .option('--race <id>', "the race that a timing company's results belong to")
   .option('--json', 'print the report as JSON')
   .addOption(new Option('--lang <language>', 'of the error messages').choices(LANGUAGES).default('en'))
   .action(async (kind: ImportKind, file: string, flags: Flags) => {
@@ -60,7 +81,9 @@ export const importCommand = new Command('import')
         {
           dryRun: flags.dryRun,
           skipInvalid: flags.skipInvalid,
+          isConfirmed: flags.confirm,
           courseId: flags.course,
+          raceId: flags.race,
           language: flags.lang,
           onProgress: showProgress,
         },

@@ -1,18 +1,20 @@
-import type { Site } from '../services/site';
-import type { Cells } from '../services/listings/column';
 import { sheetOf, type SheetName } from '../services/listings/allSheets';
-import { writeSheet, type SheetFormat } from './spreadsheets/writeSheet';
+import type { Site } from '../services/site';
+import { writeSheet, writeSlices, type SheetFormat } from './spreadsheets/writeSheet';
 
-function sheetWith(kind: SheetName, rows: Cells[], format: SheetFormat): Promise<Buffer> {
-  const { columns } = sheetOf(kind);
-  const body = rows.map((cells) => columns.map(({ key }) => cells[key] ?? ''));
-  return writeSheet([columns.map(({ ja }) => ja), ...body], format);
+const headerOf = (kind: SheetName) => sheetOf(kind).columns.map(({ ja }) => ja);
+
+async function* slicesOf(site: Site, kind: SheetName): AsyncGenerator<string[][]> {
+  const { columns, storedRows } = sheetOf(kind);
+  yield [headerOf(kind)];
+  for await (const rows of storedRows(site.db))
+    yield rows.map((cells) => columns.map(({ key }) => cells[key] ?? ''));
 }
 
 /** Everything of a kind, withdrawn listings too, as a sheet that imports back unchanged. */
-export const exportSheet = async (site: Site, kind: SheetName, format: SheetFormat): Promise<Buffer> =>
-  sheetWith(kind, await sheetOf(kind).storedRows(site.db), format);
+export const exportSheet = (site: Site, kind: SheetName, format: SheetFormat): Promise<Buffer> =>
+  writeSlices(slicesOf(site, kind), format);
 
 /** The header alone: a sample row left in by mistake would be published. */
 export const templateSheet = (kind: SheetName, format: SheetFormat): Promise<Buffer> =>
-  sheetWith(kind, [], format);
+  writeSheet([headerOf(kind)], format);

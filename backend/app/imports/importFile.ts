@@ -1,5 +1,5 @@
 import type { Site } from '../services/site';
-import { applyPlan, headersOf, reportOf } from '../services/listings/applyPlan';
+import { applyPlan } from '../services/listings/applyPlan';
 import { parseRows } from './parseRows';
 import { FileFault, tooLarge } from './faults';
 import { importFeed } from './feeds/importFeed';
@@ -8,7 +8,7 @@ import { SHEET_NAMES, sheetOf } from '../services/listings/allSheets';
 import type { Sheet } from '../services/listings/sheet';
 import { MAX_FILE_BYTES } from './limits';
 import type { ImportOptions } from '../services/listings/options';
-import { refusedReport, type ImportReport } from '../services/listings/report';
+import { headersOf, refusedReport, reportOf, type ImportReport } from '../services/listings/report';
 import { readSheet } from './spreadsheets/readSheet';
 import { looksLikeXml } from './xmlGuard';
 
@@ -29,8 +29,8 @@ const stillPacked = () =>
   });
 
 async function importSheet(site: Site, kind: Sheet, bytes: Uint8Array, options: ImportOptions) {
-  const { rows, headers, unusedColumns } = await readSheet(bytes, kind);
-  const parsed = await parseRows(kind, rows, options);
+  const { rows, columns, headers, unusedColumns } = await readSheet(bytes, kind);
+  const parsed = await parseRows({ columns }, rows, options);
   const outcome = await applyPlan(site, (context) => kind.plan(parsed, context), options);
   return { ...reportOf(outcome, headersOf(kind, options, headers), options), unusedColumns };
 }

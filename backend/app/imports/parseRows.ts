@@ -11,13 +11,17 @@ const tooManyErrors = () =>
     en: `The file has more than ${MAX_ERRORS.toLocaleString('en')} errors. Try its first rows alone`,
   });
 
-export async function parseRows(sheet: Sheet, rows: SheetRow[], { onProgress }: ImportOptions = {}) {
+export async function parseRows(
+  { columns }: Pick<Sheet, 'columns'>,
+  rows: SheetRow[],
+  { onProgress }: ImportOptions = {},
+) {
   const parsed: ParsedRow[] = [];
   let faultCount = 0;
   await inSlices(
     rows,
     (slice) => {
-      for (const row of slice.flatMap((row) => parseRow(row, sheet.columns) ?? [])) {
+      for (const row of slice.flatMap((row) => parseRow(row, columns) ?? [])) {
         parsed.push(row);
         faultCount += row.faults.length;
       }

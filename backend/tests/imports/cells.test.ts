@@ -2,13 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CellFault } from '@backend/services/listings/cells/cellType';
 import { prefecture, tick } from '@backend/services/listings/cells/choices';
-import {
-  calendarDate,
-  calendarMonth,
-  closingMoment,
-  openingMoment,
-} from '@backend/services/listings/cells/dates';
-import { kilometres, people, yen } from '@backend/services/listings/cells/numbers';
+import { calendarDate, calendarMonth } from '@backend/services/listings/cells/dates';
+import { closingMoment, openingMoment } from '@backend/services/listings/cells/moments';
+import { kilometres } from '@backend/services/listings/cells/distances';
+import { people, yen } from '@backend/services/listings/cells/numbers';
 import { identifier, line, webAddress } from '@backend/services/listings/cells/text';
 import { endingTime, finishTime, minutes, pace, timeOfDay } from '@backend/services/listings/cells/times';
 import { SHEET_NAMES, sheetOf } from '@backend/services/listings/allSheets';

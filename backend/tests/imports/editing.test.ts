@@ -22,11 +22,15 @@ test('a form creates a race, and saving its stored cells again keeps the ids', a
   ]);
   const [half, ten] = await cells('races', id);
   expect(
-    await save('races', [
-      { ...half, distanceKm: '20' },
-      { distanceId: ten.distanceId, distanceKm: '' },
-    ]),
-  ).toEqual({ id, errors: [] });
+    await save(
+      'races',
+      [
+        { ...half, distanceKm: '20' },
+        { distanceId: ten.distanceId, distanceKm: '' },
+      ],
+      { isConfirmed: true },
+    ),
+  ).toMatchObject({ id, errors: [] });
   expect((await get(`/races/${id}`)).distances).toMatchObject([{ id: half.distanceId, distanceKm: 20 }]);
 });
 

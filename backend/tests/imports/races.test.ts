@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { applyPlan, parseRows } from '@backend/services/listings/applyPlan';
+import { parseRows } from '@backend/imports/parseRows';
+import { applyPlan } from '@backend/services/listings/applyPlan';
 import { raceSheet } from '@backend/services/listings/sheets/races';
 import { entering } from '../entries/support';
 import { siteUnderTest } from '../testSite';
@@ -114,14 +115,14 @@ describe('errors', () => {
     raceRow('good', FULL),
     '',
     raceRow('bad', FULL),
-    raceRow('bad', ',10,"例年13,000円前後",,,,'),
+    raceRow('bad', ',10,"5,000円〜8,000円",,,,'),
     'odd,名前,3/7/2027,関東,,,,5,,,,,',
   );
 
   test('each is named by row, column and cause, and nothing is written', async () => {
     const report = await load('races', mixed);
     expect(places(report)).toEqual(['5 参加料', '6 開催日', '6 都道府県']);
-    expect(report.errors[0].message).toMatch(/例年13,000円前後.*one exact whole number/);
+    expect(report.errors[0].message).toMatch(/5,000円〜8,000円.*one exact whole number/);
     expect((await load('races', mixed, { language: 'ja' })).errors[1].message).toContain('あいまい');
     expect(report).toMatchObject({ created: 0, isRefused: true });
     expect(await cells('races', 'good')).toBeNull();
@@ -150,7 +151,7 @@ describe('errors', () => {
     ['2 種目', [raceRow('x', 'a\vb,10,,,,,')]],
     ['2 null', [raceRow('x', ',10,,,,,,surplus')]],
     ['3 種目', [raceRow('x', TEN), raceRow('x', TEN)]],
-    ['3 開催日', [raceRow('x', FULL), raceRow('x', TEN).replace('11-01', '11-02')]],
+    ['3 開催日', [raceRow('x', FULL), raceRow('x', TEN).replace('11-01', '12-01')]],
   ])('refuses at %s', async (place, rows) => {
     expect(places(await load('races', races(...rows)))).toEqual([place]);
   });
@@ -175,6 +176,7 @@ describe('distances', () => {
         raceRow('ids', '一般の部,10,,,,,'),
         raceRow('ids', ',ハーフ,,,,,'),
       ),
+      { isConfirmed: true },
     );
     expect((await distancesOf('ids')).map(({ id, label }) => [id, label])).toEqual([
       [school, '高校生'],
@@ -226,7 +228,9 @@ describe('distances', () => {
     expect(errors).toMatchObject([
       { column: '種目', message: expect.stringContaining(race.distances[0].id) },
     ]);
-    expect(await load('races', swapped(race.distances[0].id))).toMatchObject({ updated: 1 });
+    expect(await load('races', swapped(race.distances[0].id), { isConfirmed: true })).toMatchObject({
+      updated: 1,
+    });
     expect((await reread()).listing).toMatchObject({ distanceLabel: '一般', distanceKm: 15 });
   });
 

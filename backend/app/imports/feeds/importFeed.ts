@@ -3,14 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 import { isAmong, type Database } from '../../db/database';
 import { feedItems } from '../../db/tables/catalogue';
 import type { Site } from '../../services/site';
-import { applyPlan, headersOf, reportOf } from '../../services/listings/applyPlan';
+import { applyPlan } from '../../services/listings/applyPlan';
 import { parseRows } from '../parseRows';
 import { articleSheet } from '../../services/listings/sheets/articles';
 import { cellsOf, type Cells } from '../../services/listings/column';
 import type { ImportPlan, ParsedRow, PlanContext } from '../../services/listings/sheet';
 import { upsert } from '../../services/listings/planning/tableStore';
 import type { ImportOptions } from '../../services/listings/options';
-import type { ImportReport } from '../../services/listings/report';
+import { headersOf, reportOf, type ImportReport } from '../../services/listings/report';
 import { readFeed, type FeedItem } from './readFeed';
 
 /** Addresses that differ only in their scheme or in campaign parameters lead to one article. */

@@ -2,14 +2,14 @@ import { eq } from 'drizzle-orm';
 import { markChanged } from '../../db/catalogueChanges';
 import { courseTracks } from '../../db/tables/catalogue';
 import type { Site } from '../../services/site';
-import { applyPlan, headersOf, reportOf } from '../../services/listings/applyPlan';
+import { applyPlan } from '../../services/listings/applyPlan';
 import { parseRows } from '../parseRows';
 import { FileFault } from '../faults';
 import { cellsOf } from '../../services/listings/column';
 import { courseSheet } from '../../services/listings/sheets/courses';
 import type { ImportPlan, PlanContext } from '../../services/listings/sheet';
 import type { ImportOptions } from '../../services/listings/options';
-import type { ImportReport } from '../../services/listings/report';
+import { headersOf, reportOf, type ImportReport } from '../../services/listings/report';
 import { measure } from './measure';
 import { readGpx } from './readGpx';
 

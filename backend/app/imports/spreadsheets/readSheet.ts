@@ -11,6 +11,8 @@ import { isWorkbook, readWorkbook } from './readWorkbook';
 
 export interface SheetContents {
   rows: SheetRow[];
+  /** The sheet's own, and those that only this file has. */
+  columns: Column[];
   /** How the file spells each column that it has, by key. */
   headers: Record<string, string>;
   unusedColumns: string[];
@@ -64,10 +66,16 @@ function checkHeader(
 }
 
 export async function readSheet(bytes: Uint8Array, kind: Sheet): Promise<SheetContents> {
-  const grid = await readGrid(bytes, kind.columns);
-  const { index, score } = findHeader(grid, kind.columns);
+  const known = [...kind.columns, ...(kind.combinedColumns ?? [])];
+  const grid = await readGrid(bytes, known);
+  const { index, score } = findHeader(grid, known);
   const header = (grid[index] ?? []).map((name) => name.trim());
-  const positions = locateColumns(header, kind.columns);
+  const positions = locateColumns(header, known);
+  const taken = new Set(positions.values());
+  for (const [position, name] of header.entries()) {
+    const column = name && !taken.has(position) && kind.columnFor?.(name);
+    if (column) positions.set(column, position);
+  }
   checkHeader(header, score > 0 ? index + 1 : null, positions, kind.columns);
   if (grid.length - index - 1 > MAX_ROWS) throw tooManyRows();
 
@@ -98,6 +106,7 @@ export async function readSheet(bytes: Uint8Array, kind: Sheet): Promise<SheetCo
 
   return {
     rows,
+    columns: [...new Set([...known, ...positions.keys()])],
     headers: Object.fromEntries([...positions].map(([{ key }, position]) => [key, header[position] ?? key])),
     unusedColumns: header.filter((name, position) => name && !used.has(position)),
   };

@@ -2,7 +2,7 @@
 // cross over as packed slices, since copying them all at once would hold up the server too.
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { deserialize, serialize } from 'node:v8';
+import { deserialize } from 'node:v8';
 import { Worker } from 'node:worker_threads';
 import { inSlices } from '../../services/slices';
 
@@ -18,8 +18,6 @@ const READ = `
     (_, slice) => serialize(rows.slice(slice * 500, (slice + 1) * 500)),
   );
   require(library)(Buffer.from(input)).then((sheets) => answer(sheets.map(({ data }) => packed(data))));`;
-
-const WRITE = `require(library)(input.slices.flatMap(deserialize), input.options).toBuffer().then(answer);`;
 
 /** Rejects with whatever the script throws. */
 async function onThread<Output>(libraryName: string, script: string, input: unknown): Promise<Output> {
@@ -51,15 +49,4 @@ export async function unpackWorkbook(
     grids.push(grid);
   }
   return grids;
-}
-
-/** `cellOf` and `options` speak write-excel-file's terms. */
-export async function packWorkbook(
-  rows: string[][],
-  cellOf: (text: string) => object | null,
-  options: object,
-): Promise<Buffer> {
-  const slices: Buffer[] = [];
-  await inSlices(rows, (slice) => slices.push(serialize(slice.map((row) => row.map(cellOf)))));
-  return Buffer.from(await onThread<Uint8Array>('write-excel-file/node', WRITE, { slices, options }));
 }

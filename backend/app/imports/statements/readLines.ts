@@ -2,7 +2,7 @@ import type { Transfer } from '@domain/money/matching';
 import { PAYER_CELL_SEPARATOR } from '@domain/money/payerNames';
 import type { Bilingual } from '@domain/vocabulary';
 import { CellFault, unreadable, withoutSpaces } from '../../services/listings/cells/cellType';
-import { openingMoment } from '../../services/listings/cells/dates';
+import { openingMoment } from '../../services/listings/cells/moments';
 import type { StatementColumns } from './columns';
 
 export interface StatementLine extends Transfer {

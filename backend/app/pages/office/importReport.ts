@@ -1,4 +1,5 @@
-import type { ImportReport, Progress } from '../../services/listings/report';
+import type { Progress } from '../../services/listings/options';
+import type { ImportReport } from '../../services/listings/report';
 import { grouped } from '../kit/format';
 import { html, type Content } from '../kit/html';
 import type { Say } from '../kit/language';

@@ -3,7 +3,14 @@ import type { Bilingual } from '@domain/vocabulary';
 /** The office's sections by their paths under /office, in their groups. A group opens on its first. */
 export const MENU = [
   { name: { ja: 'やること', en: 'To do' }, sections: { '': { ja: 'やること', en: 'To do' } } },
-  { name: { ja: '大会', en: 'Races' }, sections: { races: { ja: '大会', en: 'Races' } } },
+  {
+    name: { ja: '大会', en: 'Races' },
+    sections: {
+      races: { ja: '大会', en: 'Races' },
+      rounds: { ja: '受付のシート', en: 'Sheets of rounds' },
+      questions: { ja: '質問のシート', en: 'Sheets of questions' },
+    },
+  },
   {
     name: { ja: '掲載情報', en: 'Listings' },
     sections: {

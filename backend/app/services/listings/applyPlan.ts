@@ -2,74 +2,54 @@ import { lockCatalogue } from '../../db/catalogueChanges';
 import { lendingConnection } from '../catalogue/lentConnection';
 import type { Site } from '../site';
 import type { ImportOptions } from './options';
-import { MAX_LISTED_CHANGES, refusedReport, type ImportReport } from './report';
-import type { ImportPlan, PlanContext, PlannedChange, RowFault, Sheet } from './sheet';
+import { mustBeConfirmed } from './report';
+import type { ImportPlan, Outcome, PlanContext, RowFault } from './sheet';
 
-export type Outcome = Required<Pick<ImportPlan, 'changes' | 'faults' | 'warnings'>> & { isRefused: boolean };
+const byRow = (faults: RowFault[] = []) => faults.toSorted((a, b) => a.row - b.row);
+
+function outcomeOf(
+  { changes, faults, warnings, unmatched = 0 }: ImportPlan,
+  options: ImportOptions,
+): Outcome {
+  const { dryRun, skipInvalid, isConfirmed } = options;
+  const isFaulty = faults.length > 0 && !skipInvalid;
+  const lacksConfirmation =
+    !isFaulty && !dryRun && !isConfirmed && changes.some(({ losses }) => losses?.some(mustBeConfirmed));
+  const isRefused = isFaulty || lacksConfirmation;
+  return {
+    changes,
+    faults: byRow(faults),
+    warnings: byRow(warnings),
+    unmatched,
+    isRefused,
+    lacksConfirmation,
+  };
+}
 
 /** Plans and writes in one transaction, so that what was checked is what is stored. */
 export async function applyPlan(
   site: Site,
   makePlan: (context: PlanContext) => Promise<ImportPlan>,
-  { dryRun, skipInvalid, onProgress, beforeCommit }: ImportOptions = {},
+  options: ImportOptions = {},
 ): Promise<Outcome> {
-  const isRefused = ({ faults }: ImportPlan) => faults.length > 0 && !skipInvalid;
-  const isWritten = (plan: ImportPlan) => !dryRun && !isRefused(plan);
+  const { dryRun, listsEveryPart, onProgress, beforeCommit } = options;
+  const isWritten = ({ isRefused }: Outcome) => !dryRun && !isRefused;
 
-  const plan = await site.db.transaction(async (tx) => {
+  const applied = await site.db.transaction(async (tx) => {
     await lockCatalogue(tx);
-    const made = await lendingConnection(site, tx, async () => {
-      const planned = await makePlan({ tx, now: site.clock.now() });
-      if (isWritten(planned))
+    const [plan, outcome] = await lendingConnection(site, tx, async () => {
+      const planned = await makePlan({ tx, now: site.clock.now(), listsEveryPart });
+      const judged = outcomeOf(planned, options);
+      if (isWritten(judged))
         await planned.write((done, total) => onProgress?.({ stage: 'saving', done, total }));
-      return planned;
+      return [planned, judged] as const;
     });
-    if (isWritten(made)) {
-      await beforeCommit?.({ ...site, db: tx }, made.changes);
-      await made.announce?.();
+    if (isWritten(outcome)) {
+      await beforeCommit?.({ ...site, db: tx }, plan.changes);
+      await plan.announce?.();
     }
-    return made;
+    return outcome;
   });
-  if (isWritten(plan)) await site.catalogue.refresh();
-  return {
-    changes: plan.changes,
-    faults: plan.faults.sort((a, b) => a.row - b.row),
-    warnings: (plan.warnings ?? []).sort((a, b) => a.row - b.row),
-    isRefused: isRefused(plan),
-  };
+  if (isWritten(applied)) await site.catalogue.refresh();
+  return applied;
 }
-
-export function countChanges(changes: PlannedChange[]) {
-  const count = (counted: PlannedChange['action']) =>
-    changes.filter(({ action }) => action === counted).length;
-  return { created: count('create'), updated: count('update'), unchanged: count('none') };
-}
-
-export function reportOf(
-  { changes, faults, warnings, isRefused }: Outcome,
-  headerOf: (key: string) => string,
-  { language = 'en' }: ImportOptions,
-): ImportReport {
-  const describe = ({ row, key, messages }: RowFault) => ({
-    row,
-    column: key && headerOf(key),
-    message: messages[language],
-  });
-  const remarks = { errors: faults.map(describe), warnings: warnings.map(describe) };
-  if (isRefused) return { ...refusedReport([]), ...remarks };
-  const made = changes.flatMap(({ action, ...change }) => (action === 'none' ? [] : { ...change, action }));
-  return {
-    ...countChanges(changes),
-    isRefused,
-    ...remarks,
-    unusedColumns: [],
-    changes: made
-      .slice(0, MAX_LISTED_CHANGES)
-      .map(({ changedKeys, ...change }) => ({ ...change, columns: changedKeys.map(headerOf) })),
-  };
-}
-
-export const headersOf =
-  ({ columns }: Sheet, { language = 'en' }: ImportOptions, inFile: Record<string, string> = {}) =>
-  (key: string): string =>
-    inFile[key] ?? columns.find((column) => column.key === key)?.[language] ?? key;

@@ -7,9 +7,14 @@ export interface Column<Value = unknown> extends Bilingual {
   cell: CellType<Value>;
   aliases?: string[];
   required?: boolean;
-  /** Belongs to a race's distance, not to the race. */
+  /** Belongs to a race's distance or division, or to a question's option. */
   isPart?: boolean;
   hint?: Bilingual;
+  /**
+   * For a cell that also speaks for other columns, as 山形県天童市 does: the text that each should be read from.
+   * It may throw a CellFault.
+   */
+  spread?(text: string, row: Cells): Cells | undefined;
 }
 
 /** The text of one row, by column key. A column that is left out is absent, which is not the same as empty. */
@@ -24,7 +29,7 @@ export const column = <Value>(
   ja: string,
   en: string,
   cell: CellType<Value>,
-  more: Pick<Column, 'aliases' | 'required' | 'hint'> = {},
+  more: Pick<Column, 'aliases' | 'required' | 'hint' | 'spread'> = {},
 ): Omit<Column<Value>, 'key'> => ({ ja, en, cell, ...more });
 
 export const listColumns = <Row>(columns: ColumnsOf<Row>): Column[] =>

@@ -1,14 +1,25 @@
 import type { Language } from '@domain/vocabulary';
 import type { Runtime } from '../../db/runtime';
 import type { PlannedChange } from './sheet';
-import type { Progress } from './report';
+
+export interface Progress {
+  stage: 'checking' | 'saving';
+  done: number;
+  total: number;
+}
 
 export interface ImportOptions {
   dryRun?: boolean;
   /** Imports the sound listings of a file that has errors. */
   skipInvalid?: boolean;
+  /** The editor has seen and accepts what will be removed, and a length that changes under entries. */
+  isConfirmed?: boolean;
+  /** The rows list every distance of their race, whichever of its columns they have. */
+  listsEveryPart?: boolean;
   /** The course that a GPX file belongs to. */
   courseId?: string;
+  /** The race that a file of results belongs to. */
+  raceId?: string;
   /** Of the report's messages. English unless told. */
   language?: Language;
   onProgress?(progress: Progress): void;

@@ -16,7 +16,11 @@ export interface CellType<Value = unknown> {
 
 /** Why a cell cannot be read. Whoever catches it adds the row, the column and the cell's text. */
 export class CellFault extends Error {
-  constructor(readonly messages: Bilingual) {
+  constructor(
+    readonly messages: Bilingual,
+    /** The cell only hints at a value. In an optional column that is a warning. */
+    readonly isHint = false,
+  ) {
     super(messages.en);
   }
 }
@@ -39,6 +43,20 @@ export const withoutSpaces = (text: string): string => plainSpelling(text).repla
 const UNKNOWN = /^(未定|要確認|不明|調整中|未発表|tb[acd]|n\/a|[-ー])$/;
 
 export const meansUnknown = (text: string): boolean => text.length <= 3 && UNKNOWN.test(plainSpelling(text));
+
+/** How guidelines say that there is no limit, no cap or nothing to list. */
+export const NONE =
+  /^(特に|制限|上限|下限|定員|制限時間)?(なし|無し?|ありません)$|^(無制限|不問|none|nolimit|unlimited|any)$/;
+
+/** What a text is read as, or null if it cannot be. */
+export function orNull<Value>(cell: Pick<CellType<Value>, 'parse'>, text: string): Value | null {
+  try {
+    return cell.parse(text);
+  } catch (error) {
+    if (error instanceof CellFault) return null;
+    throw error;
+  }
+}
 
 export const orElse = <Value>(blank: NoInfer<Value>, cell: CellType<Value>): CellType<Value> => ({
   ...cell,

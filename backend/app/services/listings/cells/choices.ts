@@ -1,5 +1,6 @@
 import { PREFECTURES, prefectureOf } from '@domain/prefectures';
-import { unreadable, withoutSpaces, type CellType } from './cellType';
+import { orElse, unreadable, withoutSpaces, type CellType } from './cellType';
+import { isVague, onlyHinted, splitRemark } from './remarks';
 
 const choiceKey = (text: string) => withoutSpaces(text).replace(/[-_]/g, '');
 
@@ -17,6 +18,8 @@ function oneOf<Value>(choices: [Value, ChoiceNames][]): CellType<Value> {
     options: labels.map((label) => ({ value: label.ja, label })),
     parse: (text) =>
       byName.get(choiceKey(text)) ??
+      byName.get(choiceKey(splitRemark(text)[0])) ??
+      (isVague(text) ? onlyHinted() : undefined) ??
       unreadable(
         `次のいずれかにしてください: ${labels.map(({ ja }) => ja).join('、')}`,
         `Use one of: ${labels.map(({ ja, en }) => `${en} (${ja})`).join(', ')}`,
@@ -47,6 +50,9 @@ export const tick: CellType<boolean> = {
   format: (isTicked) => (isTicked ? TICKED : ''),
 };
 
+/** Yes or no, and yes when blank. */
+export const yesUnlessNo = orElse(true, yesOrNo);
+
 export const finishedOrNot = oneOf<boolean>([
   [true, ['完走', 'Finished', 'yes', ...YES]],
   [
@@ -75,11 +81,19 @@ const PREFECTURE_CODES = new Map(
   ),
 );
 
+/** Parts 山形県天童市 into its prefecture and its town. Null for any other text, such as two prefectures. */
+export function splitPlace(text: string): [prefecture: string, town: string] | null {
+  const name = PREFECTURES.find(({ ja }) => text.startsWith(ja))?.ja;
+  const town = text.slice(name?.length).replace(/^[\s(（・]+|[)）]$/g, '');
+  if (!name || PREFECTURES.some(({ ja }) => ja !== name && town.includes(ja))) return null;
+  return /^[^、,/／]*[市区町村郡]/.test(town) ? [name, town] : null;
+}
+
 export const prefecture: CellType<number> = {
   control: 'select',
   options: PREFECTURES.map(({ ja, en }) => ({ value: ja, label: { ja, en } })),
   parse: (text) =>
-    PREFECTURE_CODES.get(choiceKey(text).replace(/prefecture$/, '')) ??
+    PREFECTURE_CODES.get(choiceKey(text).replace(/prefecture$|(内|全域|各地)$/, '')) ??
     unreadable(
       '都道府県を1つ書いてください（例: 東京都、東京、13）',
       'Name one prefecture, such as 東京都, Tokyo or 13',

@@ -1,6 +1,7 @@
-import { addDays, endOfTokyoDay, isoInstant, startOfTokyoDay, tokyoWallClock } from '@domain/time';
-import { plainSpelling, unreadable, type CellType } from './cellType';
-import { DAY_SECONDS, durationText, readClock, twoDigits } from './times';
+import { addDays } from '@domain/time';
+import { NONE, plainSpelling, unreadable, type CellType } from './cellType';
+import { isVague, onlyHinted, splitRemark } from './remarks';
+import { durationText, twoDigits } from './times';
 
 const YEAR_BEFORE_ERA: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988 };
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -10,7 +11,12 @@ const YEAR_FIRST = /^(令和|平成|r|h)? ?(\d{1,4}|元) ?[-/.年] ?(\d{1,2}) ?[
 const DIGITS_ONLY = /^(\d{4})(\d\d)(\d\d)(?!\d)/;
 const YEAR_LAST = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})(?!\d)/;
 const NAMED_MONTH = /^(?:(\d{1,2})[- ])?([a-z]{3})[a-z]*\.?[- ](?:(\d{1,2}),? )?(\d{4})(?!\d)/;
-const WEEKDAY = /^ ?(?:\(([日月火水木金土]|[a-z]{3})[^)]*\)|\(祝\)|([日月火水木金土])曜日?)/;
+const WEEKDAY =
+  /^ ?(?:\(([日月火水木金土]|sun|mon|tue|wed|thu|fri|sat)(?:曜日?|[a-z]*\.?)(?:[・,/ ]?[祝休振][^)]*)?\)|([日月火水木金土])曜日?)/;
+/** 2027年(令和9年) and 令和9(2027)年. */
+const YEAR_TWICE = /^((?:令和|平成|r|h)? ?(?:\d+|元))年? ?\(((?:令和|平成|r|h)? ?(?:\d+|元))年?\) ?年?/;
+/** A year and a month, or a season. */
+const PART_OF_A_YEAR = /^(令和|r)?\d+(年(\d+月|[春夏秋冬])|\/\d\d?)[中末]?$/;
 const EXCEL_DAY_NUMBER = /^([3-6]\d{4})(\.\d+)?$/;
 
 const ambiguous = (): never =>
@@ -19,11 +25,34 @@ const ambiguous = (): never =>
     'The order of year, month and day is ambiguous. Start with a four-digit year, as in 2027-03-07',
   );
 
-const notADate = (): never =>
+export const notADate = (): never =>
   unreadable(
     '年月日のそろった日付を1つ書いてください（例: 2027/3/7、令和9年3月7日）',
     'Give one date with its year, month and day, such as 2027-03-07',
   );
+
+function fullYear(text: string): number {
+  const [, era = '', year] = /^(\D*?) ?(\d+|元)$/.exec(text) ?? [];
+  return (YEAR_BEFORE_ERA[era] ?? 0) + (year === '元' ? 1 : Number(year));
+}
+
+const withOneYear = (text: string) =>
+  text.replace(YEAR_TWICE, (_both, first: string, second: string) =>
+    fullYear(first) === fullYear(second)
+      ? `${fullYear(first)}年`
+      : unreadable('西暦と和暦が合いません', 'The year and the year of the era do not agree'),
+  );
+
+/** What follows a date, without the remarks that leave its meaning as it is. One that holds a time counts as that. */
+function withoutRemarks(text: string): string {
+  const [head, remark] = splitRemark(text.replace(/^ ?\([祝休][^)]*\)/, ''));
+  if (/^(~|または|or )/.test(remark)) notADate();
+  if (/頃|ごろ|前後|以降/.test(head)) onlyHinted();
+  const rest = head.replace(/^t(?=\d)|^, ?| ?予定$/g, '');
+  // Words alone, such as 雨天決行 or 必着, unless they speak of a time or of further days.
+  if (!/^[^\d朝昼夕夜午~]*~?$/.test(rest) || /翌|前日|または/.test(rest)) return rest;
+  return /^(午[前後]|正午|\d\d?[:時])/.test(remark) ? (remark.split(' ')[0] ?? '') : '';
+}
 
 function leadingDate(text: string): [matched: string, year: number, month: number, day: number] {
   const [western, first, second, lastYear] = YEAR_LAST.exec(text) ?? [];
@@ -34,8 +63,7 @@ function leadingDate(text: string): [matched: string, year: number, month: numbe
   const [japanese, era, year, month, day] = YEAR_FIRST.exec(text) ?? [];
   if (japanese) {
     if (!era && year?.length !== 4) ambiguous();
-    const fullYear = (YEAR_BEFORE_ERA[era ?? ''] ?? 0) + (year === '元' ? 1 : Number(year));
-    return [japanese, fullYear, Number(month), Number(day)];
+    return [japanese, fullYear(`${era ?? ''}${year}`), Number(month), Number(day)];
   }
   const [digits, ...parts] = DIGITS_ONLY.exec(text) ?? [];
   if (digits) return [digits, Number(parts[0]), Number(parts[1]), Number(parts[2])];
@@ -45,14 +73,15 @@ function leadingDate(text: string): [matched: string, year: number, month: numbe
 }
 
 /** The date that a text starts with, and what follows it. */
-function readDate(text: string): { date: string; rest: string } {
-  const spelling = plainSpelling(text);
+export function readDate(text: string): { date: string; rest: string } {
+  const spelling = withOneYear(plainSpelling(text));
   // What is left of a date in a cell that has lost its format, or has one of the era formats.
   const [, dayNumber, fraction] = EXCEL_DAY_NUMBER.exec(spelling) ?? [];
   if (dayNumber) {
     const minute = Math.round(Number(fraction ?? 0) * 24 * 60);
     return { date: addDays('1899-12-30', Number(dayNumber)), rest: minute ? durationText(minute * 60) : '' };
   }
+  if (!YEAR_FIRST.test(spelling) && (isVague(spelling) || PART_OF_A_YEAR.test(spelling))) onlyHinted();
   const [matched, year, month, day] = leadingDate(spelling);
   const midnight = new Date(Date.UTC(year, month - 1, day));
   if (year < 1952 || year > 2199 || midnight.getUTCMonth() !== month - 1 || midnight.getUTCDate() !== day) {
@@ -70,15 +99,19 @@ function readDate(text: string): { date: string; rest: string } {
   }
   return {
     date: `${year}-${twoDigits(month)}-${twoDigits(day)}`,
-    rest: after.slice(weekdayText.length).replace(/^t|^,? |^(から|まで|~)$/, ''),
+    rest: withoutRemarks(after.slice(weekdayText.length)),
   };
 }
 
 export const calendarDate: CellType<string> = {
   control: 'date',
+  blankSpellings: NONE,
   parse(text) {
     const { date, rest } = readDate(text);
-    return /^(0?0:00(:00)?)?$/.test(rest) ? date : notADate();
+    // A time of day leaves no doubt of the date, unless it has a zone or is the next day's.
+    return /^((午[前後])?([01]?\d|2[0-3])[:時][\d:分半]* ?(スタート|開始|~)?)?$/.test(rest)
+      ? date
+      : notADate();
   },
   format: (date) => date,
 };
@@ -93,50 +126,3 @@ export const calendarMonth: CellType<string> = {
   },
   format: (month) => month,
 };
-
-/** Excel makes this both of a date alone and of the day before with 24:00, which are a whole day apart. */
-const ambiguousMidnight = (): never =>
-  unreadable(
-    '0:00:00 の締切は、この日いっぱいか前日の24:00か分かりません。最終日の日付だけを書くか、23:59 を付けてください',
-    'A closing at 0:00:00 may mean the end of this day or of the day before. Give the last day alone, or with 23:59',
-  );
-
-const TOKYO_OFFSET_MINUTES = 9 * 60;
-
-function moment(isClosing: boolean): CellType<string> {
-  const withoutTime = isClosing ? endOfTokyoDay : startOfTokyoDay;
-  return {
-    control: 'text',
-    hint: isClosing
-      ? {
-          ja: '例: 2027-03-07 17:00。時刻がなければその日いっぱい',
-          en: 'Such as 2027-03-07 17:00, Tokyo time. A date alone means its end',
-        }
-      : {
-          ja: '例: 2027-03-07 10:00。時刻がなければ 0:00',
-          en: 'Such as 2027-03-07 10:00, Tokyo time. A date alone means 0:00',
-        },
-    parse(text) {
-      const { date, rest } = readDate(text);
-      if (!rest) return isoInstant(withoutTime(date));
-      if (isClosing && rest === '00:00:00') ambiguousMidnight();
-      const [zone = '', sign, hours, minutes] =
-        /(?<=:\d\d(?:\.\d{1,3})? ?)(?:z|utc|([+-])(\d\d):?(\d\d))$/.exec(rest) ?? [];
-      const offset = zone
-        ? (sign === '-' ? -1 : 1) * (Number(hours ?? 0) * 60 + Number(minutes ?? 0))
-        : TOKYO_OFFSET_MINUTES;
-      if (sign === '-' && Number(hours) > 12) notADate();
-      const seconds = readClock(rest.slice(0, rest.length - zone.length).replace(/jst$/, ''));
-      const sinceMidnight = Math.round(seconds * 1000) - (isClosing && seconds === DAY_SECONDS ? 1 : 0);
-      return isoInstant(startOfTokyoDay(date) + sinceMidnight + (TOKYO_OFFSET_MINUTES - offset) * 60_000);
-    },
-    format(instant) {
-      const [date = '', time = ''] = tokyoWallClock(instant).toISOString().slice(0, -1).split('T');
-      const isImplied = time === (isClosing ? '23:59:59.999' : '00:00:00.000');
-      return isImplied ? date : `${date} ${time.replace(/(:00)?\.000$/, '')}`;
-    },
-  };
-}
-
-export const openingMoment = moment(false);
-export const closingMoment = moment(true);

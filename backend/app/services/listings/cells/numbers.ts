@@ -1,10 +1,11 @@
-import { HALF_MARATHON_KM, MARATHON_KM } from '@domain/distance';
-import { unreadable, withoutSpaces, type CellType } from './cellType';
+import { NONE, unreadable, withoutSpaces, type CellType } from './cellType';
+import { onlyHinted, withRemarks } from './remarks';
 
 /** A comma counts only between groups of three digits, so `42,195km` is never read as 42.195 or the reverse. */
 const NUMBER = /^[-+]?(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$/;
 
-const readNumber = (text: string): number => (NUMBER.test(text) ? Number(text.replaceAll(',', '')) : NaN);
+export const readNumber = (text: string): number =>
+  NUMBER.test(text) ? Number(text.replaceAll(',', '')) : NaN;
 
 /** Also reads `1万2千` and `1.5万`. */
 function readAmount(text: string): number {
@@ -33,25 +34,51 @@ function wholeAmount(text: string, example: string, max: number): number {
 
 export const wholeNumber = (max: number, unit = /$/): CellType<number> => ({
   control: 'text',
+  blankSpellings: NONE,
   parse: (text) => wholeAmount(withoutSpaces(text).replace(unit, ''), '120', max),
   format: String,
 });
 
-export const people = wholeNumber(1_000_000, /^先着|[人名組]$|チーム$/g);
-export const metres = wholeNumber(100_000, /(m|メートル)$/);
+/** A remark that tells what a figure is made of, or what comes on top, gives no second figure. */
+const isBreakdown = (remark: string) => /含|込|うち|内訳|別途|手数料|保険|incl/.test(remark);
 
-export const yen: CellType<number> = {
-  control: 'text',
-  hint: { ja: '円。無料は 0、空欄は未定', en: 'Yen. 0 is free; blank is unknown' },
-  parse(text) {
-    // Shift_JIS keeps the yen sign where ASCII has the backslash.
-    const amount = withoutSpaces(text).replace(/^(¥|\\|jpy)|(円|yen|jpy|-)?(\(税込み?\))?$/g, '');
-    return /^(無料|free)$/.test(amount) ? 0 : wholeAmount(amount, '12,000円', 10_000_000);
+export const people = withRemarks(
+  wholeNumber(1_000_000, /^(先着|抽選|定員)順?|(人|名様?|組|ペア|チーム|家族|台|枚|個)?(まで|限定)?$/g),
+  // In 150組(300人) the remark counts the same places by the head.
+  (remark, count) => {
+    const other = readNumber(/([\d,]+) ?[人名]/.exec(remark)?.[1] ?? '');
+    return other > 10 && other % count !== 0 && !isBreakdown(remark);
   },
-  format: String,
+);
+
+const exactMetres = wholeNumber(100_000, /^(約|d?\+)|(m|メートル)$/g);
+/** A measured length is always roughly so, and is read whether or not it says 約. */
+export const metres: CellType<number> = {
+  ...exactMetres,
+  parse: (text) => withRemarks(exactMetres).parse(text.replace(/^約/, '')),
 };
 
-const rounded = (value: number, places: number) => Math.round(value * 10 ** places) / 10 ** places;
+/** What a fee is for, before or after the amount: `1組3,000円`, `3,000円/人`. */
+const FEE_BASIS =
+  /^(親子)?(1|一|お一)?(人|名|組|ペア|チーム)(につき|あたり|:)?|\/(1|一)?(人|名|組|ペア|チーム|台|回|person|pair|team)$/;
+
+export const yen = withRemarks<number>(
+  {
+    control: 'text',
+    hint: { ja: '円。無料は 0、空欄は未定', en: 'Yen. 0 is free; blank is unknown' },
+    parse(text) {
+      const spelling = withoutSpaces(text).replace(FEE_BASIS, '');
+      if (/^(有料|実費)$|^[^~]+~$/.test(spelling)) onlyHinted();
+      // Shift_JIS keeps the yen sign where ASCII has the backslash.
+      const amount = spelling.replace(/^(税込み?)?(¥|\\|jpy)?|(円|yen|jpy|-)?(税込み?)?$/g, '');
+      return /^(無料|なし|無し|不要|free)$/.test(amount) ? 0 : wholeAmount(amount, '12,000円', 10_000_000);
+    },
+    format: String,
+  },
+  (remark) => /税[別抜]/.test(remark) || (/\d ?円|[¥\\]\d|無料/.test(remark) && !isBreakdown(remark)),
+);
+
+export const rounded = (value: number, places: number) => Math.round(value * 10 ** places) / 10 ** places;
 
 export const decimal = (min: number, max: number, places: number, unit = /$/): CellType<number> => ({
   control: 'text',
@@ -64,36 +91,3 @@ export const decimal = (min: number, max: number, places: number, unit = /$/): C
   },
   format: String,
 });
-
-const NAMED_DISTANCES: [RegExp, number][] = [
-  [/^(フル|full)(マラソン|marathon)?$|^(マラソン|marathon)$/, MARATHON_KM],
-  [/^(ハーフ|half)(マラソン|marathon)?$/, HALF_MARATHON_KM],
-  [/^(クォーター|quarter)(マラソン|marathon)?$/, MARATHON_KM / 4],
-];
-const KM_IN_UNIT: [RegExp, number][] = [
-  [/(km|k|キロ|キロメートル)$/, 1],
-  [/(m|メートル)$/, 0.001],
-  [/(mi|miles?|マイル)$/, 1.609344],
-];
-
-/** The distance that a text names or gives with its unit; NaN for any other text. */
-export function statedKilometres(text: string): number {
-  const spelling = withoutSpaces(text);
-  const named = NAMED_DISTANCES.find(([name]) => name.test(spelling));
-  const [unit, km] = KM_IN_UNIT.find(([unit]) => unit.test(spelling)) ?? [/$/, NaN];
-  return rounded(named ? named[1] : readNumber(spelling.replace(unit, '')) * km, 4);
-}
-
-export const kilometres: CellType<number> = {
-  control: 'text',
-  hint: { ja: '例: 10、42.195km、ハーフ', en: 'Such as 10, 42.195km or half' },
-  parse(text) {
-    const km = statedKilometres(text) || rounded(readNumber(withoutSpaces(text)), 4);
-    if (km > 0 && km < 1000) return km;
-    unreadable(
-      '1,000km未満の距離を1つ書いてください（例: 10、42.195km、ハーフ。小数点は . ）',
-      'Give one distance under 1,000 km, such as 10, 42.195km or half, with . as the decimal point',
-    );
-  },
-  format: String,
-};

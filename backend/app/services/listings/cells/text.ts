@@ -1,4 +1,4 @@
-import { unreadable, type CellType } from './cellType';
+import { CellFault, NONE, unreadable, type CellType } from './cellType';
 
 const upTo = (maxLength: number, text: string): string =>
   text.length <= maxLength
@@ -39,12 +39,17 @@ export const isWebAddress = (text: string): boolean => /^https?:\/\/\S+$/i.test(
 export const webAddress: CellType<string> = {
   ...line(),
   control: 'url',
+  blankSpellings: NONE,
   parse(text) {
     const address = isWebAddress(text) ? text : text.normalize('NFKC');
     if (isWebAddress(address)) return upTo(2000, address);
-    unreadable(
-      'http:// または https:// で始まる、空白のないURLにしてください',
-      'Give an address that starts with http:// or https:// and has no spaces',
+    throw new CellFault(
+      {
+        ja: 'http:// または https:// で始まる、空白のないURLにしてください',
+        en: 'Give an address that starts with http:// or https:// and has no spaces',
+      },
+      // A path, a site's name or a mistyped link hints at an address. Another scheme is a wrong one.
+      !/^(?!https?:)[a-z][\w+-]*:/i.test(address),
     );
   },
 };
@@ -61,11 +66,16 @@ export const mailAddress: CellType<string> = {
 
 const MAX_LIST_ITEMS = 500;
 
-export function splitList<Item>(text: string, separator: RegExp, parseItem: (text: string) => Item): Item[] {
+export function splitList<Item>(
+  text: string,
+  separator: RegExp,
+  parseItem: (text: string) => Item,
+  maxItems = MAX_LIST_ITEMS,
+): Item[] {
   const items = text.split(separator).flatMap((item) => item.trim() || []);
   if (items.length === 0) unreadable('区切り文字しかありません', 'This holds nothing but separators');
-  if (items.length > MAX_LIST_ITEMS) {
-    unreadable(`${MAX_LIST_ITEMS}件までにしてください`, `List at most ${MAX_LIST_ITEMS}`);
+  if (items.length > maxItems) {
+    unreadable(`${maxItems}件までにしてください`, `List at most ${maxItems}`);
   }
   return items.map((item) => parseItem(item));
 }
@@ -78,6 +88,7 @@ export const listOf = <Item>(item: CellType<Item>, separator = /[;；、,，\n]/
     en: `Separate several with ; ${item.options?.map(({ label }) => label.en).join(', ') ?? ''}`.trim(),
   },
   blank: [],
+  blankSpellings: NONE,
   parse: (text) => [...new Set(splitList(text, separator, item.parse))],
   format: (items) => items.map(item.format).join('; '),
 });

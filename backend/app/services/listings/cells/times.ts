@@ -1,4 +1,5 @@
-import { plainSpelling, unreadable, withoutSpaces, type CellType } from './cellType';
+import { NONE, plainSpelling, unreadable, withoutSpaces, type CellType } from './cellType';
+import { withRemarks } from './remarks';
 
 export const DAY_SECONDS = 24 * 3600;
 
@@ -11,7 +12,7 @@ const CLOCK =
 export function readClock(text: string): number {
   const spelling = withoutSpaces(text)
     .replace(/([ap])\.m\.?/, '$1m')
-    .replace(/(から|まで|~|スタート)$/, '');
+    .replace(/(から|より|まで|~|スタート|号砲|開始|終了|解散|締め?切り?)+$/, '');
   if (spelling === '正午') return DAY_SECONDS / 2;
   const [, prefix, hours, minutes, seconds, half, kanjiMinutes, kanjiSeconds, suffix] =
     CLOCK.exec(spelling) ?? [];
@@ -43,7 +44,7 @@ const clockText = (seconds: number) =>
 export const durationText = (seconds: number): string =>
   `${clockText(seconds).replace(/^0/, '')}:${twoDigits(seconds % 60)}`;
 
-export const timeOfDay: CellType<string> = {
+const exactTime: CellType<string> = {
   control: 'time',
   parse(text) {
     const seconds = readClock(text);
@@ -53,11 +54,15 @@ export const timeOfDay: CellType<string> = {
   format: (time) => time,
 };
 
+const givesAnotherTime = (remark: string) => /\d[:時]/.test(remark) && !/受付|集合|開場|整列/.test(remark);
+
+export const timeOfDay = withRemarks(exactTime, givesAnotherTime);
+
 /** A time at which something ends. 24:00 is the day's last minute. */
-export const endingTime: CellType<string> = {
-  ...timeOfDay,
-  parse: (text) => clockText(Math.min(readClock(text), DAY_SECONDS - 1)),
-};
+export const endingTime = withRemarks(
+  { ...exactTime, parse: (text) => clockText(Math.min(readClock(text), DAY_SECONDS - 1)) },
+  givesAnotherTime,
+);
 
 const SPELLED_DURATION =
   /^(?:(\d+(?:\.\d+)?)(?:時間|h|hrs?|hours?)(半)?)?(?:(\d+)(?:分|m|mins?|minutes?|'|′))?(?:(\d+)(?:秒|s|sec|"|′′)?)?$/;
@@ -80,11 +85,15 @@ function readDuration(text: string, pairUnit: 60 | 3600): number {
 
 const MAX_DURATION_SECONDS = 30 * DAY_SECONDS;
 
-export const minutes: CellType<number> = {
+const exactMinutes: CellType<number> = {
   control: 'text',
+  blankSpellings: NONE,
   hint: { ja: '分、または 時:分（例: 390、6:30、6時間30分）', en: 'Minutes or h:mm, such as 390 or 6:30' },
   parse(text) {
-    const spelling = withoutSpaces(text).replace(/以内$|(?<=^\d\d?),(?=\d{3})|(?<=^\d{1,5})\.0+$/g, '');
+    const spelling = withoutSpaces(text).replace(
+      /^(号砲|スタート)(から|後|より)|以内$|(?<=^\d\d?),(?=\d{3})|(?<=^\d{1,5})\.0+$/g,
+      '',
+    );
     const seconds = /^\d+$/.test(spelling) ? Number(spelling) * 60 : Math.round(readDuration(spelling, 3600));
     if (seconds > 0 && seconds <= MAX_DURATION_SECONDS && seconds % 60 === 0) return seconds / 60;
     unreadable(
@@ -94,6 +103,11 @@ export const minutes: CellType<number> = {
   },
   format: String,
 };
+
+export const minutes = withRemarks(
+  exactMinutes,
+  (remark) => /\d時間|(?<![\d時])\d+分/.test(remark) && !/関門|km/.test(remark),
+);
 
 export const finishTime: CellType<number> = {
   control: 'text',

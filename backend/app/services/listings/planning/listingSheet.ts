@@ -1,4 +1,4 @@
-import type { Database } from '../../../db/database';
+import { inChunks, type Database } from '../../../db/database';
 import { cellsOf, type Cells } from '../column';
 import type { Sheet } from '../sheet';
 import { inSlices } from '../../slices';
@@ -7,6 +7,7 @@ import type { ListingRules, ListingStore } from './listingRules';
 import { planListings } from './planListings';
 
 export interface ListingSheet<Row = Listing> extends Sheet {
+  idKey: string;
   nameKey: string;
   store: ListingStore<Row>;
   /** The rows of each listing, in the order of `ids`. */
@@ -14,7 +15,17 @@ export interface ListingSheet<Row = Listing> extends Sheet {
 }
 
 export function listingSheet<Row extends Listing>(rules: ListingRules<Row>): ListingSheet<Row> {
-  const { title, columns, foreignLayout, nameKey, store, rowsOf = (record) => [record] } = rules;
+  const {
+    title,
+    columns,
+    combinedColumns,
+    columnFor,
+    foreignLayout,
+    idKey = 'id',
+    nameKey,
+    store,
+    rowsOf = (record) => [record],
+  } = rules;
 
   async function cellsById(db: Database, ids: string[]) {
     const found = new Map<string, Cells[]>();
@@ -33,14 +44,17 @@ export function listingSheet<Row extends Listing>(rules: ListingRules<Row>): Lis
   return {
     title,
     columns,
+    combinedColumns,
+    columnFor,
     foreignLayout,
+    idKey,
     nameKey,
     store,
     cellsById,
     plan: (rows, context) => planListings(rules, rows, context),
-    async storedRows(db) {
+    async *storedRows(db) {
       const ids = (await store.outline(db, [])).map(({ id }) => id);
-      return [...(await cellsById(db, ids)).values()].flat();
+      for (const slice of inChunks(ids)) yield [...(await cellsById(db, slice)).values()].flat();
     },
   };
 }

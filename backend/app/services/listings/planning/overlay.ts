@@ -1,15 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { blankOf, type Column, type Values } from '../column';
+import { rowName } from '../rowNumbers';
 import type { ParsedRow, RowFault } from '../sheet';
 
 /** Starts with a letter, so that no spreadsheet takes it for a number or a date. */
 export const freshId = (): string => `x${randomBytes(8).toString('hex')}`;
 
 const differsFromRow = (row: number) => ({
-  ja: `${row}行目の値と食い違っています。同じ値にするか、空欄にしてください`,
-  en: `This differs from row ${row}. Make it the same, or leave it blank`,
+  ja: `${rowName(row).ja}の値と食い違っています。同じ値にするか、空欄にしてください`,
+  en: `This differs from ${rowName(row).en}. Make it the same, or leave it blank`,
 });
+
+const isLeftBlank = (key: string, rows: ParsedRow[]) =>
+  rows.some(({ cells }) => key in cells) && !rows.some(({ hintedKeys }) => hintedKeys.includes(key));
 
 /** Lays rows over stored values. A column that they leave out keeps its value, and a blank cell clears it. */
 export function overlay(
@@ -29,7 +33,7 @@ export function overlay(
       faults.push({ row: row.number, key, messages: differsFromRow(first.number) });
     }
     if (first) record[key] = first.values[key];
-    else if (!stored || rows.some(({ cells }) => key in cells)) record[key] = blankOf(column);
+    else if (!stored || isLeftBlank(key, rows)) record[key] = blankOf(column);
   }
   return record;
 }

@@ -9,7 +9,12 @@ import type { Listing } from './draft';
 import type { ListingStore } from './listingRules';
 
 /** The rows travel as one JSON value, which is many times quicker than a parameter a cell. */
-export async function upsert(tx: Database, table: TableWithId, records: readonly object[]): Promise<void> {
+export async function upsert(
+  tx: Database,
+  table: TableWithId,
+  records: readonly object[],
+  keyFields = ['id'],
+): Promise<void> {
   const columns: Record<string, PgColumn> = getTableColumns(table);
   const valueOf = (record: object, key: string) =>
     key in record ? (record as Values)[key] : columns[key]?.default;
@@ -23,7 +28,7 @@ export async function upsert(tx: Database, table: TableWithId, records: readonly
   await tx.execute(sql`
     insert into ${table} (${list()})
     select ${list()} from jsonb_populate_recordset(null::${table}, ${json}::text::jsonb)
-    on conflict (id) do update set (${list()}) = row(${list('excluded.')})`);
+    on conflict (${sql.raw(keyFields.map(toSnakeCase).join(', '))}) do update set (${list()}) = row(${list('excluded.')})`);
 }
 
 interface TableOptions {
@@ -60,6 +65,11 @@ export function tableStore<Table extends TableWithId>(
         table,
         drafts.map(({ record }) => record),
       ),
-    announce: (tx, ids) => markChanged(tx, kind, ids),
+    announce: (tx, records) =>
+      markChanged(
+        tx,
+        kind,
+        records.map(({ id }) => String(id)),
+      ),
   };
 }

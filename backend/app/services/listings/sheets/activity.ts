@@ -1,6 +1,6 @@
 import { eq, isNotNull, or } from 'drizzle-orm';
 import type { ActivityReport } from '@domain/schemas/portalCalls';
-import type { Database } from '../../../db/database';
+import { inChunks, type Database } from '../../../db/database';
 import { users } from '../../../db/tables/accounts';
 import { activityFigures, monthDistances } from '../../../db/tables/member';
 import { saveActivity } from '../../../portal/activity';
@@ -123,6 +123,7 @@ export const activitySheet: Sheet = {
     return {
       changes: sound.map(({ change }) => change),
       faults: planned.flatMap(({ faults }) => faults),
+      warnings: rows.flatMap(({ warnings }) => warnings),
       write: (onDone) =>
         inSlices(
           sound,
@@ -135,5 +136,8 @@ export const activitySheet: Sheet = {
         ),
     };
   },
-  storedRows: async (db) => (await storedActivity(db)).map((values) => cellsOf(columns, values)),
+  async *storedRows(db) {
+    for (const slice of inChunks(await storedActivity(db)))
+      yield slice.map((values) => cellsOf(columns, values));
+  },
 };

@@ -4,7 +4,7 @@ import { PICK_TARGETS } from '@domain/vocabulary';
 import { existingIds } from '../../../db/database';
 import { articles, courses, events, races } from '../../../db/tables/catalogue';
 import { choice } from '../cells/choices';
-import { closingMoment, openingMoment } from '../cells/dates';
+import { closingMoment, openingMoment } from '../cells/moments';
 import { wholeNumber } from '../cells/numbers';
 import { identifier, line, listOf, paragraphs, webAddress } from '../cells/text';
 import { refuse, type Draft } from '../planning/draft';
@@ -122,7 +122,7 @@ const partOfArticles = (
     scope: eq(articles.kind, kind),
   }),
   nameKey: 'title',
-  complete({ record, stored }, now) {
+  complete({ record, stored }, { now }) {
     const { comment = null, position = null, targetKind = null, targetId = null } = record;
     Object.assign(record, { kind, comment, position, targetKind, targetId });
     record.publishedAt ??= stored?.publishedAt ?? isoInstant(now);

@@ -1,14 +1,15 @@
 import { tokyoDate } from '@domain/time';
 import { courses, events, races } from '../../../db/tables/catalogue';
-import { eventPool, lockHeldPlaces } from '../../entries/places';
 import { movePaymentDeadlines, type MovedListing } from '../../paymentDeadlines';
 import { orElse } from '../cells/cellType';
 import { choice, yesOrNo } from '../cells/choices';
-import { calendarDate, closingMoment } from '../cells/dates';
-import { kilometres, people, yen } from '../cells/numbers';
+import { calendarDate } from '../cells/dates';
+import { closingMoment } from '../cells/moments';
+import { kilometres } from '../cells/distances';
+import { people, yen } from '../cells/numbers';
 import { identifier, line, paragraphs } from '../cells/text';
 import { endingTime, pace, timeOfDay } from '../cells/times';
-import { belowPlacesHeld, cutsCapacity } from '../planning/capacity';
+import { cutsBelowHeld, entriesUnder } from '../planning/capacity';
 import { refuse, type Draft } from '../planning/draft';
 import type { ListingStore } from '../planning/listingRules';
 import { listingSheet } from '../planning/listingSheet';
@@ -47,7 +48,7 @@ const rainPolicy = choice({
   indoors: ['屋内', 'Indoors', '屋内開催', '室内'],
 });
 
-const columns = listColumns<Omit<EventRow, 'hasWaitingList'>>({
+const columns = listColumns<EventRow>({
   id: idColumn('イベントID', 'Event ID'),
   title: column('イベント名', 'Title', line(), {
     required: true,
@@ -137,15 +138,20 @@ const store: ListingStore<EventRow> = {
   },
 };
 
-/** Also takes the locks under which the deadlines of a moved event are saved. */
-async function checkApplications(drafts: Draft<EventRow>[], { tx, now }: PlanContext) {
-  const cut = drafts.filter(({ stored, record }) => cutsCapacity(stored, record));
-  const eventIds = [...cut, ...drafts.filter(isMoved)].map(({ record }) => record.id);
-  if (eventIds.length === 0) return;
-  const held = await lockHeldPlaces(tx, { distanceIds: [], eventIds }, now);
-  for (const draft of cut) {
-    const problem = belowPlacesHeld(draft.record, held.get(eventPool(draft.record.id)));
-    if (problem) refuse(draft, 'capacity', problem);
+const BINDING_KEYS = ['capacity', 'startDate', 'startTime'];
+
+async function checkApplications(drafts: Draft<EventRow>[], context: PlanContext) {
+  const entered = await entriesUnder(drafts, context, {
+    kind: 'events',
+    idOf: ({ id }) => id,
+    bindingKeys: BINDING_KEYS,
+  });
+  for (const draft of drafts) {
+    const { stored, record } = draft;
+    const { live, held } = entered(record.id);
+    draft.entrantsOf = () => live;
+    const cut = stored && cutsBelowHeld(stored.capacity, record.capacity, held);
+    if (cut) refuse(draft, 'capacity', cut);
   }
 }
 

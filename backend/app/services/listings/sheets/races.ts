@@ -1,16 +1,28 @@
-import { tokyoDate } from '@domain/time';
 import type { RaceCategory } from '@domain/vocabulary';
 import { orElse } from '../cells/cellType';
 import { choice, tick } from '../cells/choices';
-import { calendarDate, closingMoment, openingMoment } from '../cells/dates';
+import { calendarDate } from '../cells/dates';
 import { decimal, wholeNumber } from '../cells/numbers';
 import { line } from '../cells/text';
+import { column, listColumns } from '../column';
 import { refuse, type Draft } from '../planning/draft';
 import { listingSheet } from '../planning/listingSheet';
-import { column, listColumns } from '../column';
+import { spreadOverDays } from './distanceRows';
+import {
+  afterRaceDay,
+  CLOSES_BEFORE_IT_OPENS,
+  closesColumn,
+  closingFields,
+  lastDayOf,
+  opensColumn,
+  periodColumn,
+} from './entryWindow';
 import { checkDistances, mergeDistances } from './mergeDistances';
 import { DISTANCE_COLUMNS } from './raceDistances';
-import { checkDistanceIds, checkEntries, raceStore, type RaceRow } from './raceStore';
+import { DIVISION_COLUMNS, divisionRow } from './raceDivisions';
+import { checkDistanceIds, checkEntries, checkRoundsAndQuestions } from './raceGuards';
+import { settingColumns } from './raceSettings';
+import { raceStore, type RaceRow } from './raceStore';
 import { englishName, enterableColumns, housekeepingColumns, idColumn, placeColumns } from './sharedColumns';
 
 export const raceCategory = choice<RaceCategory>({
@@ -21,21 +33,7 @@ export const raceCategory = choice<RaceCategory>({
   other: ['その他', 'Other'],
 });
 
-type UneditedKey =
-  | 'closesWhenFull'
-  | 'asksAddress'
-  | 'givesShirt'
-  | 'allowsSeveralDistances'
-  | 'daysToPay'
-  | 'paymentInstructions'
-  | 'refundDeadline'
-  | 'changeDeadline'
-  | 'tags'
-  | 'certifications'
-  | 'gifts'
-  | 'hasWaitingList';
-
-const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances' | UneditedKey>>({
+const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances'>>({
   id: idColumn('大会ID', 'Race ID'),
   name: column('大会名', 'Name', line(), { required: true, aliases: ['大会名称', 'レース名', 'race name'] }),
   nameEn: englishName,
@@ -52,29 +50,15 @@ const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances' | UneditedKey>>({
       en: 'Left blank, the name without its edition and year',
     },
   }),
-  entryOpensAt: column('受付開始', 'Entry opens', openingMoment, {
-    aliases: ['受付開始日', '受付開始日時', '申込開始', '申込開始日', 'エントリー開始', 'opens'],
-  }),
-  entryClosesAt: column('受付終了', 'Entry closes', closingMoment, {
-    aliases: ['受付終了日', '受付終了日時', '申込締切', '申込締切日', 'エントリー締切', '締切', 'closes'],
-  }),
+  entryOpensAt: opensColumn,
+  entryClosesAt: closesColumn,
   enteredElsewhere: column('外部申込', 'Entered elsewhere', tick, {
     hint: {
-      ja: '抽選など、主催者のサイトで申し込む大会',
-      en: "Entered on the organiser's site, as with a lottery",
+      ja: '主催者のサイトで申し込む大会',
+      en: "Entered on the organiser's site",
     },
   }),
-  asksRunnerDetails: column('参加者情報を尋ねる', 'Asks runner details', tick),
-  bibPickup: column(
-    'ゼッケン受取',
-    'Bib pickup',
-    choice({
-      mail: ['郵送', 'By mail', '事前郵送', '事前発送'],
-      day_before: ['前日', 'The day before', '前日受付'],
-      race_day: ['当日', 'On race day', '当日受付'],
-    }),
-    { aliases: ['ゼッケン受け取り'] },
-  ),
+  ...settingColumns,
   ratingAvg: column('評価', 'Rating', decimal(1, 5, 1), { aliases: ['平均評価'] }),
   ratingCount: column('評価件数', 'Review count', orElse(0, wholeNumber(10_000_000, /件$/)), {
     aliases: ['レビュー数', 'レビュー件数', '評価数'],
@@ -84,18 +68,31 @@ const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances' | UneditedKey>>({
 });
 
 function checkWindow(draft: Draft<RaceRow>) {
-  const { entryOpensAt, entryClosesAt, raceDate } = draft.record;
-  if (entryOpensAt && entryClosesAt && entryOpensAt > entryClosesAt) {
-    refuse(draft, 'entryClosesAt', {
-      ja: '受付開始より前になっています',
-      en: 'Entry closes before it opens',
-    });
-  }
-  for (const key of ['entryOpensAt', 'entryClosesAt'] as const) {
-    const instant = draft.record[key];
-    if (!instant || tokyoDate(instant) <= raceDate) continue;
-    refuse(draft, key, { ja: '開催日より後になっています', en: 'This is after the day of the race' });
-  }
+  const { entryOpensAt, raceDate, distances } = draft.record;
+  const entryClosesAt = closingFields(draft.record.entryClosesAt).closesAt;
+  if (entryOpensAt && entryClosesAt && entryOpensAt > entryClosesAt)
+    refuse(draft, 'entryClosesAt', CLOSES_BEFORE_IT_OPENS);
+  const lastDay = lastDayOf(
+    raceDate,
+    distances.map(({ distanceDate }) => distanceDate),
+  );
+  for (const problem of afterRaceDay({ entryOpensAt, entryClosesAt }, lastDay)) refuse(draft, ...problem);
+}
+
+/** A row for each distance, followed by one for each of its divisions. */
+function rowsOf(race: RaceRow): object[] {
+  if (race.distances.length === 0) return [race];
+  return race.distances.flatMap((distance) => {
+    const { label, distanceKm, distanceId } = distance;
+    const divisions = distance.divisions.map((division) => ({
+      ...race,
+      label,
+      distanceKm,
+      distanceId,
+      ...divisionRow(division),
+    }));
+    return [{ ...race, ...distance }, ...divisions];
+  });
 }
 
 /** The distance's columns stand where an editor looks first: after the race's name, date and place. */
@@ -103,10 +100,12 @@ const LEADING_COLUMNS = 6;
 
 export const raceSheet = listingSheet<RaceRow>({
   title: { ja: '大会', en: 'Races' },
-  columns: RACE_COLUMNS.toSpliced(LEADING_COLUMNS, 0, ...DISTANCE_COLUMNS),
+  columns: RACE_COLUMNS.toSpliced(LEADING_COLUMNS, 0, ...DISTANCE_COLUMNS, ...DIVISION_COLUMNS),
+  combinedColumns: [periodColumn('entryOpensAt', 'entryClosesAt')],
   store: raceStore,
   nameKey: 'name',
   identity: ['name', 'raceDate', 'prefectureCode'],
+  prepare: (groups) => groups.forEach(spreadOverDays),
   complete: mergeDistances,
   check(draft) {
     checkWindow(draft);
@@ -114,8 +113,8 @@ export const raceSheet = listingSheet<RaceRow>({
   },
   async checkAll(drafts, context) {
     await checkDistanceIds(drafts, context);
+    await checkRoundsAndQuestions(drafts, context);
     await checkEntries(drafts, context);
   },
-  rowsOf: (race) =>
-    race.distances.length > 0 ? race.distances.map((distance) => ({ ...race, ...distance })) : [race],
+  rowsOf,
 });

@@ -5,7 +5,7 @@ import { raceRecords } from '../../../db/tables/member';
 import { saveResults } from '../../../portal/results';
 import type { CellType } from '../cells/cellType';
 import { finishedOrNot } from '../cells/choices';
-import { kilometres } from '../cells/numbers';
+import { kilometres } from '../cells/distances';
 import { identifier, splitList } from '../cells/text';
 import { distanceAndTime, finishTime } from '../cells/times';
 import { refuse, type Draft } from '../planning/draft';

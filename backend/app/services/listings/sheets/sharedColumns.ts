@@ -1,4 +1,4 @@
-import { choice, prefecture, tick } from '../cells/choices';
+import { choice, prefecture, splitPlace, tick, yesUnlessNo } from '../cells/choices';
 import { identifier, line, listOf, mailAddress, paragraphs, webAddress } from '../cells/text';
 import { column } from '../column';
 
@@ -16,6 +16,10 @@ export const placeColumns = {
   prefectureCode: column('都道府県', 'Prefecture', prefecture, {
     required: true,
     aliases: ['住所都道府県', '所在地_都道府県', '都道府県名', '開催都道府県', '都道府県コード'],
+    spread(text, row) {
+      const [prefectureCode, town = ''] = splitPlace(text) ?? [];
+      return prefectureCode ? { prefectureCode, town: row.town ? '' : town } : undefined;
+    },
   }),
   town: column('市区町村', 'Town', line(), {
     aliases: ['住所市区町村', '所在地_市区町村', '市区町村名', '市町村', 'city'],
@@ -37,6 +41,9 @@ export const enterableColumns = {
   imageUrl: imageColumn,
   terms: column('申込規約', 'Terms', paragraphs, {
     hint: { ja: '空欄ならサイト共通の規約を使います', en: "Left blank, the site's own terms apply" },
+  }),
+  hasWaitingList: column('キャンセル待ち', 'Waiting list', yesUnlessNo, {
+    hint: { ja: '空欄は「あり」', en: 'Blank is yes' },
   }),
   disruption: column(
     '中止・変更',
