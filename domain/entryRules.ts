@@ -1,31 +1,50 @@
 // When an entry must be paid, when it can be cancelled and what state it is in. Races and events share these.
+import { hasCheckedIn } from './entries/entryRecord';
 import { eventStart } from './entryWindow';
 import type { Entry, EntryListing } from './schemas/entry';
 import { addDays, daysBetween, endOfTokyoDay, epochMs, startOfTokyoDay, tokyoDate } from './time';
 import type { EntryStatus } from './vocabulary';
 
-const DAYS_TO_PAY = 7;
+export const DAYS_TO_PAY = 7;
 
 export type ListingStart = Pick<EntryListing, 'kind' | 'date' | 'startTime'>;
 type ListingDays = Pick<EntryListing, 'date' | 'endDate'>;
-type StoredState = Pick<Entry, 'status' | 'paymentDeadline'>;
+type StoredState = Pick<Entry, 'status' | 'paymentDeadline'> & Partial<Pick<Entry, 'offerExpiresAt'>>;
 
 /** Paying and cancelling end as race day begins, or at an event's start. */
 export const changesEndAt = ({ kind, date, startTime }: ListingStart): number =>
   kind === 'race' ? startOfTokyoDay(date) : eventStart({ startDate: date, startTime });
 
 /** The deadline of an entry that is made at `now`. */
-export const paymentDeadlineFor = (listing: ListingStart, now: number): number =>
-  Math.min(endOfTokyoDay(addDays(tokyoDate(now), DAYS_TO_PAY)), changesEndAt(listing));
+export const paymentDeadlineFor = (listing: ListingStart, now: number, daysToPay = DAYS_TO_PAY): number =>
+  Math.min(endOfTokyoDay(addDays(tokyoDate(now), daysToPay)), changesEndAt(listing));
 
-/** An unpaid entry expires by the clock, whether or not anybody has stored that yet. */
-export const entryStatusAt = ({ status, paymentDeadline }: StoredState, now: number): EntryStatus =>
-  status === 'pending_payment' && now > epochMs(paymentDeadline ?? Infinity) ? 'expired' : status;
+/** An unpaid entry and an offer expire by the clock, whether or not anybody has stored that yet. */
+export function entryStatusAt(
+  { status, paymentDeadline, offerExpiresAt }: StoredState,
+  now: number,
+): EntryStatus {
+  const ends = status === 'pending_payment' ? paymentDeadline : status === 'offered' ? offerExpiresAt : null;
+  return now > epochMs(ends ?? Infinity) ? 'expired' : status;
+}
+
+/** It has a place or hopes for one, so its runners cannot enter a second time. */
+export const isLive = (status: EntryStatus): boolean =>
+  status !== 'cancelled' && status !== 'expired' && status !== 'not_selected';
 
 export const holdsPlace = (status: EntryStatus): boolean => status === 'paid' || status === 'pending_payment';
 
 export const canCancelEntry = (entry: Pick<Entry, 'status' | 'listing'>, now: number): boolean =>
-  entry.status !== 'cancelled' && now < changesEndAt(entry.listing);
+  entry.status !== 'cancelled' && entry.status !== 'not_selected' && now < changesEndAt(entry.listing);
+
+export const canChangeEntry = (entry: Entry, now: number): boolean =>
+  isLive(entryStatusAt(entry, now)) &&
+  entry.listing.disruption !== 'cancelled' &&
+  now <= epochMs(entry.changeDeadline) &&
+  !hasCheckedIn(entry);
+
+export const canReleaseEntry = (entry: Entry, now: number): boolean =>
+  entry.status === 'paid' && entry.hasWaitingList && entry.releasedAt === null && canChangeEntry(entry, now);
 
 export const lastDayOf = ({ date, endDate }: ListingDays): string => endDate ?? date;
 

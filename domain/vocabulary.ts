@@ -57,7 +57,16 @@ export type CourseFacility = (typeof COURSE_FACILITIES)[number];
 export const ARTICLE_KINDS = ['magazine', 'editors_pick'] as const;
 export const PICK_TARGETS = ['race', 'event', 'course', 'article'] as const;
 
-export const ENTRY_STATUSES = ['pending_payment', 'paid', 'cancelled', 'expired'] as const;
+export const ENTRY_STATUSES = [
+  'pending_payment',
+  'paid',
+  'cancelled',
+  'expired',
+  'applied',
+  'not_selected',
+  'waitlisted',
+  'offered',
+] as const;
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
 export const TOPIC_KEYS = ['clip_entry_open', 'clip_entry_close', 'payment_deadline', 'news'] as const;

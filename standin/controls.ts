@@ -8,6 +8,7 @@ import { ENROLLED_PASSWORD } from '@backend/portal/accounts/accounts';
 import { recordPayment } from '@backend/services/entries/payments';
 import { sendOwedMail } from '@backend/services/notices/outbox';
 import type { Site } from '@backend/services/site';
+import { runEveryTask } from '@backend/tasks/schedule';
 import { dateSchema, idSchema, instantSchema } from '@domain/schemas/common';
 import { isoInstant, startOfTokyoDay } from '@domain/time';
 import { faultSchema, type Faults } from './faults';
@@ -81,6 +82,11 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
   control('pay', z.object({ entryId: idSchema, paidAt: momentSchema.optional() }), (report) =>
     recordPayment(site, report),
   );
+
+  control('sweep', z.object({}), async () => {
+    await runEveryTask(site);
+    await sendOwedMail(site);
+  });
 
   control('mail', z.object({}), async () => {
     await sendOwedMail(site);

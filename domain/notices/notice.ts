@@ -19,6 +19,8 @@ export type Notice =
   | { kind: 'waitlisted' }
   | { kind: 'offered'; until: string }
   | { kind: 'offer_lapsed' }
+  /** The runner who had released the place kept it after all. */
+  | { kind: 'offer_withdrawn' }
   | { kind: 'waiting_ended' }
   | ({ kind: 'paid' } & OwedBack)
   | ({ kind: 'short' } & ToPay)

@@ -82,6 +82,14 @@ function linesOf(notice: Exclude<Notice, { kind: 'message' }>): Lines {
           'The offer was not accepted in time.',
         ),
       ];
+    case 'offer_withdrawn':
+      return [
+        say('ご案内の取り消し', 'Offer withdrawn'),
+        say(
+          '出走権の譲渡が取り消されたため、キャンセル待ちの元の順番に戻りました。お支払いは不要です。',
+          'The runner who had released the place has kept it. You are back where you were in the queue, with nothing to pay.',
+        ),
+      ];
     case 'waiting_ended':
       return [
         say('キャンセル待ち終了', 'Waiting list closed'),

@@ -41,3 +41,23 @@ export function batched<Input, Output>(
       void drain();
     });
 }
+
+/** As `batched`, with a queue for each key, so that work that is held up stalls no other key's. */
+export function batchedByKey<Input, Output>(
+  work: (key: string, inputs: Input[]) => Promise<(Output | Error)[]>,
+  { maxBatch = 500, maxWaiting = 5000 } = {},
+): (key: string, input: Input) => Promise<Output> {
+  const queues = new Map<string, { enqueue(input: Input): Promise<Output>; calls: number }>();
+  return (key, input) => {
+    const queue = queues.get(key) ?? {
+      enqueue: batched((inputs: Input[]) => work(key, inputs), { maxBatch, maxWaiting }),
+      calls: 0,
+    };
+    queues.set(key, queue);
+    queue.calls += 1;
+    return queue.enqueue(input).finally(() => {
+      queue.calls -= 1;
+      if (queue.calls === 0) queues.delete(key);
+    });
+  };
+}

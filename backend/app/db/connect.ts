@@ -6,7 +6,7 @@ import { connectPostgres } from './postgres';
 import { settleSiteValue } from './siteValues';
 
 /** Raised by a migration that older releases could not work with. */
-export const DATABASE_FORMAT = 1;
+export const DATABASE_FORMAT = 2;
 
 function connectTo({ databaseUrl, dataDir }: Settings, log: Log): Promise<Connection> {
   if (databaseUrl) return connectPostgres(databaseUrl, log);

@@ -50,10 +50,19 @@ export async function send<Row>(
 export const sendForRow = async <Row>(db: Database, statement: Prepared, values: Values): Promise<Row> =>
   (await send<Row>(db, statement, values))[0] as Row;
 
+/** The same statement, planned each time: for connections that would keep a poor plan. */
+export const unprepared = (statement: Prepared): Prepared => ({ ...statement, name: '' });
+
+export type Write = [Prepared, Values?];
+
+export async function sendInOrder(tx: Database, writes: readonly Write[]): Promise<void> {
+  for (const write of writes) await send(tx, ...write);
+}
+
 export interface Outcome<Result> {
   result: Result;
-  /** Travels together with the commit. */
-  lastWrite?: [Prepared, Values];
+  /** These travel together with the commit. */
+  lastWrites: Write[];
 }
 
 /** What is sent in this turn of the event loop leaves as one packet. */
@@ -70,8 +79,8 @@ export async function pipelinedTransaction<Result>(
   const client = await pools.get(db)?.connect();
   if (!client) {
     return db.transaction(async (tx) => {
-      const { result, lastWrite } = await work(tx);
-      if (lastWrite) await send(tx, ...lastWrite);
+      const { result, lastWrites } = await work(tx);
+      await sendInOrder(tx, lastWrites);
       return result;
     });
   }
@@ -81,9 +90,9 @@ export async function pipelinedTransaction<Result>(
     handles.set(client, tx);
     clients.set(tx, client);
     gatherWrites(client);
-    const [, { result, lastWrite }] = await Promise.all([client.query('begin'), work(tx)]);
+    const [, { result, lastWrites }] = await Promise.all([client.query('begin'), work(tx)]);
     gatherWrites(client);
-    await Promise.all([lastWrite && send(tx, ...lastWrite), send(tx, COMMIT)]);
+    await Promise.all([...lastWrites.map((write) => send(tx, ...write)), send(tx, COMMIT)]);
     client.release();
     return result;
   } catch (error) {

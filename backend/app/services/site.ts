@@ -4,13 +4,13 @@ import type { Settings } from '../core/settings';
 import { openRuntime, type Runtime } from '../db/runtime';
 import { createBuiltInPortal, type Portal } from '../portal/portal';
 import { createCatalogue, type Catalogue } from './catalogue/catalogue';
-import { createEntryDesk, type EntryDesk } from './entries/entryDesk';
+import { createEntryQueue, type EntryQueue } from './entries/entryQueue';
 
 /** One running site: what services, routes and commands work on. */
 export interface Site extends Runtime {
   portal: Portal;
   catalogue: Catalogue;
-  entryDesk: EntryDesk;
+  entryQueue: EntryQueue;
 }
 
 export async function openSite(
@@ -23,6 +23,6 @@ export async function openSite(
     ...runtime,
     portal: createBuiltInPortal(runtime),
     catalogue: createCatalogue(runtime),
-    entryDesk: createEntryDesk(runtime),
+    entryQueue: createEntryQueue(runtime),
   };
 }

@@ -17,7 +17,7 @@ const discardExpiredSignIns = (site: Site) => site.portal.accounts.discardExpire
 
 /** Every process runs every task, so each must be safe to run twice at once. */
 const TASKS: PeriodicTask[] = [
-  { run: sweepEntries, everyMs: MINUTE_MS },
+  { run: sweepEntries, everyMs: 10_000 },
   { run: sendMail, everyMs: 1000 },
   { run: pollArticles, everyMs: 30 * MINUTE_MS },
   { run: discardExpiredSignIns, everyMs: HOUR_MS },
@@ -25,6 +25,11 @@ const TASKS: PeriodicTask[] = [
   { run: discardOldUploads, everyMs: HOUR_MS },
   { run: tidyEmbeddedDatabase, everyMs: HOUR_MS },
 ];
+
+/** For the stand-in, which runs no task by itself. */
+export async function runEveryTask(site: Site): Promise<void> {
+  for (const { run } of TASKS) await run(site);
+}
 
 /** Returns the way to stop, which waits for the tasks that are running. */
 export function startTasks(site: Site): () => Promise<void> {

@@ -122,7 +122,7 @@ test('places left follow entries and expiry at once, and a full race suggests op
   expect((await get('/races/shut')).alternatives.map(({ id }) => id)).toEqual(['near', 'far']);
   expect(await found('/races?hasPlaces=true')).not.toContain('small');
 
-  context.clock.freeze(Date.parse(entry.paymentDeadline) + 1);
+  context.clock.freeze(Date.parse(entry.heldUntil) + 1);
   expect(await get('/races/small')).toMatchObject({ isFull: false, distances: [{ placesLeft: 1 }] });
   expect(await found('/races?hasPlaces=true')).toContain('small');
 });

@@ -137,13 +137,17 @@ describe('refusals', () => {
 });
 
 describe('an unpaid entry', () => {
-  test('holds its place through its deadline and no longer, with no sweep', async () => {
+  test('expires at its deadline and keeps its place for three more days, with no sweep', async () => {
     const race = await openRace({}, { capacity: 1 });
     const { reread } = await entered(race);
     clock.freeze(DEADLINE);
     expect([(await reread()).status, (await attempt(race)).status]).toEqual(['pending_payment', 409]);
     clock.freeze(AFTER_DEADLINE);
-    expect([(await reread()).status, (await attempt(race)).status]).toEqual(['expired', 201]);
+    expect([(await reread()).status, (await attempt(race)).status]).toEqual(['expired', 409]);
+    clock.freeze('2026-05-11T14:59:59.999Z');
+    expect((await attempt(race)).status).toBe(409);
+    clock.freeze('2026-05-11T15:00:00.000Z');
+    expect((await attempt(race)).status).toBe(201);
   });
 
   test('blocks a plain second entry, and is cancelled only by an "enter again" that succeeds', async () => {

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { createEntryDesk } from '@backend/services/entries/entryDesk';
+import { createEntryQueue } from '@backend/services/entries/entryQueue';
 import { onSite, stageOpening } from '../../../bench/rush/opening';
 import { httpClient, runClients } from '../../../bench/support/load';
 import { startScratchPostgres } from '../../../bench/support/scratchPostgres';
@@ -42,7 +42,7 @@ const books = (env) =>
   onSite(env, async ({ db }) => {
     const { rows } = await db.execute(sql`
       select array(select id from entries where status in ('paid', 'pending_payment')) as ids,
-        (select sum(held)::int from pools) as held`);
+        (select sum(held)::int from place_counts) as held`);
     return { ids: rows[0].ids.sort(), held: rows[0].held };
   });
 
@@ -162,7 +162,7 @@ test('two processes that start at once migrate once, and free each overdue place
     const tenDaysAgo = { ...site, clock: { now: () => Date.now() - 10 * 86_400_000 } };
     for (let race = 0; race < 30; race++) {
       const { calls } = await stageOpening(tenDaysAgo, { members: 5, places: 5 });
-      const desk = createEntryDesk(tenDaysAgo);
+      const desk = createEntryQueue(tenDaysAgo);
       for (const { token, json: request } of calls) {
         await desk.enter({
           userId: await site.portal.accounts.memberOfToken({ token }),

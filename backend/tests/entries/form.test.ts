@@ -48,11 +48,19 @@ describe('the form', () => {
       phone: '０９０ー１２３４ー５６７８',
     };
     const { as } = await entered(await openRace({ asksRunnerDetails: true }), { runner });
-    expect((await api('GET /me/runner', { as })).body).toEqual({ tshirtSize: 'M', runner: RUNNER });
+    expect((await api('GET /me/runner', { as })).body).toEqual({
+      address: null,
+      tshirtSize: 'M',
+      runner: RUNNER,
+    });
 
     const unasked = { ...RUNNER, name: 'not asked for' };
     await enter(as, await openRace(), { answers: { ...ANSWERS, tshirtSize: 'L' }, runner: unasked });
-    expect((await api('GET /me/runner', { as })).body).toEqual({ tshirtSize: 'L', runner: RUNNER });
+    expect((await api('GET /me/runner', { as })).body).toEqual({
+      address: null,
+      tshirtSize: 'L',
+      runner: RUNNER,
+    });
   });
 
   test('has saved details that can be replaced and cleared', async () => {
@@ -62,6 +70,10 @@ describe('the form', () => {
     expect((await save({ ...RUNNER, phone: '12' })).body.field).toBe('runner.phone');
     expect((await api('GET /me/runner', { as })).body.runner).toEqual(RUNNER);
     await save(null);
-    expect((await api('GET /me/runner', { as })).body).toEqual({ tshirtSize: null, runner: null });
+    expect((await api('GET /me/runner', { as })).body).toEqual({
+      address: null,
+      tshirtSize: null,
+      runner: null,
+    });
   });
 });

@@ -15,7 +15,7 @@ const { api, clock } = context;
 const { attempt, entered, openEvent, openRace } = entering(context);
 beforeEach(() => clock.freeze(TEST_NOW));
 
-const LATER = '2026-05-10T00:00:00Z';
+const LATER = '2026-05-12T00:00:00Z';
 const pay = ({ id }, report = {}) => recordPayment(context.site, { entryId: id, ...report });
 
 async function refundsOf({ id }) {

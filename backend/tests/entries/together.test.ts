@@ -42,7 +42,7 @@ describe('requests that arrive together', () => {
         { ...application, request: formFor(race, { distanceId: 'a"b\\{},' }) },
         { ...application, request: formFor(race, { agreedToTerms: false }) },
         application,
-      ].map(context.site.entryDesk.enter),
+      ].map(context.site.entryQueue.enter),
     );
     expect(outcomes.map(({ reason, value }) => reason?.status ?? value.status)).toEqual([
       401,
@@ -55,7 +55,9 @@ describe('requests that arrive together', () => {
   test('are refused quickly once the queue is full', async () => {
     const request = formFor({ id: 'nothing' });
     const flood = Array.from({ length: 5001 }, () =>
-      context.site.entryDesk.enter({ userId: 'nobody', request, language: 'en' }).catch((refusal) => refusal),
+      context.site.entryQueue
+        .enter({ userId: 'nobody', request, language: 'en' })
+        .catch((refusal) => refusal),
     );
     expect(await Promise.race(flood)).toMatchObject({ status: 503, details: { retryAfterSec: 2 } });
     await Promise.all(flood);

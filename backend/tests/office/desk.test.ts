@@ -78,8 +78,13 @@ test('a pass is valid once, then used, and cancelled with its entry', async () =
   expect(await check(code)).toContain('Valid.');
   expect(await check(code)).toContain('already used');
   expect(await check(`${code}x`)).toContain('not one of our passes');
-  await context.api(`POST /entries/${entry.id}/cancel`, { as });
-  expect(await check(code)).toContain('This entry is cancelled.');
+  expect((await context.api(`POST /entries/${entry.id}/cancel`, { as })).body.code).toBe('checked_in');
+
+  const other = await anEntry();
+  await editor.edit(other.paymentPage);
+  const otherPass = await context.api(`GET /entries/${other.entry.id}/pass`, other);
+  await context.api(`POST /entries/${other.entry.id}/cancel`, other);
+  expect(await check(otherPass.body.codePayload)).toContain('This entry is cancelled.');
 });
 
 test('entrants are listed a page at a time and exported whole, names as text', async () => {

@@ -20,7 +20,7 @@ export function EntryStanding({ entry, justEntered }: { entry: Entry; justEntere
       ? { when: format.moment(paymentDeadline, now), left: format.timeLeft(paymentDeadline, now) }
       : null,
   );
-  const leads = {
+  const leads: Partial<Record<Entry['status'], string>> = {
     pending_payment: t('entry.payLead'),
     paid: entry.paysAtVenue ? t('entry.atVenue', { fee }) : t('entry.paidLead'),
     expired: t('entry.expiredLead'),

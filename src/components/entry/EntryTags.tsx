@@ -10,6 +10,10 @@ const ENTRY_TONES: Record<EntryStatus, Tone> = {
   paid: 'success',
   cancelled: 'neutral',
   expired: 'error',
+  applied: 'neutral',
+  not_selected: 'neutral',
+  waitlisted: 'neutral',
+  offered: 'warning',
 };
 
 export function EntryStatusTag({ entry }: { entry: Entry }) {

@@ -137,6 +137,10 @@ export const vocabularyTexts = defineTexts({
     paid: { ja: 'エントリー確定', en: 'Confirmed' },
     cancelled: { ja: 'キャンセル済み', en: 'Cancelled' },
     expired: { ja: '支払期限切れ', en: 'Expired' },
+    applied: { ja: '抽選待ち', en: 'Applied' },
+    not_selected: { ja: '落選', en: 'Not selected' },
+    waitlisted: { ja: 'キャンセル待ち', en: 'Waiting' },
+    offered: { ja: '繰り上げ案内中', en: 'Place offered' },
   },
   topicKey: {
     clip_entry_open: { ja: 'クリップした大会の受付開始', en: 'Entry opens for a clipped race' },

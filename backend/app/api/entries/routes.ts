@@ -14,8 +14,11 @@ import { memberPass } from '../../services/entries/passes';
 import { memberEntries, memberEntry } from '../../services/entries/readEntries';
 import { conflict } from '../../services/entries/refusals';
 import { readRunnerProfile, saveRunnerProfile } from '../../services/entries/runnerProfiles';
+import { changeRoutes } from './changes';
 
 export const entryRoutes: Routes = async (server, { site }) => {
+  await server.register(changeRoutes, { site });
+
   server.post(
     '/entries',
     {
@@ -30,7 +33,7 @@ export const entryRoutes: Routes = async (server, { site }) => {
     },
     ({ userId, body, language, headers }, reply) => {
       reply.status(201);
-      return site.entryDesk.enter({
+      return site.entryQueue.enter({
         userId,
         request: body,
         language,
@@ -65,7 +68,11 @@ export const entryRoutes: Routes = async (server, { site }) => {
     '/entries/:id/cancel',
     {
       config: forMembers,
-      schema: { summary: 'Cancel an entry', params: idParams, response: { 200: entrySchema } },
+      schema: {
+        summary: 'Cancel an entry, withdraw an application, leave a waiting list or decline an offer',
+        params: idParams,
+        response: { 200: entrySchema },
+      },
     },
     ({ userId, params }) => cancelEntry(site, userId, params.id),
   );

@@ -14,14 +14,10 @@ export const headerSchema = z.object({
 export type BackupLine =
   { table: string; rows: string[] } | { end: true; sequences: { name: string; value: string }[] };
 
-/** Every table of ours, each after those that it refers to. Asking the database means that none is forgotten. */
-export async function tablesInOrder(db: Database): Promise<string[]> {
+/** Every table of ours. Asking the database means that none is forgotten. */
+export async function tableNames(db: Database): Promise<string[]> {
   const { rows } = await db.execute<{ name: string }>(sql`
-    with recursive depths(id, depth) as (
-      select oid, 0 from pg_class where relkind = 'r' and relnamespace = 'public'::regnamespace
-      union
-      select conrelid, depth + 1 from pg_constraint join depths on confrelid = id where conrelid <> confrelid
-    )
-    select relname::text as name from depths join pg_class on oid = id group by relname order by max(depth), relname`);
+    select relname::text as name from pg_class
+    where relkind = 'r' and relnamespace = 'public'::regnamespace order by relname`);
   return rows.map(({ name }) => name);
 }

@@ -6,7 +6,7 @@ import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator';
 import { OperatorError } from '../../core/settings';
 import { MIGRATIONS, type Database } from '../database';
 import { holdsData } from '../holdsData';
-import { BACKUP_FORMAT, headerSchema, tablesInOrder, type BackupLine } from './format';
+import { BACKUP_FORMAT, headerSchema, tableNames, type BackupLine } from './format';
 
 const unreadable = (cause?: unknown) =>
   new OperatorError('The file is not a whole race-entry backup. Nothing was changed.', { cause });
@@ -42,6 +42,17 @@ async function loadRows(tx: Database, lines: AsyncIterable<BackupLine>): Promise
   if (!isWhole) throw unreadable();
 }
 
+/** Foreign keys are checked once all rows are in, since no order suits two tables that refer to each other. */
+async function withoutForeignKeys(tx: Database, work: () => Promise<void>): Promise<void> {
+  const { rows: keys } = await tx.execute<Record<'drop' | 'add', string>>(sql`
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
+    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
+  for (const { drop } of keys) await tx.execute(sql.raw(drop));
+  await work();
+  for (const { add } of keys) await tx.execute(sql.raw(add));
+}
+
 /**
  * Fills an empty site from a backup, in one transaction. The tables are made as they were when the backup was
  * taken and then migrated, so a backup from any earlier release opens.
@@ -61,12 +72,12 @@ export async function restoreBackup(db: Database, source: Readable): Promise<voi
         'This site already holds data. Restore into a new DATA_DIR or an empty database.',
       );
     }
-    for (const table of await tablesInOrder(tx))
+    for (const table of await tableNames(tx))
       await tx.execute(sql`drop table ${sql.identifier(table)} cascade`);
     await applyMigrations(tx, migrations.slice(0, header.migrations));
-    for (const table of await tablesInOrder(tx))
+    for (const table of await tableNames(tx))
       await tx.execute(sql`truncate ${sql.identifier(table)} cascade`);
-    await loadRows(tx, lines as AsyncIterable<BackupLine>);
+    await withoutForeignKeys(tx, () => loadRows(tx, lines as AsyncIterable<BackupLine>));
     await applyMigrations(tx, migrations.slice(header.migrations));
   });
 }

@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../database';
-import { BACKUP_FORMAT, tablesInOrder } from './format';
+import { BACKUP_FORMAT, tableNames } from './format';
 
 const line = (value: object) => `${JSON.stringify(value)}\n`;
 
@@ -11,7 +11,7 @@ async function* backupLines(tx: Database): AsyncGenerator<string> {
   const { rows: migrations } = await tx.execute(sql`select id from drizzle.__drizzle_migrations`);
   yield line({ raceEntryBackup: BACKUP_FORMAT, migrations: migrations.length });
 
-  for (const table of await tablesInOrder(tx)) {
+  for (const table of await tableNames(tx)) {
     // Rows stay the database's own JSON text, so that no number is rounded on the way.
     await tx.execute(
       sql`declare dump cursor for select to_json(t)::text as json from ${sql.identifier(table)} t`,

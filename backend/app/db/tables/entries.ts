@@ -1,30 +1,46 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import type { StockHeld } from '@domain/entries/counts';
+import { END_REASONS, type EntryRecord } from '@domain/entries/entryRecord';
 import { SHIRT_SIZES } from '@domain/entryForm';
+import type { Address } from '@domain/form/address';
+import type { UsedBibs } from '@domain/raceDay/bibNumbers';
 import type { RunnerDetails } from '@domain/runnerDetails';
-import type { EntryAnswers } from '@domain/schemas/entry';
 import { ENTRY_STATUSES } from '@domain/vocabulary';
 import { users } from './accounts';
 import { events, raceDistances } from './catalogue';
-import { instant } from './columns';
+import { instant, textList } from './columns';
+
+const count = () => integer().notNull().default(0);
 
 /** The entries of one race or one event. Its row is the lock that every change to them takes. */
-export const rosters = pgTable('rosters', {
+export const entryBooks = pgTable('entry_books', {
   id: text().primaryKey(),
-  lastBib: integer().notNull().default(0),
+  usedBibs: jsonb().$type<UsedBibs>().notNull().default([]),
+  lastApplicationNumber: count(),
+  lastQueueNumber: count(),
+  stockHeld: jsonb().$type<StockHeld>().notNull().default({}),
 });
 
 /**
- * The places of one race distance or one event. It has a row from its first entry on, whose foreign key keeps the
- * listing from being deleted. On `entries` that key would be checked again for each entry of a rush.
+ * A pool has a row for each round from its first entry on, whose foreign key keeps the listing from being deleted.
+ * On `entries` that key would be checked again for each entry of a rush.
  */
-export const pools = pgTable('pools', {
-  id: text().primaryKey(),
-  distanceId: text().references(() => raceDistances.id),
-  eventId: text().references(() => events.id),
-  /** Its entries that are stored as paid or pending, overdue ones included. */
-  held: integer().notNull().default(0),
-});
+export const placeCounts = pgTable(
+  'place_counts',
+  {
+    poolId: text().notNull(),
+    roundId: text().notNull(),
+    bookId: text().notNull(),
+    distanceId: text().references(() => raceDistances.id),
+    eventId: text().references(() => events.id),
+    held: count(),
+    waiting: count(),
+    applied: count(),
+    released: count(),
+  },
+  (table) => [primaryKey({ columns: [table.poolId, table.roundId] }), index().on(table.bookId)],
+);
 
 /** Each wording of the terms that somebody agreed to, stored once under its hash. */
 export const agreedTerms = pgTable('agreed_terms', {
@@ -32,43 +48,83 @@ export const agreedTerms = pgTable('agreed_terms', {
   wording: text().notNull(),
 });
 
-/** An entry for a race distance, or an application for an event. */
+const listOf = <Field extends keyof EntryRecord>() =>
+  jsonb()
+    .$type<EntryRecord[Field]>()
+    .notNull()
+    .default(sql`'[]'`);
+
+/**
+ * A row is an EntryRecord, which explains its fields. It has no foreign key, since a rush would check each for every
+ * entry: entering locks the member instead, and deleting an account goes through the member's books.
+ */
 export const entries = pgTable(
   'entries',
   {
     id: text().primaryKey(),
-    userId: text().references(() => users.id, { onDelete: 'set null' }),
-    rosterId: text().notNull(),
+    userId: text(),
+    bookId: text().notNull(),
     poolId: text().notNull(),
     raceId: text(),
     distanceId: text(),
     eventId: text(),
-    /** Still pending for a while after its deadline: read it through `entryStatusAt`. */
+    roundId: text().notNull(),
     status: text({ enum: ENTRY_STATUSES }).notNull(),
-    feeYen: integer().notNull(),
-    paysAtVenue: boolean().notNull(),
+    endReason: text({ enum: END_REASONS }),
+    places: integer().notNull().default(1),
+    participants: listOf<'participants'>(),
+    options: listOf<'options'>(),
+    teamName: text(),
+    address: jsonb().$type<Address>(),
+    guardianConsent: boolean().notNull().default(false),
     termsId: text().notNull(),
+    charges: listOf<'charges'>(),
+    feeYen: integer().notNull(),
+    waivedYen: count(),
+    paidYen: count(),
+    repaidYen: count(),
+    paysAtVenue: boolean().notNull(),
     paymentReference: text().notNull().unique(),
     paymentDeadline: instant(),
-    answers: jsonb().$type<EntryAnswers>().notNull(),
-    runner: jsonb().$type<RunnerDetails>(),
-    bibNumber: text(),
-    /** When it became paid, which is when its pass was issued. */
+    heldUntil: instant(),
+    dueAt: instant(),
+    applicationNumber: integer(),
+    wantsToWait: boolean().notNull().default(false),
+    queueNumber: integer(),
+    releasedAt: instant(),
+    successorId: text(),
+    takesOverIds: textList(),
+    borrowedPlaces: count(),
     confirmedAt: instant(),
-    checkedInAt: instant(),
+    history: listOf<'history'>(),
     idempotencyKey: text(),
-    /** Tells a retry from another request under the same key. */
     requestHash: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.userId, table.idempotencyKey),
-    index().on(table.rosterId, table.createdAt),
+    index().on(table.bookId, table.createdAt),
     index()
-      .on(table.paymentDeadline)
-      .where(sql`status = 'pending_payment'`),
+      .on(table.dueAt)
+      .where(sql`due_at is not null`),
+    index('entries_waiting')
+      .on(table.poolId, table.roundId, table.queueNumber)
+      .where(sql`status = 'waitlisted'`),
+    index('entries_released')
+      .on(table.bookId)
+      .where(sql`released_at is not null`),
   ],
 );
+
+/** A lottery has a row from the first time that its seed's hash is asked for. */
+export const draws = pgTable('draws', {
+  roundId: text().primaryKey(),
+  seed: text().notNull(),
+  drawnAt: instant(),
+  /** Application numbers. */
+  drawnOrder: jsonb().$type<number[]>(),
+  isOrganisersList: boolean().notNull().default(false),
+});
 
 export const REFUND_REASONS = ['cancelled', 'called_off', 'late', 'full', 'paid_twice'] as const;
 export type RefundReason = (typeof REFUND_REASONS)[number];
@@ -97,5 +153,6 @@ export const runnerProfiles = pgTable('runner_profiles', {
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   tshirtSize: text({ enum: SHIRT_SIZES }),
-  runner: jsonb().$type<RunnerDetails>(),
+  runner: jsonb().$type<Partial<RunnerDetails>>(),
+  address: jsonb().$type<Address>(),
 });

@@ -10,6 +10,10 @@ const STATUSES: Record<EntryStatus, Bilingual> = {
   paid: { ja: '支払済み', en: 'Paid' },
   cancelled: { ja: 'キャンセル', en: 'Cancelled' },
   expired: { ja: '期限切れ', en: 'Expired' },
+  applied: { ja: '抽選待ち', en: 'Applied' },
+  not_selected: { ja: '落選', en: 'Not selected' },
+  waitlisted: { ja: 'キャンセル待ち', en: 'Waiting' },
+  offered: { ja: '繰り上げ案内中', en: 'Offered a place' },
 };
 const AT_VENUE = { ja: '当日払い', en: 'Pays at the venue' };
 const DELETED_ACCOUNT = { ja: '（退会済み）', en: '(account deleted)' };
@@ -60,7 +64,7 @@ export const ENTRANT_FACTS = {
   kana: fact('フリガナ', 'Name in kana', ({ runner }) => runner?.nameKana),
   birthDate: fact('生年月日', 'Date of birth', ({ runner }) => runner?.birthDate),
   sex: fact('性別', 'Sex', ({ runner }, say) => {
-    const name = runner && SEXES[runner.sex];
+    const name = SEXES[runner?.sex ?? ''];
     return name && say(name);
   }),
   phone: fact('電話番号', 'Phone', ({ runner }) => runner?.phone),

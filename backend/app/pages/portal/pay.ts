@@ -21,6 +21,11 @@ const linkExpired = () =>
     en: 'This link has expired. Open it again from the app',
   });
 
+const NO_PLACE = {
+  ja: '出走枠が決まっていないため、お支払いは不要です。',
+  en: 'This entry has no place, so there is nothing to pay.',
+};
+
 const ENDINGS: Record<Exclude<EntryStatus, 'pending_payment'> | 'called_off', Bilingual> = {
   paid: {
     ja: 'お支払いを確認しました。この画面を閉じてアプリにお戻りください。',
@@ -34,6 +39,10 @@ const ENDINGS: Record<Exclude<EntryStatus, 'pending_payment'> | 'called_off', Bi
     ja: 'この申し込みはキャンセルされています。お支払いは不要です。',
     en: 'This entry is cancelled. There is nothing to pay.',
   },
+  applied: NO_PLACE,
+  not_selected: NO_PLACE,
+  waitlisted: NO_PLACE,
+  offered: NO_PLACE,
   called_off: {
     ja: '開催が中止されました。お支払いは不要です。',
     en: 'The organiser has cancelled it. There is nothing to pay.',

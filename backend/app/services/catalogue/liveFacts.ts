@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
+import { takenPlaces } from '@domain/entries/capacity';
 import { isoInstant } from '@domain/time';
 import { batched } from '../../core/batching';
 import { prepared, sendForRow } from '../../db/pipelined';
 import type { Runtime } from '../../db/runtime';
-import { fullPools, HELD_PLACES } from '../entries/places';
+import { fullPools, POOL_TOTALS, type PoolRow } from '../entries/places';
 import { readerOf } from './lentConnection';
 
 /** What a reply never takes from memory. */
@@ -16,10 +17,9 @@ export interface LiveFacts {
 const READ_FACTS = prepared(
   'read_live_facts',
   sql`
-    select json_build_object(
-      'revision', (select coalesce(max(revision), 0) from catalogue_changes),
-      'held', coalesce(json_object_agg(id, held), '{}')
-    ) as facts from (${HELD_PLACES}) as places`,
+    select (select to_json(coalesce(max(revision), 0)) from catalogue_changes) as revision,
+      coalesce(json_agg(pool), '[]') as pools
+    from (${POOL_TOTALS}) as pool`,
 );
 
 /** Requests that arrive together share their queries. Each joins only queries that have not begun. */
@@ -27,7 +27,12 @@ export function createFactReaders({ db, clock }: Runtime) {
   return {
     readFacts: batched(async (requests: string[][]): Promise<LiveFacts[]> => {
       const values = { poolIds: [...new Set(requests.flat())], now: isoInstant(clock.now()) };
-      const { facts } = await sendForRow<{ facts: LiveFacts }>(readerOf(db), READ_FACTS, values);
+      const { revision, pools } = await sendForRow<{ revision: number; pools: PoolRow[] }>(
+        readerOf(db),
+        READ_FACTS,
+        values,
+      );
+      const facts = { revision, held: Object.fromEntries(pools.map((pool) => [pool.id, takenPlaces(pool)])) };
       return requests.map(() => facts);
     }),
 

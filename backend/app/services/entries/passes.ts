@@ -1,11 +1,15 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { toRomaji } from 'wanakana';
+import { checkIn } from '@domain/entries/checkIn';
+import { entryIdOf } from '@domain/entries/entryRecord';
+import { poolOf } from '@domain/entries/guidelines';
+import { startBlockOf } from '@domain/raceDay/startBlocks';
 import type { CheckInPass } from '@domain/schemas/entry';
-import { isoInstant } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
 import { seal, unseal } from '../../core/seals';
 import type { Runtime } from '../../db/runtime';
 import { entries } from '../../db/tables/entries';
+import { changeBook } from './changeBook';
 import { toEntrant, type Entrant } from './entrants';
 import { findEntryRow, ownEntry } from './readEntries';
 import { noPass } from './refusals';
@@ -21,17 +25,29 @@ function initialsOf(name: string): string {
   return hasKanji ? initials.join('・') : initials.map((letter) => `${letter}.`).join('');
 }
 
-export async function memberPass({ db, secret }: Runtime, userId: string, id: string): Promise<CheckInPass> {
-  const { stored, listing, memberName } = orNotFound(await findEntryRow(db, ownEntry(userId, id)));
-  const { status, bibNumber, confirmedAt, runner } = stored;
-  if (status !== 'paid' || bibNumber === null || confirmedAt === null) throw noPass();
+export async function memberPass(runtime: Runtime, userId: string, id: string): Promise<CheckInPass> {
+  const { entry, stored, book, memberName } = orNotFound(await findEntryRow(runtime, ownEntry(userId, id)));
+  const blocks = poolOf(book.guidelines, stored).distance?.startBlocks ?? [];
+  const passes = entry.participants.map((each) => ({
+    participantId: each.id,
+    isMember: each.isMember,
+    codePayload: seal(runtime.secret, 'pass', each.id),
+    bibNumber: each.bibNumber ?? '',
+    initials: initialsOf(each.runner?.nameKana ?? each.runner?.name ?? memberName ?? ''),
+    startBlock: startBlockOf(each, blocks),
+  }));
+  const [first] = passes;
+  if (!entry.hasPass || !first || stored.confirmedAt === null) throw noPass();
+  const { codePayload, bibNumber, initials, startBlock } = first;
   return {
     entryId: id,
-    codePayload: seal(secret, 'pass', id),
-    issuedAt: confirmedAt,
+    codePayload,
     bibNumber,
-    initials: initialsOf(runner?.nameKana ?? memberName ?? ''),
-    listing,
+    initials,
+    startBlock,
+    issuedAt: stored.confirmedAt,
+    listing: entry.listing,
+    passes,
   };
 }
 
@@ -42,20 +58,16 @@ export interface PassCheck {
 }
 
 /** A valid pass is marked as used, so of two desks that scan it at once only one is told that it is valid. */
-export async function checkPass({ db, clock, secret }: Runtime, code: string): Promise<PassCheck> {
+export async function checkPass(runtime: Runtime, code: string): Promise<PassCheck> {
   // A scanner types like a keyboard, so a Japanese input method may have widened the code.
-  const id = unseal(secret, 'pass', code.normalize('NFKC').trim());
-  if (id === undefined) return { verdict: 'unknown' };
+  const participantId = unseal(runtime.secret, 'pass', code.normalize('NFKC').trim());
+  if (participantId === undefined) return { verdict: 'unknown' };
+  const isItsEntry = eq(entries.id, entryIdOf(participantId));
+  const [found] = await runtime.db.select({ bookId: entries.bookId }).from(entries).where(isItsEntry);
+  if (!found) return { verdict: 'unknown' };
 
-  const marked = await db
-    .update(entries)
-    .set({ checkedInAt: isoInstant(clock.now()) })
-    .where(and(eq(entries.id, id), eq(entries.status, 'paid'), isNull(entries.checkedInAt)))
-    .returning({ id: entries.id });
-  const row = await findEntryRow(db, eq(entries.id, id));
-  if (!row) return { verdict: 'unknown' };
-
-  const entrant = toEntrant(row, clock.now());
-  if (entrant.status !== 'paid') return { verdict: 'cancelled', entrant };
-  return { verdict: marked.length > 0 ? 'valid' : 'already_used', entrant };
+  const verdict = await changeBook(runtime, found.bookId, async (book, { load }) =>
+    checkIn(book, orNotFound((await load(isItsEntry))[0]), participantId),
+  );
+  return { verdict, entrant: toEntrant(orNotFound(await findEntryRow(runtime, isItsEntry)), participantId) };
 }

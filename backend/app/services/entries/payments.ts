@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { eq, or, sql } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
+import { refundDueYen } from '@domain/entries/balance';
+import type { EntryBook } from '@domain/entries/book';
+import type { EntryRecord } from '@domain/entries/entryRecord';
+import { canRetakePlace, confirm } from '@domain/entries/steps';
 import type { Entry } from '@domain/schemas/entry';
 import { epochMs, isoInstant } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
 import type { Database } from '../../db/database';
-import { entries, payments, rosters, type RefundReason } from '../../db/tables/entries';
-import { findEntry, findEntryRow, type Desk, type EntryRow } from './readEntries';
+import { entries, payments, type RefundReason } from '../../db/tables/entries';
+import { changeEntry } from './changeBook';
+import type { Storage } from './readEntries';
 import { readReference } from './references';
 import { conflict, wrongAmount } from './refusals';
-import { expireOverdue, lockRosters, rostersOfEntries } from './rosters';
 
 export type PaymentReport = ({ entryId: string } | { reference: string }) & {
   /** Left out by an editor who confirms the fee as it stands. */
@@ -43,73 +47,42 @@ async function earlierRecordOf(tx: Database, entryId: string, externalId: string
   return confirmedByHand;
 }
 
-/** Takes a place again for an expired entry, if one is left. */
-async function retakePlace(
-  tx: Database,
-  { poolId, distanceId, eventId }: EntryRow['stored'],
-): Promise<boolean> {
-  const { rows } = await tx.execute(sql`
-    update pools set held = held + 1
-    where id = ${poolId} and held < coalesce(
-      (select capacity from race_distances where id = ${distanceId}),
-      (select capacity from events where id = ${eventId}),
-      held + 1)
-    returning id`);
-  return rows.length > 0;
-}
-
-async function confirm(tx: Database, { id, rosterId, raceId }: EntryRow['stored'], now: number) {
-  const [issued] = raceId
-    ? await tx
-        .update(rosters)
-        .set({ lastBib: sql`last_bib + 1` })
-        .where(eq(rosters.id, rosterId))
-        .returning()
-    : [];
-  await tx
-    .update(entries)
-    .set({ status: 'paid', confirmedAt: isoInstant(now), bibNumber: issued ? String(issued.lastBib) : null })
-    .where(eq(entries.id, id));
-}
-
-/** Lets the money pay for its entry, or says why it is owed back. */
-async function spend(tx: Database, row: EntryRow, paidAt: string, now: number): Promise<RefundReason | null> {
-  const { stored, listing } = row;
-  if (stored.status === 'cancelled') return 'cancelled';
-  if (stored.status === 'paid') return 'paid_twice';
-  if (listing.disruption === 'cancelled') return 'called_off';
-  if (epochMs(paidAt) > epochMs(stored.paymentDeadline ?? Infinity)) return 'late';
-  if (stored.status === 'expired' && !(await retakePlace(tx, stored))) return 'full';
-  await confirm(tx, stored, now);
-  return null;
+function whyOwedBack(book: EntryBook, entry: EntryRecord, paidAt: string): RefundReason | null {
+  if (entry.status === 'cancelled') return 'cancelled';
+  if (entry.status === 'paid') return 'paid_twice';
+  if (book.guidelines.disruption === 'cancelled') return 'called_off';
+  if (epochMs(paidAt) > epochMs(entry.paymentDeadline ?? Infinity)) return 'late';
+  return entry.status === 'expired' && !canRetakePlace(book, entry) ? 'full' : null;
 }
 
 /** Records money received. It is judged by when it was paid, and it never takes a place beyond the capacity. */
-export function recordPayment({ db, clock }: Desk, report: PaymentReport): Promise<RecordedPayment> {
+export async function recordPayment(storage: Storage, report: PaymentReport): Promise<RecordedPayment> {
   const which =
     'entryId' in report
       ? eq(entries.id, report.entryId)
       : eq(entries.paymentReference, readReference(report.reference));
+  const { id: entryId } = orNotFound(
+    (await storage.db.select({ id: entries.id }).from(entries).where(which))[0],
+  );
 
-  return db.transaction(async (tx) => {
-    await lockRosters(tx, rostersOfEntries(which));
-    const now = clock.now();
-    await expireOverdue(tx, rostersOfEntries(which), now);
-    const row = orNotFound(await findEntryRow(tx, which));
-    const { id: entryId, feeYen, paymentDeadline } = row.stored;
-    if (paymentDeadline === null) throw conflict('nothing_to_pay');
+  const recorded = { refundReason: null as RefundReason | null, isRepeat: false };
+  const entry = await changeEntry(storage, entryId, async (book, before, { tx }) => {
+    const { feeYen } = before;
+    if (before.paymentDeadline === null) throw conflict('nothing_to_pay');
     if ((report.amountYen ?? feeYen) !== feeYen) throw wrongAmount(feeYen);
-
     const earlier = await earlierRecordOf(tx, entryId, report.externalId);
-    const paidAt = isoInstant(report.paidAt ?? now);
-    const refundReason = earlier ? earlier.refundReason : await spend(tx, row, paidAt, now);
-    if (!earlier) {
-      const { externalId } = report;
-      await tx
-        .insert(payments)
-        .values({ id: randomUUID(), entryId, externalId, amountYen: feeYen, paidAt, refundReason });
-    }
-    const entry = orNotFound(await findEntry({ db: tx, clock }, entryId));
-    return { outcome: refundReason ? 'refund_due' : 'paid', isRepeat: Boolean(earlier), entry };
+    if (earlier) return Object.assign(recorded, { refundReason: earlier.refundReason, isRepeat: true });
+
+    const paidAt = isoInstant(report.paidAt ?? book.now);
+    const refundReason = (recorded.refundReason = whyOwedBack(book, before, paidAt));
+    const { externalId } = report;
+    await tx
+      .insert(payments)
+      .values({ id: randomUUID(), entryId, externalId, amountYen: feeYen, paidAt, refundReason });
+    const credited = { ...before, paidYen: before.paidYen + feeYen };
+    return refundReason
+      ? book.record(credited, { kind: 'refund_due', refundDueYen: refundDueYen(credited) })
+      : confirm(book, credited, (paid) => ({ kind: 'paid', refundDueYen: refundDueYen(paid) }));
   });
+  return { outcome: recorded.refundReason ? 'refund_due' : 'paid', isRepeat: recorded.isRepeat, entry };
 }

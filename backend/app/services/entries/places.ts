@@ -1,56 +1,63 @@
-import { sql } from 'drizzle-orm';
+// Places as they stand at an instant, read without a lock.
+import { and, lt, sql } from 'drizzle-orm';
+import { takenPlaces, type PoolTotals } from '@domain/entries/capacity';
+import { distancePool, eventPool } from '@domain/entries/entryRecord';
 import { isoInstant } from '@domain/time';
-import type { Database } from '../../db/database';
+import { isAmong, type Database } from '../../db/database';
 import { prepared, send } from '../../db/pipelined';
-import { expireOverdue, isOverdue, lockRosters, rostersOfListings } from './rosters';
+import { entries } from '../../db/tables/entries';
+import { catchUpBook } from './changeBook';
+import { lockBooks } from './readBooks';
 
-export const distancePool = (distanceId: string) => `distance:${distanceId}`;
-export const eventPool = (eventId: string) => `event:${eventId}`;
+export { distancePool, eventPool };
 
-/** A place is held by a paid entry, or a pending one that is not overdue, whether or not a sweep has run. */
-const POOLS_NOW = sql`
-  select id, distance_id, event_id, (held - coalesce(overdue.places, 0))::int as held
-  from pools left join (
-    select pool_id, count(*) as places from entries where ${isOverdue(sql.placeholder('now'))} group by pool_id
-  ) as overdue on overdue.pool_id = pools.id`;
+const NOW = sql.placeholder('now');
 
-/** Selects the `id` and `held` of the pools in the placeholder `poolIds`, at the placeholder `now`. */
-export const HELD_PLACES = sql`${POOLS_NOW} where id = any(${sql.placeholder('poolIds')}::text[])`;
+const totalsOf = (pools: unknown) => sql`
+  select pool_id as id, max(distance_id) as distance_id, max(event_id) as event_id, sum(held)::int as held,
+    sum(waiting)::int as waiting, coalesce(max(lapsed.places), 0)::int as lapsed
+  from place_counts left join (
+    select pool_id, sum(places - borrowed_places) as places from entries
+    where due_at < ${NOW} and held_until < ${NOW} group by pool_id
+  ) as lapsed using (pool_id)
+  where ${pools} group by pool_id`;
+
+export type PoolRow = PoolTotals & { id: string };
+
+/** Selects a PoolRow for each pool in the placeholder `poolIds`, at the placeholder `now`. */
+export const POOL_TOTALS = totalsOf(sql`pool_id = any(${sql.placeholder('poolIds')}::text[])`);
 // Unnamed, since it also runs on connections that would keep a poor plan.
-const READ_HELD = prepared('', HELD_PLACES);
+const READ_TOTALS = prepared('', POOL_TOTALS);
 
-/** Places held in each pool. A pool that never had an entry is left out. */
+/** Places taken in each pool. A pool that never had an entry is left out. */
 export async function heldPlaces(db: Database, poolIds: readonly string[], now: number) {
-  const rows = await send<{ id: string; held: number }>(db, READ_HELD, { poolIds, now: isoInstant(now) });
-  return new Map(rows.map(({ id, held }) => [id, held]));
+  const rows = await send<PoolRow>(db, READ_TOTALS, { poolIds, now: isoInstant(now) });
+  return new Map(rows.map((row) => [row.id, takenPlaces(row)]));
 }
 
-const READ_FULL = prepared(
-  'read_full_pools',
+const READ_FILLED = prepared(
+  'read_filled_pools',
   sql`
-    select id from (${POOLS_NOW}) as pool
-    where held >= coalesce(
-      (select capacity from race_distances where id = pool.distance_id),
-      (select capacity from events where id = pool.event_id))`,
+    select * from (
+      select *, coalesce(
+        (select capacity from race_distances where id = pool.distance_id),
+        (select capacity from events where id = pool.event_id)) as capacity
+      from (${totalsOf(sql`true`)}) as pool
+    ) as capped where held + waiting >= capacity`,
 );
 
 /** The pools that entries have filled. */
 export async function fullPools(db: Database, now: number): Promise<Set<string>> {
-  const rows = await send<{ id: string }>(db, READ_FULL, { now: isoInstant(now) });
-  return new Set(rows.map(({ id }) => id));
+  const rows = await send<PoolRow & { capacity: number }>(db, READ_FILLED, { now: isoInstant(now) });
+  return new Set(rows.filter((row) => takenPlaces(row) >= row.capacity).map(({ id }) => id));
 }
 
-/**
- * As `heldPlaces`, for a transaction that is about to cut capacities or delete listings: nobody enters these until
- * it ends. Call it once, before writing.
- */
-export async function lockHeldPlaces(
-  tx: Database,
-  { distanceIds, eventIds }: { distanceIds: readonly string[]; eventIds: readonly string[] },
-  now: number,
-) {
-  const rosterIds = rostersOfListings(sql.param(distanceIds), sql.param(eventIds));
-  await lockRosters(tx, rosterIds);
-  await expireOverdue(tx, rosterIds, now);
-  return heldPlaces(tx, [...distanceIds.map(distancePool), ...eventIds.map(eventPool)], now);
+/** For a transaction that is about to edit listings: nobody enters these books until it ends. Call it once, before writing. */
+export async function lockForEditing(tx: Database, bookIds: readonly string[], now: number): Promise<void> {
+  await lockBooks(tx, bookIds);
+  const behind = await tx
+    .selectDistinct({ bookId: entries.bookId })
+    .from(entries)
+    .where(and(lt(entries.dueAt, isoInstant(now)), isAmong(entries.bookId, bookIds)));
+  for (const { bookId } of behind) await catchUpBook({ db: tx, clock: { now: () => now } }, bookId);
 }

@@ -1,11 +1,11 @@
 import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { PageOf } from '@domain/schemas/common';
-import { isoInstant } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
 import { entries, payments, type RefundReason } from '../../db/tables/entries';
+import { changeEntry } from './changeBook';
 import { toEntrant, type Entrant } from './entrants';
 import { afterCursor, toPage, type Paging } from './paging';
-import { selectEntries, type Desk } from './readEntries';
+import { readEntryRows, type Storage } from './readEntries';
 
 export interface RefundDue {
   /** The payment's. */
@@ -19,7 +19,7 @@ export interface RefundDue {
 const OLDEST_FIRST = sql`payments.paid_at, payments.id`;
 
 export async function listRefundsDue(
-  { db, clock }: Desk,
+  { db, clock }: Storage,
   { limit, cursor }: Paging,
 ): Promise<PageOf<RefundDue>> {
   const isAfterCursor = afterCursor(
@@ -34,8 +34,8 @@ export async function listRefundsDue(
     .orderBy(OLDEST_FIRST)
     .limit(limit + 1);
   const entryIds = owed.map(({ entryId }) => entryId);
-  const rows = await selectEntries(db).where(inArray(entries.id, entryIds));
-  const entrants = new Map(rows.map((row) => [row.stored.id, toEntrant(row, clock.now())]));
+  const rows = await readEntryRows({ db, clock }, inArray(entries.id, entryIds));
+  const entrants = new Map(rows.map((row) => [row.stored.id, toEntrant(row)]));
 
   const refunds = owed.flatMap(({ id, entryId, amountYen, paidAt, refundReason: reason }) => {
     const entrant = entrants.get(entryId);
@@ -45,11 +45,19 @@ export async function listRefundsDue(
 }
 
 /** Notes that the operator has dealt with a refund. Settling it again keeps the first time. */
-export async function settleRefund({ db, clock }: Desk, paymentId: string): Promise<void> {
-  const [settled] = await db
-    .update(payments)
-    .set({ refundedAt: sql`coalesce(refunded_at, ${isoInstant(clock.now())})` })
-    .where(and(eq(payments.id, paymentId), isNotNull(payments.refundReason)))
-    .returning({ id: payments.id });
-  orNotFound(settled);
+export async function settleRefund(storage: Storage, paymentId: string): Promise<void> {
+  const isOwed = and(eq(payments.id, paymentId), isNotNull(payments.refundReason));
+  const { entryId } = orNotFound((await storage.db.select().from(payments).where(isOwed))[0]);
+  await changeEntry(storage, entryId, async (book, entry, { tx }) => {
+    const [settled] = await tx
+      .update(payments)
+      .set({ refundedAt: book.instant })
+      .where(and(isOwed, isNull(payments.refundedAt)))
+      .returning({ yen: payments.amountYen });
+    if (settled)
+      book.record(
+        { ...entry, repaidYen: entry.repaidYen + settled.yen },
+        { kind: 'refund_paid', ...settled },
+      );
+  });
 }

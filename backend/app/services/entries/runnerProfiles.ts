@@ -1,23 +1,60 @@
-import { eq } from 'drizzle-orm';
-import { cleanRunnerDetails, runnerProblems } from '@domain/runnerDetails';
+import { eq, sql } from 'drizzle-orm';
+import type { EntryRecord } from '@domain/entries/entryRecord';
+import { addressProblems, cleanAddress } from '@domain/form/address';
+import { cleanRunnerFields, runnerProblems, typedFields } from '@domain/runnerDetails';
 import type { RunnerProfile } from '@domain/schemas/entry';
+import { invalidInput } from '../../core/refusal';
+import { rowInsertion } from '../../db/jsonRows';
+import { prepared, type Write } from '../../db/pipelined';
 import { runnerProfiles } from '../../db/tables/entries';
-import type { Desk } from './readEntries';
-import { formRefusal } from './refusals';
+import type { Storage } from './readEntries';
 
-export async function readRunnerProfile({ db }: Desk, userId: string): Promise<RunnerProfile> {
+export async function readRunnerProfile({ db }: Storage, userId: string): Promise<RunnerProfile> {
   const [saved] = await db.select().from(runnerProfiles).where(eq(runnerProfiles.userId, userId));
-  return { tshirtSize: saved?.tshirtSize ?? null, runner: saved?.runner ?? null };
+  return {
+    tshirtSize: saved?.tshirtSize ?? null,
+    runner: saved?.runner ?? null,
+    address: saved?.address ?? null,
+  };
 }
 
 /** Entries that are already made keep the details that they were made with. */
-export async function saveRunnerProfile({ db, clock }: Desk, userId: string, typed: RunnerProfile) {
-  const [problem] = typed.runner ? runnerProblems(typed.runner, clock.now()) : [];
-  if (problem) throw formRefusal(problem);
-  const profile = { tshirtSize: typed.tshirtSize, runner: typed.runner && cleanRunnerDetails(typed.runner) };
-  await db
+export async function saveRunnerProfile(storage: Storage, userId: string, typed: RunnerProfile) {
+  const { tshirtSize, runner, address } = typed;
+  const fields = typedFields(runner);
+  const [problem] = [
+    ...runnerProblems(runner, storage.clock.now(), fields),
+    ...(address ? addressProblems(address, []) : []),
+  ];
+  if (problem) throw invalidInput(problem.field, problem.message);
+  const profile = {
+    tshirtSize,
+    runner: fields.length > 0 ? cleanRunnerFields(runner, fields) : null,
+    address: address && cleanAddress(address),
+  };
+  await storage.db
     .insert(runnerProfiles)
     .values({ userId, ...profile })
     .onConflictDoUpdate({ target: runnerProfiles.userId, set: profile });
-  return profile;
+  return readRunnerProfile(storage, userId);
+}
+
+const MERGE_PROFILES = prepared(
+  'merge_profiles',
+  sql`
+    ${rowInsertion(runnerProfiles, sql.placeholder('profiles'))}
+    on conflict (user_id) do update set
+      tshirt_size = coalesce(excluded.tshirt_size, runner_profiles.tshirt_size),
+      runner = coalesce(runner_profiles.runner || excluded.runner, excluded.runner, runner_profiles.runner),
+      address = coalesce(excluded.address, runner_profiles.address)`,
+);
+
+/** Saves what members told of themselves on entering. Entering somebody else changes nothing of theirs. */
+export function profileWrites(entered: readonly EntryRecord[]): Write[] {
+  const profiles = new Map<string | null, object>();
+  for (const { userId, participants, address } of entered) {
+    const { runner, answers: { tshirtSize } = {} } = participants.find(({ isMember }) => isMember) ?? {};
+    if (runner || tshirtSize) profiles.set(userId, { userId, tshirtSize, runner, address });
+  }
+  return profiles.size > 0 ? [[MERGE_PROFILES, { profiles: JSON.stringify([...profiles.values()]) }]] : [];
 }

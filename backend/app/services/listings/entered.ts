@@ -1,8 +1,10 @@
 // All that editing knows of entries.
 import { count, sql } from 'drizzle-orm';
+import { bookIdOf, holdsPlace } from '@domain/entries/entryRecord';
+import { isLive } from '@domain/entryRules';
 import { isAmong, type Database } from '../../db/database';
 import { entries } from '../../db/tables/entries';
-import { lockRosters, expireOverdue, rosterOf } from '../entries/rosters';
+import { lockForEditing } from '../entries/places';
 
 export interface Entered {
   /** Entries of any status, which keep a listing or a distance from being deleted. */
@@ -25,7 +27,7 @@ export interface EntryFilter {
 export type EnteredKind = 'races' | 'events';
 
 const bookOf = (kind: EnteredKind, id: string) =>
-  rosterOf(kind === 'races' ? { raceId: id } : { eventId: id });
+  bookIdOf(kind === 'races' ? { raceId: id } : { eventId: id });
 
 /** Nobody enters these until the transaction ends. Call it once, before counting what is to be protected. */
 export async function lockEntries(
@@ -34,37 +36,63 @@ export async function lockEntries(
   ids: string[],
   now: number,
 ): Promise<void> {
-  if (ids.length === 0) return;
-  const books = sql`select unnest(${sql.param(ids.map((id) => bookOf(kind, id)))}::text[])`;
-  await lockRosters(tx, books);
-  await expireOverdue(tx, books, now);
+  if (ids.length > 0)
+    await lockForEditing(
+      tx,
+      ids.map((id) => bookOf(kind, id)),
+      now,
+    );
 }
+
+const ofParticipants = (path: string) =>
+  sql<(string | null)[]>`jsonb_path_query_array(participants, ${sql.raw(`'$[*].${path}'`)})`;
+
+/** Entries that agree in all of these are counted together. */
+const ALIKE = {
+  bookId: entries.bookId,
+  distanceId: entries.distanceId,
+  roundId: entries.roundId,
+  status: entries.status,
+  heldUntil: entries.heldUntil,
+  options: entries.options,
+  divisionIds: ofParticipants('divisionId'),
+  questionIds: ofParticipants('answers.questions.keyvalue().key'),
+};
 
 export async function countEntries(tx: Database, kind: EnteredKind, ids: string[]) {
   const groups = await tx
-    .select({
-      bookId: entries.rosterId,
-      distanceId: entries.distanceId,
-      status: entries.status,
-      count: count(),
-    })
+    .select({ ...ALIKE, count: count(), places: sql<number>`sum(places - borrowed_places)::int` })
     .from(entries)
     .where(
       isAmong(
-        entries.rosterId,
+        entries.bookId,
         ids.map((id) => bookOf(kind, id)),
       ),
     )
-    .groupBy(entries.rosterId, entries.distanceId, entries.status);
-  return (id: string, { distanceId, ...finer }: EntryFilter = {}): Entered => {
-    const found = groups.filter(
+    .groupBy(...Object.values(ALIKE));
+  type Group = (typeof groups)[number];
+  const byBook = new Map<string, Group[]>();
+  for (const group of groups) byBook.set(group.bookId, [...(byBook.get(group.bookId) ?? []), group]);
+
+  return (id: string, { distanceId, roundId, divisionId, questionId, option }: EntryFilter = {}): Entered => {
+    const pieces = ({ options }: Group) =>
+      options.find((taken) => taken.questionId === questionId && taken.label === option)?.count ?? 0;
+    const found = (byBook.get(bookOf(kind, id)) ?? []).filter(
       (group) =>
-        group.bookId === bookOf(kind, id) &&
         (!distanceId || group.distanceId === distanceId) &&
-        Object.keys(finer).length === 0,
+        (!roundId || group.roundId === roundId) &&
+        (!divisionId || group.divisionIds.includes(divisionId)) &&
+        (!questionId || group.questionIds.includes(questionId)) &&
+        (option === undefined || pieces(group) > 0),
     );
-    const total = (some: typeof groups) => some.reduce((sum, group) => sum + group.count, 0);
-    const held = total(found.filter(({ status }) => status === 'paid' || status === 'pending_payment'));
-    return { ever: total(found), live: held, held };
+    const total = (some: Group[], amountOf = (group: Group) => group.count) =>
+      some.reduce((sum, group) => sum + amountOf(group), 0);
+    return {
+      ever: total(found),
+      live: total(found.filter((group) => isLive(group.status) || holdsPlace(group))),
+      held: total(found.filter(holdsPlace), (group) =>
+        option === undefined ? group.places : group.count * pieces(group),
+      ),
+    };
   };
 }

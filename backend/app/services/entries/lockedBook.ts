@@ -1,0 +1,94 @@
+// A locked book with its transaction: brings entries to hand, and keeps the book up with the clock.
+import { and, eq, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { EntryBook } from '@domain/entries/book';
+import { linkedIds, type EntryRecord } from '@domain/entries/entryRecord';
+import { endWaiting, expire, hopelessQueues } from '@domain/entries/expire';
+import { offerPlaces, queuesToServe } from '@domain/entries/waiting';
+import { isAmong, type Database } from '../../db/database';
+import { sendInOrder } from '../../db/pipelined';
+import { entries } from '../../db/tables/entries';
+import { writesOf } from './writer';
+
+/** How many entries are in memory at a time, where a change reaches all of a book's. */
+export const ENTRIES_AT_A_TIME = 2000;
+
+interface Slice {
+  orderBy?: PgColumn;
+  limit?: number;
+}
+
+export interface LockedBook {
+  book: EntryBook;
+  tx: Database;
+  /** Reads entries of this book, and those that are linked to them. What was recorded so far is written first. */
+  load(which: SQL | undefined, slice?: Slice): Promise<EntryRecord[]>;
+  /** For entries that were read elsewhere, under the lock. */
+  include(stored: EntryRecord[]): Promise<EntryRecord[]>;
+  write(): Promise<void>;
+}
+
+export function lockedBook(tx: Database, book: EntryBook): LockedBook {
+  const write = () => sendInOrder(tx, writesOf(book));
+
+  async function include(stored: EntryRecord[]): Promise<EntryRecord[]> {
+    const included = stored.map((entry) => book.include(entry));
+    const missing = included.flatMap(linkedIds).filter((id) => !book.has(id));
+    if (missing.length > 0) await load(isAmong(entries.id, missing));
+    return included;
+  }
+
+  async function load(which: SQL | undefined, { orderBy, limit }: Slice = {}) {
+    await write();
+    const query = tx
+      .select()
+      .from(entries)
+      .where(and(eq(entries.bookId, book.guidelines.bookId), which))
+      .$dynamic();
+    if (orderBy) query.orderBy(orderBy);
+    return include(await (limit ? query.limit(limit) : query));
+  }
+
+  return { book, tx, load, include, write };
+}
+
+/** `decide` must leave each entry outside `which`. Afterwards none is at hand. */
+async function decideAll({ book, load, write }: LockedBook, which: SQL | undefined, decide: typeof expire) {
+  for (let isDone = false; !isDone;) {
+    const found = await load(which, { limit: ENTRIES_AT_A_TIME });
+    for (const { id } of found) decide(book, book.get(id));
+    await write();
+    book.forgetEntries();
+    isDone = found.length < ENTRIES_AT_A_TIME;
+  }
+}
+
+export async function serveQueues({ book, load }: LockedBook): Promise<void> {
+  const queues = queuesToServe(book);
+  const heads: EntryRecord[][] = [];
+  for (const { poolId, roundId, places } of queues) {
+    const waits = and(
+      eq(entries.status, 'waitlisted'),
+      eq(entries.poolId, poolId),
+      eq(entries.roundId, roundId),
+    );
+    heads.push(await load(waits, { orderBy: entries.queueNumber, limit: places }));
+  }
+  const hasReleased = queues.some(({ released }) => released > 0);
+  const released = hasReleased
+    ? await load(and(isNotNull(entries.releasedAt), isNull(entries.successorId)))
+    : [];
+  offerPlaces(book, heads, released);
+}
+
+/** Whether `catchUp` has work that the counts alone show. */
+export const hasQueuesToTend = (book: EntryBook): boolean =>
+  queuesToServe(book).length > 0 || hopelessQueues(book).length > 0;
+
+/** Does all that the clock has brought about. It comes before any other decision, so that nobody is passed over. */
+export async function catchUp(locked: LockedBook): Promise<void> {
+  await decideAll(locked, lt(entries.dueAt, locked.book.instant), expire);
+  for (const { poolId, status } of hopelessQueues(locked.book))
+    await decideAll(locked, and(eq(entries.poolId, poolId), eq(entries.status, status)), endWaiting);
+  await serveQueues(locked);
+}

@@ -1,0 +1,81 @@
+// How many places a round can give.
+import { roundStatus } from '../rounds';
+import type { Round } from '../schemas/round';
+import { placesHeldBy, type Counts } from './counts';
+import type { EntryRecord } from './entryRecord';
+import { findRound, poolOf, type Guidelines, type Pool } from './guidelines';
+
+export interface Supply {
+  guidelines: Pick<Guidelines, 'drawnAt'>;
+  counts: Counts;
+  now: number;
+}
+type CappedPool = Pick<Pool, 'id' | 'capacity' | 'rounds'>;
+
+const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
+
+/** Nobody here learns what a round that is entered elsewhere has left, so its quota stays set aside. */
+function isSetAside({ guidelines, now }: Supply, round: Round | undefined): boolean {
+  if (!round || round.quota === null) return false;
+  if (round.method === 'lottery') return !guidelines.drawnAt[round.id];
+  return round.method === 'elsewhere' || roundStatus(round, now) !== 'closed';
+}
+
+const quotaLeft = ({ counts }: Supply, pool: CappedPool, round: Round | undefined) =>
+  round ? Math.max((round.quota ?? Infinity) - counts.of(pool.id, round.id).held, 0) : Infinity;
+
+/** The capacity less what is held, and less what is set aside for other rounds. */
+function capacityLeft(supply: Supply, pool: CappedPool, round: Round | undefined): number {
+  // Where quotas add up to more than the capacity, the round that is listed first has its own in full.
+  const others =
+    round && isSetAside(supply, round) ? pool.rounds.slice(0, pool.rounds.indexOf(round)) : pool.rounds;
+  const setAside = others.map((other) => (isSetAside(supply, other) ? quotaLeft(supply, pool, other) : 0));
+  const held = supply.counts.inPool(pool.id).map((count) => count.held);
+  return Math.max((pool.capacity ?? Infinity) - sum(held) - sum(setAside), 0);
+}
+
+/** For a draw, and for those who wait. Infinity where nothing caps it. */
+export function freePlaces(supply: Supply, pool: CappedPool, roundId: string): number {
+  const round = findRound(pool, roundId);
+  return Math.min(capacityLeft(supply, pool, round), quotaLeft(supply, pool, round));
+}
+
+/** What is free once everybody who waits, in any round, has been served. */
+export function placesForNewcomers(supply: Supply, pool: CappedPool, roundId: string): number {
+  const queues = supply.counts.inPool(pool.id).filter(({ waiting }) => waiting > 0);
+  if (queues.some((queue) => queue.roundId === roundId)) return 0;
+  const round = findRound(pool, roundId);
+  const awaited = queues
+    .filter((queue) => !isSetAside(supply, round) && !isSetAside(supply, findRound(pool, queue.roundId)))
+    .map((queue) => Math.min(queue.waiting, freePlaces(supply, pool, queue.roundId)));
+  const left = capacityLeft(supply, pool, round) - sum(awaited);
+  return Math.max(Math.min(left, quotaLeft(supply, pool, round)), 0);
+}
+
+type Claim = Pick<EntryRecord, 'poolId' | 'roundId' | 'places'>;
+
+/** Whether places can be taken now. Those of the entries that are given up for them go to their member first. */
+export function hasRoomFor(
+  { guidelines, counts, now }: Supply & { guidelines: Guidelines },
+  claim: Claim,
+  givenUp: readonly EntryRecord[] = [],
+): boolean {
+  const own = givenUp.filter(({ poolId, roundId }) => poolId === claim.poolId && roundId === claim.roundId);
+  if (claim.places <= sum(own.map(placesHeldBy))) return true;
+  const supply = { guidelines, counts: counts.without(givenUp), now };
+  return claim.places <= placesForNewcomers(supply, poolOf(guidelines, claim), claim.roundId);
+}
+
+/** A group that is larger than all that its round can ever give would block the queue behind it. */
+export function couldEverFit(guidelines: Guidelines, claim: Claim): boolean {
+  const pool = poolOf(guidelines, claim);
+  const quota = findRound(pool, claim.roundId)?.quota;
+  return claim.places <= Math.min(pool.capacity ?? Infinity, quota ?? Infinity);
+}
+
+/** A pool over all its rounds. `lapsed` are among `held`: their time has run out, but that is not stored yet. */
+export type PoolTotals = Record<'held' | 'waiting' | 'lapsed', number>;
+
+/** For showing places left. A place that has lapsed is free at once, unless somebody waits for it. */
+export const takenPlaces = ({ held, waiting, lapsed }: PoolTotals): number =>
+  held - Math.max(lapsed - waiting, 0);
