@@ -25,7 +25,7 @@ export interface Finish {
   castleSeries: string | null;
 }
 
-export interface Standing<Earner> {
+export interface BadgeProgress<Earner> {
   earnedBy: Earner | null;
   progress: { count: number; target: number } | null;
 }
@@ -43,11 +43,11 @@ export function firstFinishes<Item extends Finish, Key>(
   return firsts;
 }
 
-/** Where a runner stands with one badge. `finishes` are oldest first, so it goes to the one that earned it. */
-export function standingOf<Item extends Finish>(
+/** How far a runner has got with one badge. `finishes` are oldest first, so it goes to the one that earned it. */
+export function progressTowards<Item extends Finish>(
   { kind, rule }: { kind: Exclude<BadgeKind, 'castle_stamp'>; rule: BadgeRule },
   finishes: Item[],
-): Standing<Item> {
+): BadgeProgress<Item> {
   const single = (earns: (finish: Item) => boolean) => ({
     earnedBy: finishes.find(earns) ?? null,
     progress: null,

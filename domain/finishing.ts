@@ -38,7 +38,7 @@ export interface FinishOutlook {
   cutoffs: CutoffOutlook[];
   /** The cutoff that asks for the fastest pace. */
   tightest: CutoffOutlook;
-  /** Null where the gates are passed but the time limit is unknown. */
+  /** Null where the known cutoffs are met, but the time limit or the gates' times from the gun are unknown. */
   canFinish: boolean | null;
 }
 
@@ -77,6 +77,14 @@ export const paceToReach = ({ km, limitMin }: Cutoff, startDelayMin: number): nu
   // Rounded to the microsecond, so that binary fractions cannot turn 8:00 into 7:59.99.
   Math.round(((limitMin - startDelayMin) * 60 * 1e6) / km) / 1e6;
 
+/** Its gates close at a time of day, which says nothing until the start time is known. */
+export const hasUntimedGates = ({ startTime, gates }: TimedDistance): boolean =>
+  startTime === null && gates.length > 0;
+
+/** Without all of them, nobody can be said to finish. */
+export const areCutoffsKnown = (distance: TimedDistance): boolean =>
+  distance.timeLimitMin !== null && distance.distanceKm !== null && !hasUntimedGates(distance);
+
 /** Null where nothing is known of the distance's limits. */
 export function finishOutlook(
   distance: TimedDistance,
@@ -91,5 +99,5 @@ export function finishOutlook(
   const [tightest] = [...cutoffs].sort((a, b) => (a.neededPaceSec ?? 0) - (b.neededPaceSec ?? 0));
   if (!tightest) return null;
   const isInTime = cutoffs.every(({ marginSec }) => marginSec >= 0);
-  return { cutoffs, tightest, canFinish: isInTime && distance.timeLimitMin === null ? null : isInTime };
+  return { cutoffs, tightest, canFinish: isInTime && !areCutoffsKnown(distance) ? null : isInTime };
 }

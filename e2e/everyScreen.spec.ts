@@ -71,6 +71,11 @@ const VISITS: Record<ScreenName, Visit> = {
   Record: { arrange: finished, action: /View the race|大会の情報を見る/ },
   Clips: { arrange: clipped, action: MARATHON },
   Badges: { arrange: finished, role: 'radio', action: /Prefectures|47都道府県/ },
+  MyTeams: {
+    arrange: ({ standin, member }) =>
+      standin.api('POST', '/team-requests', { as: member, body: { teamId: 'team-tokyo' } }),
+    action: /Withdraw request|申請を取り下げる/,
+  },
   Settings: { action: /^(Sign out|ログアウト)$/ },
   SignIn: { action: /^(Sign in|ログイン)$/ },
 };

@@ -44,7 +44,8 @@ beforeAll(async () => {
 test('only the catalogue is open to guests in the API, and nothing in the back office', () => {
   // A wildcard only answers "not found".
   const open = routesFor('guest').filter(({ url }) => /^\/(api|office)[^*]*$/.test(url));
-  const publicPath = /^\/api\/v1\/(openapi\.json|races|events|courses|teams|articles|picks|feed)\b/;
+  const publicPath =
+    /^\/api\/v1\/(openapi\.json|deleted-accounts|rounds|races|events|courses|teams|articles|picks|feed)\b/;
   expect(open.filter(({ method, url }) => method !== 'GET' || !publicPath.test(url))).toEqual([]);
   expect(routesFor('member', 'visitor', 'signed').filter(({ url }) => url.startsWith('/office'))).toEqual([]);
 });

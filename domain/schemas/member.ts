@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { CLIP_SOURCES, MEMBERSHIP_STAGES, TEAM_REQUEST_STATUSES } from '../activity';
 import { BADGE_KINDS } from '../badges';
+import { CLIP_MARKS, MAX_CLIP_NOTE_LENGTH } from '../clipMarks';
 import { DEVICE_PLATFORMS, REMINDER_TARGETS } from '../reminders';
 import { RACE_CATEGORIES, TOPIC_KEYS, type TopicKey } from '../vocabulary';
 import { dateSchema, idSchema, instantSchema, pageOf, prefectureCodeSchema, textUpTo } from './common';
 import { raceSchema } from './race';
+import { teamSchema } from './team';
 
 export const activitySummarySchema = z
   .object({
@@ -19,6 +21,16 @@ export const activitySummarySchema = z
   .meta({ id: 'ActivitySummary' });
 export type ActivitySummary = z.infer<typeof activitySummarySchema>;
 
+const clipMarkingSchema = z.object({
+  mark: z
+    .enum(CLIP_MARKS)
+    .nullable()
+    .describe('How far the member has got with an entry made somewhere else'),
+  distanceId: idSchema.nullable().describe('The distance that the mark is for'),
+  note: textUpTo(MAX_CLIP_NOTE_LENGTH).nullable(),
+});
+export type ClipMarking = z.infer<typeof clipMarkingSchema>;
+
 export const clipSchema = z
   .object({
     id: z.string(),
@@ -26,6 +38,8 @@ export const clipSchema = z
     raceId: z.string(),
     source: z.enum(CLIP_SOURCES),
     hasDraft: z.boolean(),
+    ...clipMarkingSchema.shape,
+    isWithdrawn: z.boolean().describe('The race is no longer listed'),
     createdAt: instantSchema,
     race: raceSchema,
   })
@@ -33,12 +47,12 @@ export const clipSchema = z
 export type Clip = z.infer<typeof clipSchema>;
 
 export const clippedRaceSchema = z.object({ raceId: idSchema });
-export const clipRequestSchema = clippedRaceSchema.extend({
-  hasDraft: z
-    .boolean()
-    .optional()
-    .describe('An entry is prepared on the device. Left out, it stays as it is'),
-});
+export const clipRequestSchema = clippedRaceSchema
+  .extend({
+    hasDraft: z.boolean().optional().describe('An entry is prepared on the device'),
+    ...clipMarkingSchema.partial().shape,
+  })
+  .describe('What is left out stays as it is');
 export type ClipRequest = z.infer<typeof clipRequestSchema>;
 
 export const reminderSchema = z
@@ -162,7 +176,7 @@ export const badgeListSchema = pageOf(badgeSchema).extend({
 });
 export type BadgeList = z.infer<typeof badgeListSchema>;
 
-export const newTeamRequestSchema = z.object({ teamId: idSchema });
+export const requestedTeamSchema = z.object({ teamId: idSchema });
 export const teamRequestSchema = z
   .object({
     id: z.string(),
@@ -170,6 +184,7 @@ export const teamRequestSchema = z
     userId: z.string(),
     status: z.enum(TEAM_REQUEST_STATUSES),
     createdAt: instantSchema,
+    team: teamSchema.nullable().describe('Null once the team is no longer listed'),
   })
   .meta({ id: 'TeamRequest' });
 export type TeamRequest = z.infer<typeof teamRequestSchema>;

@@ -95,6 +95,7 @@ export const raceSchema = z
     tags: z.array(z.string()),
     isSample: z.boolean(),
     distances: z.array(raceDistanceSchema).describe('In a search, those that meet the filters'),
+    allDistances: z.array(raceDistanceSchema).optional().describe('Only where the filters left some out'),
   })
   .meta({ id: 'Race' });
 export type Race = z.infer<typeof raceSchema>;

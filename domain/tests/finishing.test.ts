@@ -33,5 +33,7 @@ test('what is unknown is not promised', () => {
   const runner = { paceSec: 360, startDelayMin: 0 };
   expect(finishOutlook({ ...MARATHON, timeLimitMin: null }, runner)?.canFinish).toBeNull();
   expect(finishOutlook({ ...MARATHON, timeLimitMin: null, startTime: null }, runner)).toBeNull();
+  expect(finishOutlook({ ...MARATHON, startTime: null }, runner)?.canFinish).toBeNull();
+  expect(finishOutlook({ ...MARATHON, startTime: null }, { ...runner, paceSec: 600 })?.canFinish).toBe(false);
   expect(finishOutlook(MARATHON, { ...runner, startDelayMin: 114 })?.tightest.neededPaceSec).toBeNull();
 });

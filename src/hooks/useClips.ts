@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Race } from '@domain/schemas/race';
-import { clipsQuery, usePendingClips } from '@/stores/clips';
+import { clipsQuery, usePendingClips, withChange, type ClipState } from '@/stores/clips';
 import { useApiQuery } from './useApiQuery';
 
 /** Renders again only when this race's clip changes. It fetches nothing: the member's sync keeps the list fresh. */
@@ -14,13 +14,13 @@ export function useIsClipped(raceId: string): boolean {
   return pending ?? isListed ?? false;
 }
 
-export interface ShownClip {
+export interface ShownClip extends ClipState {
   /** The race's. */
   id: string;
   race: Race;
   isPending: boolean;
   isFromPortal: boolean;
-  hasDraft: boolean;
+  isWithdrawn: boolean;
 }
 
 /** The backend's list with the pending changes laid over it, by race date. */
@@ -30,15 +30,19 @@ export function useClips({ quiet = false } = {}) {
   const listed = query.data?.items;
 
   const clips = useMemo(() => {
-    const shown = new Map<string, ShownClip>();
-    for (const { raceId: id, race, source, hasDraft } of listed ?? [])
-      shown.set(id, { id, race, hasDraft, isFromPortal: source === 'portal_plan', isPending: false });
-    for (const [id, change] of Object.entries(changes)) {
-      const clip = shown.get(id) ?? { id, race: change.race, isFromPortal: false, hasDraft: false };
-      if (!change.isClipped) shown.delete(id);
-      else shown.set(id, { ...clip, hasDraft: change.hasDraft ?? clip.hasDraft, isPending: true });
-    }
-    return [...shown.values()].sort((a, b) => (a.race.raceDate + a.id < b.race.raceDate + b.id ? -1 : 1));
+    const stored = new Map(listed?.map((clip) => [clip.raceId, clip]));
+    const races = new Map([...Object.values(changes), ...stored.values()].map(({ race }) => [race.id, race]));
+    return [...races]
+      .map(([id, race]): ShownClip => ({
+        ...withChange(stored.get(id), changes[id]),
+        id,
+        race,
+        isPending: id in changes,
+        isFromPortal: stored.get(id)?.source === 'portal_plan',
+        isWithdrawn: stored.get(id)?.isWithdrawn ?? false,
+      }))
+      .filter(({ isClipped }) => isClipped)
+      .sort((a, b) => (a.race.raceDate + a.id < b.race.raceDate + b.id ? -1 : 1));
   }, [listed, changes]);
 
   return { query, clips, pendingCount: Object.keys(changes).length };

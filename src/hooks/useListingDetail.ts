@@ -1,7 +1,8 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { apiQuery } from '@/services/apiQueries';
+import { useEffect, useMemo } from 'react';
+import { apiQuery, refreshRoutes } from '@/services/apiQueries';
 import { cachedListing, type ListingKind } from '@/services/cachedListings';
+import { forgetStoredReply } from '@/services/storedQueries';
 import type { ReplyOf } from '@/types/api';
 import { isDefiniteRefusal } from '@/types/callError';
 import { useApiQuery } from './useApiQuery';
@@ -15,7 +16,8 @@ export const detailQuery = <Kind extends ListingKind>(kind: Kind, id: string) =>
 
 /**
  * A listing's detail, for `QueryView`. Until it comes, and offline, the row that led here stands in, with `blanks`
- * (a constant) for what only the detail has. A listing that has been withdrawn is not shown from the cache.
+ * (a constant) for what only the detail has. A listing that has been withdrawn is not shown from the cache, and the lists
+ * that led to it are fetched again.
  */
 export function useListingDetail<Kind extends ListingKind>(
   kind: Kind,
@@ -26,6 +28,13 @@ export function useListingDetail<Kind extends ListingKind>(
     ...detailQuery(kind, id),
     refetchOnMount: 'always',
   });
+  const isWithdrawn = isDefiniteRefusal(error);
+  useEffect(() => {
+    if (!isWithdrawn) return;
+    forgetStoredReply(detailQuery(kind, id).queryKey);
+    void refreshRoutes('/feed', '/me/clips', `/${kind}`);
+  }, [isWithdrawn, kind, id]);
+
   const isPartial = data === undefined;
   const row = useMemo(() => {
     const found = isPartial ? cachedListing(kind, id) : undefined;
@@ -37,7 +46,7 @@ export function useListingDetail<Kind extends ListingKind>(
   const shown = row ?? { data, dataUpdatedAt };
   return {
     ...shown,
-    ...(isDefiniteRefusal(error) && { data: undefined }),
+    ...(isWithdrawn && { data: undefined }),
     isPartial,
     error,
     isFetching,

@@ -1,25 +1,27 @@
-import { useMemo } from 'react';
-import type { Race } from '@domain/schemas/race';
-import { cachedListing } from '@/services/cachedListings';
+import { useQueries } from '@tanstack/react-query';
+import { isStillToEnter } from '@domain/clipMarks';
 import { useDraftedRaceIds } from '@/stores/entryDrafts';
+import { isDefiniteRefusal } from '@/types/callError';
 import { nextDeadline, type MemberDeadline, type WatchedRace } from '@/utils/nextDeadline';
 import { useClips } from './useClips';
 import { useClock } from './useClock';
 import { useKnownEntries } from './useEntries';
+import { detailQuery } from './useListingDetail';
 
-/** The clips, and the races with a draft. Such a race is in the cache from the time its form was filled in. */
+/** The clips still to be entered, and the races with a draft. A race that has been withdrawn is neither. */
 function useWatchedRaces(): WatchedRace[] {
   const { clips } = useClips({ quiet: true });
   const draftedIds = useDraftedRaceIds();
-  return useMemo(() => {
-    const unclipped = draftedIds
+  const unclipped = useQueries({
+    queries: draftedIds
       .filter((id) => !clips.some((clip) => clip.id === id))
-      .flatMap((id) => (cachedListing('races', id)?.item as Race | undefined) ?? []);
-    return [...clips.map(({ race }) => race), ...unclipped].map((race) => ({
-      race,
-      hasDraft: draftedIds.includes(race.id),
-    }));
-  }, [clips, draftedIds]);
+      .map((id) => detailQuery('races', id)),
+  }).flatMap(({ data, error }) => (data && !isDefiniteRefusal(error) ? data : []));
+  const clipped = clips.filter(({ race, mark, isWithdrawn }) => !isWithdrawn && isStillToEnter(mark, race));
+  return [...clipped.map(({ race }) => race), ...unclipped].map((race) => ({
+    race,
+    hasDraft: draftedIds.includes(race.id),
+  }));
 }
 
 /** Undefined for a guest, and for a member with nothing ahead. */

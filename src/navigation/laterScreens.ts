@@ -18,6 +18,7 @@ export { ClipsScreen as Clips } from '@/screens/my/ClipsScreen';
 export { CompanionScreen as Companion } from '@/screens/my/CompanionScreen';
 export { CompanionsScreen as Companions } from '@/screens/my/CompanionsScreen';
 export { MyScreen as My } from '@/screens/my/MyScreen';
+export { MyTeamsScreen as MyTeams } from '@/screens/my/MyTeamsScreen';
 export { NoticesScreen as Notices } from '@/screens/my/NoticesScreen';
 export { RecordScreen as Record } from '@/screens/my/RecordScreen';
 export { RecordsScreen as Records } from '@/screens/my/RecordsScreen';

@@ -41,7 +41,7 @@ export function apiPath(route: ApiRoute, { params = {}, query = {} }: ApiAddress
 export const backendUrl = (address: string): string =>
   address.startsWith('/') ? BACKEND_ORIGIN + address : address;
 
-type ExpiryListener = (call: { quiet: boolean; sentAt: number }) => void;
+type ExpiryListener = (call: { quiet: boolean; isRead: boolean; sentAt: number }) => Promise<void>;
 let expiryListener: ExpiryListener | undefined;
 
 /** Called when the backend refuses the member's token and the portal will not renew it. */
@@ -83,7 +83,10 @@ export async function callApiForText(method: Method, route: ApiRoute, call: ApiC
     });
   } catch (error) {
     const isStillIn = credentials && credentials === currentCredentials();
-    if (isStillIn && hasStatus(error, 401)) expiryListener?.({ quiet: call.quiet ?? false, sentAt });
+    if (isStillIn && hasStatus(error, 401)) {
+      await expiryListener?.({ quiet: call.quiet ?? false, isRead: method === 'GET', sentAt });
+      if (credentials !== currentCredentials()) throw new CallError('dropped');
+    }
     if (error instanceof CallError) reportFailedCall(`${method} ${route}`, error);
     throw error;
   }

@@ -1,3 +1,5 @@
+import type { Race } from '@domain/schemas/race';
+import { wholeRace } from '@/utils/wholeRace';
 import { queryClient } from './queryCache';
 
 /** A field that only that kind of listing has, since ids of different kinds may be the same. */
@@ -31,7 +33,7 @@ export function cachedListing(kind: ListingKind, id: string) {
     .sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt);
   for (const { data, dataUpdatedAt } of replies) {
     const item = findWithin(data, isWanted);
-    if (item) return { item, dataUpdatedAt };
+    if (item) return { item: kind === 'races' ? wholeRace(item as Race) : item, dataUpdatedAt };
   }
   return undefined;
 }

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { CallError, hasStatus } from '@/types/callError';
+import { timeUntilOutdated } from './ageing';
 import { onForeground } from './foreground';
 import { network } from './network';
 
@@ -16,6 +17,7 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: 'always',
       refetchOnWindowFocus: 'always',
+      refetchInterval: ({ state }) => timeUntilOutdated(state),
       staleTime: 30_000,
       retry: (failures, error) => failures < MAX_RETRIES && isWorthWaitingFor(error),
       // Spread out, so that those turned away together do not come back together.

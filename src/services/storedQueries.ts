@@ -33,6 +33,9 @@ const recent = new Map<StorageKey, number>();
 export const replyRowOf = ([scope, ...address]: QueryKey): StorageKey =>
   `${scope === 'device' ? 'device' : 'member'}/reply/${hashKey(address)}`;
 
+export const forgetStoredReply = (queryKey: QueryKey): void =>
+  void deviceStorage.removeItem(replyRowOf(queryKey));
+
 export const replyRows = (): StorageKey[] => [
   ...deviceStorage.keysUnder('device/reply/'),
   ...deviceStorage.keysUnder('member/reply/'),

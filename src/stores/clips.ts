@@ -1,16 +1,18 @@
-import type { Clip } from '@domain/schemas/member';
+import { CLIP_MARKS, isStillToEnter } from '@domain/clipMarks';
+import type { Clip, ClipMarking } from '@domain/schemas/member';
 import type { Race } from '@domain/schemas/race';
 import { callApi } from '@/services/api';
 import { apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
 import { isDefiniteRefusal } from '@/types/callError';
-import { isFlag, isRace, orAbsent, withFields } from '@/utils/shapes';
+import { among, isFlag, isRace, isText, orAbsent, withFields } from '@/utils/shapes';
+import { wholeRace } from '@/utils/wholeRace';
 import { defineStore } from './defineStore';
 import { draftOf } from './entryDrafts';
 import { inTurnForMember } from './memberWork';
 import { asMember } from './signIn';
 
-interface PendingClip {
+interface PendingClip extends Partial<ClipMarking> {
   /** Kept whole, so that Clips can show it offline. */
   race: Race;
   isClipped: boolean;
@@ -21,7 +23,15 @@ interface PendingClip {
 export const usePendingClips = defineStore<{ changes: Record<string, PendingClip> }>(
   { changes: {} },
   'member/pendingClips',
-  { changes: withFields({ race: isRace, isClipped: isFlag, hasDraft: orAbsent(isFlag) }) },
+  {
+    changes: withFields({
+      race: isRace,
+      isClipped: isFlag,
+      hasDraft: orAbsent(isFlag),
+      mark: orAbsent(among(CLIP_MARKS)),
+      note: orAbsent(isText),
+    }),
+  },
 );
 
 export const useClipSending = defineStore({
@@ -38,20 +48,39 @@ const CLIPS_KEY = clipsQuery().queryKey;
 
 const changeOf = (raceId: string) => usePendingClips.getState().changes[raceId];
 
-/** A race's clip as the runner sees it. Undefined where the device has not heard from the backend yet. */
-export function clipStateOf(raceId: string): { isClipped: boolean; hasDraft: boolean } | undefined {
+export type ClipState = ClipMarking & { isClipped: boolean; hasDraft: boolean };
+
+/** A clip as the runner sees it: the backend's, with the change that is still to be sent laid over it. */
+export function withChange(clip: Clip | undefined, change: PendingClip | undefined): ClipState {
+  const { mark = null, distanceId = null, note = null, hasDraft = false } = { ...clip, ...change };
+  return { isClipped: change?.isClipped ?? !!clip, hasDraft, mark, distanceId, note };
+}
+
+/** Undefined where the device has not heard from the backend yet. */
+export function clipStateOf(raceId: string): ClipState | undefined {
   const change = changeOf(raceId);
   const clips = queryClient.getQueryData(CLIPS_KEY)?.items;
   if (!change && !clips) return undefined;
-  const clip = clips?.find((each) => each.raceId === raceId);
-  return { isClipped: change?.isClipped ?? !!clip, hasDraft: change?.hasDraft ?? clip?.hasDraft ?? false };
+  return withChange(
+    clips?.find((each) => each.raceId === raceId),
+    change,
+  );
+}
+
+/** Whether the race's openings and closings are worth a reminder, as far as the device knows. */
+export function isWatchingEntry(raceId: string): boolean {
+  const clip = clipStateOf(raceId);
+  const race =
+    changeOf(raceId)?.race ??
+    queryClient.getQueryData(CLIPS_KEY)?.items.find((each) => each.raceId === raceId)?.race;
+  return !clip || (clip.isClipped && !!race && isStillToEnter(clip.mark, race));
 }
 
 export const fetchClips = () => queryClient.fetchQuery({ ...clipsQuery(), staleTime: 0 });
 
-async function sendChange({ race, isClipped, hasDraft }: PendingClip, quiet: boolean) {
+async function sendChange({ race, isClipped, ...details }: PendingClip, quiet: boolean) {
   const raceId = race.id;
-  if (isClipped) return callApi('PUT', '/me/clips', { body: { raceId, hasDraft }, quiet });
+  if (isClipped) return callApi('PUT', '/me/clips', { body: { raceId, ...details }, quiet });
   await callApi('DELETE', '/me/clips', { query: { raceId }, quiet });
   return undefined;
 }
@@ -96,7 +125,11 @@ export const sendPendingClips = inTurnForMember(async (isStillIn) => {
 });
 
 function queueChange(change: PendingClip): void {
-  usePendingClips.setState(({ changes }) => ({ changes: { ...changes, [change.race.id]: change } }));
+  const race = wholeRace(change.race);
+  const unsent = change.isClipped ? changeOf(race.id) : undefined;
+  usePendingClips.setState(({ changes }) => ({
+    changes: { ...changes, [race.id]: { ...unsent, ...change, race } },
+  }));
   useClipSending.setState({ isFresh: true });
   void sendPendingClips();
 }
@@ -104,9 +137,12 @@ function queueChange(change: PendingClip): void {
 /** Sets the clip. A guest signs in first, and keeps the clip even if their account had it already. */
 export const clipRace = (race: Race) =>
   asMember(() => {
-    const hasDraft = draftOf({ raceId: race.id })?.isPrepared || changeOf(race.id)?.hasDraft;
-    queueChange({ race, isClipped: true, hasDraft });
+    const isPrepared = draftOf({ raceId: race.id })?.isPrepared;
+    queueChange({ race, isClipped: true, ...(isPrepared && { hasDraft: true }) });
   });
+
+export const markClip = (race: Race, marking: ClipMarking) =>
+  queueChange({ race, isClipped: true, ...marking });
 
 /** Returns the way to undo it. */
 export function unclipRace(race: Race): () => void {

@@ -63,3 +63,8 @@ export function showPersonalDataOf(memberId: string | undefined): void {
 }
 
 export const erasePersonalData = (memberId: string): void => eraseRowsUnder(rowOf(memberId, ''));
+
+export function membersWithPersonalData(): string[] {
+  const owners = deviceStorage.keysUnder('personal/').map((key) => key.split('/')[1] ?? GUEST);
+  return [...new Set(owners)].filter((person) => person !== GUEST);
+}

@@ -1,18 +1,22 @@
 import type { Account } from '@domain/schemas/account';
 import { currentLanguage } from '@/i18n';
 import { apiPath, onSessionExpiry } from '@/services/api';
+import { currentCredentials } from '@/services/credentials';
 import { jsonOf, askBackend } from '@/services/http';
 import { closeSignIn, currentScreen, openScreen } from '@/services/navigation';
 import { keptPass } from '@/services/passes';
 import { redeemPortalReturn, visitPortal, type PortalForm } from '@/services/portalSignIn';
 import { hasStatus } from '@/types/callError';
 import { defineStore } from './defineStore';
+import { forgetDeletedAccount, isAccountDeleted } from './deletedAccount';
 import { beginSession, useSession } from './session';
 
 interface SignInProgress {
   /** Those waiting to hear whether they may go on. */
   waiting: ((mayGoOn: boolean) => void)[];
   abandonedAt: number;
+  /** The member has closed Sign-in on an expired session, and goes on with what the device has. */
+  isPutOff: boolean;
   /** The portal's answer can come both from the browser and as a link; its code works only once. */
   lastReturn: string | null;
   isFinishing: boolean;
@@ -22,6 +26,7 @@ interface SignInProgress {
 export const useSignIn = defineStore<SignInProgress>({
   waiting: [],
   abandonedAt: 0,
+  isPutOff: false,
   lastReturn: null,
   isFinishing: false,
   hasFailed: false,
@@ -56,7 +61,7 @@ export async function repeatAfterSignIn<Reply>(request: () => Promise<Reply>): P
 
 /** Sign-in has left the screen. After a success nobody is waiting any more. */
 export function leaveSignIn(): void {
-  useSignIn.setState({ abandonedAt: performance.now() });
+  useSignIn.setState({ abandonedAt: performance.now(), isPutOff: useSession.getState().isExpired });
   release(false);
 }
 
@@ -70,6 +75,7 @@ export async function finishSignIn(returnUrl: string): Promise<void> {
     const account = jsonOf<Account>(await askBackend(apiPath('/me'), { method: 'GET', headers }));
     const previous = useSession.getState().member;
     await beginSession(account, tokens);
+    useSignIn.setState({ isPutOff: false });
     // What one member set out to do is never done in another's name.
     release(!previous || previous.id === account.id);
     closeSignIn();
@@ -97,8 +103,17 @@ function isShowingPass(): boolean {
   return screen?.[0] === 'Pass' && !!keptPass(screen[1].entryId);
 }
 
-onSessionExpiry(({ quiet, sentAt }) => {
+onSessionExpiry(async ({ quiet, isRead, sentAt }) => {
+  const refused = currentCredentials();
+  const refusedToken = refused?.tokens;
+  if (!refused) return;
+  if (await isAccountDeleted(refused.memberId).catch(() => false))
+    return forgetDeletedAccount(refused.memberId);
+  if (refused !== currentCredentials() || refused.tokens !== refusedToken) return;
+
   useSession.setState({ isExpired: true });
+  const { isPutOff, abandonedAt } = useSignIn.getState();
+  if (quiet || (isRead && isPutOff) || isShowingPass()) return;
   // A straggler from before Sign-in was closed does not bring it back.
-  if (!quiet && !isShowingPass() && sentAt > useSignIn.getState().abandonedAt) openScreen('SignIn');
+  if (sentAt > abandonedAt) openScreen('SignIn');
 });

@@ -11,6 +11,7 @@ import { restoreClockOffset } from '@/services/serverClock';
 import { replyRowOf, replyRows, restoreQueries } from '@/services/storedQueries';
 import { isEntry, listOf, withFields } from '@/utils/shapes';
 import { restoreStores } from './defineStore';
+import { forgetAccountsDeletedElsewhere } from './deletedAccount';
 import { preferredLanguage, useChosenLanguage } from './preferences';
 import { followOtherTabs, resumeSession } from './session';
 
@@ -35,6 +36,7 @@ async function start(): Promise<Stop[]> {
   const stopStoringQueries = restoreQueries();
   resumeSession();
   void sendRevocations();
+  void forgetAccountsDeletedElsewhere();
   return [
     stopStoringQueries,
     followLanguage(),

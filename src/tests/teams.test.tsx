@@ -44,3 +44,21 @@ test('a request that meets an expired session is sent after signing in', async (
   await signIn(member);
   await expectPending();
 });
+
+test('a request is found from My and withdrawn there, and lost replies are not taken for failures', async () => {
+  const member = await standin.newMember();
+  await launchApp({ link: '/teams/team-tokyo', signedInAs: member });
+  await standin.fault({ route: 'POST /team-requests', drop: 'reply' });
+  await press('Ask to join');
+  await expectPending();
+
+  await openLink('/my');
+  await press(/My teams/);
+  await seeText('Request pending');
+  await standin.fault({ route: 'DELETE /me/team-requests', drop: 'reply' });
+  await press('Withdraw request');
+  await press('Yes, withdraw it');
+  await seeText('Request withdrawn');
+  await seeText('No teams yet');
+  expect((await standin.api('GET', '/me/team-requests', { as: member })).items).toEqual([]);
+});

@@ -12,7 +12,7 @@ export type ScreenParams = {
   Articles: { q?: string; tag?: string } | undefined;
   Article: { id: string };
   Search: SearchParams | undefined;
-  Race: { id: string };
+  Race: { id: string; distanceId?: string };
   Event: { id: string };
   Course: { id: string };
   Featured: undefined;
@@ -30,6 +30,7 @@ export type ScreenParams = {
   Notices: undefined;
   Clips: undefined;
   Badges: undefined;
+  MyTeams: undefined;
   Companions: undefined;
   Companion: { id: string };
   Settings: undefined;

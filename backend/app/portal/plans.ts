@@ -61,14 +61,14 @@ export const createPlans = ({ db, clock }: Runtime): PortalPlans => ({
   of: (userId) =>
     db.select().from(plans).where(eq(plans.userId, userId)).orderBy(desc(plans.createdAt), plans.raceId),
 
-  add: (userId, { raceId, hasDraft }, source) =>
+  add: (userId, { raceId, hasDraft, ...marking }, source) =>
     db.transaction(async (tx) => {
       const [plan] = await tx
         .insert(plans)
-        .values({ userId, raceId, source, hasDraft, createdAt: isoInstant(clock.now()) })
+        .values({ userId, raceId, source, hasDraft, ...marking, createdAt: isoInstant(clock.now()) })
         .onConflictDoUpdate({
           target: [plans.userId, plans.raceId],
-          set: { hasDraft: hasDraft ?? plans.hasDraft },
+          set: { hasDraft: hasDraft ?? plans.hasDraft, ...marking },
         })
         .returning();
       await refuseOverLimit(tx, [userId]);

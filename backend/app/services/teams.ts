@@ -7,39 +7,55 @@ import type { Runtime } from '../db/runtime';
 import { users } from '../db/tables/accounts';
 import { teams } from '../db/tables/catalogue';
 import { teamRequests } from '../db/tables/member';
+import { showTeam } from './catalogue/presenting';
+import type { Site } from './site';
 
-const isStanding = ne(teamRequests.status, 'declined');
-const NEWEST_FIRST = [desc(teamRequests.createdAt), desc(isStanding), teamRequests.id];
+const isOpenOrAccepted = ne(teamRequests.status, 'declined');
+const NEWEST_FIRST = [desc(teamRequests.createdAt), desc(isOpenOrAccepted), teamRequests.id];
 
-/** Asking again gives the standing request back. After a refusal the member may ask anew. */
+const madeBy = (userId: string, teamId: string) =>
+  and(eq(teamRequests.userId, userId), eq(teamRequests.teamId, teamId));
+
+/** Asking again gives the same request back. After a refusal the member may ask anew. */
 export async function requestToJoin({ db, clock }: Runtime, userId: string, teamId: string) {
   const [team] = await db
-    .select({ id: teams.id })
+    .select()
     .from(teams)
     .where(and(eq(teams.id, teamId), eq(teams.withdrawn, false)));
-  orNotFound(team);
-
+  const shownTeam = showTeam(orNotFound(team));
   const [created] = await db
     .insert(teamRequests)
     .values({ userId, teamId, status: 'requested', createdAt: isoInstant(clock.now()) })
     .onConflictDoNothing()
     .returning();
-  if (created) return { request: created, isNew: true };
+  if (created) return { request: { ...created, team: shownTeam }, isNew: true };
 
   const [latest] = await db
     .select()
     .from(teamRequests)
-    .where(and(eq(teamRequests.userId, userId), eq(teamRequests.teamId, teamId)))
+    .where(madeBy(userId, teamId))
     .orderBy(...NEWEST_FIRST);
-  return { request: orNotFound(latest), isNew: false };
+  return { request: { ...orNotFound(latest), team: shownTeam }, isNew: false };
 }
 
-export const teamRequestsOf = (db: Database, userId: string): Promise<TeamRequest[]> =>
-  db
+/** Withdraws a request or leaves the team. Earlier refusals go too, or one would read as the team's last word. */
+export async function leaveTeam(db: Database, userId: string, teamId: string): Promise<void> {
+  await db.delete(teamRequests).where(madeBy(userId, teamId));
+}
+
+export async function teamRequestsOf({ db, catalogue }: Site, userId: string): Promise<TeamRequest[]> {
+  const requests = await db
     .select()
     .from(teamRequests)
     .where(eq(teamRequests.userId, userId))
     .orderBy(...NEWEST_FIRST);
+  return catalogue.read((view) =>
+    requests.map((request) => {
+      const team = view.teams.listedRow(request.teamId);
+      return { ...request, team: team ? showTeam(team) : null };
+    }),
+  );
+}
 
 export const waitingTeamRequests = (db: Database, { limit, offset }: { limit: number; offset: number }) =>
   db

@@ -35,7 +35,9 @@ it.each([
   [10, 1],
   [21.08, 1],
   [21.09, 2],
-  [42.19, 2],
+  [41, 2],
+  [42, 3],
+  [42.19, 3],
   [42.195, 3],
   [100, 3],
 ])('gives a finish of %d km %d distance badges', async (distanceKm, count) => {
@@ -43,6 +45,21 @@ it.each([
   expect(await earned('distance')).toEqual(
     ['distance-10k', 'distance-half', 'distance-full'].slice(0, count),
   );
+});
+
+it('counts 42.19 km as a marathon where the race lists no such distance', async () => {
+  await finish([aRace({ distances: [] })], { distanceKm: 42.19 });
+  expect(await earned('distance')).toContain('distance-full');
+});
+
+it('offers no stamp for a cancelled castle race, and keeps one that was earned in an earlier year', async () => {
+  const castle = (series, overrides) => aRace({ series, isCastleMarathon: true, ...overrides });
+  await finish([castle('走った城', { raceDate: '2025-10-05' })]);
+  const cancelled = ['走った城', '中止の城'].map((series) => castle(series, { disruption: 'cancelled' }));
+  await publish(context, { races: cancelled });
+  const stamps = (await badges()).items.flatMap(({ castle }) => castle?.series ?? []);
+  expect(stamps).toContain('走った城');
+  expect(stamps).not.toContain('中止の城');
 });
 
 it('dates a badge by the first race that earned it, and follows corrections', async () => {

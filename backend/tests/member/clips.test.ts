@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { aRace, publish } from '../listings';
+import { CLIP_MARKS } from '@domain/clipMarks';
+import { aRace, aRound, publish } from '../listings';
 import { newBrowser, signedInBrowser } from '../portal/browser';
 import { siteUnderTest } from '../testSite';
 import { changeRace, publishRace } from './support';
@@ -36,7 +37,39 @@ it("keeps each member's clips apart, and keeps a withdrawn race", async () => {
   await unclip(other);
   await changeRace(context, race, { withdrawn: true });
   expect(await clips(other)).toEqual([]);
-  expect(await clips()).toHaveLength(1);
+  expect(await clips()).toMatchObject([{ isWithdrawn: true }]);
+});
+
+describe('a mark', () => {
+  const mark = (marking) => api('PUT /me/clips', { as: member, body: { raceId: race.id, ...marking } });
+  const reminderCount = async () => (await api('GET /me/reminders', { as: member })).body.items.length;
+
+  it('stays, with its note, until it is changed', async () => {
+    const marking = { mark: 'applied', distanceId: race.distances[0].id, note: '申込番号 123' };
+    await mark(marking);
+    await clip();
+    expect(await clips()).toMatchObject([{ ...marking, isWithdrawn: false }]);
+    expect((await mark({ mark: null })).body).toMatchObject({ ...marking, mark: null });
+    expect((await mark({ note: 'あ'.repeat(501) })).status).toBe(400);
+  });
+
+  it.each(CLIP_MARKS)('%s stops the reminders until it is taken off', async (chosen) => {
+    await mark({ mark: chosen });
+    expect(await reminderCount()).toBe(0);
+    await mark({ mark: null });
+    expect(await reminderCount()).toBeGreaterThan(0);
+  });
+
+  it('not_drawn leaves those of the rounds still to come', async () => {
+    const lost = aRound({
+      method: 'elsewhere',
+      opensAt: '2026-03-01T00:00:00Z',
+      closesAt: '2026-03-20T00:00:00Z',
+    });
+    race = await publishRace(context, { rounds: [lost, aRound()] });
+    await mark({ mark: 'not_drawn' });
+    expect(await reminderCount()).toBeGreaterThan(0);
+  });
 });
 
 it('refuses a guest, an unknown race and an id that is not text', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { stageFor } from '@domain/activity';
-import { standingOf } from '@domain/badges';
+import { progressTowards } from '@domain/badges';
 import { momentsOf, momentsOwed } from '@domain/reminders';
 import { HOUR_MS } from '@domain/time';
 import { RACE_CATEGORIES } from '@domain/vocabulary';
@@ -89,7 +89,7 @@ describe('badges', () => {
   it.each(RULES)('%o goes to the first finish with which its rule holds', (definition, holds) =>
     check(
       fc.property(finishes, (all) => {
-        const { earnedBy, progress } = standingOf(definition, all);
+        const { earnedBy, progress } = progressTowards(definition, all);
         expect(earnedBy !== null).toBe(holds(all));
         if (progress) expect(progress.count === progress.target).toBe(holds(all));
         if (!earnedBy) return;

@@ -44,3 +44,20 @@ it('refuses an unknown or withdrawn team, and a guest', async () => {
   expect([(await ask('none')).status, (await ask(withdrawn.id)).status]).toEqual([404, 404]);
   expect((await context.api('POST /team-requests', { body: { teamId: team.id } })).status).toBe(401);
 });
+
+it('withdraws a request and leaves a team, for that member alone and however often it is asked', async () => {
+  const { db } = context.site;
+  const leave = (as = member) => context.api(`DELETE /me/team-requests?teamId=${team.id}`, { as });
+  await decideTeamRequest(db, (await ask()).body.id, 'declined');
+  await ask();
+  await leave(await context.member());
+  expect(await statuses()).toEqual(['requested', 'declined']);
+  expect([(await leave()).status, (await leave()).status]).toEqual([204, 204]);
+  expect(await statuses()).toEqual([]);
+
+  await decideTeamRequest(db, (await ask()).body.id, 'accepted');
+  const { items } = (await context.api('GET /me/team-requests', { as: member })).body;
+  expect(items).toMatchObject([{ status: 'accepted', team: { name: team.name } }]);
+  await leave();
+  expect(await statuses()).toEqual([]);
+});

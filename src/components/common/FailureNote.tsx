@@ -1,6 +1,6 @@
-import { useTexts } from '@/i18n';
 import { describeFailure } from '@/i18n/failureTexts';
 import { EmptyNote } from './EmptyNote';
+import { useRetryAction } from './useRetryAction';
 
 const FAILURE_ICONS = {
   offline: 'cloud-offline-outline',
@@ -16,7 +16,7 @@ interface FailureNoteProps {
 }
 
 export function FailureNote({ error, onRetry, offlineTitle }: FailureNoteProps) {
-  const { t } = useTexts();
+  const action = useRetryAction(error, onRetry);
   const { kind, title, advice } = describeFailure(error);
   return (
     <EmptyNote
@@ -24,7 +24,7 @@ export function FailureNote({ error, onRetry, offlineTitle }: FailureNoteProps) 
       tone={kind === 'other' ? 'error' : 'neutral'}
       title={kind === 'offline' ? (offlineTitle ?? title) : title}
       message={advice}
-      action={{ label: t('common.retry'), onPress: onRetry }}
+      action={action}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useClock } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { toServerTime } from '@/services/serverClock';
 import { AppText } from './AppText';
@@ -10,6 +9,7 @@ import { Icon } from './Icon';
 import { Grow, Inline } from './Layout';
 import { PillButton } from './PillButton';
 import { Spinner } from './Spinner';
+import { useRetryAction } from './useRetryAction';
 
 /** The part of a react-query result that the kit reads. */
 export interface QueryLike<Data> {
@@ -31,7 +31,7 @@ export function StaleNote({ query }: { query: QueryLike<unknown> }) {
 }
 
 function LastUpdated({ query }: { query: QueryLike<unknown> }) {
-  const { t } = useTexts();
+  const action = useRetryAction(query.error, query.refetch);
   const format = useFormats();
   const text = useClock((now) => format.lastUpdated(toServerTime(query.dataUpdatedAt), now));
   return (
@@ -42,13 +42,7 @@ function LastUpdated({ query }: { query: QueryLike<unknown> }) {
           {text}
         </AppText>
       </Grow>
-      <PillButton
-        kind="secondary"
-        size="small"
-        label={t('common.retry')}
-        busy={query.isFetching}
-        onPress={query.refetch}
-      />
+      <PillButton kind="secondary" size="small" busy={query.isFetching} {...action} />
     </Inline>
   );
 }

@@ -8,12 +8,23 @@ import { haptics } from '@/services/haptics';
 import { openScreen } from '@/services/navigation';
 import { unclipRace } from '@/stores/clips';
 import { CORNER, SPACE, themedStyles } from '@/theme';
-import { AppText, Icon, IconButton, Inline, StatusTag, useToasts } from '../common';
+import {
+  AppText,
+  DateBlock,
+  Icon,
+  IconButton,
+  IconLine,
+  Inline,
+  ListingRow,
+  StatusTag,
+  useToasts,
+} from '../common';
 import { RaceRow } from '../race/RaceRow';
 
 const SWIPE_WIDTH = 120;
 
-export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: { clip: ShownClip }) {
+export function ClipRow({ clip }: { clip: ShownClip }) {
+  const { race, isPending, isFromPortal, hasDraft } = clip;
   const { t } = useTexts();
   const format = useFormats();
   const styles = useStyles();
@@ -26,6 +37,16 @@ export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: {
     haptics.tap();
     toasts.offerUndo(t('my.clips.removed'), unclipRace(race));
   }
+
+  const bin = (
+    <IconButton
+      icon="trash-outline"
+      size="small"
+      color="textSecond"
+      label={t('my.clips.removeOne', { name: format.name(race) })}
+      onPress={remove}
+    />
+  );
 
   const behind = () => (
     <View aria-hidden style={styles.behind}>
@@ -49,27 +70,31 @@ export function ClipRow({ clip: { race, isPending, isFromPortal, hasDraft } }: {
         onSwipeableClose={() => (isSwiping.current = false)}
         onSwipeableOpen={remove}
       >
-        <RaceRow
-          race={race}
-          onPress={() => isSwiping.current || openScreen('Race', { id: race.id })}
-          trailing={
-            <IconButton
-              icon="trash-outline"
-              size="small"
-              color="textSecond"
-              label={t('my.clips.removeOne', { name: format.name(race) })}
-              onPress={remove}
-            />
-          }
-        >
-          {(isPending || hasDraft || isFromPortal) && (
-            <Inline wrap gap="xs">
-              {isPending && <StatusTag tone="warning" icon="sync" label={t('my.clips.pending')} />}
-              {hasDraft && <StatusTag tone="info" icon="create" label={t('my.clips.draft')} />}
-              {isFromPortal && <StatusTag label={t('my.clips.fromPortal')} />}
-            </Inline>
-          )}
-        </RaceRow>
+        {clip.isWithdrawn ? (
+          <ListingRow
+            leading={<DateBlock date={race.raceDate} />}
+            tags={<StatusTag label={t('my.clips.withdrawn')} />}
+            title={format.name(race)}
+            trailing={bin}
+            onPress={() => isSwiping.current || toasts.fail(t('my.clips.withdrawnHint'))}
+          >
+            <IconLine icon="location-outline">{format.place(race)}</IconLine>
+          </ListingRow>
+        ) : (
+          <RaceRow
+            race={race}
+            onPress={() => isSwiping.current || openScreen('Race', { id: race.id })}
+            trailing={bin}
+          >
+            {(isPending || hasDraft || isFromPortal) && (
+              <Inline wrap gap="xs">
+                {isPending && <StatusTag tone="warning" icon="sync" label={t('my.clips.pending')} />}
+                {hasDraft && <StatusTag tone="info" icon="create" label={t('my.clips.draft')} />}
+                {isFromPortal && <StatusTag label={t('my.clips.fromPortal')} />}
+              </Inline>
+            )}
+          </RaceRow>
+        )}
       </Swipeable>
     </GestureHandlerRootView>
   );

@@ -3,12 +3,15 @@ import { isWithin, SEARCH_LIMITS } from '@domain/searchLimits';
 import { useState } from 'react';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { setPreferences, usePreferences } from '@/stores/preferences';
+import { setPreferences } from '@/stores/preferences';
 import { typedWholeNumber } from '@/utils/figures';
+import type { RememberedPace } from '@/utils/search/filter';
 import { DurationField, TextField } from '../common';
 
 interface PaceFieldsProps {
   asksStartDelay: boolean;
+  /** What the fields begin with. */
+  initial: RememberedPace;
   /** Null while the fields are empty or wrong. */
   onChange: (runner: Runner | null) => void;
 }
@@ -26,13 +29,12 @@ const isPace = (seconds: number | null): seconds is number =>
 const isDelay = (minutes: number | null): minutes is number =>
   minutes !== null && isWithin(minutes, SEARCH_LIMITS.startDelayMin);
 
-/** The fields begin with what is remembered. */
-export function PaceFields({ asksStartDelay, onChange }: PaceFieldsProps) {
+export function PaceFields({ asksStartDelay, initial, onChange }: PaceFieldsProps) {
   const { t } = useTexts();
   const format = useFormats();
-  const [typed, setTyped] = useState<Typed>(() => {
-    const { paceSecPerKm, startDelayMin } = usePreferences.getState();
-    return { paceSec: paceSecPerKm, startDelayMin };
+  const [typed, setTyped] = useState<Typed>({
+    paceSec: initial.paceSecPerKm,
+    startDelayMin: initial.startDelayMin,
   });
 
   function type(changes: Partial<Typed>) {

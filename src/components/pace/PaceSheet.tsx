@@ -35,7 +35,11 @@ function OpenPaceSheet({ onClose, asksStartDelay = false }: PaceSheetProps) {
       onClose={onClose}
       footer={<PillButton label={t('common.save')} disabled={!runner} onPress={save} />}
     >
-      <PaceFields asksStartDelay={asksStartDelay} onChange={setRunner} />
+      <PaceFields
+        initial={{ paceSecPerKm, startDelayMin }}
+        asksStartDelay={asksStartDelay}
+        onChange={setRunner}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cutoffsOf, finishOutlook, type CutoffOutlook, type FinishOutlook } from '@domain/finishing';
-import type { Race } from '@domain/schemas/race';
+import {
+  cutoffsOf,
+  finishOutlook,
+  hasUntimedGates,
+  type CutoffOutlook,
+  type FinishOutlook,
+} from '@domain/finishing';
+import type { Race, RaceDistance } from '@domain/schemas/race';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { usePreferences } from '@/stores/preferences';
@@ -18,34 +24,52 @@ import {
 } from '../common';
 import { PaceSheet } from '../pace/PaceSheet';
 
-/** "Can I finish?": the runner's margin at each gate and at the finish. */
-export function FinishCheck({ race }: { race: Race }) {
+interface FinishCheckProps {
+  race: Race;
+  /** The one that the runner searched for. */
+  distanceId?: string;
+}
+
+/** "Can I finish?": the runner's margin at each gate and at the finish, for a distance that is always named. */
+export function FinishCheck({ race, distanceId }: FinishCheckProps) {
   const { t } = useTexts();
-  const format = useFormats();
-  const paceSec = usePreferences(({ paceSecPerKm }) => paceSecPerKm);
-  const startDelayMin = usePreferences((preferences) => preferences.startDelayMin);
-  const [chosenId, setChosenId] = useState<string>();
-  const [isSetting, setSetting] = useState(false);
+  const [chosenId, setChosenId] = useState(distanceId);
+  const distances = race.distances.filter(({ distanceKm }) => distanceKm !== null);
+  const firstTimed = distances.find((distance) => cutoffsOf(distance).length > 0);
+  if (!firstTimed) return null;
 
-  const timed = race.distances.filter((distance) => cutoffsOf(distance).length > 0);
-  const distance = timed.find(({ id }) => id === chosenId) ?? timed[0];
-  // The pace that is needed does not depend on the runner's own.
-  const outlook = distance && finishOutlook(distance, { paceSec: paceSec ?? 0, startDelayMin });
-  if (!outlook) return null;
-
+  const distance = distances.find(({ id }) => id === chosenId) ?? firstTimed;
   return (
     <TitledSection title={t('race.finish.title')} icon="speedometer">
-      {timed.length > 1 && (
+      {race.distances.length > 1 && (
         <RadioChips
           wrap
           label={t('race.distance')}
-          options={timed.map(({ id, label }) => ({ value: id, label }))}
+          options={distances.map(({ id, label }) => ({ value: id, label }))}
           value={distance.id}
           onChange={setChosenId}
         />
       )}
+      <Outlook distance={distance} />
+    </TitledSection>
+  );
+}
+
+function Outlook({ distance }: { distance: RaceDistance }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const paceSec = usePreferences(({ paceSecPerKm }) => paceSecPerKm);
+  const startDelayMin = usePreferences((preferences) => preferences.startDelayMin);
+  const [isSetting, setSetting] = useState(false);
+
+  // The pace that is needed does not depend on the runner's own.
+  const outlook = finishOutlook(distance, { paceSec: paceSec ?? 0, startDelayMin });
+  if (!outlook) return <NoticeBanner message={t('race.finish.noLimits', { name: distance.label })} />;
+
+  return (
+    <>
       <Panel>
-        <Verdict outlook={outlook} hasPace={paceSec !== null} />
+        <Verdict outlook={outlook} hasPace={paceSec !== null} areGatesUntimed={hasUntimedGates(distance)} />
         {paceSec === null ? (
           <AppText variant="small" color="textSecond">
             {t('race.finish.lead')}
@@ -76,16 +100,18 @@ export function FinishCheck({ race }: { race: Race }) {
         />
       </Panel>
       <PaceSheet asksStartDelay visible={isSetting} onClose={() => setSetting(false)} />
-    </TitledSection>
+    </>
   );
 }
 
 function Verdict({
   outlook: { tightest, canFinish },
   hasPace,
+  areGatesUntimed,
 }: {
   outlook: FinishOutlook;
   hasPace: boolean;
+  areGatesUntimed: boolean;
 }) {
   const { t } = useTexts();
   const format = useFormats();
@@ -93,6 +119,13 @@ function Verdict({
     tightest.neededPaceSec === null
       ? t('race.finish.impossible')
       : t('race.finish.needed', { pace: format.pace(tightest.neededPaceSec) });
+  if (areGatesUntimed && canFinish !== false)
+    return (
+      <NoticeBanner
+        title={t('race.finish.untimedGates')}
+        message={t('race.finish.forLimitAlone', { needed })}
+      />
+    );
   if (!hasPace) return <AppText variant="heading">{needed}</AppText>;
   if (canFinish === null) return <NoticeBanner title={t('race.finish.gatesOnly')} message={needed} />;
   return (

@@ -1,9 +1,18 @@
 import type { Runner } from '@domain/finishing';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWording } from '@/hooks/useSearch';
-import { usePreferences } from '@/stores/preferences';
+import { setPreferences, usePreferences } from '@/stores/preferences';
 import { SPACE } from '@/theme';
-import { filterTitle, without, type Filter, type PaceFilter, type SwitchFilter } from '@/utils/search/filter';
+import {
+  filterTitle,
+  without,
+  type Criteria,
+  type Filter,
+  type PaceFilter,
+  type RememberedPace,
+  type SwitchFilter,
+} from '@/utils/search/filter';
 import { AT_MY_PACE } from '@/utils/search/paceFilter';
 import { AppText, Column, SwitchRow } from '../common';
 import { PaceFields, rememberRunner } from '../pace/PaceFields';
@@ -63,13 +72,35 @@ function SwitchControl({ filter: { option, hint }, disabled, search, onChange }:
   );
 }
 
-/** Typing a pace remembers it and turns the filter on. */
+function ownPace(): RememberedPace {
+  const { paceSecPerKm, startDelayMin } = usePreferences.getState();
+  return { paceSecPerKm, startDelayMin };
+}
+
+/** The pace of whoever shared this search, which is never taken for the runner's own. */
+const sharedPaceIn = ({ pace, startDelay, myPace }: Criteria): RememberedPace | undefined =>
+  pace && !myPace ? { paceSecPerKm: Number(pace), startDelayMin: Number(startDelay ?? 0) } : undefined;
+
+/** Typing a pace turns the filter on and remembers it. One that is refused leaves the earlier one remembered. */
 function PaceControl({ filter, search, onChange }: SearchControl & { filter: PaceFilter }) {
   const hasPace = usePreferences(({ paceSecPerKm }) => paceSecPerKm !== null);
+  const [earlier] = useState(ownPace);
+  const [shared, setShared] = useState(() => sharedPaceIn(search));
 
   function type(runner: Runner | null) {
-    if (runner) rememberRunner(runner);
-    onChange(runner ? AT_MY_PACE : without(filter.params));
+    if (!runner) {
+      setPreferences(earlier);
+      onChange(without(filter.params));
+    } else if (shared) onChange({ pace: String(runner.paceSec), startDelay: String(runner.startDelayMin) });
+    else {
+      rememberRunner(runner);
+      onChange(AT_MY_PACE);
+    }
+  }
+
+  function toggle(changes: Criteria) {
+    setShared(undefined);
+    onChange(changes);
   }
 
   return (
@@ -77,10 +108,15 @@ function PaceControl({ filter, search, onChange }: SearchControl & { filter: Pac
       <SwitchControl
         filter={filter}
         search={search}
-        onChange={onChange}
+        onChange={toggle}
         disabled={!hasPace && !filter.option.isOn(search)}
       />
-      <PaceFields asksStartDelay={filter.asksStartDelay} onChange={type} />
+      <PaceFields
+        key={shared ? 'shared' : 'own'}
+        initial={shared ?? earlier}
+        asksStartDelay={filter.asksStartDelay}
+        onChange={type}
+      />
     </Column>
   );
 }

@@ -21,7 +21,7 @@ export function FilterSheet({ filters, results, onClose, ...control }: FilterShe
   const [resets, setResets] = useState(0);
   const only = filters.length === 1 ? filters[0] : undefined;
   const { problem } = results;
-  const total = problem ? undefined : results.firstPage?.total;
+  const total = problem || results.isCatchingUp ? undefined : results.firstPage?.total;
 
   function reset() {
     control.onChange(without(filters.flatMap(({ params }) => params)));
@@ -29,6 +29,7 @@ export function FilterSheet({ filters, results, onClose, ...control }: FilterShe
   }
 
   function buttonLabel() {
+    if (results.isCatchingUp && !problem) return `${t('common.loading')}…`;
     if (total === undefined) return t('search.showResults');
     if (total === 0) return t('search.showNone');
     return t('search.showCount', { results: countLabel(control.search.kind, total, wording) });

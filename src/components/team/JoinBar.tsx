@@ -4,12 +4,18 @@ import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { useFormats } from '@/i18n/formats';
 import { AppText, NoticeBanner, PillButton } from '../common';
+import { LeaveTeam } from './LeaveTeam';
 
 export function JoinBar({ request, send, isSending, error }: TeamJoining) {
   const { t } = useTexts();
   const format = useFormats();
   if (request?.status === 'accepted')
-    return <NoticeBanner tone="success" title={t('team.status.accepted')} />;
+    return (
+      <>
+        <NoticeBanner tone="success" title={t('team.status.accepted')} />
+        <LeaveTeam request={request} />
+      </>
+    );
 
   const isWaiting = request?.status === 'requested';
   const note = isWaiting
@@ -30,6 +36,7 @@ export function JoinBar({ request, send, isSending, error }: TeamJoining) {
         busy={isSending}
         onPress={send}
       />
+      {isWaiting && <LeaveTeam request={request} />}
     </>
   );
 }

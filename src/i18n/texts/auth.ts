@@ -17,6 +17,7 @@ export const authTexts = defineTexts({
     collect: { ja: '受付パス・記録・バッジをひとつに', en: 'Keep your passes, records and badges together' },
   },
   signIn: { ja: 'ログイン', en: 'Sign in' },
+  signInAgain: { ja: '再ログイン', en: 'Sign in again' },
   createAccount: { ja: '無料でアカウントを作成', en: 'Create a free account' },
   failed: {
     ja: 'ログインできませんでした。通信環境とポップアップの設定を確認して、もう一度お試しください。',

@@ -56,6 +56,15 @@ export const raceTexts = defineTexts({
     delay: { ja: 'スタートロス {{minutes}}分', en: 'Start delay {{minutes}} min' },
     yes: { ja: 'このペースなら完走できます', en: 'You can finish at this pace' },
     no: { ja: 'このペースでは間に合いません', en: 'Too slow for the cut-offs' },
+    noLimits: {
+      ja: '{{name}}は制限時間などが未定のため、判定できません。',
+      en: 'Too little is known of the limits of {{name}} to tell.',
+    },
+    untimedGates: {
+      ja: 'スタート時刻が未定のため、関門を通過できるかは判定できません',
+      en: 'The gates cannot be checked until the start time is known',
+    },
+    forLimitAlone: { ja: '{{needed}}（制限時間のみ）', en: '{{needed}} (for the time limit alone)' },
     gatesOnly: {
       ja: '関門は通過できます（制限時間は未定）',
       en: 'You pass the gates; the time limit is unknown',

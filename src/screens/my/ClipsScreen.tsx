@@ -1,8 +1,10 @@
+import { tokyoDate } from '@domain/time';
 import { NoticeBanner, ScreenFrame } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { ClipRow } from '@/components/my/ClipRow';
 import { SearchInstead } from '@/components/search/SearchInstead';
-import { useClips } from '@/hooks/useClips';
+import { useClips, type ShownClip } from '@/hooks/useClips';
+import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { sendPendingClips, useClipSending } from '@/stores/clips';
 
@@ -10,11 +12,14 @@ export function ClipsScreen() {
   const { t } = useTexts();
   const { query, clips, pendingCount } = useClips();
   const isHeldUp = useClipSending((sending) => sending.isHeldUp);
+  const today = useClock(tokyoDate);
+  const isOver = ({ race, isWithdrawn }: ShownClip) => isWithdrawn || race.raceDate < today;
   return (
     <ScreenFrame scrolls={false}>
       <PagedList
         query={query}
-        items={clips}
+        items={[...clips.filter((clip) => !isOver(clip)), ...clips.filter(isOver).reverse()]}
+        groupOf={(clip) => (isOver(clip) ? t('my.clips.over') : '')}
         renderItem={(clip) => <ClipRow clip={clip} />}
         header={
           isHeldUp &&

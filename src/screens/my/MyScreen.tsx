@@ -55,6 +55,7 @@ function MemberLinks() {
     { screen: 'Clips', icon: 'bookmark', count: clips.length },
     { screen: 'Records', icon: 'stopwatch', count: 0 },
     { screen: 'Badges', icon: 'medal', count: 0 },
+    { screen: 'MyTeams', icon: 'shirt', count: 0 },
     { screen: 'Companions', icon: 'people', count: 0 },
   ] as const;
   return (

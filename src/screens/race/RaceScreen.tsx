@@ -32,7 +32,7 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
   return (
     <ScreenFrame onRefresh={query.refetch} actionBar={race && <RaceBar race={race} />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {(shown) => <RaceSections race={shown} />}
+        {(shown) => <RaceSections race={shown} distanceId={route.params.distanceId} />}
       </QueryView>
     </ScreenFrame>
   );
@@ -43,7 +43,7 @@ function RaceBar({ race }: { race: RaceInDetail }) {
   return <EnterBar offer={offer} leading={<ClipButton race={race} filled size="large" />} />;
 }
 
-function RaceSections({ race }: { race: RaceInDetail }) {
+function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: string }) {
   const { t } = useTexts();
   const format = useFormats();
   return (
@@ -68,7 +68,7 @@ function RaceSections({ race }: { race: RaceInDetail }) {
         ))}
         {race.distances.length === 0 && <AppText color="textSecond">{t('race.noDistances')}</AppText>}
       </TitledSection>
-      <FinishCheck race={race} />
+      <FinishCheck race={race} distanceId={distanceId} />
       <RaceFacts race={race} />
       <CalendarAndShare screen="Race" id={race.id} title={format.name(race)} />
       <RelatedEvents title={t('race.events')} events={race.events} />

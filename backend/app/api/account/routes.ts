@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { accountSchema } from '@domain/schemas/account';
-import { forMembers, type Routes } from '../../http/routes';
+import { idSchema } from '@domain/schemas/common';
+import { forGuests, forMembers, type Routes } from '../../http/routes';
 import { closeAccount, describeAccount, resendVerification } from '../../services/account';
 
 const done = { 204: z.undefined() };
@@ -18,6 +19,22 @@ export const accountRoutes: Routes = async (server, { site }) => {
     async (request, reply) => {
       await closeAccount(site, request.userId);
       return reply.status(204).send();
+    },
+  );
+
+  server.get(
+    '/deleted-accounts/:id',
+    {
+      config: forGuests,
+      schema: {
+        summary: 'Whether an account has been deleted, for a device whose token is refused',
+        params: z.object({ id: idSchema }),
+        response: { 200: z.object({ isDeleted: z.boolean() }) },
+      },
+    },
+    async ({ params }, reply) => {
+      reply.header('cache-control', 'no-store');
+      return { isDeleted: await site.portal.accounts.wasDeleted(params.id) };
     },
   );
 

@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import { pageOf } from '@domain/schemas/common';
-import { newTeamRequestSchema, teamRequestSchema } from '@domain/schemas/member';
+import { requestedTeamSchema, teamRequestSchema } from '@domain/schemas/member';
 import { forMembers, type Routes } from '../../http/routes';
-import { requestToJoin, teamRequestsOf } from '../../services/teams';
+import { leaveTeam, requestToJoin, teamRequestsOf } from '../../services/teams';
 
 export const teamRequestRoutes: Routes = async (server, { site }) => {
   server.post(
@@ -9,8 +10,8 @@ export const teamRequestRoutes: Routes = async (server, { site }) => {
     {
       config: forMembers,
       schema: {
-        summary: 'Ask to join a team; asking again gives the standing request',
-        body: newTeamRequestSchema,
+        summary: 'Ask to join a team; asking again gives the same request',
+        body: requestedTeamSchema,
         response: { 200: teamRequestSchema, 201: teamRequestSchema },
       },
     },
@@ -26,6 +27,22 @@ export const teamRequestRoutes: Routes = async (server, { site }) => {
       config: forMembers,
       schema: { summary: 'Team requests, the newest first', response: { 200: pageOf(teamRequestSchema) } },
     },
-    async ({ userId }) => ({ items: await teamRequestsOf(site.db, userId), nextCursor: null }),
+    async ({ userId }) => ({ items: await teamRequestsOf(site, userId), nextCursor: null }),
+  );
+
+  server.delete(
+    '/me/team-requests',
+    {
+      config: forMembers,
+      schema: {
+        summary: 'Withdraw a request to join a team, or leave the team',
+        querystring: requestedTeamSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async ({ userId, query }, reply) => {
+      await leaveTeam(site.db, userId, query.teamId);
+      return reply.status(204).send();
+    },
   );
 };

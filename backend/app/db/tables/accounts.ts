@@ -129,3 +129,6 @@ export const attempts = pgTable(
   },
   (table) => [primaryKey({ columns: [table.emailHash, table.activity] })],
 );
+
+/** The random ids alone, so that a member's other devices can tell a deleted account from an expired session. */
+export const deletedAccounts = pgTable('deleted_accounts', { id: text().primaryKey() });

@@ -11,6 +11,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
 import { CLIP_SOURCES, MEMBERSHIP_STAGES, TEAM_REQUEST_STATUSES } from '@domain/activity';
+import { CLIP_MARKS } from '@domain/clipMarks';
 import { DEVICE_PLATFORMS } from '@domain/reminders';
 import type { Split } from '@domain/schemas/member';
 import { TOPIC_KEYS } from '@domain/vocabulary';
@@ -35,6 +36,10 @@ export const plans = pgTable(
       .references(() => races.id, { onDelete: 'cascade' }),
     source: text({ enum: CLIP_SOURCES }).notNull(),
     hasDraft: boolean().notNull().default(false),
+    mark: text({ enum: CLIP_MARKS }),
+    /** Not a reference: the mark outlasts a distance that an editor removes. */
+    distanceId: text(),
+    note: text(),
     createdAt: instant().notNull(),
   },
   (table) => [uniqueIndex().on(table.userId, table.raceId), index().on(table.raceId)],

@@ -29,6 +29,7 @@ export interface PortalAccounts extends PortalSessions, AppSignIn, AccountLinks 
   createAccount(member: NewMember): Promise<string>;
   /** Everything that belongs to the member alone goes with it. */
   deleteAccount(tx: Database, id: string): Promise<void>;
+  wasDeleted(id: string): Promise<boolean>;
   /** Takes the editor's role away. False where the address has no editor. */
   dismissEditor(email: string): Promise<boolean>;
   /** Makes verified members with lasting tokens and ENROLLED_PASSWORD, for the stand-in, tests and benchmarks. */
@@ -59,7 +60,10 @@ export function createAccounts(runtime: Runtime): PortalAccounts {
       // Results that still wait for the address go too.
       await attachResults(tx, id);
       await tx.delete(tables.users).where(eq(tables.users.id, id));
+      await tx.insert(tables.deletedAccounts).values({ id }).onConflictDoNothing();
     },
+    wasDeleted: async (id) =>
+      (await runtime.db.$count(tables.deletedAccounts, eq(tables.deletedAccounts.id, id))) > 0,
     dismissEditor: (email) => dismissEditor(runtime.db, email),
     enrol: (count) => enrolMembers(runtime, count),
     discardExpired: () => discardExpired(runtime),

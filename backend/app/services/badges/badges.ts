@@ -1,5 +1,7 @@
-import { firstFinishes, standingOf, type Finish } from '@domain/badges';
+import { firstFinishes, progressTowards, type Finish } from '@domain/badges';
+import { finishedKm } from '@domain/distance';
 import type { Badge, BadgeList } from '@domain/schemas/member';
+import type { Race } from '@domain/schemas/race';
 import { isoInstant, startOfTokyoDay } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
 import type { RaceResult } from '../../portal/results';
@@ -12,10 +14,13 @@ interface RecordedFinish extends Finish {
   race: CastleRace;
 }
 
-const toFinish = ({ result, race }: RaceResult): RecordedFinish => ({
+const toFinish = ({ result, race, distance }: RaceResult, listed: Race | undefined): RecordedFinish => ({
   recordId: result.id,
   race: { ...race, id: result.raceId },
-  distanceKm: result.distanceKm,
+  distanceKm: finishedKm(
+    result.distanceKm,
+    listed?.distances.find(({ id }) => id === distance?.id)?.distanceKm,
+  ),
   category: race.category,
   prefectureCode: race.prefectureCode,
   castleSeries: castleSeriesOf(race),
@@ -27,11 +32,16 @@ const earning = (finish: RecordedFinish | null | undefined) => ({
 });
 
 /** Badges are worked out from the records on each call, so no correction or new definition can leave one stale. */
-export async function badgesOf({ db, portal }: Site, userId: string, language: Language): Promise<BadgeList> {
+export async function badgesOf(
+  { db, portal, catalogue }: Site,
+  userId: string,
+  language: Language,
+): Promise<BadgeList> {
   const [results, definitions] = await Promise.all([portal.results.of(userId), readBadgeDefinitions(db)]);
+  const listed = await catalogue.racesById(results.map(({ result }) => result.raceId));
   const finishes = results
     .filter(({ result }) => result.finished)
-    .map(toFinish)
+    .map((each) => toFinish(each, listed.get(each.result.raceId)))
     .reverse();
   const stamps = firstFinishes(finishes, ({ castleSeries }) => castleSeries);
   const castles = await castlesToCollect(
@@ -43,7 +53,7 @@ export async function badgesOf({ db, portal }: Site, userId: string, language: L
 
   const items = definitions.flatMap(({ id, kind, rule, title, titleEn }): Badge[] => {
     if (kind !== 'castle_stamp') {
-      const { earnedBy, progress } = standingOf({ kind, rule }, finishes);
+      const { earnedBy, progress } = progressTowards({ kind, rule }, finishes);
       return [
         { id, kind, rule, title: inLanguage(title, titleEn), ...earning(earnedBy), progress, castle: null },
       ];

@@ -126,6 +126,7 @@ export class Presenter {
       isSample: row.isSample,
       distances: allDistances.filter(({ id }) => shownDistances.some((shown) => shown.id === id)),
     };
+    if (race.distances.length < allDistances.length) race.allDistances = allDistances;
     this.races.push({ race, allDistances });
     return race;
   }

@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { isStillToEnter } from '@domain/clipMarks';
 import type { Deadline } from '@domain/reminders';
 import { roundNameIn, roundsOf } from '@domain/rounds';
 import type { Bilingual } from '@domain/vocabulary';
@@ -41,7 +42,7 @@ function deadlinesAt(race: StoredRace, type: keyof typeof ENDS, hasDraft?: boole
   );
 }
 
-/** The opening and closing of every round of the races that a member has clipped and not entered. */
+/** The opening and closing of every round of the races that a member has clipped and not entered, here or elsewhere. */
 export async function clipDeadlines(
   { db, portal }: Site,
   userId: string,
@@ -49,13 +50,15 @@ export async function clipDeadlines(
 ): Promise<MemberDeadline[]> {
   const plans = (await portal.plans.of(userId)).filter(({ raceId }) => !enteredRaceIds.has(raceId));
   if (plans.length === 0) return [];
-  const drafts = new Map(plans.map(({ raceId, hasDraft }) => [raceId, hasDraft]));
+  const planOf = new Map(plans.map((plan) => [plan.raceId, plan]));
   const clipped = await db
     .select()
     .from(races)
-    .where(and(isAmong(races.id, [...drafts.keys()]), isNull(races.disruption), eq(races.withdrawn, false)));
-  return (await withRaceParts(db, clipped)).flatMap((race) => [
-    ...deadlinesAt(race, 'clip_entry_open', drafts.get(race.id)),
-    ...deadlinesAt(race, 'clip_entry_close'),
-  ]);
+    .where(and(isAmong(races.id, [...planOf.keys()]), isNull(races.disruption), eq(races.withdrawn, false)));
+  return (await withRaceParts(db, clipped))
+    .filter((race) => isStillToEnter(planOf.get(race.id)?.mark ?? null, race))
+    .flatMap((race) => [
+      ...deadlinesAt(race, 'clip_entry_open', planOf.get(race.id)?.hasDraft),
+      ...deadlinesAt(race, 'clip_entry_close'),
+    ]);
 }

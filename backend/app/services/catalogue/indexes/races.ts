@@ -1,7 +1,7 @@
 import { certifierOf } from '@domain/certifications';
 import { DAYS_OF_WEEK, dayOfWeekOn } from '@domain/daysOfWeek';
 import { distanceBand } from '@domain/distance';
-import { cutoffsOf, paceToReach } from '@domain/finishing';
+import { areCutoffsKnown, cutoffsOf, paceToReach } from '@domain/finishing';
 import { minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
@@ -9,11 +9,11 @@ import { ListingIndex } from '../../search/listingIndex';
 import type { DistanceRow, RaceRow } from '../rows';
 import { dayNumber, ifGiven, placeMeasures, placeTexts } from './listing';
 
-/** The slowest pace that meets every cutoff. Without a time limit nobody can be said to finish. */
+/** The slowest pace that meets every cutoff. */
 export const slowestPace = (distance: DistanceRow, startDelayMin: number): number =>
-  distance.timeLimitMin === null || distance.distanceKm === null
-    ? NaN
-    : Math.min(...cutoffsOf(distance).map((cutoff) => paceToReach(cutoff, startDelayMin)));
+  areCutoffsKnown(distance)
+    ? Math.min(...cutoffsOf(distance).map((cutoff) => paceToReach(cutoff, startDelayMin)))
+    : NaN;
 
 export const TAG_LINK = 'tag:';
 export const NO_DISTANCES_LINK = 'no distances';
