@@ -24,7 +24,7 @@ await buildIfChanged(
 
 await buildIfChanged('backend', ['backend/app'], (outdir) =>
   build({
-    entryPoints: ['backend/app/cli/main.ts'],
+    entryPoints: { main: 'backend/app/cli/main.ts', fileWorker: 'backend/app/imports/worker/fileWorker.ts' },
     outdir,
     bundle: true,
     packages: 'external',

@@ -29,10 +29,11 @@ const stillPacked = () =>
   });
 
 async function importSheet(site: Site, kind: Sheet, bytes: Uint8Array, options: ImportOptions) {
-  const { rows, columns, headers, unusedColumns } = await readSheet(bytes, kind);
+  const { rows, columns, headers, unusedColumns, warnings, worksheets } = await readSheet(bytes, kind);
   const parsed = await parseRows({ columns }, rows, options);
   const outcome = await applyPlan(site, (context) => kind.plan(parsed, context), options);
-  return { ...reportOf(outcome, headersOf(kind, options, headers), options), unusedColumns };
+  outcome.warnings = [...warnings, ...outcome.warnings].sort((a, b) => a.row - b.row);
+  return { ...reportOf(outcome, headersOf(kind, options, headers), options, worksheets), unusedColumns };
 }
 
 /** Imports all of a file or none of it. Whatever is wrong with the file is in the report, never thrown. */

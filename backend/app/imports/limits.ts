@@ -8,8 +8,11 @@ export const MAX_ROWS = 100_000;
 export const MAX_COLUMNS = 256;
 /** Of all worksheets together, the empty cells between filled ones included. */
 export const MAX_WORKBOOK_CELLS = 10_000_000;
+export const MAX_SHEET_CHARACTERS = 64_000_000;
 export const MAX_ERRORS = 20_000;
 export const MAX_FEED_ITEMS = 2000;
 export const MAX_XML_DEPTH = 64;
+/** For reading any one file. */
+export const READING_CAPS = { memoryMb: 1024, seconds: 60 };
 
 export const inMegabytes = (bytes: number) => `${bytes / MEGABYTE} MB`;

@@ -15,16 +15,29 @@ const declaresEntities = () =>
     en: 'XML that declares entities is not read',
   });
 
+/** Names come without their namespace's prefix. */
+interface XmlWatcher {
+  onOpen?(name: string, attributes: Record<string, string>): void;
+  onText?(text: string): void;
+  onClose?(name: string, isImplied: boolean): void;
+}
+
+const localName = (name: string) => name.slice(name.indexOf(':') + 1);
+
 /** Takes XML in pieces, and throws as soon as it meets what could exhaust a parser that builds a tree. */
-export function xmlGuard(onElement?: (name: string, attributes: Record<string, string>) => void): Parser {
+export function xmlGuard({ onOpen, onText, onClose }: XmlWatcher = {}): Parser {
   let depth = 0;
   return new Parser(
     {
       onopentag(name, attributes) {
         if (++depth > MAX_XML_DEPTH) throw tooDeep();
-        onElement?.(name, attributes);
+        onOpen?.(localName(name), attributes);
       },
-      onclosetag: () => depth--,
+      ontext: onText,
+      onclosetag(name, isImplied) {
+        depth--;
+        onClose?.(localName(name), isImplied);
+      },
       onprocessinginstruction(_name, declaration) {
         if (/!entity/i.test(declaration)) throw declaresEntities();
       },
@@ -33,11 +46,9 @@ export function xmlGuard(onElement?: (name: string, attributes: Record<string, s
   );
 }
 
-export function guardedXml(bytes: Uint8Array): string {
+export function xmlText(bytes: Uint8Array): string {
   if (bytes.length > MAX_XML_BYTES) throw tooLarge(MAX_XML_BYTES);
-  const xml = decodeText(bytes).trimStart();
-  xmlGuard().end(xml);
-  return xml;
+  return decodeText(bytes).trimStart();
 }
 
 /** Whether the first thing after any byte order mark and space is a `<`. */

@@ -7,11 +7,12 @@ import { applyPlan } from '../../services/listings/applyPlan';
 import { parseRows } from '../parseRows';
 import { articleSheet } from '../../services/listings/sheets/articles';
 import { cellsOf, type Cells } from '../../services/listings/column';
-import type { ImportPlan, ParsedRow, PlanContext } from '../../services/listings/sheet';
+import type { ImportPlan, ParsedRow, PlanContext, SheetRow } from '../../services/listings/sheet';
 import { upsert } from '../../services/listings/planning/tableStore';
 import type { ImportOptions } from '../../services/listings/options';
 import { headersOf, reportOf, type ImportReport } from '../../services/listings/report';
-import { readFeed, type FeedItem } from './readFeed';
+import { inWorker } from '../worker/inWorker';
+import type { FeedItem } from './parseFeedFile';
 
 /** Addresses that differ only in their scheme or in campaign parameters lead to one article. */
 const pageOf = (url: unknown) => String(url).replace(/^https?:|[?&]utm_\w+=[^&#]*/g, '');
@@ -51,11 +52,24 @@ function withoutEdits(row: ParsedRow, article: Cells, lastSeen: Cells = {}): Par
   };
 }
 
+function rowOf(item: FeedItem | undefined, number: number, id: string): SheetRow {
+  const date = item?.oddDate?.slice(0, 60);
+  const messages = {
+    ja: `「${date}」: 日付として読めないため、最初に取り込んだ日時を使います`,
+    en: `"${date}": This is not read as a date, so the article is dated when it was first imported`,
+  };
+  return {
+    number,
+    cells: { ...item?.cells, id },
+    warnings: date ? [{ row: number, key: 'publishedAt', messages }] : [],
+  };
+}
+
 async function planFeed(items: FeedItem[], context: PlanContext): Promise<ImportPlan> {
   const { tx } = context;
   const ids = await identify(items, tx);
   const firsts = ids.flatMap((id, index) =>
-    ids.indexOf(id) === index ? { number: index + 1, cells: { ...items[index]?.cells, id } } : [],
+    ids.indexOf(id) === index ? rowOf(items[index], index + 1, id) : [],
   );
   const stored = await articleSheet.cellsById(tx, ids);
   const seenRows = await tx.select().from(feedItems).where(isAmong(feedItems.id, ids));
@@ -97,7 +111,7 @@ export async function importFeed(
   bytes: Uint8Array,
   options: ImportOptions,
 ): Promise<ImportReport> {
-  const items = readFeed(bytes);
+  const items = await inWorker('feed', [bytes]);
   const outcome = await applyPlan(site, (context) => planFeed(items, context), options);
   return reportOf(outcome, headersOf(articleSheet, options), options);
 }

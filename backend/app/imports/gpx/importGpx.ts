@@ -10,14 +10,8 @@ import { courseSheet } from '../../services/listings/sheets/courses';
 import type { ImportPlan, PlanContext } from '../../services/listings/sheet';
 import type { ImportOptions } from '../../services/listings/options';
 import { headersOf, reportOf, type ImportReport } from '../../services/listings/report';
-import { measure } from './measure';
-import { readGpx } from './readGpx';
-
-const noTrack = () =>
-  new FileFault({
-    ja: 'このGPXにはトラックもルートもありません',
-    en: 'This GPX file holds no track or route',
-  });
+import { readTrack } from './readTrack';
+import { routeFile } from './routeFile';
 
 const noCourse = (id = '') =>
   new FileFault(
@@ -29,7 +23,7 @@ const noCourse = (id = '') =>
         },
   );
 
-/** Gives a course the file's distance, gain and profile, and keeps the file for download. */
+/** Gives a course the file's distance, gain and profile, and keeps its route for download. */
 export async function importGpx(
   site: Site,
   bytes: Uint8Array,
@@ -37,9 +31,8 @@ export async function importGpx(
 ): Promise<ImportReport> {
   const id = options.courseId;
   if (!id) throw noCourse();
-  const { segments, xml } = readGpx(bytes);
-  const values = { id, ...measure(segments) };
-  if (values.distanceKm === 0) throw noTrack();
+  const track = await readTrack(bytes);
+  const values = { id, ...track };
   const cells = cellsOf(
     courseSheet.columns.filter(({ key }) => key in values),
     values,
@@ -52,6 +45,7 @@ export async function importGpx(
     const plan = await courseSheet.plan(rows, context);
     const [stored] = await tx.select().from(courseTracks).where(eq(courseTracks.courseId, id));
     const [change] = plan.changes;
+    const xml = routeFile(change?.name ?? '', track);
     if (!change || stored?.gpx === xml) return plan;
     return {
       changes: [{ ...change, action: 'update', changedKeys: [...change.changedKeys, 'GPX'] }],

@@ -1,5 +1,4 @@
-/** Longitude, latitude and, where the file has one, the height in metres. */
-export type GpxPosition = [longitude: number, latitude: number, heightM?: number];
+import type { Station } from './strayHeights';
 
 export interface Measures {
   distanceKm: number;
@@ -7,26 +6,11 @@ export interface Measures {
   profile: number[] | null;
 }
 
-const EARTH_RADIUS_M = 6_371_000;
-const PROFILE_POINTS = 101;
+const PROFILE = { stepM: 25, fewestSteps: 100, mostSteps: 2000 };
 const STEP_M = 10;
 /** Recorded heights jitter: adding up every rise overstates a trail's gain by half. */
 const SMOOTHING_M = 60;
 const SMALLEST_CLIMB_M = 3;
-
-const radians = (degrees: number) => (degrees * Math.PI) / 180;
-
-function metresBetween([lon1, lat1]: GpxPosition, [lon2, lat2]: GpxPosition): number {
-  const chord =
-    Math.sin(radians(lat2 - lat1) / 2) ** 2 +
-    Math.cos(radians(lat1)) * Math.cos(radians(lat2)) * Math.sin(radians(lon2 - lon1) / 2) ** 2;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(chord));
-}
-
-interface Station {
-  atM: number;
-  heightM: number;
-}
 
 /** Heights at `count` even steps along the whole length, between the stations that have one. */
 function resample(stations: [Station, ...Station[]], lengthM: number, count: number): number[] {
@@ -65,28 +49,32 @@ function gainOf(heights: number[]): number {
 /** No course is this long, so a stray point cannot make the resampling endless. */
 const MAX_TRACK_KM = 1000;
 
-/** The gap between two segments was not run, so it adds no distance. */
-export function measure(segments: GpxPosition[][]): Measures {
-  const stations: Station[] = [];
-  let lengthM = 0;
-  for (const points of segments) {
-    for (const [index, point] of points.entries()) {
-      lengthM += metresBetween(points[index - 1] ?? point, point);
-      if (point[2] !== undefined) stations.push({ atM: lengthM, heightM: point[2] });
-    }
+/** The highest and the lowest point keep their heights, though they lie between two steps. */
+function profileOf(stations: [Station, ...Station[]], lengthM: number): number[] {
+  const steps = Math.min(
+    Math.max(Math.ceil(lengthM / PROFILE.stepM), PROFILE.fewestSteps),
+    PROFILE.mostSteps,
+  );
+  const heights = resample(stations, lengthM, steps + 1);
+  for (const sign of [1, -1]) {
+    const { atM, heightM } = stations.reduce((best, next) =>
+      next.heightM * sign > best.heightM * sign ? next : best,
+    );
+    heights[Math.round((atM / lengthM) * steps)] = heightM;
   }
+  return heights.map((height) => Math.round(height * 10) / 10);
+}
+
+export function measure([first, ...others]: Station[], lengthM: number): Measures {
   const distanceKm = Math.round(lengthM / 10) / 100;
-
-  const [first, ...others] = stations;
   const coveredM = (others.at(-1)?.atM ?? 0) - (first?.atM ?? 0);
-  // Route planners without height data write 0 for every point.
-  const hasHeights = first && coveredM > lengthM / 2 && stations.some(({ heightM }) => heightM !== 0);
-  if (!hasHeights || distanceKm >= MAX_TRACK_KM) return { distanceKm, elevationGainM: null, profile: null };
+  if (!first || coveredM <= lengthM / 2 || distanceKm >= MAX_TRACK_KM)
+    return { distanceKm, elevationGainM: null, profile: null };
 
-  const heightsAt = (count: number) => resample([first, ...others], lengthM, count);
+  const stations: [Station, ...Station[]] = [first, ...others];
   return {
     distanceKm,
-    elevationGainM: gainOf(smoothed(heightsAt(Math.ceil(lengthM / STEP_M) + 1))),
-    profile: heightsAt(PROFILE_POINTS).map((height) => Math.round(height * 10) / 10),
+    elevationGainM: gainOf(smoothed(resample(stations, lengthM, Math.ceil(lengthM / STEP_M) + 1))),
+    profile: profileOf(stations, lengthM),
   };
 }

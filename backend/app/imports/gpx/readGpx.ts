@@ -1,8 +1,6 @@
-import { gpx } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { FileFault } from '../faults';
-import { guardedXml } from '../xmlGuard';
-import type { GpxPosition } from './measure';
+import { xmlGuard, xmlText } from '../xmlGuard';
+import type { TrackPoint } from './trackPoint';
 
 const notGpx = () =>
   new FileFault({
@@ -10,32 +8,41 @@ const notGpx = () =>
     en: 'This is not a GPX file, or it is damaged',
   });
 
-function parseGpx(xml: string) {
-  try {
-    const document = new DOMParser({ onError: onErrorStopParsing }).parseFromString(xml, 'text/xml');
-    return document.documentElement?.localName === 'gpx' && !xml.includes('\0') ? gpx(document) : null;
-  } catch {
-    return null;
-  }
-}
+const numberIn = (text = '') => (text.trim() ? Number(text.replace(',', '.')) : NaN);
 
 /** The segments of the file's tracks or, if it has none, its routes. Planners write both for the same course. */
-export function readGpx(bytes: Uint8Array): { segments: GpxPosition[][]; xml: string } {
-  const xml = guardedXml(bytes);
-  const features = parseGpx(xml)?.features;
-  if (!features) throw notGpx();
+export function readGpx(bytes: Uint8Array): TrackPoint[][] {
+  const lines: Record<string, TrackPoint[][]> = { trkseg: [], rte: [] };
+  const open: string[] = [];
+  let point: TrackPoint | undefined;
+  let text = '';
+  let isWhole = false;
 
-  const linesOf = (type: 'trk' | 'rte') =>
-    features.flatMap(({ properties, geometry }) => {
-      if (properties?._gpxType !== type) return [];
-      if (geometry.type === 'MultiLineString') return geometry.coordinates;
-      return geometry.type === 'LineString' ? [geometry.coordinates] : [];
-    }) as GpxPosition[][];
-  const tracks = linesOf('trk');
-  const segments = tracks.length > 0 ? tracks : linesOf('rte');
-  if (segments.flat().some(([longitude, latitude]) => Math.abs(longitude) > 180 || Math.abs(latitude) > 90)) {
-    throw notGpx();
-  }
-  // The file is served as UTF-8, whatever it was written in.
-  return { segments, xml: xml.replace(/^(<\?xml[^>]*?encoding=["'])(?!utf-8)[^"']*/i, '$1UTF-8') };
+  xmlGuard({
+    onOpen(name, { lat, lon }) {
+      const parent = open.at(-1);
+      if (!parent && name !== 'gpx') throw notGpx();
+      open.push(name);
+      text = '';
+      if (name === 'trkseg' || name === 'rte') lines[name]?.push([]);
+      if ((name === 'trkpt' && parent === 'trkseg') || (name === 'rtept' && parent === 'rte')) {
+        point = { latitude: numberIn(lat), longitude: numberIn(lon) };
+        lines[parent]?.at(-1)?.push(point);
+      }
+    },
+    onText: (more) => (text += more),
+    onClose(name, isImplied) {
+      open.pop();
+      if (name === 'gpx') isWhole = !isImplied;
+      if (!point || !/^(trk|rte)pt$/.test(open.at(-1) ?? '')) return;
+      if (name === 'ele') point.heightM = numberIn(text);
+      if (name === 'time') point.timeMs = Date.parse(text);
+    },
+  }).end(xmlText(bytes));
+
+  if (!isWhole) throw notGpx();
+  const [tracks = [], routes = []] = Object.values(lines).map((all) =>
+    all.filter((points) => points.length > 1),
+  );
+  return tracks.length > 0 ? tracks : routes;
 }

@@ -1,6 +1,8 @@
 // The reader gives a date cell without its format, so a date alone and a date at 0:00 would look the same.
 import { cellPosition } from './vetWorkbook';
-import type { CellPlace } from './workbookThread';
+
+/** Each counts from 1. */
+type CellPlace = Record<'sheet' | 'row' | 'column', number>;
 
 const BUILT_IN_DATE_AND_TIME = '22';
 

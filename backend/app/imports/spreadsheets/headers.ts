@@ -11,7 +11,7 @@ export const headerKey = (header: string): string =>
     .replace(REMARKS, '')
     .replace(/[-_()[\]]/g, '');
 
-const namesOf = ({ ja, en, key, aliases = [] }: Column) => [ja, en, key, ...aliases].map(headerKey);
+export const namesOf = ({ ja, en, key, aliases = [] }: Column) => [ja, en, key, ...aliases].map(headerKey);
 
 /** Where each column stands in a header row. Of two headers for one column, its own name beats an alias. */
 export function locateColumns(header: readonly string[], columns: readonly Column[]): Map<Column, number> {
@@ -25,8 +25,8 @@ export function locateColumns(header: readonly string[], columns: readonly Colum
 }
 
 /** Of the first rows, the one that names the most columns. */
-export function findHeader(grid: readonly string[][], columns: readonly Column[]) {
-  const known = new Set(columns.flatMap(namesOf));
+export function findHeader(grid: readonly string[][], names: readonly string[]) {
+  const known = new Set(names.map(headerKey));
   const scores = grid
     .slice(0, HEADER_SEARCH_ROWS)
     .map((row) => new Set(row.map(headerKey).filter((key) => known.has(key))).size);

@@ -1,11 +1,7 @@
-import { pipeline } from 'node:stream/promises';
-import { CsvError, parse, type Options } from 'csv-parse';
-import { parse as parseAtOnce } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { decodeText } from '../decodeText';
 import { FileFault } from '../faults';
-import type { Column } from '../../services/listings/column';
 import { MAX_COLUMNS } from '../limits';
-import { inPieces, PIECE_BYTES } from './pieces';
 import { checkPosition } from './gridLimits';
 import { findHeader, HEADER_SEARCH_ROWS } from './headers';
 
@@ -25,31 +21,42 @@ const notText = () =>
     en: 'The file holds data that is not text (NUL characters). Save it again as CSV, TSV or xlsx',
   });
 
-/** The delimiter under which the first rows hold the best header. */
-function delimiterOf(start: Buffer, columns: readonly Column[]): string | undefined {
-  const scores = DELIMITERS.map((delimiter) => {
-    const options = { ...LENIENT, delimiter, to: HEADER_SEARCH_ROWS, skip_records_with_error: true };
-    return findHeader(parseAtOnce(start, options), columns).score;
+const SAMPLE_BYTES = 16 * 1024;
+
+/** The delimiter under which the first rows hold the best header or, failing that, the most cells. */
+function delimiterOf(start: Buffer, headerNames: readonly string[]): string | undefined {
+  const tried = DELIMITERS.map((delimiter) => {
+    const rows = parse(start, {
+      ...LENIENT,
+      delimiter,
+      to: HEADER_SEARCH_ROWS,
+      skip_records_with_error: true,
+    });
+    return { delimiter, score: findHeader(rows, headerNames).score, cells: rows.flat().length };
   });
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  return tried.sort((a, b) => b.score - a.score || b.cells - a.cells)[0]?.delimiter;
 }
 
 /** Reads CSV or TSV. Blank lines are kept, so that a row's index gives its number in a spreadsheet. */
-export async function readDelimited(bytes: Uint8Array, columns: readonly Column[]): Promise<string[][]> {
+export function readDelimited(bytes: Uint8Array, headerNames: readonly string[]): string[][] {
   const text = Buffer.from(decodeText(bytes));
   if (text.includes(0)) throw notText();
-  const parser = parse({ ...LENIENT, delimiter: delimiterOf(text.subarray(0, PIECE_BYTES), columns) });
-  const grid: string[][] = [];
+  let count = 0;
+  function checked(record: string[]) {
+    checkPosition(++count, record.length);
+    return record;
+  }
   try {
-    await pipeline(inPieces(text), parser, async (records: AsyncIterable<string[]>) => {
-      for await (const record of records) checkPosition(grid.push(record), record.length);
+    return parse(text, {
+      ...LENIENT,
+      delimiter: delimiterOf(text.subarray(0, SAMPLE_BYTES), headerNames),
+      on_record: checked,
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new FileFault(
       { ja: '引用符（"）が閉じていません', en: 'A quotation mark (") is opened and never closed' },
-      parser.info.records + 1,
+      count + 1,
     );
   }
-  return grid;
 }

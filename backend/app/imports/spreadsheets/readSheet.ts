@@ -1,13 +1,15 @@
-import { FileFault } from '../faults';
 import type { Cells, Column } from '../../services/listings/column';
+import { placeOfRow, rowNumberIn } from '../../services/listings/rowNumbers';
 import type { RowFault, Sheet, SheetRow } from '../../services/listings/sheet';
-import { MAX_ROWS } from '../limits';
 import { inSlices } from '../../services/slices';
+import { FileFault } from '../faults';
+import { MAX_ROWS } from '../limits';
 import { unguardFormula } from './formulas';
 import { tooManyRows } from './gridLimits';
-import { findHeader, headerKey, locateColumns } from './headers';
-import { readDelimited } from './readDelimited';
-import { isWorkbook, readWorkbook } from './readWorkbook';
+import { headerKey, locateColumns, namesOf } from './headers';
+import { readGrids } from './readGrids';
+import { specialRow } from './specialRows';
+import { chooseWorksheets, missingFrom, type Worksheet } from './worksheets';
 
 export interface SheetContents {
   rows: SheetRow[];
@@ -16,6 +18,9 @@ export interface SheetContents {
   /** How the file spells each column that it has, by key. */
   headers: Record<string, string>;
   unusedColumns: string[];
+  /** Of the rows and worksheets that were passed over. */
+  warnings: RowFault[];
+  worksheets: (string | null)[];
 }
 
 const missingColumns = (missing: Column[], row: number | null) =>
@@ -36,24 +41,23 @@ const surplusCells = (row: number): RowFault => ({
   },
 });
 
-/** Of a workbook, the worksheet with the best header. */
-async function readGrid(bytes: Uint8Array, columns: Column[]): Promise<string[][]> {
-  if (!isWorkbook(bytes)) return readDelimited(bytes, columns);
-  const grids = await readWorkbook(bytes);
-  const scores = grids.map((grid) => findHeader(grid, columns).score);
-  return grids[scores.indexOf(Math.max(...scores))] ?? [];
-}
-
-function checkHeader(
-  header: string[],
-  row: number | null,
-  positions: Map<Column, number>,
-  columns: Column[],
-) {
-  const missing = columns.filter((column) => column.required && !column.isPart && !positions.has(column));
+function positionsIn(
+  { header, headerIndex, score }: Worksheet,
+  sheet: Sheet,
+  known: Column[],
+): Map<Column, number> {
+  const row = score > 0 ? headerIndex + 1 : null;
+  const positions = locateColumns(header, known);
+  const missing = missingFrom(header, known);
   // With ids, a sheet may hold only the columns that it changes.
   const hasIds = positions.size > 1 && [...positions.keys()].some(({ key }) => key === 'id');
   if (missing.length > 0 && !hasIds) throw missingColumns(missing, row);
+
+  const taken = new Set(positions.values());
+  for (const [position, name] of header.entries()) {
+    const column = name && !taken.has(position) && sheet.columnFor?.(name);
+    if (column) positions.set(column, position);
+  }
   const keys = header.map(headerKey);
   for (const position of positions.values()) {
     if (keys.lastIndexOf(keys[position] ?? '') === position) continue;
@@ -63,32 +67,26 @@ function checkHeader(
       row,
     );
   }
+  return positions;
 }
 
-export async function readSheet(bytes: Uint8Array, kind: Sheet): Promise<SheetContents> {
-  const known = [...kind.columns, ...(kind.combinedColumns ?? [])];
-  const grid = await readGrid(bytes, known);
-  const { index, score } = findHeader(grid, known);
-  const header = (grid[index] ?? []).map((name) => name.trim());
-  const positions = locateColumns(header, known);
-  const taken = new Set(positions.values());
-  for (const [position, name] of header.entries()) {
-    const column = name && !taken.has(position) && kind.columnFor?.(name);
-    if (column) positions.set(column, position);
-  }
-  checkHeader(header, score > 0 ? index + 1 : null, positions, kind.columns);
-  if (grid.length - index - 1 > MAX_ROWS) throw tooManyRows();
-
+async function addWorksheet(contents: SheetContents, worksheet: Worksheet, sheet: Sheet, known: Column[]) {
+  const { header, headerIndex, rows } = worksheet;
+  const positions = positionsIn(worksheet, sheet, known);
   const keys = header.map(headerKey);
-  const layout = kind.foreignLayout?.isUsedBy((name) => keys.includes(headerKey(name)))
-    ? kind.foreignLayout
-    : null;
+  const { foreignLayout } = sheet;
+  const layout = foreignLayout?.isUsedBy((name) => keys.includes(headerKey(name))) ? foreignLayout : null;
   const extras = new Map(layout?.extraHeaders.map((name) => [name, keys.indexOf(headerKey(name))]));
   const used = new Set([...positions.values(), ...extras.values()]);
+  for (const [column, position] of positions) {
+    contents.headers[column.key] ??= header[position] ?? column.key;
+    if (!contents.columns.some(({ key }) => key === column.key)) contents.columns.push(column);
+  }
+  const unused = header.filter((name, position) => name && !used.has(position));
+  contents.unusedColumns = [...new Set([...contents.unusedColumns, ...unused])];
 
-  const rows: SheetRow[] = [];
-  let number = index + 1;
-  await inSlices(grid.slice(index + 1), (slice) => {
+  let number = rowNumberIn(worksheet.position, headerIndex + 1);
+  await inSlices(rows.slice(headerIndex + 1), (slice) => {
     for (const texts of slice) {
       number += 1;
       const textAt = (position = -1) => unguardFormula(texts[position]?.trim() ?? '');
@@ -96,18 +94,39 @@ export async function readSheet(bytes: Uint8Array, kind: Sheet): Promise<SheetCo
       if (isRepeatedHeader) continue;
       const cells: Cells = {};
       for (const [{ key }, position] of positions) cells[key] = textAt(position);
-      rows.push({
-        number,
-        cells: layout?.translate(cells, (name) => textAt(extras.get(name))) ?? cells,
-        faults: texts.slice(header.length).some((text) => text.trim()) ? [surplusCells(number)] : [],
-      });
+      const special = specialRow(texts, cells);
+      if (special?.isFault) throw new FileFault(special.messages, placeOfRow(number).row);
+      if (special) contents.warnings.push({ row: number, key: null, messages: special.messages });
+      else {
+        contents.rows.push({
+          number,
+          cells: layout?.translate(cells, (name) => textAt(extras.get(name))) ?? cells,
+          faults: texts.slice(header.length).some((text) => text.trim()) ? [surplusCells(number)] : [],
+        });
+      }
     }
   });
+}
 
-  return {
-    rows,
-    columns: [...new Set([...known, ...positions.keys()])],
-    headers: Object.fromEntries([...positions].map(([{ key }, position]) => [key, header[position] ?? key])),
-    unusedColumns: header.filter((name, position) => name && !used.has(position)),
+export async function readSheet(bytes: Uint8Array, sheet: Sheet): Promise<SheetContents> {
+  const known = [...sheet.columns, ...(sheet.combinedColumns ?? [])];
+  const grids = await readGrids(bytes, known.flatMap(namesOf));
+  const { read, warnings } = chooseWorksheets(grids, known);
+  if (read.length === 0) throw missingColumns(missingFrom([], known), null);
+  if (read.reduce((sum, { rows, headerIndex }) => sum + rows.length - headerIndex - 1, 0) > MAX_ROWS)
+    throw tooManyRows();
+
+  const worksheets = grids.map(({ name }) => name);
+  const contents: SheetContents = {
+    rows: [],
+    columns: [...known],
+    headers: {},
+    unusedColumns: [],
+    warnings,
+    worksheets,
   };
+  // A worksheet is named only where there are others to tell it from.
+  for (const each of read)
+    await addWorksheet(contents, read.length > 1 ? each : { ...each, position: 0 }, sheet, known);
+  return contents;
 }

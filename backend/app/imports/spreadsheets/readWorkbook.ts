@@ -1,8 +1,9 @@
+import readXlsxFile from 'read-excel-file/node';
 import { durationText } from '../../services/listings/cells/times';
 import { FileFault } from '../faults';
 import { clockCellWatcher } from './cellFormats';
+import type { Grid } from './grid';
 import { vetWorkbook } from './vetWorkbook';
-import { unpackWorkbook } from './workbookThread';
 
 /** A ZIP archive, or the container of .xls files and of workbooks with a password. */
 export const isWorkbook = (bytes: Uint8Array): boolean =>
@@ -31,13 +32,28 @@ const plainCellText = (value: unknown) =>
   String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? ''));
 
 /** Every worksheet, with each cell as the text that somebody would have typed for it. */
-export async function readWorkbook(bytes: Uint8Array): Promise<string[][][]> {
+export async function readWorkbook(bytes: Uint8Array): Promise<Grid[]> {
   try {
     const clockCells = clockCellWatcher();
-    const workbook = await vetWorkbook(bytes, clockCells.onElement);
-    return await unpackWorkbook(workbook, (value, place) =>
-      value instanceof Date ? dateCellText(value, clockCells.showsTime(place)) : plainCellText(value),
-    );
+    const states: (string | undefined)[] = [];
+    const workbook = vetWorkbook(bytes, (name, attributes, part) => {
+      if (name === 'sheet') states.push(attributes.state);
+      clockCells.onElement(name, attributes, part);
+    });
+    return (await readXlsxFile(workbook)).map(({ sheet: name, data }, index) => ({
+      name,
+      isHidden: /hidden/i.test(states[index] ?? ''),
+      rows: data.map((values, row) =>
+        values.map((value: unknown, column) =>
+          value instanceof Date
+            ? dateCellText(
+                value,
+                clockCells.showsTime({ sheet: index + 1, row: row + 1, column: column + 1 }),
+              )
+            : plainCellText(value),
+        ),
+      ),
+    }));
   } catch (error) {
     throw error instanceof FileFault ? error : unreadableWorkbook();
   }

@@ -1,9 +1,11 @@
 import { Unzip, UnzipInflate, Zip, ZipPassThrough } from 'fflate';
 import { FileFault } from '../faults';
 import { inMegabytes, MAX_UNPACKED_XLSX_BYTES, MAX_WORKBOOK_CELLS } from '../limits';
-import { inPieces } from './pieces';
 import { xmlGuard } from '../xmlGuard';
 import { checkPosition } from './gridLimits';
+
+/** Small, since each may unpack to a thousand times its size before that is noticed. */
+const PIECE_BYTES = 16 * 1024;
 
 const unpacksTooLarge = () =>
   new FileFault({
@@ -48,7 +50,7 @@ const errorsAsText = (xml: string) => xml.replaceAll(' t="e"', ' t="str"');
  * Unpacks a workbook's XML within the limits, whatever size it declares. The reader gets a
  * copy of just what was checked.
  */
-export async function vetWorkbook(bytes: Uint8Array, onElement: ElementWatcher): Promise<Buffer> {
+export function vetWorkbook(bytes: Uint8Array, onElement: ElementWatcher): Buffer {
   const copy: Uint8Array[] = [];
   const zip = new Zip((_error, piece) => copy.push(piece));
   let [unpackedBytes, cells] = [0, 0];
@@ -61,10 +63,11 @@ export async function vetWorkbook(bytes: Uint8Array, onElement: ElementWatcher):
     const watchExtent = extentWatcher((added) => {
       if ((cells += added) > MAX_WORKBOOK_CELLS) throw tooManyCells();
     });
-    const guard = xmlGuard((qualifiedName, attributes) => {
-      const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
-      watchExtent(name, attributes, file.name);
-      onElement(name, attributes, file.name);
+    const guard = xmlGuard({
+      onOpen(name, attributes) {
+        watchExtent(name, attributes, file.name);
+        onElement(name, attributes, file.name);
+      },
     });
     let unfinishedTag = '';
     file.ondata = (error, piece, isLast) => {
@@ -80,7 +83,8 @@ export async function vetWorkbook(bytes: Uint8Array, onElement: ElementWatcher):
     file.start();
   });
   unzip.register(UnzipInflate);
-  for await (const piece of inPieces(bytes)) unzip.push(piece);
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES)
+    unzip.push(bytes.subarray(start, start + PIECE_BYTES));
   unzip.push(new Uint8Array(), true);
   zip.end();
   return Buffer.concat(copy);

@@ -7,3 +7,7 @@ export const MAX_DAYS_A_RACE = 7;
 export const MAX_ROWS_A_RACE = 1000;
 /** Rounds, and likewise questions. */
 export const MAX_PARTS_A_RACE = 100;
+
+/** Of an article. */
+export const MAX_TITLE_LENGTH = 300;
+export const MAX_TAG_LENGTH = 100;

@@ -51,6 +51,7 @@ const signals: CellType<number> = {
   parse: (text) => (/^(なし|無し?)$/.test(text) ? 0 : signalCount.parse(text)),
 };
 
+const MAX_PROFILE_HEIGHTS = 4000;
 const height = decimal(-500, 9000, 2);
 const profile: CellType<number[]> = {
   control: 'textarea',
@@ -59,7 +60,7 @@ const profile: CellType<number[]> = {
     en: 'Heights in metres at even steps from start to finish. A GPX file fills it in',
   },
   parse(text) {
-    const heights = splitList(text, /[;；\s]/, height.parse);
+    const heights = splitList(text, /[;；\s]/, height.parse, MAX_PROFILE_HEIGHTS);
     return heights.length > 1
       ? heights
       : unreadable('標高を2つ以上、空白で区切ってください', 'Give two heights or more, with spaces between');

@@ -1,11 +1,11 @@
 import { parseFeed } from 'feedsmith';
-import { isoInstant } from '@domain/time';
 import { isWebAddress } from '../../services/listings/cells/text';
 import { FileFault } from '../faults';
-import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from '../../services/listings/sheets/articles';
+import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from '../../services/listings/limits';
 import type { Cells } from '../../services/listings/column';
 import { MAX_FEED_ITEMS } from '../limits';
-import { guardedXml } from '../xmlGuard';
+import { xmlGuard, xmlText } from '../xmlGuard';
+import { feedDate } from './feedDate';
 import { firstImage, plainText } from './plainText';
 
 export interface FeedItem {
@@ -14,6 +14,8 @@ export interface FeedItem {
   url: string;
   /** As a row of a sheet of articles. */
   cells: Cells;
+  /** A date that could not be read, and is left out of the cells. */
+  oddDate?: string;
 }
 
 /** An item as any of the three formats gives it. */
@@ -42,8 +44,11 @@ const isImage = ({ type, medium }: { type?: string; medium?: string }) =>
   Boolean((type ?? medium)?.startsWith('image'));
 const isPage = ({ rel = 'alternate' }: { rel?: string }) => rel === 'alternate';
 
+/** In RSS 1.0. The parser would drop an item that this misspells or leaves out. */
+const TABLE_OF_CONTENTS = /<((?:\w+:)?items)>\s*<(?:\w+:)?Seq[^]*?<\/\1>/;
+
 function rawFeed(xml: string): { source?: string; base?: string; items: RawItem[] } {
-  const { format, feed } = parseFeed(xml);
+  const { format, feed } = parseFeed(xml.replace(TABLE_OF_CONTENTS, ''));
   if (format === 'json') throw notAFeed();
   if (format === 'atom') {
     const items = (feed.entries ?? []).map((entry) => ({
@@ -82,15 +87,6 @@ function rawFeed(xml: string): { source?: string; base?: string; items: RawItem[
   return { source: feed.title, base: feed.link, items: items ?? [] };
 }
 
-/** RSS 2.0's dates become ISO, in Tokyo time unless they name a zone. The sheets' own reader takes any other. */
-function readableDate(text: string): string {
-  if (!/^([a-z]{3}, *)?\d{1,2} [a-z]{3}/i.test(text)) return text;
-  const instant = Date.parse(
-    text.replace(/ JST$|(?<=:\d\d)$/, (zone) => (/[+-]\d\d:\d\d$/.test(text) ? zone : ' +0900')),
-  );
-  return Number.isNaN(instant) ? text : isoInstant(instant);
-}
-
 const absolute = (address: string | undefined, base?: string) =>
   address && !isWebAddress(address) && URL.canParse(address, base)
     ? new URL(address, base).href
@@ -102,9 +98,11 @@ function feedItem(item: RawItem, source: string, base?: string): FeedItem {
   const image = item.image ?? media?.thumbnails?.[0]?.url ?? media?.contents?.find(isImage)?.url;
   const imageUrl = absolute(image ?? firstImage(summary + content), url);
   const tags = (item.tags ?? []).slice(0, MAX_TAGS).map((tag = '') => plainText(tag, MAX_TAG_LENGTH));
+  const publishedAt = item.date ? feedDate(item.date) : '';
   return {
     guid: item.guid,
     url,
+    ...(publishedAt === null && { oddDate: item.date }),
     cells: {
       title: plainText(title, MAX_TITLE_LENGTH),
       url,
@@ -112,13 +110,14 @@ function feedItem(item: RawItem, source: string, base?: string): FeedItem {
       imageUrl: isWebAddress(imageUrl) ? imageUrl : '',
       source,
       tags: tags.filter(Boolean).join(';'),
-      publishedAt: readableDate(item.date ?? ''),
+      ...(publishedAt !== null && { publishedAt }),
     },
   };
 }
 
-export function readFeed(bytes: Uint8Array): FeedItem[] {
-  const xml = guardedXml(bytes);
+export function* parseFeedFile(bytes: Uint8Array): Generator<FeedItem> {
+  const xml = xmlText(bytes);
+  xmlGuard().end(xml);
   let feed: ReturnType<typeof rawFeed>;
   try {
     feed = rawFeed(xml);
@@ -133,5 +132,5 @@ export function readFeed(bytes: Uint8Array): FeedItem[] {
   }
   const source = plainText(feed.source ?? '', 200);
   const base = isWebAddress(feed.base ?? '') ? feed.base : undefined;
-  return feed.items.map((item) => feedItem(item, source, base));
+  for (const item of feed.items) yield feedItem(item, source, base);
 }
