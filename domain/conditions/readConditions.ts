@@ -131,3 +131,10 @@ export function readConditions(typed: string, kind: SearchKind, today: string): 
     mayBeName: found.every(({ rule }) => rule.isFoundInNames),
   };
 }
+
+/** Whether nothing in it could be a name, so that no listing matches it better than another. */
+export function statesOnlyConditions(typed: string, kind: SearchKind): boolean {
+  // Which words are conditions does not depend on the day.
+  const reading = readConditions(typed, kind, '2028-01-01');
+  return reading?.keyword === '' && !(reading.mayBeName && reading.conditions.prefecture);
+}

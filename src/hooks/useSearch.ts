@@ -7,7 +7,8 @@ import { usePreferences } from '@/stores/preferences';
 import { searchFrom, useParkedSearches } from '@/stores/searches';
 import type { ScreenProps } from '@/types/navigation';
 import type { Criteria, Wording } from '@/utils/search/filter';
-import { readSearch, tidyKeyword } from '@/utils/search/search';
+import { tidyKeyword } from '@/utils/search/keyword';
+import { readSearch } from '@/utils/search/search';
 import { useClock } from './useClock';
 
 const TYPING_PAUSE_MS = 200;

@@ -1,6 +1,6 @@
 import type { Course } from '@domain/schemas/course';
 import type { EventPage, RunEvent } from '@domain/schemas/event';
-import type { Race } from '@domain/schemas/race';
+import type { Race, RacePage } from '@domain/schemas/race';
 import type { SearchPage } from '@domain/schemas/search';
 import type { Team } from '@domain/schemas/team';
 import { useState } from 'react';
@@ -9,7 +9,7 @@ import { usePagedQuery } from './useApiQuery';
 import { useWording } from './useSearch';
 
 export type Listing = Race | RunEvent | Course | Team;
-export type ResultsPage = SearchPage<Listing> & Omit<EventPage, 'items'>;
+export type ResultsPage = SearchPage<Listing> & Omit<EventPage & RacePage, 'items'>;
 
 /** The last results stay until the next arrive. `answered` is the search that those on screen belong to. */
 export function useSearchResults(search: Search) {

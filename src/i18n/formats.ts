@@ -8,6 +8,7 @@ import { translator, useTexts } from './index';
 interface Located {
   prefectureCode: number;
   town?: string | null;
+  townEn?: string | null;
 }
 
 function buildFormats(language: Language) {
@@ -41,11 +42,17 @@ function buildFormats(language: Language) {
     prefecture: (code: number) => prefectureOf(code)[language],
 
     /** 富山県 富山市〜高岡市. Sheets often begin the town with its prefecture, which is then not repeated. */
-    place({ prefectureCode, town }: Located): string {
+    place({ prefectureCode, town, townEn }: Located): string {
       const prefecture = prefectureOf(prefectureCode);
       const rest = town?.startsWith(prefecture.ja) ? town.slice(prefecture.ja.length).trim() : town;
       if (!rest) return prefecture[language];
-      return isJapanese ? `${prefecture.ja} ${rest}` : `${rest}, ${prefecture.en}`;
+      return isJapanese ? `${prefecture.ja} ${rest}` : `${townEn ?? rest}, ${prefecture.en}`;
+    },
+
+    /** 約12km; null outside a search near a place */
+    away(kmAway: number | null | undefined): string | null {
+      if (kmAway === null || kmAway === undefined) return null;
+      return kmAway < 1 ? t('search.near.within', { km: km(1) }) : t('search.near.away', { km: km(Math.round(kmAway)) });
     },
 
     /** Parts of one line, without those that are missing. */

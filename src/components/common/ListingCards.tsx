@@ -16,6 +16,8 @@ interface ListingRowProps extends ListingCardProps {
   leading: ReactNode;
   tags?: ReactNode;
   title: string;
+  /** Closer lines, and the icon button at the foot, which leaves the title the whole width. */
+  dense?: boolean;
 }
 
 /** The row that every list is made of. */
@@ -25,16 +27,17 @@ export function ListingRow({
   leading,
   tags,
   title,
+  dense,
   children,
 }: PropsWithChildren<ListingRowProps>) {
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const clearOfTrailing = !!trailing && !isCramped && styles.besideTrailing;
+  const clearOfTrailing = !!trailing && !isCramped && !dense && styles.besideTrailing;
   return (
     <View>
-      <Tappable onPress={onPress} style={[styles.row, isCramped && styles.stacked]}>
+      <Tappable onPress={onPress} style={[styles.row, dense && styles.denseRow, isCramped && styles.stacked]}>
         {leading}
-        <View style={[styles.lines, isCramped ? styles.below : styles.beside]}>
+        <View style={[dense ? styles.denseLines : styles.lines, isCramped ? styles.below : styles.beside]}>
           {!!tags && (
             <Inline gap="xs" wrap style={clearOfTrailing}>
               {tags}
@@ -46,7 +49,7 @@ export function ListingRow({
           {children}
         </View>
       </Tappable>
-      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!!trailing && <View style={dense && !isCramped ? styles.denseTrailing : styles.trailing}>{trailing}</View>}
     </View>
   );
 }
@@ -102,7 +105,10 @@ export function RailCard({
 
 const useStyles = themedStyles((theme) => ({
   row: { ...cardSurface(theme), flexDirection: 'row', alignItems: 'flex-start', gap: 14, padding: 14 },
-  stacked: { flexDirection: 'column' },
+  denseRow: { gap: 10, paddingVertical: SPACE.sm, paddingHorizontal: 10, alignItems: 'center' },
+  denseLines: { gap: 1 },
+  denseTrailing: { position: 'absolute', bottom: 0, right: 0 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   beside: { flex: 1, minWidth: 0 },
   below: { alignSelf: 'stretch' },
   lines: { gap: SPACE.xs },

@@ -29,7 +29,7 @@ export function CourseRow({
         )}
       </Inline>
       <IconLine icon="location-outline">
-        {format.joined(format.place(course), course.nearestStation)}
+        {format.joined(format.away(course.kmAway), format.place(course), course.nearestStation)}
       </IconLine>
       <Inline gap="xs" wrap>
         <CourseTags course={course} />

@@ -37,7 +37,7 @@ export function EventRow({ event, dated, ...card }: EventRowProps) {
         </IconLine>
       )}
       <IconLine icon="location-outline">
-        {format.joined(format.place(event), event.nearestStation ?? event.venue)}
+        {format.joined(format.away(event.kmAway), format.place(event), event.nearestStation ?? event.venue)}
       </IconLine>
       {!!effort && <IconLine icon="speedometer-outline">{effort}</IconLine>}
       <Inline wrap spread>

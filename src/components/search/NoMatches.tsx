@@ -1,3 +1,4 @@
+import { addDays } from '@domain/time';
 import { SEARCH_KINDS } from '@domain/vocabulary';
 import type { PropsWithChildren } from 'react';
 import { Children } from 'react';
@@ -12,10 +13,12 @@ const LOOSENINGS_SHOWN = 3;
 
 interface NoMatchesProps extends SearchControl {
   page: ResultsPage | undefined;
+  /** The keyword with its conditions. */
+  typed: string | undefined;
   onShow: (search: Search) => void;
 }
 
-export function NoMatches({ search, page, onChange, onShow }: NoMatchesProps) {
+export function NoMatches({ search, page, typed, onChange, onShow }: NoMatchesProps) {
   const wording = useWording();
   const { t } = wording;
   const note = { icon: 'search', title: t('search.noMatches') } as const;
@@ -30,6 +33,16 @@ export function NoMatches({ search, page, onChange, onShow }: NoMatchesProps) {
         message={t('search.noMatchesAdvice')}
         action={{ label: t('search.clearFilters'), onPress: clear }}
       />
+      <Suggestions title={t('search.past')}>
+        {page?.past !== undefined && (
+          <LinkRow
+            icon="time-outline"
+            label={t('search.showPast')}
+            value={countLabel(search.kind, page.past, wording)}
+            onPress={() => onChange({ dateTo: addDays(wording.today, -1) })}
+          />
+        )}
+      </Suggestions>
       <Suggestions title={t('search.loosen')}>
         {page?.loosen?.slice(0, LOOSENINGS_SHOWN).map(({ params, total }) => {
           const chip = chipForParams(search, params, wording);
@@ -54,7 +67,7 @@ export function NoMatches({ search, page, onChange, onShow }: NoMatchesProps) {
                 key={kind}
                 icon={RESULT_VIEWS[kind].icon}
                 label={countLabel(kind, total, wording)}
-                onPress={() => onShow({ kind, q: search.q })}
+                onPress={() => onShow({ kind, q: typed })}
               />
             )
           );

@@ -11,9 +11,12 @@ import { PagedList } from '../common/PagedList';
 import { RESULT_VIEWS } from './resultViews';
 import { NoMatches } from './NoMatches';
 import type { SearchControl } from './OptionChips';
+import { AroundNote, UnknownNote } from './ResultNotes';
 import { ResultsHead } from './ResultsHead';
 
 interface ResultListProps extends SearchControl {
+  /** The search with its typed conditions still in the keyword. */
+  asTyped: SearchControl;
   results: SearchResults;
   /** Stands first, and scrolls with the results. */
   chips: ReactNode;
@@ -21,14 +24,14 @@ interface ResultListProps extends SearchControl {
   onOpenFilter: (filter: Filter) => void;
 }
 
-export function ResultList({ results, chips, onShow, onOpenFilter, ...control }: ResultListProps) {
+export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...control }: ResultListProps) {
   const wording = useWording();
   const { search } = control;
   const { query, items, firstPage, answered, problem } = results;
   const view = RESULT_VIEWS[search.kind];
 
   const list = useRef<ListHandle>(null);
-  const searchKey = JSON.stringify(search);
+  const searchKey = JSON.stringify(asTyped.search);
   useEffect(() => list.current?.scrollToTop(), [searchKey]);
 
   const renderItem = useCallback(
@@ -62,13 +65,15 @@ export function ResultList({ results, chips, onShow, onOpenFilter, ...control }:
         <>
           {chips}
           {view.lead?.({ ...control, page: firstPage })}
-          {!problem && <ResultsHead results={results} {...control} />}
+          {!problem && <ResultsHead results={results} typed={asTyped.search} {...control} />}
+          {!problem && firstPage && <AroundNote page={firstPage} {...asTyped} />}
+          {!problem && firstPage && <UnknownNote page={firstPage} onChange={control.onChange} />}
         </>
       }
       skeleton={refusal}
       empty={
         refusal ?? (
-          <NoMatches search={answered} page={firstPage} onChange={control.onChange} onShow={onShow} />
+          <NoMatches search={results.isCatchingUp ? answered : search} typed={answered.q} page={firstPage} onChange={control.onChange} onShow={onShow} />
         )
       }
     />

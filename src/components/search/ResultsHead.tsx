@@ -10,12 +10,17 @@ import { useSharing } from '../web/useSharing';
 import type { SearchControl } from './OptionChips';
 import { SortButton } from './SortButton';
 
+interface ResultsHeadProps extends SearchControl {
+  results: SearchResults;
+  /** The search with its typed conditions still in the keyword, which is how it is saved and shared. */
+  typed: Search;
+}
+
 /** The count, with what can be done to the search as a whole and what should be known about its results. */
-export function ResultsHead({ results, ...control }: SearchControl & { results: SearchResults }) {
+export function ResultsHead({ results, typed: search, ...control }: ResultsHeadProps) {
   const wording = useWording();
   const { t } = wording;
   const { colors } = useAppTheme();
-  const { search } = control;
   const { firstPage, items, isCatchingUp, answered } = results;
   return (
     <Column gap="sm">
@@ -37,14 +42,14 @@ export function ResultsHead({ results, ...control }: SearchControl & { results: 
         </View>
         {firstPage && (
           <View style={styles.actions}>
-            {items.length > 1 && <SortButton {...control} />}
+            {items.length > 1 && <SortButton {...control} search={{ ...search, near: control.search.near }} />}
             {isNarrowed(search) && <SaveButton search={search} />}
             <ShareButton search={search} />
           </View>
         )}
       </Inline>
       {firstPage?.approximate && (
-        <NoticeBanner message={t('search.nearSpellings', { keyword: answered.q ?? '' })} />
+        <NoticeBanner message={t('search.nearSpellings', { keyword: firstPage.understood?.q ?? answered.q ?? '' })} />
       )}
     </Column>
   );

@@ -5,17 +5,17 @@ import { useTypedKeyword } from '@/hooks/useSearch';
 import { useTexts } from '@/i18n';
 import { rememberKeyword } from '@/stores/searches';
 import { CORNER, SPACE, themedStyles } from '@/theme';
-import { filtersSetIn } from '@/utils/search/search';
 import { AppText, Grow, Icon, Inline, SearchField, Segments, Tappable } from '../common';
 import type { SearchControl } from './OptionChips';
 import { RecentKeywords } from './RecentKeywords';
 
 interface SearchBarProps extends SearchControl {
+  filterCount: number;
   onSwitch: (kind: SearchKind) => void;
   onOpenFilters: () => void;
 }
 
-export function SearchBar({ search, onChange, onSwitch, onOpenFilters }: SearchBarProps) {
+export function SearchBar({ search, onChange, filterCount, onSwitch, onOpenFilters }: SearchBarProps) {
   const { t } = useTexts();
   const keyword = useTypedKeyword(search.q ?? '', (q) => onChange({ q }));
   // Not tied to the focus itself: in a browser the field loses that just before a chip is pressed.
@@ -35,7 +35,7 @@ export function SearchBar({ search, onChange, onSwitch, onOpenFilters }: SearchB
             onSubmitEditing={() => rememberKeyword(keyword.send())}
           />
         </Grow>
-        <FilterButton count={filtersSetIn(search).length} onPress={onOpenFilters} />
+        <FilterButton count={filterCount} onPress={onOpenFilters} />
       </Inline>
       {focusedOn === filtersKey && keyword.text === '' && (
         <RecentKeywords onChoose={(q) => onChange({ q })} />

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useWording } from '@/hooks/useSearch';
 import { SPACE } from '@/theme';
-import { SEARCH_FORMS } from '@/utils/search/searchForms';
-import { sortOf } from '@/utils/search/search';
+import { hasBestMatch, sortOf, sortsFor } from '@/utils/search/search';
 import { AppText, Column, Icon, RadioOption, Sheet, Tappable } from '../common';
 import type { SearchControl } from './OptionChips';
 
@@ -12,8 +11,8 @@ export function SortButton({ search, onChange }: SearchControl) {
   const wording = useWording();
   const { t } = wording;
   const [isChoosing, setChoosing] = useState(false);
-  const sorts = SEARCH_FORMS[search.kind].sorts.map(({ value, label }) => ({ value, label: label(wording) }));
-  const orders = search.q ? [{ value: undefined, label: t('search.bestMatch') }, ...sorts] : sorts;
+  const sorts = sortsFor(search.kind, search).map(({ value, label }) => ({ value, label: label(wording) }));
+  const orders = hasBestMatch(search) ? [{ value: undefined, label: t('search.bestMatch') }, ...sorts] : sorts;
   const chosen = orders.find(({ value }) => value === sortOf(search));
   if (sorts.length === 0 || !chosen) return null;
 

@@ -8,9 +8,9 @@ export const searchTexts = defineTexts({
   },
   keyword: { ja: 'キーワード', en: 'Keyword' },
   placeholder: {
-    races: { ja: '大会名・地名', en: 'Race or place' },
-    events: { ja: 'イベント名・駅名', en: 'Event or station' },
-    courses: { ja: 'コース名・駅・地名', en: 'Course or station' },
+    races: { ja: '大会名・地名・「3月 フル」', en: 'Race, place, “half in May”' },
+    events: { ja: 'イベント名・駅名・「平日 夜」', en: 'Event, station, “tonight”' },
+    courses: { ja: 'コース名・駅名・「照明 5km」', en: 'Course, station, “lit 5km”' },
     teams: { ja: 'チーム名・地名', en: 'Team or place' },
   },
   count: {
@@ -52,6 +52,32 @@ export const searchTexts = defineTexts({
   without: { ja: '{{name}}を外す', en: 'Without {{name}}' },
   elsewhere: { ja: 'ほかのカテゴリで見つかりました', en: 'Found elsewhere' },
 
+  past: { ja: '開催済みの大会', en: 'Races already run' },
+  showPast: { ja: '過去の大会を見る', en: 'See the past ones' },
+  hiddenAsUnknown: {
+    ja: '条件の項目が未定・不明の{{figure}}件は表示していません',
+    en: '{{figure}} more are hidden only because a value is unknown',
+    enOne: '1 more is hidden only because a value is unknown',
+  },
+  showUnknown: { ja: '表示する', en: 'Show' },
+  noTags: { ja: 'タグのついた大会はまだありません。', en: 'No coming race has a tag yet.' },
+  near: {
+    field: { ja: '市区町村名・駅名', en: 'Town or station' },
+    myTown: { ja: 'マイタウン：{{place}}', en: 'My town: {{place}}' },
+    none: { ja: '見つかりません。別の表記でお試しください。', en: 'No town or station begins so. Try another spelling.' },
+    within: { ja: '{{km}}以内', en: 'Within {{km}}' },
+    withinOf: { ja: '{{place}}から{{km}}以内', en: 'Within {{km}} of {{place}}' },
+    from: { ja: '{{place}}からの距離', en: 'Distance from {{place}}' },
+    away: { ja: '約{{km}}先', en: '{{km}} away' },
+    sort: { ja: '近い順', en: 'Nearest' },
+    around: { ja: '{{place}}の周辺も表示しています', en: 'Also showing what is near {{place}}' },
+    which: { ja: 'どの「{{name}}」ですか？', en: 'Which “{{name}}” do you mean?' },
+    method: {
+      ja: '最寄駅か役所までの直線距離です。位置データ：localgovjp（CC0）、Seo-4d696b75/station_database（CC BY 4.0、抜粋）',
+      en: 'In a straight line to the nearest station or the town office. Positions: localgovjp (CC0) and an extract of Seo-4d696b75/station_database (CC BY 4.0)',
+    },
+  },
+
   filters: { ja: '絞り込み', en: 'Filters' },
   filtersSet: { ja: '絞り込み（{{count}}件設定中）', en: 'Filters, {{count}} set' },
   reset: { ja: 'リセット', en: 'Reset' },
@@ -64,6 +90,11 @@ export const searchTexts = defineTexts({
 
   filter: {
     area: { ja: 'エリア', en: 'Area' },
+    near: { ja: '近くでさがす', en: 'Near' },
+    tag: { ja: 'タグ', en: 'Tags' },
+    km: { ja: '距離を指定', en: 'Exact distance' },
+    dayOfWeek: { ja: '開催曜日', en: 'Day of the week' },
+    includeUnknown: { ja: '未定の大会も含める', en: 'Include unknown values' },
     dates: { ja: '開催日', en: 'Dates' },
     distance: { ja: '距離', en: 'Distance' },
     method: { ja: '先着・抽選', en: 'First come or lottery' },
@@ -91,6 +122,7 @@ export const searchTexts = defineTexts({
     featured: { ja: 'おすすめコース', en: 'Featured only' },
   },
   hint: {
+    includeUnknown: { ja: '参加料や制限時間などが未定の大会も表示します', en: 'Also races whose fee, time limit and so on are not known yet' },
     noDayBeforePickup: {
       ja: 'ゼッケンが事前郵送または当日受付の大会',
       en: 'The bib comes by post or on race day',
@@ -110,6 +142,15 @@ export const searchTexts = defineTexts({
     },
     facility: { ja: '選んだ設備がすべてあるコース', en: 'Courses with all that you choose' },
     lit: { ja: '一部だけ照明があるコースを含みます', en: 'All the way or in part' },
+  },
+  dayOfWeek: {
+    mon: { ja: '月曜', en: 'Monday' },
+    tue: { ja: '火曜', en: 'Tuesday' },
+    wed: { ja: '水曜', en: 'Wednesday' },
+    thu: { ja: '木曜', en: 'Thursday' },
+    fri: { ja: '金曜', en: 'Friday' },
+    sat: { ja: '土曜', en: 'Saturday' },
+    sun: { ja: '日曜', en: 'Sunday' },
   },
   when: {
     today: { ja: '今日', en: 'Today' },

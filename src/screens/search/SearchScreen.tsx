@@ -8,8 +8,10 @@ import { SavedSearchesSheet } from '@/components/search/SavedSearchesSheet';
 import { SearchBar } from '@/components/search/SearchBar';
 import { useSearch } from '@/hooks/useSearch';
 import { useSearchResults } from '@/hooks/useSearchResults';
+import { useUnderstoodSearch } from '@/hooks/useUnderstoodSearch';
 import type { ScreenProps } from '@/types/navigation';
 import type { Filter } from '@/utils/search/filter';
+import { filtersSetIn } from '@/utils/search/search';
 import { SEARCH_FORMS } from '@/utils/search/searchForms';
 
 type OpenSheet = 'all filters' | 'saved searches' | Filter;
@@ -17,7 +19,8 @@ type OpenSheet = 'all filters' | 'saved searches' | Filter;
 export function SearchScreen(props: ScreenProps<'Search'>) {
   const { search, show, change, switchTo } = useSearch(props);
   const results = useSearchResults(search);
-  const control = { search, onChange: change };
+  const control = useUnderstoodSearch(search, results, change);
+  const asTyped = { search, onChange: change };
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = () => setSheet(undefined);
 
@@ -30,10 +33,11 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
     <ScreenFrame
       headerless
       scrolls={false}
-      top={<SearchBar {...control} onSwitch={switchTo} onOpenFilters={() => open('all filters')} />}
+      top={<SearchBar {...asTyped} filterCount={filtersSetIn(control.search).length} onSwitch={switchTo} onOpenFilters={() => open('all filters')} />}
     >
       <ResultList
         {...control}
+        asTyped={asTyped}
         results={results}
         chips={<FilterChips {...control} onOpenFilter={open} onOpenSaved={() => open('saved searches')} />}
         onShow={show}

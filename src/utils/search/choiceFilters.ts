@@ -9,9 +9,11 @@ import {
   type FilterName,
   type FilterOption,
   type SwitchFilter,
+  type TagFilter,
   type Worded,
   type Wording,
 } from './filter';
+import { tidyKeyword } from './keyword';
 
 /** A parameter of the form `a,b`. It is kept in the order of `all`, so that one search has one link. */
 function listParam(param: string, all: readonly string[]) {
@@ -101,4 +103,23 @@ export const AREA_FILTER: AreaFilter = {
       const whole = regionOption(region);
       return chipsOfOptions(whole.isOn(criteria) ? [whole] : prefectureOptions(region), criteria, wording);
     }),
+};
+
+const MAX_TAGS = 20;
+
+export const tagsIn = ({ tag = '' }: Criteria): string[] =>
+  [...new Set(tag.split(',').map(tidyKeyword))].filter(Boolean).sort().slice(0, MAX_TAGS);
+
+export const tagOption = (tag: string): FilterOption => ({
+  label: () => tag,
+  isOn: (criteria) => tagsIn(criteria).includes(tag),
+  toggle: (criteria) => listParam('tag', [...new Set([...tagsIn(criteria), tag])]).option([tag], () => tag).toggle(criteria),
+});
+
+export const TAG_FILTER: TagFilter = {
+  control: 'tags',
+  name: 'tag',
+  params: ['tag'],
+  read: (given) => ({ tag: tagsIn(given).join() }),
+  chips: (criteria, wording) => chipsOfOptions(tagsIn(criteria).map(tagOption), criteria, wording),
 };

@@ -63,6 +63,16 @@ export interface AreaFilter extends FilterBase {
   control: 'area';
 }
 
+export interface TagFilter extends FilterBase {
+  control: 'tags';
+}
+
+export interface NearFilter extends FilterBase {
+  control: 'near';
+  usualKm: number;
+  radii: FilterOption[];
+}
+
 export interface PaceFilter extends FilterBase {
   control: 'pace';
   option: FilterOption;
@@ -80,12 +90,14 @@ export type Scale = { show(value: string, wording: Wording): string } & (
 export interface RangeFilter extends FilterBase {
   control: 'range';
   options: FilterOption[];
+  /** Further choices, which depend on the day. */
+  optionsOn?(today: string): FilterOption[];
   scale: Scale;
   /** The ends that can be typed. */
   fields: BoundParam[];
 }
 
-export type Filter = ChoiceFilter | SwitchFilter | AreaFilter | PaceFilter | RangeFilter;
+export type Filter = ChoiceFilter | SwitchFilter | AreaFilter | TagFilter | NearFilter | PaceFilter | RangeFilter;
 
 export const without = (params: readonly string[]): Criteria =>
   Object.fromEntries(params.map((param) => [param, undefined]));

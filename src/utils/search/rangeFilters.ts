@@ -12,6 +12,7 @@ import {
   type Worded,
   type Wording,
 } from './filter';
+import { comingMonths, monthOption, monthsIn } from './months';
 import { readOnScale, SCALES } from './scales';
 
 interface Range {
@@ -80,7 +81,7 @@ const DATE_RANGE = rangeFilter({
   to: 'dateTo',
   presets: [],
 });
-const DATE_PARAMS = ['when', ...DATE_RANGE.params];
+const DATE_PARAMS = ['when', 'month', ...DATE_RANGE.params];
 const ALL_PRESETS = Object.keys(DATE_PRESETS) as DatePreset[];
 
 const presetOf = ({ when }: Criteria) => ALL_PRESETS.find((preset) => preset === when);
@@ -90,6 +91,7 @@ export const datePresetOption = (preset: DatePreset) =>
 
 export const singleDay = (date: string | undefined): Criteria => ({
   when: undefined,
+  month: undefined,
   dateFrom: date,
   dateTo: date,
 });
@@ -99,9 +101,14 @@ export const datesFilter = (offered: DatePreset[]): RangeFilter => ({
   ...DATE_RANGE,
   params: DATE_PARAMS,
   options: offered.map(datePresetOption),
-  read: (given, mine) => (presetOf(given) ? { when: given.when } : DATE_RANGE.read(given, mine)),
+  optionsOn: (today) => comingMonths(today).map(monthOption),
+  read(given, mine) {
+    if (presetOf(given)) return { when: given.when };
+    const days = DATE_RANGE.read(given, mine);
+    return (days.dateFrom ?? days.dateTo) ? days : { month: monthsIn(given).join() };
+  },
   chips: (criteria, wording) => [
-    ...chipsOfOptions(ALL_PRESETS.map(datePresetOption), criteria, wording),
+    ...chipsOfOptions([...ALL_PRESETS.map(datePresetOption), ...monthsIn(criteria).map(monthOption)], criteria, wording),
     ...DATE_RANGE.chips(criteria, wording),
   ],
   resolve(criteria, today) {

@@ -1,7 +1,8 @@
-import { MAX_KEYWORD_LENGTH } from '@domain/searchLimits';
+import { statesOnlyConditions } from '@domain/conditions/readConditions';
 import { SEARCH_KINDS, type SearchKind } from '@domain/vocabulary';
 import type { SearchParams } from '@/types/navigation';
 import { isSet, without, type ActiveChip, type Criteria, type RememberedPace, type Wording } from './filter';
+import { tidyKeyword, withoutHalfTypedKana } from './keyword';
 import { SEARCH_FORMS } from './searchForms';
 
 /** A search as its link spells it, with nothing that the API would refuse. */
@@ -10,28 +11,24 @@ export type Search = SearchParams & { kind: SearchKind };
 const present = (criteria: Criteria): Criteria =>
   Object.fromEntries(Object.entries(criteria).filter(([, value]) => value));
 
-/** Without control characters or halves of a surrogate pair, which no link can hold. */
-export const tidyKeyword = (typed: string): string =>
-  typed
-    .slice(0, MAX_KEYWORD_LENGTH)
-    .replace(/[\u0000-\u001F\uD800-\uDFFF]/gu, ' ')
-    .trim();
+const NEAREST = { value: 'near', label: ({ t }: Wording) => t('search.near.sort') };
+
+export const sortsFor = (kind: SearchKind, { near }: Criteria) => [...SEARCH_FORMS[kind].sorts, ...(near ? [NEAREST] : [])];
+
+/** Whether some listings can match its keyword better than others. */
+export const hasBestMatch = ({ kind, q }: Search): boolean => !!q && !statesOnlyConditions(q, kind);
 
 /** Reads a link or a saved search. What it cannot use is left out, and the chips show what is left. */
 export function readSearch(given: Criteria | undefined = {}, mine: RememberedPace): Search {
   const kind = SEARCH_KINDS.find((each) => each === given.kind) ?? 'races';
-  const { filters, sorts } = SEARCH_FORMS[kind];
+  const { filters } = SEARCH_FORMS[kind];
   const criteria: Criteria = Object.assign(
     { q: tidyKeyword(given.q ?? '') },
     ...filters.map((filter) => filter.read(given, mine)),
-    { sort: sorts.find(({ value }) => value === given.sort)?.value },
   );
-  return { kind, ...present(criteria) };
+  const sort = sortsFor(kind, criteria).find(({ value }) => value === given.sort)?.value;
+  return { kind, ...present({ ...criteria, sort }) };
 }
-
-/** While かなざわ is being typed on a romaji keyboard, the field passes through かなz. */
-const withoutHalfTypedKana = (keyword: string) =>
-  keyword.replace(/([ぁ-ヿ一-鿿]\s?)[a-zａ-ｚ]{1,2}$/, '$1').trim();
 
 export function apiQueryOf(search: Search, today: string): Criteria {
   const resolved = SEARCH_FORMS[search.kind].filters.map((filter) => filter.resolve?.(search, today));
@@ -71,14 +68,15 @@ export const searchName = (search: Search, wording: Wording): string =>
 export function chipForParams(search: Search, params: string[], wording: Wording): ActiveChip | undefined {
   const keyword = params.includes('q') && keywordLabel(search, wording);
   if (keyword) return { label: keyword, removal: { q: undefined } };
-  const filter = filtersSetIn(search).find((each) => each.params.some((param) => params.includes(param)));
-  const labels = filter?.chips(search, wording).map(({ label }) => label) ?? [];
-  return filter && { label: wording.format.joined(...labels), removal: without(filter.params) };
+  const filters = filtersSetIn(search).filter((each) => each.params.some((param) => params.includes(param)));
+  const labels = filters.flatMap((filter) => filter.chips(search, wording)).map(({ label }) => label);
+  const removal = without(filters.flatMap((filter) => filter.params));
+  return filters.length > 0 ? { label: wording.format.joined(...labels), removal } : undefined;
 }
 
 /** Undefined stands for the best match, which is the order of a keyword search until another is chosen. */
-export const sortOf = ({ kind, q, sort, soon }: Search): string | undefined =>
-  sort ?? (q ? undefined : (soon ?? SEARCH_FORMS[kind].sorts[0]?.value));
+export const sortOf = (search: Search): string | undefined =>
+  search.sort ?? (hasBestMatch(search) ? undefined : (search.soon ?? SEARCH_FORMS[search.kind].sorts[0]?.value));
 
 export const countLabel = (kind: SearchKind, count: number, { t, format }: Wording): string =>
   t(`search.count.${kind}`, { count, figure: format.number(count) });

@@ -85,7 +85,7 @@ export function listingSearch<Query extends PlacedQuery>(
     const { items, sideSlots, count, sideCounts, ...facts } = found;
     const isFirst = !query.cursor;
     const named =
-      around ?? (reading?.conditions.withinKm && !read.near ? placesIn(reading.keyword) : undefined);
+      around ?? (reading?.conditions.withinKm && !query.near ? placesIn(reading.keyword) : undefined);
     return {
       query: read,
       found,

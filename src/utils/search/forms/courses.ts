@@ -1,7 +1,9 @@
+import { USUAL_RADIUS_KM } from '@domain/conditions/listingRules';
 import { TERRAIN_FROM } from '@domain/terrain';
 import * as lists from '@domain/vocabulary';
 import { AREA_FILTER, severalOf, switchFilter } from '../choiceFilters';
 import type { Worded } from '../filter';
+import { nearFilter } from '../nearFilter';
 import { rangeFilter } from '../rangeFilters';
 import { SCALES } from '../scales';
 import type { SearchForm } from './searchForm';
@@ -38,9 +40,11 @@ export function courseSearchForm(): SearchForm {
   });
   const lit = switchFilter('lit', ({ t }) => t('search.hint.lit'));
   const noSignals = switchFilter('noSignals');
+  const near = nearFilter(USUAL_RADIUS_KM.courses, [3, 5, 10, 20, 50]);
   return {
     filters: [
       AREA_FILTER,
+      near,
       distance,
       shape,
       lit,
@@ -61,6 +65,7 @@ export function courseSearchForm(): SearchForm {
     ],
     quick: [
       AREA_FILTER,
+      near,
       distance,
       lit.option,
       shape.option('loop'),

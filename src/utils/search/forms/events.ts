@@ -1,10 +1,12 @@
+import { USUAL_RADIUS_KM } from '@domain/conditions/listingRules';
 import { TIME_OF_DAY_FROM } from '@domain/timeOfDay';
 import * as lists from '@domain/vocabulary';
 import { AREA_FILTER, oneOf, severalOf } from '../choiceFilters';
+import { nearFilter } from '../nearFilter';
 import { paceFilter } from '../paceFilter';
 import { datePresetOption, datesFilter, rangeFilter } from '../rangeFilters';
 import { SCALES } from '../scales';
-import { feePresets, HAS_PLACES, type SearchForm } from './searchForm';
+import { DAY_OF_WEEK, feePresets, HAS_PLACES, KM_RANGE, type SearchForm } from './searchForm';
 
 export function eventSearchForm(): SearchForm {
   const days = oneOf({
@@ -30,9 +32,11 @@ export function eventSearchForm(): SearchForm {
     to: 'feeMax',
     presets: feePresets(1000, 1500, 3000),
   });
+  const near = nearFilter(USUAL_RADIUS_KM.events, [3, 5, 10, 20, 50]);
   return {
     filters: [
       AREA_FILTER,
+      near,
       days,
       timeOfDay,
       myPace,
@@ -45,9 +49,12 @@ export function eventSearchForm(): SearchForm {
         values: lists.EVENT_TYPES,
         label: (type, { t }) => t(`common.eventType.${type}`),
       }),
+      DAY_OF_WEEK,
+      KM_RANGE,
     ],
     quick: [
       AREA_FILTER,
+      near,
       datePresetOption('weekend'),
       days.option('weekday'),
       timeOfDay.option('evening'),

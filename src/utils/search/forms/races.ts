@@ -1,9 +1,11 @@
+import { USUAL_RADIUS_KM } from '@domain/conditions/listingRules';
 import * as lists from '@domain/vocabulary';
-import { AREA_FILTER, oneOf, severalOf, switchFilter } from '../choiceFilters';
+import { AREA_FILTER, oneOf, severalOf, switchFilter, TAG_FILTER } from '../choiceFilters';
+import { nearFilter } from '../nearFilter';
 import { paceFilter } from '../paceFilter';
 import { datesFilter, rangeFilter } from '../rangeFilters';
 import { SCALES } from '../scales';
-import { feePresets, HAS_PLACES, type SearchForm } from './searchForm';
+import { DAY_OF_WEEK, feePresets, HAS_PLACES, KM_RANGE, type SearchForm } from './searchForm';
 
 export function raceSearchForm(): SearchForm {
   const dates = datesFilter(['weekend', 'month', 'next_month', 'three_months']);
@@ -18,9 +20,11 @@ export function raceSearchForm(): SearchForm {
     label: (value, { t }) => t(`common.windowStatus.${value}`),
   });
   const canFinish = paceFilter('canFinish');
+  const near = nearFilter(USUAL_RADIUS_KM.races, [10, 30, 50, 100, 200]);
   return {
     filters: [
       AREA_FILTER,
+      near,
       dates,
       distance,
       status,
@@ -37,7 +41,7 @@ export function raceSearchForm(): SearchForm {
         scale: SCALES.yen,
         from: 'feeMin',
         to: 'feeMax',
-        presets: feePresets(3000, 5000, 10_000),
+        presets: feePresets(3000, 5000, 10_000, 15_000, 20_000),
       }),
       canFinish,
       rangeFilter({
@@ -59,6 +63,7 @@ export function raceSearchForm(): SearchForm {
         ],
         titled: true,
       }),
+      TAG_FILTER,
       rangeFilter({
         name: 'rating',
         scale: SCALES.stars,
@@ -72,15 +77,20 @@ export function raceSearchForm(): SearchForm {
         values: lists.RACE_CATEGORIES,
         label: (category, { t }) => t(`common.raceCategory.${category}`),
       }),
+      DAY_OF_WEEK,
+      KM_RANGE,
+      switchFilter('includeUnknown', ({ t }) => t('search.hint.includeUnknown')),
     ],
     quick: [
       status.option('open'),
       AREA_FILTER,
       dates,
+      near,
       distance.option('full'),
       distance.option('half'),
       HAS_PLACES.option,
       canFinish,
+      TAG_FILTER,
     ],
     sorts: lists.RACE_SORTS.map((value) => ({ value, label: ({ t }) => t(`common.raceSort.${value}`) })),
   };

@@ -1,5 +1,8 @@
-import { switchFilter } from '../choiceFilters';
+import { DAYS_OF_WEEK } from '@domain/daysOfWeek';
+import { severalOf, switchFilter } from '../choiceFilters';
 import type { Filter, FilterOption, Worded } from '../filter';
+import { rangeFilter } from '../rangeFilters';
+import { SCALES } from '../scales';
 
 /** What the runner can set in one segment of the Search tab. */
 export interface SearchForm {
@@ -12,6 +15,10 @@ export interface SearchForm {
 }
 
 export const HAS_PLACES = switchFilter('hasPlaces');
+
+export const DAY_OF_WEEK = severalOf({ name: 'dayOfWeek', values: DAYS_OF_WEEK, label: (day, { t }) => t(`search.dayOfWeek.${day}`) });
+
+export const KM_RANGE = rangeFilter({ name: 'km', scale: SCALES.km, from: 'distanceMin', to: 'distanceMax', presets: [] });
 
 export const feePresets = (...ceilings: number[]) => [
   { values: { feeMax: '0' }, label: (({ t }) => t('common.free')) satisfies Worded },
