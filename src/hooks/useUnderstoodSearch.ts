@@ -10,13 +10,22 @@ import type { SearchResults } from './useSearchResults';
  * The search with its typed conditions as filters, for the chips and the sheet. They stay words in the keyword field,
  * so that a saved 来月 is next month for ever, until one of them is changed: then all become filters like any other.
  */
-export function useUnderstoodSearch(search: Search, { firstPage, answered }: SearchResults, onChange: (changes: Criteria) => void) {
+export function useUnderstoodSearch(
+  search: Search,
+  { firstPage, answered }: SearchResults,
+  onChange: (changes: Criteria) => void,
+) {
   const { today } = useWording();
   const understood = (search.q && firstPage?.understood) || {};
   if (Object.keys(understood).length === 0) return { search, onChange };
 
   const [place] = (understood.near && firstPage?.around?.places) || [];
-  const typed = searchFrom({ kind: search.kind, ...understood, ...asMonth(understood, today), ...(place && nearCriteria(place)) });
+  const typed = searchFrom({
+    kind: search.kind,
+    ...understood,
+    ...asMonth(understood, today),
+    ...(place && nearCriteria(place)),
+  });
   const whole = searchFrom({ ...typed, ...search, q: typed.q });
   const typedParams = ['q', ...filtersSetIn(typed).flatMap(({ params }) => params)];
 

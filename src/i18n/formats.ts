@@ -52,7 +52,9 @@ function buildFormats(language: Language) {
     /** 約12km; null outside a search near a place */
     away(kmAway: number | null | undefined): string | null {
       if (kmAway === null || kmAway === undefined) return null;
-      return kmAway < 1 ? t('search.near.within', { km: km(1) }) : t('search.near.away', { km: km(Math.round(kmAway)) });
+      return kmAway < 1
+        ? t('search.near.within', { km: km(1) })
+        : t('search.near.away', { km: km(Math.round(kmAway)) });
     },
 
     /** Parts of one line, without those that are missing. */

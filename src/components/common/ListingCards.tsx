@@ -49,7 +49,9 @@ export function ListingRow({
           {children}
         </View>
       </Tappable>
-      {!!trailing && <View style={dense && !isCramped ? styles.denseTrailing : styles.trailing}>{trailing}</View>}
+      {!!trailing && (
+        <View style={dense && !isCramped ? styles.denseTrailing : styles.trailing}>{trailing}</View>
+      )}
     </View>
   );
 }

@@ -12,7 +12,12 @@ import { useRaceDeadline, type ShownRace } from './useRaceStatus';
 const DISTANCES_SHOWN = 2;
 
 /** Four lines, so that four races fit a phone's screen. Children are further lines at its foot. */
-export function RaceRow({ race, section, children, ...card }: PropsWithChildren<ListingCardProps & ShownRace>) {
+export function RaceRow({
+  race,
+  section,
+  children,
+  ...card
+}: PropsWithChildren<ListingCardProps & ShownRace>) {
   const { t } = useTexts();
   const format = useFormats();
   const deadline = useRaceDeadline(race, section);
@@ -31,7 +36,11 @@ export function RaceRow({ race, section, children, ...card }: PropsWithChildren<
       <Inline gap="xs" wrap style={styles.tight}>
         <RaceTags race={race} section={section} />
         {deadline && (
-          <AppText variant={deadline.isUrgent ? 'captionBold' : 'caption'} color={deadline.isUrgent ? 'brandText' : 'textSecond'} style={styles.shrinks}>
+          <AppText
+            variant={deadline.isUrgent ? 'captionBold' : 'caption'}
+            color={deadline.isUrgent ? 'brandText' : 'textSecond'}
+            style={styles.shrinks}
+          >
             {deadline.text}
           </AppText>
         )}
@@ -41,7 +50,11 @@ export function RaceRow({ race, section, children, ...card }: PropsWithChildren<
           <DistanceAndFee key={line.distance.id} {...line} marksFull={!race.isFull} />
         ))}
         {(hidden > 0 || race.distances.length === 0) && (
-          <AppText variant="caption" color="textSecond" aria-label={hidden > 0 ? t('common.moreDistances', { count: hidden }) : undefined}>
+          <AppText
+            variant="caption"
+            color="textSecond"
+            aria-label={hidden > 0 ? t('common.moreDistances', { count: hidden }) : undefined}
+          >
             {hidden > 0 ? `+${hidden}` : t('common.distancesUndecided')}
           </AppText>
         )}
@@ -51,7 +64,13 @@ export function RaceRow({ race, section, children, ...card }: PropsWithChildren<
   );
 }
 
-function DistanceAndFee({ distance, name, fee, feeYen, marksFull }: DistanceLineParts & { marksFull: boolean }) {
+function DistanceAndFee({
+  distance,
+  name,
+  fee,
+  feeYen,
+  marksFull,
+}: DistanceLineParts & { marksFull: boolean }) {
   const { t } = useTexts();
   return (
     <Inline gap="xs" wrap style={[styles.tight, styles.shrinks]}>

@@ -17,8 +17,10 @@ import { AT_MY_PACE } from '@/utils/search/paceFilter';
 import { AppText, Column, SwitchRow } from '../common';
 import { PaceFields, rememberRunner } from '../pace/PaceFields';
 import { AreaControl } from './AreaControl';
+import { NearControl } from './NearControl';
 import { OptionChips, type SearchControl } from './OptionChips';
 import { RangeControl } from './RangeControl';
+import { TagControl } from './TagControl';
 
 interface FilterControlProps extends SearchControl {
   filter: Filter;
@@ -46,6 +48,8 @@ export function FilterControl({ filter, alone, ...control }: FilterControlProps)
       )}
       {filter.control === 'choices' && <OptionChips options={filter.options} {...control} />}
       {filter.control === 'range' && <RangeControl filter={filter} {...control} />}
+      {filter.control === 'near' && <NearControl filter={filter} {...control} />}
+      {filter.control === 'tags' && <TagControl {...control} />}
       {filter.control === 'area' && <AreaControl unfolded={alone} {...control} />}
     </Column>
   );

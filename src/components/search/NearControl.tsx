@@ -9,7 +9,17 @@ import { rememberMyTown, useMyTown } from '@/stores/myTown';
 import { without, type NearFilter } from '@/utils/search/filter';
 import { withoutHalfTypedKana } from '@/utils/search/keyword';
 import { nearCriteria, nearName, placeDetail } from '@/utils/search/nearFilter';
-import { AppText, ChipRow, ChoiceChip, Column, LinkRow, QueryView, RowGroup, SearchField, Spinner } from '../common';
+import {
+  AppText,
+  ChipRow,
+  ChoiceChip,
+  Column,
+  LinkRow,
+  QueryView,
+  RowGroup,
+  SearchField,
+  Spinner,
+} from '../common';
 import { OptionChips, type SearchControl } from './OptionChips';
 
 const SUGGESTIONS_SHOWN = 8;
@@ -42,9 +52,16 @@ export function NearControl({ filter, search, onChange }: SearchControl & { filt
             onPress={isMyTown ? turnOff : () => choose(myTown)}
           />
         )}
-        {!!search.near && !isMyTown && <ChoiceChip selected label={nearName(search, wording)} onPress={turnOff} />}
+        {!!search.near && !isMyTown && (
+          <ChoiceChip selected label={nearName(search, wording)} onPress={turnOff} />
+        )}
       </ChipRow>
-      <SearchField label={t('search.near.field')} placeholder={t('search.near.field')} text={field.text} onChangeText={field.type} />
+      <SearchField
+        label={t('search.near.field')}
+        placeholder={t('search.near.field')}
+        text={field.text}
+        onChangeText={field.type}
+      />
       {name !== '' && <Suggestions name={withoutHalfTypedKana(name)} onChoose={choose} />}
       {!!search.near && (
         <>
@@ -60,7 +77,10 @@ export function NearControl({ filter, search, onChange }: SearchControl & { filt
 
 function Suggestions({ name, onChoose }: { name: string; onChoose: (place: PlaceChoice) => void }) {
   const { t } = useWording();
-  const query = useApiQuery({ ...apiQuery('/places', { query: { q: name } }), placeholderData: keepPreviousData });
+  const query = useApiQuery({
+    ...apiQuery('/places', { query: { q: name } }),
+    placeholderData: keepPreviousData,
+  });
   return (
     <QueryView query={query} skeleton={<Spinner />}>
       {({ items }) =>

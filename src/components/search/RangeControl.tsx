@@ -25,7 +25,9 @@ export function RangeControl({ filter, search, onChange }: SearchControl & { fil
   return (
     <Column gap="sm">
       <OptionChips options={filter.options} search={search} onChange={choosePreset} />
-      {filter.optionsOn && <OptionChips options={filter.optionsOn(wording.today)} search={search} onChange={choosePreset} />}
+      {filter.optionsOn && (
+        <OptionChips options={filter.optionsOn(wording.today)} search={search} onChange={choosePreset} />
+      )}
       {filter.fields.length > 0 && (
         <View key={presetsChosen} style={styles.fields}>
           {filter.fields.map((param) => (

@@ -73,7 +73,13 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
       skeleton={refusal}
       empty={
         refusal ?? (
-          <NoMatches search={results.isCatchingUp ? answered : search} typed={answered.q} page={firstPage} onChange={control.onChange} onShow={onShow} />
+          <NoMatches
+            search={results.isCatchingUp ? answered : search}
+            typed={answered.q}
+            page={firstPage}
+            onChange={control.onChange}
+            onShow={onShow}
+          />
         )
       }
     />

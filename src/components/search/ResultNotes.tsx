@@ -5,12 +5,19 @@ import { AppText, ChipRow, ChoiceChip, Column, Grow, IconLine, Inline, PillButto
 import type { SearchControl } from './OptionChips';
 
 /** The place that the keyword was taken for, or the question which one was meant. */
-export function AroundNote({ page: { around, understood }, search, onChange }: SearchControl & { page: ResultsPage }) {
+export function AroundNote({
+  page: { around, understood },
+  search,
+  onChange,
+}: SearchControl & { page: ResultsPage }) {
   const wording = useWording();
   const { t, format } = wording;
   const [first, other] = around?.places ?? [];
   if (!around || !first || understood?.near) return null;
-  if (!other) return <IconLine icon="navigate-outline">{t('search.near.around', { place: format.name(first) })}</IconLine>;
+  if (!other)
+    return (
+      <IconLine icon="navigate-outline">{t('search.near.around', { place: format.name(first) })}</IconLine>
+    );
   return (
     <Column gap="xs">
       <AppText variant="smallBold">{t('search.near.which', { name: around.typed })}</AppText>
@@ -19,7 +26,9 @@ export function AroundNote({ page: { around, understood }, search, onChange }: S
           <ChoiceChip
             key={place.near}
             label={format.joined(format.name(place), placeDetail(place, wording))}
-            onPress={() => onChange({ q: search.q?.normalize('NFKC').replace(around.typed.normalize('NFKC'), place.near) })}
+            onPress={() =>
+              onChange({ q: search.q?.normalize('NFKC').replace(around.typed.normalize('NFKC'), place.near) })
+            }
           />
         ))}
       </ChipRow>
@@ -27,10 +36,16 @@ export function AroundNote({ page: { around, understood }, search, onChange }: S
   );
 }
 
-export function UnknownNote({ page: { hiddenAsUnknown }, onChange }: Omit<SearchControl, 'search'> & { page: ResultsPage }) {
+export function UnknownNote({
+  page: { hiddenAsUnknown },
+  onChange,
+}: Omit<SearchControl, 'search'> & { page: ResultsPage }) {
   const { t, format } = useWording();
   if (!hiddenAsUnknown) return null;
-  const note = t('search.hiddenAsUnknown', { count: hiddenAsUnknown, figure: format.number(hiddenAsUnknown) });
+  const note = t('search.hiddenAsUnknown', {
+    count: hiddenAsUnknown,
+    figure: format.number(hiddenAsUnknown),
+  });
   return (
     <Inline gap="xs">
       <Grow>

@@ -42,14 +42,18 @@ export function ResultsHead({ results, typed: search, ...control }: ResultsHeadP
         </View>
         {firstPage && (
           <View style={styles.actions}>
-            {items.length > 1 && <SortButton {...control} search={{ ...search, near: control.search.near }} />}
+            {items.length > 1 && (
+              <SortButton {...control} search={{ ...search, near: control.search.near }} />
+            )}
             {isNarrowed(search) && <SaveButton search={search} />}
             <ShareButton search={search} />
           </View>
         )}
       </Inline>
       {firstPage?.approximate && (
-        <NoticeBanner message={t('search.nearSpellings', { keyword: firstPage.understood?.q ?? answered.q ?? '' })} />
+        <NoticeBanner
+          message={t('search.nearSpellings', { keyword: firstPage.understood?.q ?? answered.q ?? '' })}
+        />
       )}
     </Column>
   );

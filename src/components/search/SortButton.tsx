@@ -12,7 +12,9 @@ export function SortButton({ search, onChange }: SearchControl) {
   const { t } = wording;
   const [isChoosing, setChoosing] = useState(false);
   const sorts = sortsFor(search.kind, search).map(({ value, label }) => ({ value, label: label(wording) }));
-  const orders = hasBestMatch(search) ? [{ value: undefined, label: t('search.bestMatch') }, ...sorts] : sorts;
+  const orders = hasBestMatch(search)
+    ? [{ value: undefined, label: t('search.bestMatch') }, ...sorts]
+    : sorts;
   const chosen = orders.find(({ value }) => value === sortOf(search));
   if (sorts.length === 0 || !chosen) return null;
 

@@ -64,7 +64,10 @@ export const searchTexts = defineTexts({
   near: {
     field: { ja: '市区町村名・駅名', en: 'Town or station' },
     myTown: { ja: 'マイタウン：{{place}}', en: 'My town: {{place}}' },
-    none: { ja: '見つかりません。別の表記でお試しください。', en: 'No town or station begins so. Try another spelling.' },
+    none: {
+      ja: '見つかりません。別の表記でお試しください。',
+      en: 'No town or station begins so. Try another spelling.',
+    },
     within: { ja: '{{km}}以内', en: 'Within {{km}}' },
     withinOf: { ja: '{{place}}から{{km}}以内', en: 'Within {{km}} of {{place}}' },
     from: { ja: '{{place}}からの距離', en: 'Distance from {{place}}' },
@@ -122,7 +125,10 @@ export const searchTexts = defineTexts({
     featured: { ja: 'おすすめコース', en: 'Featured only' },
   },
   hint: {
-    includeUnknown: { ja: '参加料や制限時間などが未定の大会も表示します', en: 'Also races whose fee, time limit and so on are not known yet' },
+    includeUnknown: {
+      ja: '参加料や制限時間などが未定の大会も表示します',
+      en: 'Also races whose fee, time limit and so on are not known yet',
+    },
     noDayBeforePickup: {
       ja: 'ゼッケンが事前郵送または当日受付の大会',
       en: 'The bib comes by post or on race day',

@@ -33,7 +33,14 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
     <ScreenFrame
       headerless
       scrolls={false}
-      top={<SearchBar {...asTyped} filterCount={filtersSetIn(control.search).length} onSwitch={switchTo} onOpenFilters={() => open('all filters')} />}
+      top={
+        <SearchBar
+          {...asTyped}
+          filterCount={filtersSetIn(control.search).length}
+          onSwitch={switchTo}
+          onOpenFilters={() => open('all filters')}
+        />
+      }
     >
       <ResultList
         {...control}

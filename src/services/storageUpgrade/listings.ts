@@ -20,6 +20,7 @@ export const LISTING_STEPS = [
       status: race.status,
     })),
     tags: [],
+    townEn: null,
   })),
   replyTo('/races/{id}', (race) => ({
     ...race,
@@ -34,5 +35,6 @@ export const LISTING_STEPS = [
     certifications: [],
     gifts: [],
   })),
-  every('event', (event) => ({ ...event, hasWaitingList: true })),
+  every('event', (event) => ({ ...event, hasWaitingList: true, townEn: null })),
+  every('course', (course) => ({ ...course, townEn: null })),
 ];

@@ -113,7 +113,10 @@ export const tagsIn = ({ tag = '' }: Criteria): string[] =>
 export const tagOption = (tag: string): FilterOption => ({
   label: () => tag,
   isOn: (criteria) => tagsIn(criteria).includes(tag),
-  toggle: (criteria) => listParam('tag', [...new Set([...tagsIn(criteria), tag])]).option([tag], () => tag).toggle(criteria),
+  toggle: (criteria) =>
+    listParam('tag', [...new Set([...tagsIn(criteria), tag])])
+      .option([tag], () => tag)
+      .toggle(criteria),
 });
 
 export const TAG_FILTER: TagFilter = {

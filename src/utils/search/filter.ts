@@ -97,7 +97,8 @@ export interface RangeFilter extends FilterBase {
   fields: BoundParam[];
 }
 
-export type Filter = ChoiceFilter | SwitchFilter | AreaFilter | TagFilter | NearFilter | PaceFilter | RangeFilter;
+export type Filter =
+  ChoiceFilter | SwitchFilter | AreaFilter | TagFilter | NearFilter | PaceFilter | RangeFilter;
 
 export const without = (params: readonly string[]): Criteria =>
   Object.fromEntries(params.map((param) => [param, undefined]));

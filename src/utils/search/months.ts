@@ -7,11 +7,15 @@ const MAX_MONTHS = 24;
 
 /** The months of a link, in order. */
 export const monthsIn = ({ month = '' }: Criteria): string[] =>
-  [...new Set(month.split(','))].filter((each) => /^20\d\d-(0[1-9]|1[0-2])$/.test(each)).sort().slice(0, MAX_MONTHS);
+  [...new Set(month.split(','))]
+    .filter((each) => /^20\d\d-(0[1-9]|1[0-2])$/.test(each))
+    .sort()
+    .slice(0, MAX_MONTHS);
 
 /** The year is left out where the month is the next one of its name. */
 export const monthOption = (month: string): FilterOption => ({
-  label: ({ format, today }) => (comingMonths(today).includes(month) ? format.month(month) : format.yearMonth(month)),
+  label: ({ format, today }) =>
+    comingMonths(today).includes(month) ? format.month(month) : format.yearMonth(month),
   isOn: (criteria) => monthsIn(criteria).includes(month),
   toggle(criteria) {
     const others = monthsIn(criteria).filter((each) => each !== month);

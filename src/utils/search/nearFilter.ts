@@ -25,7 +25,9 @@ export const nearFilter = (usualKm: number, radii: number[]): NearFilter => ({
   params: PARAMS,
   usualKm,
   radii: radii.map((km) =>
-    exclusiveOption(['withinKm'], { withinKm: String(km) }, ({ t, format }) => t('search.near.within', { km: format.km(km) })),
+    exclusiveOption(['withinKm'], { withinKm: String(km) }, ({ t, format }) =>
+      t('search.near.within', { km: format.km(km) }),
+    ),
   ),
   read(given) {
     const near = tidyKeyword(given.near ?? '');

@@ -108,7 +108,11 @@ export const datesFilter = (offered: DatePreset[]): RangeFilter => ({
     return (days.dateFrom ?? days.dateTo) ? days : { month: monthsIn(given).join() };
   },
   chips: (criteria, wording) => [
-    ...chipsOfOptions([...ALL_PRESETS.map(datePresetOption), ...monthsIn(criteria).map(monthOption)], criteria, wording),
+    ...chipsOfOptions(
+      [...ALL_PRESETS.map(datePresetOption), ...monthsIn(criteria).map(monthOption)],
+      criteria,
+      wording,
+    ),
     ...DATE_RANGE.chips(criteria, wording),
   ],
   resolve(criteria, today) {

@@ -13,7 +13,10 @@ const present = (criteria: Criteria): Criteria =>
 
 const NEAREST = { value: 'near', label: ({ t }: Wording) => t('search.near.sort') };
 
-export const sortsFor = (kind: SearchKind, { near }: Criteria) => [...SEARCH_FORMS[kind].sorts, ...(near ? [NEAREST] : [])];
+export const sortsFor = (kind: SearchKind, { near }: Criteria) => [
+  ...SEARCH_FORMS[kind].sorts,
+  ...(near ? [NEAREST] : []),
+];
 
 /** Whether some listings can match its keyword better than others. */
 export const hasBestMatch = ({ kind, q }: Search): boolean => !!q && !statesOnlyConditions(q, kind);
@@ -76,7 +79,8 @@ export function chipForParams(search: Search, params: string[], wording: Wording
 
 /** Undefined stands for the best match, which is the order of a keyword search until another is chosen. */
 export const sortOf = (search: Search): string | undefined =>
-  search.sort ?? (hasBestMatch(search) ? undefined : (search.soon ?? SEARCH_FORMS[search.kind].sorts[0]?.value));
+  search.sort ??
+  (hasBestMatch(search) ? undefined : (search.soon ?? SEARCH_FORMS[search.kind].sorts[0]?.value));
 
 export const countLabel = (kind: SearchKind, count: number, { t, format }: Wording): string =>
   t(`search.count.${kind}`, { count, figure: format.number(count) });

@@ -16,9 +16,19 @@ export interface SearchForm {
 
 export const HAS_PLACES = switchFilter('hasPlaces');
 
-export const DAY_OF_WEEK = severalOf({ name: 'dayOfWeek', values: DAYS_OF_WEEK, label: (day, { t }) => t(`search.dayOfWeek.${day}`) });
+export const DAY_OF_WEEK = severalOf({
+  name: 'dayOfWeek',
+  values: DAYS_OF_WEEK,
+  label: (day, { t }) => t(`search.dayOfWeek.${day}`),
+});
 
-export const KM_RANGE = rangeFilter({ name: 'km', scale: SCALES.km, from: 'distanceMin', to: 'distanceMax', presets: [] });
+export const KM_RANGE = rangeFilter({
+  name: 'km',
+  scale: SCALES.km,
+  from: 'distanceMin',
+  to: 'distanceMax',
+  presets: [],
+});
 
 export const feePresets = (...ceilings: number[]) => [
   { values: { feeMax: '0' }, label: (({ t }) => t('common.free')) satisfies Worded },
