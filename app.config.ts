@@ -1,9 +1,9 @@
 import { existsSync } from 'node:fs';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins.js';
+import { appId, pathPrefixes } from './domain/appLinks.json';
 import { version } from './package.json';
 
-const APP_ID = 'app.raceentry';
 const BRAND = '#FF7A33';
 
 const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-services.json' };
@@ -14,8 +14,17 @@ const firebaseFiles = hasFirebase ? FIREBASE_FILES : undefined;
 const FIREBASE_PLUGINS: ExpoConfig['plugins'] = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
+
+/** The site whose shared links open the app. The platforms take only https. */
+const linkedHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_API_URL ?? '')?.[1];
+
+const linksTo = (host: string) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+});
 
 const accessed = (category: string, reason: string) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
@@ -33,6 +42,9 @@ const COLLECTED = [
   'Name',
   'EmailAddress',
   'PhoneNumber',
+  'PhysicalAddress',
+  'PaymentInfo',
+  'OtherUserContent',
   'UserID',
   'DeviceID',
   'PurchaseHistory',
@@ -51,8 +63,9 @@ const config: ExpoConfig = {
   updates: { enabled: false },
   extra: { hasFirebase },
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
     googleServicesFile: firebaseFiles?.ios,
+    associatedDomains: linkedHost ? [`applinks:${linkedHost}`] : undefined,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -66,8 +79,9 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: APP_ID,
+    package: appId,
     googleServicesFile: firebaseFiles?.android,
+    intentFilters: linkedHost ? [linksTo(linkedHost)] : undefined,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -82,6 +96,8 @@ const config: ExpoConfig = {
       'WRITE_SETTINGS',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
     ]
       .map((name) => `android.permission.${name}`)
       .concat('com.google.android.c2dm.permission.RECEIVE'),
@@ -101,6 +117,20 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-background-task',
+    // Only iOS 16 asks. Later versions, and Android, open the calendar's own form without access.
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          '大会や締切をカレンダーに追加します。 To add a race or a deadline to your calendar.',
+        remindersPermission: false,
+      },
+    ],
+    // A build with the iOS 27 SDK crashes at launch without the scene life cycle.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(hasFirebase && { useFrameworks: 'dynamic' }) } },
+    ],
     ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ],
 };

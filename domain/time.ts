@@ -1,15 +1,16 @@
 // Instants are epoch milliseconds in rules and ISO strings in data. Dates (YYYY-MM-DD) and times of day (HH:mm)
 // are always Tokyo's, whatever the zone of the device or the server.
 import dayjs, { type Dayjs } from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
 import utc from 'dayjs/plugin/utc.js';
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** Japan has no daylight saving. dayjs's timezone plugin would find the same through `Intl`, which differs on Hermes. */
+const TOKYO_OFFSET_MS = 9 * HOUR_MS;
 
 export type Instant = number | string | Date;
 
@@ -18,24 +19,14 @@ export const epochMs = (instant: Instant): number =>
 
 export const isoInstant = (instant: Instant): string => new Date(instant).toISOString();
 
-/**
- * An instant as Tokyo's wall clock reads it, for display. This shifts UTC because what `.tz()` prints is wrong on
- * Hermes and around the device's own daylight-saving change.
- */
-export const tokyoWallClock = (instant: Instant): Dayjs => dayjs.utc(epochMs(instant) + 9 * HOUR_MS);
+/** An instant as Tokyo's wall clock reads it, for display. */
+export const tokyoWallClock = (instant: Instant): Dayjs => dayjs.utc(epochMs(instant) + TOKYO_OFFSET_MS);
 
 export const tokyoDate = (instant: Instant): string => tokyoWallClock(instant).toISOString().slice(0, 10);
 export const tokyoTime = (instant: Instant): string => tokyoWallClock(instant).toISOString().slice(11, 16);
 export const tokyoMonth = (instant: Instant): string => tokyoDate(instant).slice(0, 7);
 
-// The timezone plugin goes through Intl, which is too slow to repeat for each row of a search.
-const dayStarts = new Map<string, number>();
-
-export function startOfTokyoDay(date: string): number {
-  const start = dayStarts.get(date) ?? dayjs.tz(date, 'Asia/Tokyo').valueOf();
-  if (dayStarts.size < 10_000) dayStarts.set(date, start);
-  return start;
-}
+export const startOfTokyoDay = (date: string): number => Date.parse(date) - TOKYO_OFFSET_MS;
 
 export const endOfTokyoDay = (date: string): number => startOfTokyoDay(date) + DAY_MS - 1;
 

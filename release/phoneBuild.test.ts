@@ -33,12 +33,18 @@ test('the iOS and Android bundles export, each within 5 MB of Hermes bytecode', 
 
 async function prebuild(extraFiles: Record<string, string>) {
   const project = scratchFolder();
-  for (const name of ['package.json', 'app.config.ts', 'react-native.config.js', 'assets']) {
+  for (const name of [
+    'package.json',
+    'app.config.ts',
+    'react-native.config.js',
+    'assets',
+    'domain/appLinks.json',
+  ]) {
     cpSync(path.join(CHECKOUT, name), path.join(project, name), { recursive: true });
   }
   symlinkSync(path.join(CHECKOUT, 'node_modules'), path.join(project, 'node_modules'));
   for (const [name, text] of Object.entries(extraFiles)) writeFileSync(path.join(project, name), text);
-  await run(project, EXPO, 'prebuild', '--no-install');
+  await run(project, 'env', 'EXPO_PUBLIC_API_URL=https://races.example', EXPO, 'prebuild', '--no-install');
   return project;
 }
 
@@ -46,7 +52,7 @@ describe.each([
   ['without', {}],
   ['with', FIREBASE_FILES],
 ])('prebuild %s Firebase config', (which, files) => {
-  test('gives the scheme, only our permissions, no backups, the privacy manifest and Crashlytics to match', async () => {
+  test('gives the scene life cycle, our links, only our permissions, no backups, the privacy manifest and Crashlytics to match', async () => {
     const project = await prebuild(files);
     const read = (file: string) => readFileSync(path.join(project, file), 'utf8');
     const hasFirebase = which === 'with';
@@ -59,15 +65,17 @@ describe.each([
       .map(([, name]) => name);
     expect(permissions.sort()).toEqual(['INTERNET', 'VIBRATE']);
     expect(manifest).toContain('android:scheme="raceentry"');
+    expect(manifest).toMatch(/autoVerify="true"[^]*host="races.example" android:pathPrefix="\/races\/"/);
     expect(manifest).toContain('android:allowBackup="false"');
     expect(manifest).toContain('"firebase_messaging_auto_init_enabled" android:value="false"');
     expect(read('android/app/build.gradle').includes('com.google.firebase.crashlytics')).toBe(hasFirebase);
 
     const info = read('ios/RaceEntry/Info.plist');
     expect(info).toContain('<string>raceentry</string>');
-    expect(
-      info.match(/NS\w+UsageDescription/g)?.filter((key) => !key.includes('LocalNetwork')) ?? [],
-    ).toEqual([]);
+    expect(info).toContain('EXExpoAppSceneDelegate');
+    expect(read('ios/RaceEntry/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+    expect(info.match(/NS(?!LocalNetwork|Calendars)\w+UsageDescription/g)).toBeNull();
+    expect(read('ios/RaceEntry/RaceEntry.entitlements')).toContain('applinks:races.example');
     expect(read('ios/RaceEntry/RaceEntry.entitlements')).not.toContain('aps-environment');
     const privacy = read('ios/RaceEntry/PrivacyInfo.xcprivacy');
     expect(privacy).toContain('NSPrivacyAccessedAPICategoryUserDefaults');

@@ -10,6 +10,7 @@ import { limitRates, MAX_BODY_BYTES } from './http/limits';
 import { refuseAsJson } from './http/refusals';
 import { forGuests } from './http/routes';
 import { sendSecurityHeaders } from './http/securityHeaders';
+import { appLinkFiles } from './pages/appLinks';
 import { officePages } from './pages/office/routes';
 import { portalPages } from './pages/portal/routes';
 import { webAppPages } from './pages/webApp';
@@ -63,6 +64,7 @@ export async function buildServer(site: Site, options: ServerOptions = {}): Prom
   await server.register(apiRoutes, { prefix: API_PREFIX, site });
   await server.register(portalPages, { prefix: '/portal', site });
   await server.register(officePages, { prefix: '/office', site });
-  await server.register(webAppPages, { root: options.webRoot ?? packageFile('dist/web') });
+  await server.register(appLinkFiles, { prefix: '/.well-known', site });
+  await server.register(webAppPages, { site, root: options.webRoot ?? packageFile('dist/web') });
   return server;
 }

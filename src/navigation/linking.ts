@@ -1,6 +1,7 @@
 import { findFocusedRoute, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 import { SIGN_IN } from '@domain/signIn';
+import { BACKEND_ORIGIN } from '@/config/backend';
 import { isTabRoot, SCREENS, TAB_ROOTS, type TabName } from '@/config/screens';
 import { destinationOf, pathTo } from '@/services/links';
 import { openScreen } from '@/services/navigation';
@@ -8,7 +9,7 @@ import { isPortalReturn } from '@/services/portalSignIn';
 import { finishSignIn } from '@/stores/signIn';
 import type { Destination } from '@/types/navigation';
 
-const SCHEME_PREFIX = `${SIGN_IN.appScheme}://`;
+const PREFIXES = [`${SIGN_IN.appScheme}://`, `${BACKEND_ORIGIN}/`];
 
 /** The screen with its tab's first screen beneath it, so that there is always a way back. */
 function stateShowing([name, params]: Destination) {
@@ -25,7 +26,7 @@ function stateShowing([name, params]: Destination) {
 }
 
 export const LINKING: LinkingOptions<ParamListBase> = {
-  prefixes: [SCHEME_PREFIX],
+  prefixes: PREFIXES,
   getStateFromPath: (path) => stateShowing(destinationOf(path)),
   getPathFromState(state) {
     const { name = 'Tabs', params } = findFocusedRoute(state) ?? {};
@@ -45,8 +46,9 @@ export function followLinks(): () => void {
   if (Platform.OS === 'web') return () => undefined;
 
   const subscription = Linking.addEventListener('url', ({ url }) => {
+    const prefix = PREFIXES.find((each) => url.startsWith(each));
     if (isPortalReturn(url)) void finishSignIn(url);
-    else if (url.startsWith(SCHEME_PREFIX)) openScreen(...destinationOf(url.slice(SCHEME_PREFIX.length)));
+    else if (prefix) openScreen(...destinationOf(url.slice(prefix.length)));
   });
   return () => subscription.remove();
 }

@@ -12,7 +12,8 @@ function inTurn(change: () => Promise<void>): void {
 export function raiseBrightness(): () => void {
   let before: number | undefined;
   inTurn(async () => {
-    before = await Brightness.getBrightnessAsync();
+    // Android has its own way back, and there the reading can throw.
+    if (Platform.OS !== 'android') before = await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(1);
   });
   return () =>

@@ -40,6 +40,13 @@ export function openScreen(...destination: Destination): void {
   appNavigator.dispatch(StackActions.push(name, params));
 }
 
+/** Calls back once another screen is in front; new parameters for the same one do not count. Returns the way to stop. */
+export function onScreenChange(listener: () => void): () => void {
+  const inFront = () => (appNavigator.isReady() ? appNavigator.getCurrentRoute()?.key : undefined);
+  const first = inFront();
+  return appNavigator.addListener('state', () => first && inFront() !== first && listener());
+}
+
 /** Opens what was asked for while the app was still starting. */
 export function openEarlyScreen(): void {
   const destination = early;

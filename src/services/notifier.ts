@@ -1,11 +1,14 @@
+import { getUptimeAsync } from 'expo-device';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Reminder } from '@domain/schemas/member';
 import { translator } from '@/i18n';
 import type { Notifier } from '@/types/notifier';
+import { readStored, writeStored } from './deviceStorage';
 
 const channelId = 'reminders';
+const UPTIME_KEY = 'device/uptime';
 
 // Without a handler, nothing is shown while the app is in front.
 Notifications.setNotificationHandler({
@@ -50,6 +53,17 @@ export const notifier: Notifier = {
     // iOS cuts the time down to whole seconds, and rejects one that has passed.
     const date = Math.ceil(deviceTime / 1000) * 1000;
     return post(reminder, { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId });
+  },
+
+  // At a restart Android forgets whatever fell due while it was off. An uptime lower than the last one shows a restart.
+  async droppedOf(passed) {
+    if (Platform.OS !== 'android') return [];
+    const uptime = await getUptimeAsync();
+    const hasRestarted = uptime < Number(readStored(UPTIME_KEY));
+    void writeStored(UPTIME_KEY, uptime);
+    return passed
+      .filter(({ deviceTime }) => hasRestarted && deviceTime < Date.now() - uptime)
+      .map(({ id }) => id);
   },
 
   async keepOnly(ids) {

@@ -15,6 +15,10 @@ function originOf(address: string): string | null {
 
 export const isWebAddress = (address: string): boolean => originOf(address) !== null;
 
+/** Phones load nothing over plain http, nor does a browser on an https site. Most hosts answer on both. */
+export const overHttps = (address: string): string =>
+  address.startsWith(`${BACKEND_ORIGIN}/`) ? address : address.replace(/^http:/i, 'https:');
+
 /** A browser frames only our own pages: other sites may forbid it, and that cannot be detected. */
 export const canFrame = (address: string): boolean =>
   Platform.OS === 'web' ? originOf(address) === location.origin : isWebAddress(address);

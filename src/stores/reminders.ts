@@ -67,9 +67,25 @@ function isWanted({ type, raceId, entryId, offsetMin, deadline }: Reminder): boo
 const hasPassed = ({ fireAt }: Reminder) => epochMs(fireAt) <= serverNow();
 const idsOf = (reminders: Reminder[]) => reminders.map(({ id }) => id);
 
+const deviceTimeOf = ({ fireAt }: Reminder) => epochMs(fireAt) - toServerTime(0);
+
+/** Of several that the system dropped for one deadline, the latest says it all. */
+async function showDropped(isStillIn: () => boolean): Promise<void> {
+  const passed = useReminders.getState().armed.filter((each) => hasPassed(each) && !each.isOverdue);
+  const ids = await pushGateway.droppedOf?.(
+    passed.map((each) => ({ id: each.id, deviceTime: deviceTimeOf(each) })),
+  );
+  const dropped = passed.filter(({ id }) => ids?.includes(id));
+  const latest = new Map(
+    dropped.map((each) => [[each.type, each.raceId, each.entryId, each.deadline].join(), each]),
+  );
+  await showOverdue([...latest.values()], isStillIn);
+}
+
 /** Makes the system's scheduled notifications match the wanted reminders. It needs no network. */
 export const mirrorReminders = inTurnForMember(async (isStillIn) => {
   const maySchedule = (await readPermission()) === 'granted' && !!pushGateway.schedule;
+  await showDropped(isStillIn).catch(() => undefined);
   if (!isStillIn()) return;
 
   const before = useReminders.getState();
@@ -79,15 +95,19 @@ export const mirrorReminders = inTurnForMember(async (isStillIn) => {
   const next = schedule
     .filter((each) => maySchedule && !hasPassed(each) && isWanted(each))
     .slice(0, MAX_SCHEDULED);
-  // Android fires late, so one whose moment has passed is left with the system while it is wanted.
+  // Android fires late, so one whose moment has passed is left with the system while it is wanted, marked as overdue.
   const late = fired.filter(isWanted);
-  useReminders.setState({ schedule, shown, armed: [...late, ...next] });
+  useReminders.setState({
+    schedule,
+    shown,
+    armed: [...late.map((each) => ({ ...each, isOverdue: true })), ...next],
+  });
   await pushGateway.keepOnly(idsOf([...late, ...next])).catch(() => undefined);
 
   const handedOver: Record<string, string> = {};
   for (const reminder of next) {
-    const { id, fireAt, title, body } = reminder;
-    const deviceTime = epochMs(fireAt) - toServerTime(0);
+    const { id, title, body } = reminder;
+    const deviceTime = deviceTimeOf(reminder);
     const version = [Math.round(deviceTime / CLOCK_TOLERANCE_MS), title, body].join();
     if (!isStillIn()) return;
     try {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { device, expectPath, launchApp, openLink, press, signIn, standin } from './support/app';
+import { expectPath, launchApp, openLink, press, signIn, standin } from './support/app';
+import { phone } from './support/phone';
 import { seeText } from './support/entering';
 
 test('shows every fact of a session, and adds it to the calendar', async () => {
@@ -20,7 +21,7 @@ test('shows every fact of a session, and adds it to the calendar', async () => {
   for (const fact of facts) expect(screen.getByText(fact)).toBeOnTheScreen();
   expect(screen.getAllByText('Yes')).toHaveLength(2);
   await press('Add to calendar');
-  await waitFor(() => expect(device.sharedFiles[0]?.text).toContain('SUMMARY:First Night Run'));
+  await waitFor(() => expect(phone.calendarForms).toMatchObject([{ title: 'First Night Run' }]));
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import { Share } from 'react-native';
-import { device, expectPath, goOffline, launchApp, press, standin } from './support/app';
+import { expectPath, goOffline, launchApp, press, standin } from './support/app';
+import { phone } from './support/phone';
 import { seeText, typeInto } from './support/entering';
 
 const enterButton = () => screen.findByRole('button', { name: 'Enter' });
@@ -109,11 +110,20 @@ test('a race that cannot be entered here says why and links to the organiser', a
   await seeText('コースの復旧工事のため中止します。');
 });
 
-test('adds the race to the calendar, and shares its link', async () => {
+test('adds the race to the calendar, and shares its link, on both platforms', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await launchApp({ link: '/races/race-open' });
   await press('Add to calendar');
-  await waitFor(() => expect(device.sharedFiles[0]?.text).toContain('20260730'));
+  await press(/^Minato Sea Breeze Marathon/);
+  await waitFor(() => expect(phone.calendarForms).toHaveLength(1));
+  await press(/^Entry closes: Minato/);
+  await waitFor(() =>
+    expect(phone.calendarForms).toMatchObject([
+      { title: 'Minato Sea Breeze Marathon', startDate: new Date('2026-07-30T09:00+09:00') },
+      { title: 'Entry closes: Minato Sea Breeze Marathon' },
+    ]),
+  );
+  await press('Close');
   await press('Share');
   await waitFor(() =>
     expect(JSON.stringify(share.mock.lastCall)).toContain(`${standin.origin}/races/race-open`),

@@ -80,7 +80,7 @@ test('places left, no day-before pickup and "can I finish" with a start delay', 
   ).toBeOnTheScreen();
 });
 
-test('dates and times come from the pickers, and a reversed range is explained and never sent', async () => {
+test('dates and times come from the pickers, and a reversed range is explained and never sent, on both platforms', async () => {
   await launchApp({ link: '/search' });
   await openFilters();
   await pick('Earliest start', new Date(2020, 0, 15, 18, 0));

@@ -14,6 +14,8 @@ export interface Notifier {
   show(reminder: Reminder): Promise<void>;
   /** Fires at a time on the device's clock, with the app closed too. Missing where that cannot be promised. */
   schedule?(reminder: Reminder, deviceTime: number): Promise<void>;
+  /** Of these, whose times on the device's clock have passed, the ids of those that the system dropped unshown. */
+  droppedOf?(passed: { id: string; deviceTime: number }[]): Promise<string[]>;
   /** Cancels all that is scheduled, except these. */
   keepOnly(ids: string[]): Promise<void>;
   /** Cancels all that is scheduled and takes down all that is shown. */

@@ -16,6 +16,8 @@ Settings come from the environment:
   TRUST_PROXY       true behind one reverse proxy (false)
   PORTAL_SECRET     turns on signed calls from an outside portal
   ARTICLE_FEED_URL  the magazine's RSS or Atom feed, to poll
+  APPLE_TEAM_ID, ANDROID_FINGERPRINTS
+                    let shared links open the installed app
   LOG_LEVEL         silent, error, warn, info or debug (info)`;
 
 export async function listeningSettings(environment: Record<string, string | undefined>): Promise<Settings> {

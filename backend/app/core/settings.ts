@@ -17,6 +17,16 @@ const environmentSchema = z.object({
   PORTAL_SECRET: z.string().min(16).optional(),
   TRUST_PROXY: z.stringbool().default(false),
   ARTICLE_FEED_URL: webAddress.optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'Expected ten capitals and digits')
+    .optional(),
+  ANDROID_FINGERPRINTS: z
+    .string()
+    .toUpperCase()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'Expected a SHA-256, as AB:CD:…')))
+    .optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -35,6 +45,9 @@ export interface Settings {
   portalSecret?: string;
   trustProxy: boolean;
   articleFeedUrl?: string;
+  /** These let the site's links open the installed app. */
+  appleTeamId?: string;
+  androidFingerprints?: string[];
   logLevel: string;
 }
 
@@ -58,6 +71,8 @@ export function readSettings(environment: Record<string, string | undefined>): S
     portalSecret: env.PORTAL_SECRET,
     trustProxy: env.TRUST_PROXY,
     articleFeedUrl: env.ARTICLE_FEED_URL,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidFingerprints: env.ANDROID_FINGERPRINTS,
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { overHttps } from '@/services/webPages';
 import { CORNER, HERO_HEIGHT, SPACE, useIsCramped } from '@/theme';
 import { COVER_SHADE } from '@/theme/coverColors';
 import { CoverArt, type CoverArtProps } from './cover/CoverArt';
@@ -21,7 +22,7 @@ export function Cover({ shape, imageUrl, children, ...art }: PropsWithChildren<C
       <CoverArt {...art} />
       {!!imageUrl && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Image key={imageUrl} source={{ uri: imageUrl }} style={StyleSheet.absoluteFill} />
+          <Image key={imageUrl} source={{ uri: overHttps(imageUrl) }} style={StyleSheet.absoluteFill} />
         </View>
       )}
       {!!children && (!!imageUrl || isCramped) && <View style={[StyleSheet.absoluteFill, styles.shade]} />}

@@ -1,5 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
+import { onScreenChange } from '@/services/navigation';
 import { themedStyles } from '@/theme';
 import { isSecondTap } from './secondTap';
 
@@ -10,9 +11,11 @@ interface ScrimProps {
   position: 'center' | 'flex-end';
 }
 
-/** Dims the screen behind a sheet or a dialog. A tap on it, Back and Escape all close. */
+/** Dims the screen behind a sheet or a dialog. A tap on it, Back, Escape and another screen's opening all close. */
 export function Scrim({ visible, title, onClose, position, children }: PropsWithChildren<ScrimProps>) {
   const styles = useStyles();
+  const close = useEffectEvent(onClose);
+  useEffect(() => (visible ? onScreenChange(() => close()) : undefined), [visible]);
   if (!visible) return null;
   return (
     <Modal

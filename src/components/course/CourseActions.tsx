@@ -6,7 +6,8 @@ import { haptics } from '@/services/haptics';
 import { saveFile } from '@/services/saveFile';
 import { forgetCourse, saveCourse, useSavedCourse } from '@/stores/savedCourses';
 import { PillButton, useToasts } from '../common';
-import { FileButton, ListingActions } from '../detail/ListingActions';
+import { FileButton } from '../detail/FileButton';
+import { ListingActions } from '../detail/ListingActions';
 
 export function SaveCourseButton({ course, fetchedAt }: { course: CourseInDetail; fetchedAt: number }) {
   const { t } = useTexts();

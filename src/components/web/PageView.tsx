@@ -11,6 +11,12 @@ const EVERY_ORIGIN = ['*'];
 /** Pages build their embedded frames from these. */
 const isEmptyFrame = (url: string) => url === 'about:blank' || url === 'about:srcdoc';
 
+/** iOS tells by its codes for App Transport Security and for certificates; Android in words that it never translates. */
+const isInsecure = ({ code, description }: { code: number; description: string }) =>
+  code === -1022 ||
+  (code <= -1200 && code >= -1206) ||
+  /^SSL error|ERR_(CLEARTEXT|SSL|CERT)/.test(description);
+
 export function PageView({ url, title, onProgress, onShown, onFailure }: PageViewProps) {
   const { colors } = useAppTheme();
   const view = useRef<WebView>(null);
@@ -32,7 +38,9 @@ export function PageView({ url, title, onProgress, onShown, onFailure }: PageVie
           goBack: nativeEvent.canGoBack ? () => view.current?.goBack() : undefined,
         })
       }
-      onError={() => onFailure(new CallError('offline'))}
+      onError={({ nativeEvent }) =>
+        onFailure(isInsecure(nativeEvent) ? 'insecure' : new CallError('offline'))
+      }
       onHttpError={({ nativeEvent }) =>
         onFailure(new CallError('refusal', { status: nativeEvent.statusCode }))
       }

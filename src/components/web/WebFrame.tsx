@@ -7,7 +7,7 @@ import { GUTTER, SPACE, themedStyles } from '@/theme';
 import { CallError } from '@/types/callError';
 import { EmptyNote, FailureNote } from '../common';
 import { PageView } from './PageView';
-import type { ShownPage } from './pageViewProps';
+import type { PageFailure, ShownPage } from './pageViewProps';
 
 /** Both platforms report about this much before the server has answered. */
 const WAITING = 0.15;
@@ -50,7 +50,7 @@ function Attempt({
   const { t } = useTexts();
   const styles = useStyles();
   const [progress, setProgress] = useState(WAITING);
-  const [failure, setFailure] = useState<CallError>();
+  const [failure, setFailure] = useState<PageFailure>();
   const [loaded, setLoaded] = useState<ShownPage>();
 
   const report = useEffectEvent(() => (failure ? onFailure?.() : loaded && onShown?.(loaded)));
@@ -69,7 +69,15 @@ function Attempt({
   if (failure) {
     return (
       <InPlaceOfPage>
-        <FailureNote error={failure} offlineTitle={offlineTitle} onRetry={onRetry} />
+        {failure === 'insecure' ? (
+          <EmptyNote
+            icon="lock-open-outline"
+            title={t('common.page.insecure')}
+            action={{ label: t('common.page.openInBrowser'), onPress: () => openInBrowser(url) }}
+          />
+        ) : (
+          <FailureNote error={failure} offlineTitle={offlineTitle} onRetry={onRetry} />
+        )}
         {children}
       </InPlaceOfPage>
     );

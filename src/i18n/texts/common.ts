@@ -20,6 +20,10 @@ export const commonTexts = defineTexts({
   removed: { ja: '{{name}}を削除しました', en: 'Removed {{name}}' },
   save: { ja: '保存', en: 'Save' },
   share: { ja: '共有', en: 'Share' },
+  calendarRefused: {
+    ja: '端末の設定でカレンダーへのアクセスを許可してください',
+    en: "Allow access to the calendar in your phone's settings",
+  },
   addToCalendar: { ja: 'カレンダーに追加', en: 'Add to calendar' },
   officialSite: { ja: '公式サイト', en: 'Official site' },
   seeAll: { ja: 'すべて見る', en: 'See all' },
@@ -87,6 +91,7 @@ export const commonTexts = defineTexts({
     opensElsewhere: { ja: 'このページは新しいタブで開きます', en: 'This page opens in a new tab' },
     openInTab: { ja: '新しいタブで開く', en: 'Open in a new tab' },
     linkCopied: { ja: 'リンクをコピーしました', en: 'Link copied' },
+    insecure: { ja: 'このページには安全に接続できません', en: 'This page has no secure connection' },
     badAddress: { ja: 'このアドレスは開けません', en: "This address can't be opened" },
   },
 

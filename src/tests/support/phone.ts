@@ -20,7 +20,10 @@ const freshPhone = () => ({
   lastTap: null as object | null,
   tapListeners: new Set<(response: object) => void>(),
   registeredTasks: [] as string[],
+  uptimeMs: 86_400_000,
+  calendarForms: [] as object[],
   brightness: 0.4,
+  isBrightnessUnreadable: false,
   isKeptAwake: false,
 });
 
@@ -40,6 +43,13 @@ function mockDeliver(notification: LocalNotification): void {
 /** Fires what the system would have fired by this time on the device's clock. */
 export function fireDueBy(deviceTime: number): void {
   for (const each of [...phone.scheduled.values()]) if (each.date! <= deviceTime) mockDeliver(each);
+}
+
+/** The phone was off until a minute before this. Android then drops what fell due meanwhile, and iOS shows it. */
+export function restartPhoneAt(deviceTime: number): void {
+  phone.uptimeMs = 60_000;
+  if (mockPlatform.OS === 'ios') return fireDueBy(deviceTime);
+  for (const [id, { date }] of phone.scheduled) if (date! <= deviceTime) phone.scheduled.delete(id);
 }
 
 export function tapNotification(request: LocalNotification): void {
@@ -97,9 +107,19 @@ jest.mock('expo-background-task', () => ({
 }));
 
 jest.mock('expo-brightness', () => ({
-  getBrightnessAsync: async () => mockPhone.brightness,
+  async getBrightnessAsync() {
+    if (mockPhone.isBrightnessUnreadable) throw new Error('Failed to get the screen brightness');
+    return mockPhone.brightness;
+  },
   setBrightnessAsync: async (level: number) => void (mockPhone.brightness = level),
   restoreSystemBrightnessAsync: async () => void (mockPhone.brightness = 0.4),
+}));
+
+jest.mock('expo-device', () => ({ getUptimeAsync: async () => mockPhone.uptimeMs }));
+
+jest.mock('expo-calendar/legacy', () => ({
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
+  createEventInCalendarAsync: async (item: object) => void mockPhone.calendarForms.push(item),
 }));
 
 jest.mock('expo-keep-awake', () => ({

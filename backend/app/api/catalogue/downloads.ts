@@ -1,10 +1,13 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { calendarSchema } from '@domain/schemas/calendar';
 import { idParams } from '@domain/schemas/common';
 import { LANGUAGES } from '@domain/vocabulary';
 import { forGuests, type Routes } from '../../http/routes';
 import { eventCalendar, raceCalendar } from '../../services/catalogue/calendars';
 import { courseTrack } from '../../services/catalogue/details';
+import { icalendarOf } from '../../services/catalogue/icalendar';
+import { itemRoute } from './guestRoute';
 
 const MEDIA_TYPES = { ics: 'text/calendar; charset=utf-8', gpx: 'application/gpx+xml; charset=utf-8' };
 
@@ -34,9 +37,15 @@ export const downloadRoutes: Routes = async (server, { site }) => {
       querystring: calendarQuery,
     };
     server.get(`/${kind}/:id/calendar.ics`, { config: forGuests, schema }, async (request, reply) => {
-      const { name, ics } = await calendarOf(site, request.params.id, request.query.lang ?? request.language);
-      return sendFile(reply, name, 'ics', ics);
+      const language = request.query.lang ?? request.language;
+      const calendar = await calendarOf(site, request.params.id, language);
+      return sendFile(reply, calendar.name, 'ics', icalendarOf(calendar, language, site.clock.now()));
     });
+    server.get(
+      `/${kind}/:id/calendar`,
+      itemRoute("The same, for a phone's calendar", calendarSchema),
+      (request) => calendarOf(site, request.params.id, request.language),
+    );
   }
 
   server.get(

@@ -21,7 +21,8 @@ export const newsRoutes: Routes = async (server, { site }) => {
     listRoute("Home's four sections; 304 where If-None-Match holds its ETag", feedQuerySchema, feedSchema),
     async ({ query, headers }, reply) => {
       const { json, gzipped, digest } = await readFeed(query.prefecture);
-      reply.headers({ etag: `W/"${digest}"`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
+      // iOS would answer a 304 with its kept reply, whose old X-Server-Time would set the app's clock back.
+      reply.headers({ etag: `W/"${digest}"`, 'cache-control': 'no-store', vary: 'accept-encoding' });
       // The body is sent as it was encoded, which the route's type cannot express.
       if (headers['if-none-match']?.includes(digest))
         return reply.status(304 as never).send(undefined as never);

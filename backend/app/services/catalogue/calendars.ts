@@ -1,16 +1,11 @@
-import ical, { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import { prefectureOf } from '@domain/prefectures';
 import { roundNameIn, roundsOf } from '@domain/rounds';
-import { addDays, MINUTE_MS, tokyoInstant } from '@domain/time';
+import type { CalendarTiming, ListingCalendar } from '@domain/schemas/calendar';
+import { addDays, isoInstant, MINUTE_MS, tokyoInstant } from '@domain/time';
 import type { Bilingual, Language } from '@domain/vocabulary';
 import { orNotFound } from '../../core/refusal';
 import type { Site } from '../site';
 import type { EventRow, RaceRow } from './rows';
-
-export interface CalendarFile {
-  name: string;
-  ics: string;
-}
 
 const MOMENTS = {
   opens: { ja: '受付開始', en: 'Entry opens' },
@@ -18,37 +13,31 @@ const MOMENTS = {
   result: { ja: '抽選結果', en: 'Lottery result' },
 } satisfies Record<string, Bilingual>;
 
-type Timing = Pick<ICalEventData, 'start' | 'end' | 'allDay'>;
+const wholeDays = (firstDay: string, lastDay: string): CalendarTiming => ({ firstDay, lastDay });
 
-/** An all-day item ends on the day after its last. */
-const wholeDays = (first: string, last: string): Timing => ({
-  allDay: true,
-  start: new Date(first),
-  end: new Date(addDays(last, 1)),
-});
-
-function eventTiming({ startDate, startTime, endDate, endTime }: EventRow): Timing {
+function eventTiming({ startDate, startTime, endDate, endTime }: EventRow): CalendarTiming {
   const lastDate = endDate ?? startDate;
   if (startTime === null || (endTime === null && lastDate !== startDate))
     return wholeDays(startDate, lastDate);
-  const start = new Date(tokyoInstant(startDate, startTime));
+  const start = isoInstant(tokyoInstant(startDate, startTime));
   if (endTime === null) return { start };
   const endsNextDay = lastDate === startDate && endTime < startTime;
-  return { start, end: new Date(tokyoInstant(endsNextDay ? addDays(lastDate, 1) : lastDate, endTime)) };
+  return { start, end: isoInstant(tokyoInstant(endsNextDay ? addDays(lastDate, 1) : lastDate, endTime)) };
 }
 
 /** From the first gun to the last time limit. Whole days stand in for what is not known. */
-function raceTiming({ raceDate, distances }: RaceRow): Timing {
+function raceTiming({ raceDate, distances }: RaceRow): CalendarTiming {
   const days = distances.map(({ date }) => date ?? raceDate);
   const lastDay = days.reduce((last, day) => (day > last ? day : last), raceDate);
   const guns = distances.flatMap(({ date, startTime, timeLimitMin }) => {
     const start = startTime === null ? null : tokyoInstant(date ?? raceDate, startTime);
     return start === null ? [] : { start, end: start + (timeLimitMin ?? NaN) * MINUTE_MS };
   });
-  const start = new Date(Math.min(...guns.map((gun) => gun.start)));
+  if (guns.length === 0) return wholeDays(raceDate, lastDay);
+  const start = isoInstant(Math.min(...guns.map((gun) => gun.start)));
   const end = Math.max(...guns.map((gun) => gun.end));
-  if (guns.length === distances.length && Number.isFinite(end)) return { start, end: new Date(end) };
-  return guns.length > 0 && lastDay === raceDate ? { start } : wholeDays(raceDate, lastDay);
+  if (guns.length === distances.length && Number.isFinite(end)) return { start, end: isoInstant(end) };
+  return lastDay === raceDate ? { start } : wholeDays(raceDate, lastDay);
 }
 
 interface Moment {
@@ -80,38 +69,32 @@ interface Calendared {
   name: string;
   listing: RaceRow | EventRow;
   place: string | null;
-  timing: Timing;
+  timing: CalendarTiming;
   moments: Moment[];
 }
 
-function calendarOf({ settings, clock }: Site, language: Language, item: Calendared): CalendarFile {
-  const { path, name, listing, moments } = item;
+function calendarOf({ settings }: Site, language: Language, item: Calendared): ListingCalendar {
+  const { path, name, listing, timing } = item;
   const url = settings.publicUrl + path;
-  const common = {
-    url,
-    stamp: new Date(clock.now()),
-    description: [listing.notice, url].filter(Boolean).join('\n'),
-  };
-  const calendar = ical({ prodId: { company: 'Race Entry', product: 'Race Entry', language } });
-  calendar.createEvent({
-    ...common,
-    ...item.timing,
-    id: url,
-    summary: name,
-    location: [item.place, listing.town, prefectureOf(listing.prefectureCode)[language]]
-      .filter(Boolean)
-      .join(', '),
-    status: listing.disruption === 'cancelled' ? ICalEventStatus.CANCELLED : null,
+  const location = [item.place, listing.town, prefectureOf(listing.prefectureCode)[language]]
+    .filter(Boolean)
+    .join(', ');
+  const moments = (listing.disruption ? [] : item.moments).flatMap(({ key, kind, at, roundName }) => {
+    const title = `${MOMENTS[kind][language]}: ${[name, roundName].filter(Boolean).join(' ')}`;
+    return at === null ? [] : { id: `${url}#${key}`, title, timing: { start: at } };
   });
-  for (const { key, kind, at, roundName } of listing.disruption ? [] : moments) {
-    if (at === null) continue;
-    const summary = `${MOMENTS[kind][language]}: ${[name, roundName].filter(Boolean).join(' ')}`;
-    calendar.createEvent({ ...common, id: `${url}#${key}`, summary, start: new Date(at) });
-  }
-  return { name, ics: calendar.toString() };
+  return {
+    name,
+    url,
+    notes: [listing.notice, url].filter(Boolean).join('\n'),
+    items: [
+      { id: url, title: name, timing, location, isCancelled: listing.disruption === 'cancelled' },
+      ...moments,
+    ],
+  };
 }
 
-export const raceCalendar = (site: Site, id: string, language: Language): Promise<CalendarFile> =>
+export const raceCalendar = (site: Site, id: string, language: Language): Promise<ListingCalendar> =>
   site.catalogue.read(({ races }) => {
     const race = orNotFound(races.listedRow(id));
     return calendarOf(site, language, {
@@ -124,7 +107,7 @@ export const raceCalendar = (site: Site, id: string, language: Language): Promis
     });
   });
 
-export const eventCalendar = (site: Site, id: string, language: Language): Promise<CalendarFile> =>
+export const eventCalendar = (site: Site, id: string, language: Language): Promise<ListingCalendar> =>
   site.catalogue.read(({ events }) => {
     const event = orNotFound(events.listedRow(id));
     return calendarOf(site, language, {

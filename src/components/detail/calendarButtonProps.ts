@@ -1,0 +1,5 @@
+export interface CalendarButtonProps {
+  kind: 'races' | 'events';
+  id: string;
+  title: string;
+}
