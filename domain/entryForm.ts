@@ -9,7 +9,7 @@ import {
   type Participant,
   type WhoRuns,
 } from './form/participants';
-import { formRulesFor, takesParty, type FormRules } from './form/rules';
+import { takesParty, type FormRules } from './form/rules';
 import { cleanText, hasLengthUpTo, problem, type FormProblem } from './form/typing';
 
 export { hoursAndMinutes, SHIRT_SIZES, type ShirtSize } from './form/answers';
@@ -36,15 +36,6 @@ export interface FilledForm {
   charges: ChargeLine[];
   totalYen: number;
 }
-
-export type RaceQuestions = Pick<FormRules, 'timeLimitMin' | 'asksRunnerDetails'> & Partial<FormRules>;
-const PLAIN = formRulesFor({
-  raceDate: '9999-01-01',
-  asksRunnerDetails: false,
-  asksAddress: false,
-  givesShirt: true,
-  questions: [],
-});
 
 const TEAM_NAME = problem(
   'teamName',
@@ -82,10 +73,10 @@ function raceProblems(values: EntryFormValues, rules: FormRules, now: number): F
 /** `rules` is null for an event, which asks for nothing but agreement to its terms. */
 export const entryFormProblems = (
   values: EntryFormValues,
-  rules: RaceQuestions | null,
+  rules: FormRules | null,
   now: number,
 ): FormProblem[] => [
-  ...(rules ? raceProblems(values, { ...PLAIN, ...rules }, now) : []),
+  ...(rules ? raceProblems(values, rules, now) : []),
   ...(values.agreedToTerms ? [] : [TERMS]),
 ];
 

@@ -65,7 +65,7 @@ const RULES: Record<
     clean: cleanKana,
     // Latin letters are for runners from abroad, who have no kana spelling.
     isValid: (kana) => isName(kana) && /^[ァ-ヺー・=\p{Script=Latin}'’. -]+$/u.test(kana),
-    message: { ja: 'フリガナをカタカナで入力してください', en: 'Enter your name in kana or Latin letters' },
+    message: { ja: 'フリガナをカタカナで入力してください', en: 'Enter the name in kana or Latin letters' },
   },
   birthDate: {
     clean: cleanDate,
@@ -91,8 +91,6 @@ const RULES: Record<
   },
   emergencyPhone: phoneRule,
 };
-
-export type { FormProblem };
 
 /** The given fields, cleaned. One that was not typed is empty. */
 export const cleanRunnerFields = (

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Language } from '@domain/vocabulary';
 import { SCREEN_NAMES, SCREENS } from '../src/config/screens';
+import { CHILD, enterBoth, familyRace } from '../src/tests/support/familyRace';
 import { clipBehindTheApp, enterMarathon, importResults } from '../src/tests/support/memberData';
 import type { standinControls, TestMember } from '../src/tests/support/standinControls';
 import type { ScreenName } from '../src/types/navigation';
@@ -40,6 +41,15 @@ async function finished({ standin, member }: Scene) {
   return (await standin.api('GET', '/me/records', { as: member })).items[0].id;
 }
 
+async function savedChild({ standin, member }: Scene) {
+  return (await standin.api('PUT', '/me/companions', { as: member, body: CHILD })).id;
+}
+
+async function enteredWithChild({ standin, member }: Scene) {
+  await standin.addListings({ races: [familyRace()] });
+  return (await enterBoth(standin, member)).id;
+}
+
 async function savedCourse({ page }: Scene) {
   await page.goto('/courses/course-night-loop');
   await page.getByRole('button', { name: SAVE_COURSE }).click();
@@ -64,6 +74,7 @@ const VISITS: Record<ScreenName, Visit> = {
   EventApplication: { arrange: () => 'event-beginner', action: /Submit application|申し込みを確定する/ },
   Upcoming: { arrange: entered, action: MARATHON },
   Entry: { arrange: entered, action: /Pay on portal|ポータルで支払う/ },
+  EntryChange: { arrange: enteredWithChild, role: 'radio', action: /^Relay/ },
   Pay: { arrange: entered, action: /^(Done|完了)$/ },
   Pass: { arrange: paid, role: 'img', action: /QR/ },
   My: { arrange: finished, action: /Upcoming entries|参加予定/ },
@@ -76,6 +87,8 @@ const VISITS: Record<ScreenName, Visit> = {
       standin.api('POST', '/team-requests', { as: member, body: { teamId: 'team-tokyo' } }),
     action: /Withdraw request|申請を取り下げる/,
   },
+  Companions: { arrange: savedChild, action: /山田 陸/ },
+  Companion: { arrange: savedChild, action: /^(Save|保存する)$/ },
   Settings: { action: /^(Sign out|ログアウト)$/ },
   SignIn: { action: /^(Sign in|ログイン)$/ },
 };

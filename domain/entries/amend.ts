@@ -1,7 +1,7 @@
 // Changing an entry. It is judged whole, as a new form would be, and a refusal leaves it as it was.
 import { entryFormProblems, type EntryFormValues, type FilledForm } from '../entryForm';
 import { isLive } from '../entryRules';
-import { totalOf, type ChargeLine } from '../form/charges';
+import { chargesAfterChange, totalOf } from '../form/charges';
 import { isSamePerson, type TypedParticipant } from '../form/participants';
 import { isOpenToAll, leadingRound } from '../rounds';
 import type { EntryPatch } from '../schemas/entry';
@@ -70,19 +70,9 @@ function roundAfter(book: EntryBook, entry: EntryRecord, pool: Pool): Round | un
   return (entry.status !== 'applied' && leadingRound(open, book.now)) || notOpen('closed');
 }
 
-/** What was agreed keeps its price, so that mending a name after a rise costs nothing. */
-const atAgreedPrices = (lines: ChargeLine[], agreed: ChargeLine[]): ChargeLine[] =>
-  lines.map((line) => ({
-    ...line,
-    amountYen:
-      agreed.find(({ kind, label }) => kind === line.kind && label === line.label)?.amountYen ??
-      line.amountYen,
-  }));
-
 function refilled(entry: EntryRecord, pool: Pool, form: FilledForm, typed: Typed[]): EntryRecord {
   const isMoved = pool.id !== entry.poolId;
-  const agreed = entry.charges.filter(({ kind }) => !isMoved || kind === 'option');
-  const charges = atAgreedPrices(form.charges, agreed);
+  const charges = chargesAfterChange(form.charges, entry.charges, isMoved);
   const participants = form.participants.map((filled, position) => {
     const stored = entry.participants.find(({ id }) => id === typed[position]?.id);
     const fresh = newParticipant(pool, filled, stored?.id ?? participantId(entry, position));

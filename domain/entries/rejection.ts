@@ -1,5 +1,5 @@
 import type { EntryBarrier } from '../entryBarrier';
-import type { FormProblem } from '../runnerDetails';
+import type { FormProblem } from '../form/typing';
 import type { Bilingual } from '../vocabulary';
 
 /** A decision's no. Nothing has been recorded. */

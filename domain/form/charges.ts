@@ -62,3 +62,17 @@ export function takenOptions(participants: readonly Participant[], rules: FormRu
   }
   return [...taken.values()];
 }
+
+/** What was agreed keeps its price, so that mending a name after a rise costs nothing. A new distance is priced anew. */
+export function chargesAfterChange(
+  lines: readonly ChargeLine[],
+  agreed: readonly ChargeLine[],
+  isNewDistance: boolean,
+): ChargeLine[] {
+  const kept = agreed.filter(({ kind }) => !isNewDistance || kind === 'option');
+  return lines.map((line) => ({
+    ...line,
+    amountYen:
+      kept.find(({ kind, label }) => kind === line.kind && label === line.label)?.amountYen ?? line.amountYen,
+  }));
+}

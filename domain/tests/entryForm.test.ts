@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { entryFormProblems } from '../entryForm';
+import { formRulesFor } from '../form/rules';
 import { cleanRunnerDetails, RUNNER_FIELDS, runnerProblems } from '../runnerDetails';
 
 const NOW = Date.parse('2026-05-01T00:30:00+09:00');
 const SEEDED = { seed: 7 };
 
 test('an empty form has every problem, in the order of its fields', () => {
-  const problems = entryFormProblems({}, { timeLimitMin: 390, asksRunnerDetails: true }, NOW);
+  const race = { raceDate: '2026-11-15', asksRunnerDetails: true, givesShirt: true, questions: [] };
+  const problems = entryFormProblems({}, { ...formRulesFor(race), timeLimitMin: 390 }, NOW);
   expect(problems.map(({ field }) => field)).toEqual([
     'answers.tshirtSize',
     'answers.estimatedFinishMin',

@@ -28,6 +28,7 @@ export const SCREENS: Record<ScreenName, ScreenFacts> = {
   EventApplication: { path: 'events/:eventId/apply', tab: 'SearchTab', forMembers: true },
   Upcoming: { path: 'my/entries', tab: 'MyTab', forMembers: true },
   Entry: { path: 'my/entries/:id', tab: 'MyTab', forMembers: true },
+  EntryChange: { path: 'my/entries/:entryId/change', tab: 'MyTab', forMembers: true },
   Pay: { path: 'my/entries/:entryId/pay', tab: 'MyTab', forMembers: true },
   Pass: { path: 'my/entries/:entryId/pass', tab: 'MyTab', covers: true, forMembers: true },
   My: { path: 'my', tab: 'MyTab' },

@@ -1,66 +1,95 @@
-import { entryFormProblems } from '@domain/entryForm';
-import { cleanRunnerDetails } from '@domain/runnerDetails';
-import type { EntryRequest } from '@domain/schemas/entry';
-import { useTexts } from '@/i18n';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { roundsOf, roundStatus } from '@domain/rounds';
+import type { Entry } from '@domain/schemas/entry';
 import { apiQuery } from '@/services/apiQueries';
-import { changeDraft, draftOf, useEntryDraft, type EntryDraft } from '@/stores/entryDrafts';
+import { serverNow } from '@/services/serverClock';
+import { draftOf, storeDraft, useEntryDraft } from '@/stores/entryDrafts';
+import { usePreferences } from '@/stores/preferences';
 import type { EntryOffer } from '@/utils/entryOffer';
+import { entriesFor, lapsedEntry } from '@/utils/form/ownEntries';
+import type { Edit } from '@/utils/form/edits';
+import { draftFrom } from '@/utils/form/prefill';
+import { formProblems } from '@/utils/form/problems';
+import { settledDraft, showForm, type FormSetting } from '@/utils/form/shownForm';
 import { useApiQuery } from './useApiQuery';
 import { useClock } from './useClock';
+import { useCompanions } from './useCompanions';
+import { useKnownEntries } from './useEntries';
 
-/** The shirt size and runner details of the member's last entry. */
-export const useRunnerProfile = () =>
-  useApiQuery(apiQuery('/me/runner', { keep: 'always', quiet: true })).data;
+/** The member's saved details and companions. Race detail asks too, so that the form opens filled in. */
+export const useSavedRunners = () => ({
+  profile: useApiQuery(apiQuery('/me/runner', { keep: 'always', quiet: true })).data,
+  companions: useCompanions(true).data ?? [],
+});
 
 export const useEntryBarrier = (offer: EntryOffer) =>
   useClock(offer.barrierAt, [offer.opensAt, offer.closesAt]);
 
-/** The form's values: the stored draft, laid over what can be filled in for the runner. */
-export function useEntryForm(offer: EntryOffer) {
-  const { t, language } = useTexts();
-  const { target, race } = offer;
-  const draft = useEntryDraft(target);
-  const profile = useRunnerProfile();
-
-  const priced = race?.distances.filter(({ feeYen }) => feeYen !== null) ?? [];
-  const distance = priced.length === 1 ? priced[0] : priced.find(({ id }) => id === draft?.distanceId);
-  const feeYen = distance?.feeYen ?? offer.feeYen;
-  const runner = { ...profile?.runner, ...draft?.runner };
-
-  const request: EntryRequest = {
-    ...target,
-    ...(race && {
-      distanceId: distance?.id,
-      answers: {
-        tshirtSize: draft?.tshirtSize ?? profile?.tshirtSize ?? undefined,
-        estimatedFinishMin: draft?.estimatedFinishMin,
-      },
-    }),
-    ...(race?.asksRunnerDetails && { runner: cleanRunnerDetails(runner) }),
-    agreedToTerms: draft?.agreedTerms === offer.terms,
-    shownFeeYen: feeYen ?? undefined,
-  };
-
-  /** By each field's path in the request, in the form's order. */
-  function problemsAt(now: number): Record<string, string> {
-    const asked = race && {
-      asksRunnerDetails: race.asksRunnerDetails,
-      timeLimitMin: distance?.timeLimitMin ?? null,
-    };
-    const problems = entryFormProblems(request, asked, now);
-    return {
-      ...(race && !distance && { distanceId: t('entry.form.chooseDistance') }),
-      ...Object.fromEntries(problems.map(({ field, message }) => [field, message[language]])),
-    };
-  }
-
-  const change = (changes: Partial<EntryDraft>) => void changeDraft(target, changes);
-  const changeRunner = (typed: EntryDraft['runner']) =>
-    change({ runner: { ...draftOf(target)?.runner, ...typed } });
-  return { draft, profile, distance, feeYen, runner, request, problemsAt, change, changeRunner };
+interface FormPurpose {
+  /** The round that the form was opened for. It holds until the runner chooses another. */
+  roundId?: string;
+  /** The entry to change, in place of making a new one. */
+  changed?: Entry;
 }
 
+/** The form's stored draft, laid over what can be filled in for the runner. */
+export function useEntryForm(offer: EntryOffer, { changed, ...purpose }: FormPurpose = {}) {
+  const { race, terms } = offer;
+  const target = changed ? { entryId: changed.id } : offer.target;
+  const entries = useKnownEntries();
+  const paceSecPerKm = usePreferences((preferences) => preferences.paceSecPerKm);
+  const known = { ...useSavedRunners(), entries, paceSecPerKm };
+  const [roundId, setRoundId] = useState(purpose.roundId);
+  const [firstKey] = useState(randomUUID);
+
+  const own = entriesFor(entries, offer.target);
+  const lapsed = useClock((now) => lapsedEntry(own, now));
+  const rounds = race ? roundsOf(race) : [];
+  // The form is drawn again as a round opens or closes.
+  useClock(
+    (now) => rounds.map((round) => roundStatus(round, now)),
+    rounds.flatMap(({ opensAt, closesAt }) => [opensAt, closesAt]),
+  );
+
+  const source = changed ?? lapsed;
+  const blank = source ? draftFrom(source, firstKey) : { entries: [{ idempotencyKey: firstKey }] };
+  const setting: FormSetting = { race, terms, known, own, changed, roundId, now: serverNow() };
+  const stored = useEntryDraft(target);
+  const shown = showForm(stored ?? blank, setting);
+
+  function edit(change: Edit): void {
+    // Read anew: two keystrokes can come before one render.
+    const before = showForm(draftOf(target) ?? blank, setting);
+    const after = change(before);
+    const isInDoubt = (key: string) =>
+      before.unmade.some(({ drafted }) => drafted.idempotencyKey === key && drafted.sent);
+    storeDraft(target, {
+      ...after,
+      entries: after.entries.map((each) =>
+        isInDoubt(each.idempotencyKey) ? { ...each, sent: 'since_edited' } : each,
+      ),
+    });
+  }
+
+  return {
+    ...shown,
+    offer,
+    setting,
+    target,
+    lapsed,
+    isEdited: stored !== undefined,
+    edit,
+    /** Stores the form just as it is shown. */
+    settle: () => storeDraft(target, settledDraft(showForm(draftOf(target) ?? blank, setting))),
+    forgetOpeningRound: () => setRoundId(undefined),
+    problemsAt: (now: number) => formProblems(shown, { ...setting, now }),
+  };
+}
+
+export type EntryForm = ReturnType<typeof useEntryForm>;
+
 export interface FormSectionProps {
-  form: ReturnType<typeof useEntryForm>;
+  form: EntryForm;
   errors: Record<string, string>;
 }

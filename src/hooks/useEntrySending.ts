@@ -29,14 +29,29 @@ const isWorthRepeating = (error: unknown) =>
 const pauseAfter = (attempt: number) =>
   Math.min(FIRST_PAUSE_MS * 2 ** (attempt - 1), LONGEST_PAUSE_MS) * (0.5 + Math.random());
 
+/** The attempts that follow one press. */
+interface Run {
+  /** The form has changed since. */
+  isOutdated: boolean;
+  isWaiting: boolean;
+}
+
+/** A request, with the position of its entry in the draft. */
+export interface Submission {
+  position: number;
+  request: EntryRequest;
+}
+
 /**
- * Submits an entry, and repeats it while the server is busy or silent. Success shows in the member's entries.
- * Leaving the screen ends the repeating; `onEnteredAway` tells of a success that came after that.
+ * Submits a form's entries in turn, up to the first that is refused, and repeats while the server is busy or silent.
+ * Success shows in the member's entries. `shown` stands for all that the form would send: once it changes, nothing
+ * more goes out. Leaving the screen ends the repeating too; `onEnteredAway` tells of
+ * a success that came after that.
  */
-export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) {
+export function useEntrySending(target: EntryTarget, shown: string, onEnteredAway: () => void) {
   const [sending, setSending] = useState<Sending>({ step: 'idle' });
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const run = useRef<object>(undefined);
+  const run = useRef<Run>(undefined);
   /** A Retry-After also holds for the runner's own next press. */
   const holdOff = useRef<{ error: unknown; until: number }>(undefined);
 
@@ -46,40 +61,62 @@ export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) 
   }
   useEffect(() => endRun, []);
 
-  function fail(error: unknown) {
+  function finish(outcome: Sending) {
     endRun();
-    setSending({ step: 'failed', error });
+    setSending(outcome);
   }
+  const fail = (error: unknown) => finish({ step: 'failed', error });
+  const stop = () => sending.step === 'waiting' && fail(sending.error);
 
-  function send(request: EntryRequest) {
+  const [lastShown, setLastShown] = useState(shown);
+  if (shown !== lastShown) {
+    setLastShown(shown);
+    if (sending.step === 'waiting') setSending({ step: 'failed', error: sending.error });
+  }
+  useEffect(() => {
+    if (run.current) run.current.isOutdated = true;
+  }, [shown]);
+
+  function send(submissions: readonly Submission[]) {
+    if (run.current?.isOutdated && run.current.isWaiting) endRun();
     if (run.current) return;
-    const thisRun = (run.current = {});
+    const thisRun: Run = { isOutdated: false, isWaiting: false };
+    run.current = thisRun;
     const sender = currentCredentials();
+    const queue = [...submissions];
 
     function attemptAt(attempt: number, pause: { error: unknown; until: number }) {
+      thisRun.isWaiting = true;
       setSending({ step: 'waiting', ...pause });
       timer.current = setTimeout(() => {
         // A retry must never go out as the next member.
         if (sender !== currentCredentials()) fail(new CallError('dropped'));
         else if (!network.getState().isOnline) fail(new CallError('offline'));
         // The app was suspended, and the runner may have changed their mind since.
-        else if (serverNow() > pause.until + MINUTE_MS) fail(pause.error);
+        else if (thisRun.isOutdated || serverNow() > pause.until + MINUTE_MS) fail(pause.error);
         else void attemptNow(attempt);
       }, pause.until - serverNow());
     }
 
     async function attemptNow(attempt: number) {
+      thisRun.isWaiting = false;
       setSending({ step: 'sending' });
       try {
-        await submitEntry(target, request);
-        if (run.current !== thisRun) onEnteredAway();
+        for (const { position, request } of [...queue]) {
+          await submitEntry(target, position, request);
+          queue.shift();
+          if (thisRun.isOutdated) break;
+        }
+        if (run.current === thisRun) finish({ step: 'idle' });
+        else if (queue.length === 0) onEnteredAway();
       } catch (error) {
         if (run.current !== thisRun) return;
         const retryAfterMs = error instanceof CallError ? error.retryAfterMs : undefined;
         const waitMs = retryAfterMs ? retryAfterMs + Math.random() * FIRST_PAUSE_MS : pauseAfter(attempt);
         const pause = { error, until: serverNow() + waitMs };
         if (retryAfterMs) holdOff.current = pause;
-        if (attempt < MAX_ATTEMPTS && isWorthRepeating(error)) attemptAt(attempt + 1, pause);
+        if (attempt < MAX_ATTEMPTS && isWorthRepeating(error) && !thisRun.isOutdated)
+          attemptAt(attempt + 1, pause);
         else fail(error);
       }
     }
@@ -88,5 +125,7 @@ export function useEntrySending(target: EntryTarget, onEnteredAway: () => void) 
     else void attemptNow(1);
   }
 
-  return { sending, send, stop: () => sending.step === 'waiting' && fail(sending.error) };
+  /** For a verdict on a form that the runner has changed since. */
+  const putAway = () => setSending((now) => (now.step === 'failed' ? { step: 'idle' } : now));
+  return { sending, send, stop, putAway };
 }

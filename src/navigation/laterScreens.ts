@@ -3,6 +3,7 @@ export { SignInScreen as SignIn } from '@/screens/auth/SignInScreen';
 export { CourseScreen as Course } from '@/screens/course/CourseScreen';
 export { FeaturedScreen as Featured } from '@/screens/course/FeaturedScreen';
 export { SavedCoursesScreen as SavedCourses } from '@/screens/course/SavedCoursesScreen';
+export { EntryChangeScreen as EntryChange } from '@/screens/entry/EntryChangeScreen';
 export { EntryFormScreen as EntryForm } from '@/screens/entry/EntryFormScreen';
 export { EntryScreen as Entry } from '@/screens/entry/EntryScreen';
 export { EventApplicationScreen as EventApplication } from '@/screens/entry/EventApplicationScreen';

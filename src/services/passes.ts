@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { isUpcomingEntry } from '@domain/entryRules';
 import type { CheckInPass, Entry } from '@domain/schemas/entry';
 import { hasStatus, isDefiniteRefusal } from '@/types/callError';
-import { isEpochMs, isEntryListing, isText, withFields } from '@/utils/shapes';
+import { isEpochMs, isEntryListing, isText, listOf, withFields } from '@/utils/shapes';
 import { callApi } from './api';
 import { apiKey } from './apiQueries';
 import { deviceStorage, readStored, writeStored } from './deviceStorage';
@@ -20,9 +20,7 @@ const ROUTE = '/entries/{id}/pass';
 export const passRowOf = (entryId: string) => `member/pass/${entryId}` as const;
 
 const isPass = withFields({
-  codePayload: isText,
-  bibNumber: isText,
-  initials: isText,
+  passes: listOf(withFields({ codePayload: isText, bibNumber: isText, initials: isText })),
   listing: isEntryListing,
   cachedAt: isEpochMs,
 });
@@ -56,7 +54,23 @@ export const passQuery = (entryId: string, quiet = false) =>
     staleTime: 0,
   });
 
-/** Keeps each pass as soon as it exists, again when its race has changed, and no longer once it is cancelled. */
+function isCurrent(kept: KeptPass, { hasPass, listing, participants }: Entry): boolean {
+  const hasPassFor = ({ id, bibNumber, startBlock }: Entry['participants'][number]) =>
+    kept.passes.some(
+      (pass) =>
+        pass.participantId === id &&
+        pass.bibNumber === bibNumber &&
+        pass.startBlock === (startBlock ?? pass.startBlock),
+    );
+  return (
+    hasPass &&
+    JSON.stringify(kept.listing) === JSON.stringify(listing) &&
+    kept.passes.length === participants.length &&
+    participants.every(hasPassFor)
+  );
+}
+
+/** Keeps each pass as soon as it exists, again when its race or runners have changed, and no longer once it is void. */
 export async function keepPasses(entries: readonly Entry[]): Promise<void> {
   const fetches = entries.map(async (entry) => {
     const kept = keptPass(entry.id);
@@ -64,8 +78,8 @@ export async function keepPasses(entries: readonly Entry[]): Promise<void> {
       queryClient.setQueryData(passQuery(entry.id).queryKey, null);
       return deviceStorage.removeItem(passRowOf(entry.id));
     }
-    const isCurrent = JSON.stringify(kept?.listing) === JSON.stringify(entry.listing);
-    if (entry.hasPass && !isCurrent && isUpcomingEntry(entry, serverNow()))
+    const isWanted = kept ? !isCurrent(kept, entry) : entry.hasPass;
+    if (isWanted && isUpcomingEntry(entry, serverNow()))
       await queryClient.fetchQuery(passQuery(entry.id, true));
   });
   await Promise.all(fetches);

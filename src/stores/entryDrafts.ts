@@ -1,30 +1,25 @@
-import { randomUUID } from 'expo-crypto';
 import { useShallow } from 'zustand/react/shallow';
-import type { ShirtSize } from '@domain/entryForm';
-import type { RunnerDetails } from '@domain/runnerDetails';
-import type { EntryTarget } from '@/utils/entryTarget';
-import { isAmount, isText, orAbsent, recordOf, withFields } from '@/utils/shapes';
+import type { Entry } from '@domain/schemas/entry';
+import type { DraftedEntry, EntryDraft } from '@/types/draft';
+import { targetOf, type EntryTarget } from '@/utils/entryTarget';
+import { isAmount, isText, listOf, orAbsent, recordOf, withFields } from '@/utils/shapes';
 import { defineStore } from './defineStore';
 
-export interface EntryDraft {
-  /** The same for every submission of this draft, edited or not, so that at most one becomes an entry. */
-  idempotencyKey: string;
-  distanceId?: string;
-  tshirtSize?: ShirtSize;
-  estimatedFinishMin?: number;
-  runner?: Partial<RunnerDetails>;
-  /** The wording that was agreed to. Terms that have changed since need a new agreement. */
-  agreedTerms?: string;
-  /** Saved before the opening, with a clip and its reminder. */
-  isPrepared?: boolean;
-  /** The answers that were last sent and not refused. While this is set, the entry may exist. */
-  sentAnswers?: string;
-}
+/** A draft is for entering a race or an event, or for changing an entry. */
+export type DraftTarget = EntryTarget | { entryId: string };
 
-const isDraft = withFields({
+const isTexts = recordOf(orAbsent(isText));
+const isDraftedEntry = withFields({
   idempotencyKey: isText,
-  estimatedFinishMin: orAbsent(isAmount),
-  runner: orAbsent(recordOf(orAbsent(isText))),
+  personIds: orAbsent(listOf(isText)),
+  answers: orAbsent(
+    recordOf(withFields({ estimatedFinishMin: orAbsent(isAmount), questions: orAbsent(isTexts) })),
+  ),
+  teamName: orAbsent(isText),
+});
+const isDraft = withFields({
+  entries: (entries) => Array.isArray(entries) && entries.length > 0 && entries.every(isDraftedEntry),
+  details: orAbsent(recordOf(isTexts)),
 });
 
 const useEntryDrafts = defineStore<{ drafts: Record<string, EntryDraft> }>(
@@ -33,9 +28,12 @@ const useEntryDrafts = defineStore<{ drafts: Record<string, EntryDraft> }>(
   { drafts: isDraft },
 );
 
-const slotOf = ({ raceId, eventId }: EntryTarget) => (eventId ? `event/${eventId}` : `race/${raceId}`);
+function slotOf(target: DraftTarget): string {
+  if ('entryId' in target) return `entry/${target.entryId}`;
+  return target.eventId ? `event/${target.eventId}` : `race/${target.raceId}`;
+}
 
-export const useEntryDraft = (target: EntryTarget): EntryDraft | undefined =>
+export const useEntryDraft = (target: DraftTarget): EntryDraft | undefined =>
   useEntryDrafts(({ drafts }) => drafts[slotOf(target)]);
 
 /** The races whose entry has been prepared and not yet made. */
@@ -48,17 +46,30 @@ export const useDraftedRaceIds = (): string[] =>
     ),
   );
 
-export const draftOf = (target: EntryTarget): EntryDraft | undefined =>
+export const draftOf = (target: DraftTarget): EntryDraft | undefined =>
   useEntryDrafts.getState().drafts[slotOf(target)];
 
-export function changeDraft(target: EntryTarget, changes: Partial<EntryDraft>): EntryDraft {
-  const draft = { ...(draftOf(target) ?? { idempotencyKey: randomUUID() }), ...changes };
+export function storeDraft(target: DraftTarget, draft: EntryDraft): void {
   useEntryDrafts.setState(({ drafts }) => ({ drafts: { ...drafts, [slotOf(target)]: draft } }));
-  return draft;
+}
+
+/** Nothing happens to an entry that has left the draft since. */
+export function markDraftedEntry(target: DraftTarget, key: string, marks: Partial<DraftedEntry>): void {
+  const draft = draftOf(target);
+  const entries = draft?.entries.map((each) => (each.idempotencyKey === key ? { ...each, ...marks } : each));
+  if (entries) storeDraft(target, { ...draft, entries });
 }
 
 export const areDraftsStored = useEntryDrafts.isStored;
 
-export function dropDraft(target: EntryTarget): void {
+export function dropDraft(target: DraftTarget): void {
   useEntryDrafts.setState(({ drafts: { [slotOf(target)]: _dropped, ...drafts } }) => ({ drafts }));
+}
+
+/** For an entry that has ended: the changes to it, and the draft that its lost reply left behind. */
+export function dropDraftsOf(entry: Entry): void {
+  const target = targetOf(entry);
+  dropDraft({ entryId: entry.id });
+  if (draftOf(target)?.entries.every(({ idempotencyKey }) => idempotencyKey === entry.idempotencyKey))
+    dropDraft(target);
 }

@@ -77,7 +77,7 @@ test('runner details are stored as typed, and prefilled with the shirt size next
   const member = await launchAsMember('/races/race-details/enter');
   await fillEntryForm();
   await press('Submit entry');
-  await seeText('Enter your name in kana or Latin letters');
+  await seeText('Enter the name in kana or Latin letters');
   const typed = {
     'Full name': '髙﨑 𠮷田',
     'Name in kana': 'ﾀｶｻｷ',

@@ -5,6 +5,7 @@ import { apiKey, apiQuery } from '@/services/apiQueries';
 import { goBack, openScreen } from '@/services/navigation';
 import { queryClient } from '@/services/queryCache';
 import { defineStore } from '@/stores/defineStore';
+import { storeDraft } from '@/stores/entryDrafts';
 import { beginSession, signOut, useSession } from '@/stores/session';
 import { asMember, leaveSignIn, repeatAfterSignIn } from '@/stores/signIn';
 import { isText } from '@/utils/shapes';
@@ -192,8 +193,9 @@ test("a form that is still mounted never repeats one member's entry as the next"
   await standin.fault({ route: 'POST /entries', status: 429, retryAfterSec: 1 });
   const next = await standin.newMember();
   const target = { raceId: 'race-cheap' };
-  const { result, unmount } = renderHook(() => useEntrySending(target, jest.fn()));
-  await act(async () => result.current.send(entryFor(target.raceId)));
+  storeDraft(target, { entries: [{ idempotencyKey: 'first' }] });
+  const { result, unmount } = renderHook(() => useEntrySending(target, 'the form', jest.fn()));
+  await act(async () => result.current.send([{ position: 0, request: entryFor(target.raceId) }]));
   await waitFor(() => expect(result.current.sending.step).toBe('waiting'));
   await act(() => beginSession({ ...next, displayName: 'Next' }, { accessToken: next.token }));
 

@@ -22,6 +22,7 @@ export type ScreenParams = {
   EventApplication: { eventId: string };
   Upcoming: undefined;
   Entry: { id: string; justEntered?: boolean };
+  EntryChange: { entryId: string };
   Pay: { entryId: string };
   Pass: { entryId: string };
   My: undefined;

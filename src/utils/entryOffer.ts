@@ -48,7 +48,14 @@ export const raceOffer = (race: RaceInDetail, round: Round | undefined): EntryOf
 
 export const eventOffer = (event: EventInDetail): EntryOffer => ({
   target: { eventId: event.id },
-  listing: { ...event, kind: 'event', name: event.title, nameEn: event.titleEn, date: event.startDate },
+  listing: {
+    ...event,
+    kind: 'event',
+    name: event.title,
+    nameEn: event.titleEn,
+    date: event.startDate,
+    venue: event.meetingPoint ?? event.venue,
+  },
   race: null,
   roundName: null,
   feeYen: event.feeYen,

@@ -3,7 +3,7 @@ import { SHIRT_SIZES, type ShirtSize } from '@domain/form/answers';
 import { RUNNER_SEXES, type RunnerDetails, type RunnerField } from '@domain/runnerDetails';
 import { useTexts } from '@/i18n';
 import { TextField } from '../common';
-import { ChoiceField } from '../entry/ChoiceField';
+import { ChoiceField } from './ChoiceField';
 import { FieldAnchor } from './FormFrame';
 
 const KEYBOARDS: Record<Exclude<RunnerField, 'sex'>, Pick<TextInputProps, 'autoComplete' | 'inputMode'>> = {

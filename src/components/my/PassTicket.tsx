@@ -1,9 +1,8 @@
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { useIsPassUnsaved, useScannableScreen } from '@/hooks/usePass';
+import { useIsPassUnsaved, type RunnerPass } from '@/hooks/usePass';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import type { KeptPass } from '@/services/passes';
 import { CORNER, GUTTER, themedStyles } from '@/theme';
 import { PASS_COLORS } from '@/theme/printColors';
 import { AppText, Column, FigureStrip, IconLine, NoticeBanner } from '../common';
@@ -13,16 +12,16 @@ const LARGEST_CODE = 320;
 /** Of the code's side: at least the four modules that scanners need, for a code of 29 or more. */
 const QUIET_ZONE = 0.14;
 
-export function PassTicket({ pass }: { pass: KeptPass }) {
+export function PassTicket({ pass }: { pass: RunnerPass }) {
   const { t } = useTexts();
   const format = useFormats();
   const styles = useStyles();
   const size = Math.min(useWindowDimensions().width - 2 * GUTTER - 2, LARGEST_CODE);
   const { listing } = pass;
   const isUnsaved = useIsPassUnsaved(pass.entryId);
-  useScannableScreen();
 
-  const km = listing.distanceKm !== null && format.km(listing.distanceKm);
+  const km = listing.distanceKm === null ? listing.distanceLabel : format.km(listing.distanceKm);
+  const kmLabel = (listing.distanceKm !== null && listing.distanceLabel) || t('common.fact.distance');
   return (
     <Column gap="lg">
       {isUnsaved && <NoticeBanner tone="warning" message={t('my.pass.unsaved')} />}
@@ -55,7 +54,8 @@ export function PassTicket({ pass }: { pass: KeptPass }) {
       <FigureStrip
         figures={[
           { label: t('my.pass.initials'), value: pass.initials },
-          ...(km ? [{ label: listing.distanceLabel ?? t('common.fact.distance'), value: km }] : []),
+          ...(km ? [{ label: kmLabel, value: km }] : []),
+          ...(pass.startBlock ? [{ label: t('form.pass.startBlock'), value: pass.startBlock }] : []),
         ]}
       />
       <Column gap="xs">

@@ -17,6 +17,7 @@ export const screenTexts = defineTexts({
   EventApplication: { ja: 'イベント申し込み', en: 'Application' },
   Upcoming: { ja: '参加予定', en: 'Upcoming entries' },
   Entry: { ja: 'エントリー詳細', en: 'Entry' },
+  EntryChange: { ja: '申し込み内容の変更', en: 'Change entry' },
   Pay: { ja: 'お支払い', en: 'Payment' },
   Pass: { ja: '受付パス', en: 'Check-in pass' },
   My: { ja: 'マイページ', en: 'My page' },

@@ -10,9 +10,10 @@ import {
 } from '@/components/common';
 import { CancelEntry } from '@/components/entry/CancelEntry';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
-import { AgreedTerms, EntryFacts } from '@/components/entry/EntryFacts';
+import { AgreedTerms } from '@/components/entry/EntryFacts';
 import { EntryStanding } from '@/components/entry/EntryStanding';
 import { ListingHead } from '@/components/entry/ListingHead';
+import { SentEntry } from '@/components/entry/SentEntry';
 import { useEntries } from '@/hooks/useEntries';
 import { useEntryAction } from '@/hooks/useEntryAction';
 import { useTexts } from '@/i18n';
@@ -56,7 +57,7 @@ export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
         />
       )}
       <ListingHead listing={listing} />
-      <EntryFacts entry={entry} />
+      <SentEntry entry={entry} />
       <RowGroup>
         <LinkRow
           icon="flag"

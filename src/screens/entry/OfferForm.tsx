@@ -1,9 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { holdsPlace } from '@domain/entryRules';
 import {
-  Column,
   EmptyNote,
   Inline,
   NoticeBanner,
@@ -13,129 +8,109 @@ import {
   useToasts,
 } from '@/components/common';
 import { ClashWarning } from '@/components/entry/ClashWarning';
-import { DiscardDraft } from '@/components/entry/DiscardDraft';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
-import { FeeAndTerms } from '@/components/entry/FeeAndTerms';
-import { FieldViews, useFieldScrolling } from '@/components/entry/FieldAnchor';
 import { ListingHead } from '@/components/entry/ListingHead';
-import { RaceQuestionFields } from '@/components/entry/RaceQuestionFields';
-import { RunnerFields } from '@/components/entry/RunnerFields';
-import { SendingNotice } from '@/components/entry/SendingNotice';
 import { WindowLine } from '@/components/entry/WindowLine';
-import { useStandingEntry } from '@/hooks/useEntries';
-import { useEntryBarrier, useEntryForm } from '@/hooks/useEntryForm';
-import { useEntrySending } from '@/hooks/useEntrySending';
+import { TermsSection } from '@/components/form/ConsentFields';
+import { DiscardDraft } from '@/components/form/DiscardDraft';
+import { FeeSection } from '@/components/form/FeeSection';
+import { FormFrame, useFormCheck } from '@/components/form/FormFrame';
+import { RaceFields } from '@/components/form/RaceFields';
+import { SendingNotice } from '@/components/form/SendingNotice';
+import { useEntryForm, type EntryForm } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
-import { haptics } from '@/services/haptics';
 import { openScreen } from '@/services/navigation';
-import { serverNow } from '@/services/serverClock';
-import { closeDraft, isEditedSinceSent, prepareDraft } from '@/stores/entrySubmission';
 import type { EntryOffer } from '@/utils/entryOffer';
+import { isLottery } from '@/utils/form/requests';
+import { useFormSubmission } from './useFormSubmission';
 
 /** The one form for entering a race and for applying to an event. */
-export function OfferForm({ offer }: { offer: EntryOffer }) {
+export function OfferForm({ offer, roundId }: { offer: EntryOffer; roundId?: string }) {
   const { t } = useTexts();
   const toasts = useToasts();
-  const navigation = useNavigation();
-  const { target, listing, race } = offer;
-  const form = useEntryForm(offer);
-  const barrier = useEntryBarrier(offer);
-  const standing = useStandingEntry(target);
-  const { scroll, origin, fields, scrollToField } = useFieldScrolling();
-  const { sending, send, stop } = useEntrySending(target, () => {
-    closeDraft(offer);
-    toasts.confirm(t(`entry.${listing.kind}.received`));
-  });
+  const { listing, race } = offer;
+  const drafted = useEntryForm(offer, { roundId });
+  const { sending, sendable, barred, submit, prepare, stop, putAway } = useFormSubmission(drafted);
+  const form: EntryForm = {
+    ...drafted,
+    edit(change) {
+      putAway();
+      drafted.edit(change);
+    },
+  };
+  const checking = useFormCheck(form.problemsAt, form.draft.isPrepared);
 
-  const [isChecked, setChecked] = useState(Boolean(form.draft?.isPrepared));
-  const errors = isChecked ? form.problemsAt(serverNow()) : {};
-  function check(): boolean {
-    const [firstProblem] = Object.keys(form.problemsAt(serverNow()));
-    Keyboard.dismiss();
-    setChecked(true);
-    if (firstProblem) scrollToField(firstProblem);
-    return !firstProblem;
-  }
-
-  async function save() {
-    const isComplete = check();
-    if (!(await prepareDraft(offer, form.request))) toasts.fail(t('common.notSaved'));
-    else if (isComplete) toasts.confirm(t('entry.draft.ready'));
-    else toasts.fail(t('entry.draft.savedWithProblems'));
-  }
-
-  // The entry may come by the reply, or, where that was lost, by the member's list: also after a restart.
-  const isInDoubt = form.draft?.sentAnswers !== undefined;
-  const heldId = standing && holdsPlace(standing.status) ? standing.id : undefined;
-  const showSuccess = useEffectEvent((id: string) => {
-    if (isEditedSinceSent(target, form.request)) toasts.fail(t('entry.earlierAnswers'));
-    haptics.success();
-    navigation.dispatch(StackActions.replace('Entry', { id, justEntered: true }));
-    closeDraft(offer);
-  });
-  useEffect(() => {
-    if (heldId && isInDoubt) showSuccess(heldId);
-  }, [heldId, isInDoubt]);
-
-  if (heldId) {
-    const view = {
+  const [next] = form.unmade;
+  const [earlier] = form.others;
+  const entered = earlier && {
+    title: t(`entry.${listing.kind}.entered`),
+    action: {
       label: t(`entry.${listing.kind}.view`),
-      onPress: () => openScreen('Entry', { id: heldId }),
-    };
+      onPress: () => openScreen('Entry', { id: earlier.id }),
+    },
+  };
+  if (!next || (entered && !race)) {
     return (
       <ScreenFrame>
-        {isInDoubt ? (
-          <Spinner />
-        ) : (
-          <EmptyNote
-            icon="checkmark-circle"
-            tone="success"
-            title={t(`entry.${listing.kind}.entered`)}
-            action={view}
-          />
-        )}
+        {next && entered ? <EmptyNote icon="checkmark-circle" tone="success" {...entered} /> : <Spinner />}
       </ScreenFrame>
     );
   }
 
-  const isEarly = barrier === 'opening_soon';
+  async function save() {
+    const isComplete = checking.check();
+    if (!(await prepare())) toasts.fail(t('common.notSaved'));
+    else if (isComplete) toasts.confirm(t('entry.draft.ready'));
+    else toasts.fail(t('entry.draft.savedWithProblems'));
+  }
+
+  const isEarly = barred?.barrier === 'opening_soon';
+  const isInDoubt = form.unmade.some(({ drafted: { sent } }) => sent);
+  const isForDraw = form.unmade.every(isLottery);
   const actionBar = (
     <>
-      <SendingNotice sending={sending} isInDoubt={isInDoubt} onStop={stop} />
-      {barrier && (
+      <SendingNotice
+        sending={sending}
+        isInDoubt={isInDoubt}
+        subject={form.entries.length > 1 ? sendable[0]?.distance?.label : undefined}
+        onStop={stop}
+        onWait={
+          offer.hasWaitingList && !isForDraw
+            ? () => checking.check() && submit({ waitsIfFull: true })
+            : undefined
+        }
+      />
+      {barred && (
         <Inline>
-          <WindowLine offer={offer} barrier={barrier} />
+          <WindowLine {...barred} />
           {isEarly && <PillButton size="small" label={t('entry.draft.save')} onPress={save} />}
         </Inline>
       )}
       <PillButton
         size="large"
-        label={t(`entry.${listing.kind}.${standing ? 'again' : 'submit'}`)}
-        // A repeat is answered even after closing.
-        disabled={barrier !== null && !isInDoubt}
+        label={t(
+          isForDraw ? 'form.lottery.submit' : `entry.${listing.kind}.${form.lapsed ? 'again' : 'submit'}`,
+        )}
+        disabled={sendable.length === 0}
         busy={sending.step === 'sending' || sending.step === 'waiting'}
-        onPress={() => check() && send({ ...form.request, enterAgain: standing && true })}
+        onPress={() => checking.check() && submit()}
       />
     </>
   );
 
+  const section = { form, errors: checking.errors };
   return (
-    <ScreenFrame scrollRef={scroll} actionBar={actionBar}>
-      <FieldViews value={fields}>
-        <View ref={origin} collapsable={false}>
-          <Column gap="xxl">
-            <ListingHead listing={listing} />
-            <DisruptionNotice listing={listing} />
-            {isEarly && <NoticeBanner title={t('entry.draft.title')} message={t('entry.draft.lead')} />}
-            {standing && <NoticeBanner tone="warning" message={t('entry.lapsed')} />}
-            <ClashWarning listing={listing} />
-            {race && <RaceQuestionFields race={race} form={form} errors={errors} />}
-            {race?.asksRunnerDetails && <RunnerFields form={form} errors={errors} />}
-            <FeeAndTerms offer={offer} form={form} errors={errors} />
-            {form.draft?.isPrepared && !isInDoubt && <DiscardDraft offer={offer} />}
-          </Column>
-        </View>
-      </FieldViews>
-    </ScreenFrame>
+    <FormFrame checking={checking} actionBar={actionBar}>
+      <ListingHead listing={listing} />
+      <DisruptionNotice listing={listing} />
+      {isEarly && <NoticeBanner title={t('entry.draft.title')} message={t('entry.draft.lead')} />}
+      {entered && <NoticeBanner tone="success" message={t('form.alreadyIn')} {...entered} />}
+      {form.lapsed && <NoticeBanner tone="warning" message={t('entry.lapsed')} />}
+      <ClashWarning listing={listing} />
+      {race && <RaceFields {...section} />}
+      <FeeSection form={form} />
+      <TermsSection {...section} />
+      {form.draft.isPrepared && !isInDoubt && <DiscardDraft offer={offer} />}
+    </FormFrame>
   );
 }

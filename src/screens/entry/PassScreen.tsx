@@ -1,5 +1,5 @@
 import { AwaitedData, EmptyNote, ScreenFrame } from '@/components/common';
-import { PassTicket } from '@/components/my/PassTicket';
+import { PassPager } from '@/components/my/PassPager';
 import { usePass } from '@/hooks/usePass';
 import { useTexts } from '@/i18n';
 import { openScreen } from '@/services/navigation';
@@ -11,7 +11,7 @@ export function PassScreen({ route }: ScreenProps<'Pass'>) {
   const pass = query.data;
   return (
     <ScreenFrame>
-      {pass && <PassTicket pass={pass} />}
+      {pass && <PassPager pass={pass} />}
       {pass === undefined && <AwaitedData query={query} offlineTitle={t('my.pass.connectOnce')} />}
       {pass === null && (
         <EmptyNote

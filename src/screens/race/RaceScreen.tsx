@@ -14,7 +14,7 @@ import { RaceFigures, RaceHero } from '@/components/race/RaceHero';
 import { RoundTimeline } from '@/components/race/RoundTimeline';
 import { useShownRound } from '@/components/race/useRaceStatus';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
-import { useRunnerProfile } from '@/hooks/useEntryForm';
+import { useSavedRunners } from '@/hooks/useEntryForm';
 import { useListingDetail } from '@/hooks/useListingDetail';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
@@ -28,7 +28,7 @@ export function RaceScreen({ route }: ScreenProps<'Race'>) {
   const query = useListingDetail('races', route.params.id, NOT_IN_A_ROW);
   const race = query.data;
   // Fetched here, so that the form opens already filled in.
-  useRunnerProfile();
+  useSavedRunners();
   return (
     <ScreenFrame onRefresh={query.refetch} actionBar={race && <RaceBar race={race} />}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>

@@ -1,11 +1,18 @@
 import { CLIP_STEPS } from './clips';
+import { DRAFT_STEPS } from './drafts';
 import { ENTRY_STEPS } from './entries';
 import { LISTING_STEPS } from './listings';
 import { PERSONAL_ROW_STEPS } from './personalRows';
 import type { StoredRow, UpgradeStep } from './steps';
 
 /** From format 1 to format 2, in order. */
-const STEPS: UpgradeStep[] = [...PERSONAL_ROW_STEPS, ...CLIP_STEPS, ...LISTING_STEPS, ...ENTRY_STEPS];
+const STEPS: UpgradeStep[] = [
+  ...PERSONAL_ROW_STEPS,
+  ...CLIP_STEPS,
+  ...LISTING_STEPS,
+  ...ENTRY_STEPS,
+  ...DRAFT_STEPS,
+];
 
 /** A row too damaged for a step passes it unchanged: whoever reads the row checks its shape. */
 function afterStep(row: StoredRow, step: UpgradeStep): StoredRow | StoredRow[] {

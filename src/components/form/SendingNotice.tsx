@@ -20,10 +20,14 @@ interface SendingNoticeProps {
   /** A submission has had no verdict, perhaps before a restart. */
   isInDoubt: boolean;
   onStop: () => void;
+  /** Which distance a refusal is about, where the form has several. */
+  subject?: string;
+  /** Offered after "Full", where there is a waiting list. */
+  onWait?: () => void;
 }
 
 /** How the submission stands, beside the button that sent it. */
-export function SendingNotice({ sending, isInDoubt, onStop }: SendingNoticeProps) {
+export function SendingNotice({ sending, isInDoubt, onStop, subject, onWait }: SendingNoticeProps) {
   const { t } = useTexts();
   const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
   const seconds = useClock((now) =>
@@ -48,6 +52,16 @@ export function SendingNotice({ sending, isInDoubt, onStop }: SendingNoticeProps
     return sending.step === 'idle' && isInDoubt ? <NoticeBanner tone="warning" {...doubt} /> : null;
 
   const cause = failureLine(sending.error);
-  if (isDefiniteRefusal(sending.error)) return <NoticeBanner tone="error" title={cause} />;
+  if (isDefiniteRefusal(sending.error)) {
+    const mayWait = onWait && hasStatus(sending.error, 409) && sending.error.code === 'full';
+    return (
+      <NoticeBanner
+        tone="error"
+        title={cause}
+        message={[subject, mayWait && t('form.full.offer')].filter(Boolean).join('\n')}
+        action={mayWait ? { label: t('form.full.join'), onPress: onWait } : undefined}
+      />
+    );
+  }
   return <NoticeBanner tone="error" title={doubt.title} message={`${cause}\n${t('entry.sending.kept')}`} />;
 }
