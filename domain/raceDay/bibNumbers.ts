@@ -41,9 +41,24 @@ export function nextBib(
   return firstFree(joined([...used, ...distances.flatMap(runOf)]), 1);
 }
 
+function isUsed(used: UsedBibs, bib: number): boolean {
+  let [low, high] = [0, used.length];
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if ((used[middle]?.[0] ?? 0) <= bib) low = middle;
+    else high = middle;
+  }
+  const [first = Infinity, last = 0] = used[low] ?? [];
+  return first <= bib && bib <= last;
+}
+
 /** Bibs with letters need no note, since none is ever given out by counting. */
-export const withUsedBibs = (used: UsedBibs, bibs: readonly (string | number)[]): UsedBibs =>
-  joined([...used, ...bibs.flatMap((bib): Run[] => (/^\d+$/.test(`${bib}`) ? [[+bib, +bib]] : []))]);
+export function withUsedBibs(used: UsedBibs, bibs: readonly (string | number)[]): UsedBibs {
+  const unnoted = bibs
+    .map((bib) => bibKey(`${bib}`))
+    .filter((bib) => /^\d+$/.test(bib) && !isUsed(used, +bib));
+  return unnoted.length > 0 ? joined([...used, ...unnoted.map((bib): Run => [+bib, +bib])]) : used;
+}
 
 export const isInRange = (bib: string, { bibFrom, bibTo }: BibRange): boolean =>
   bibFrom === null || bibTo === null || (Number(bib) >= bibFrom && Number(bib) <= bibTo);

@@ -120,6 +120,7 @@ export const raceRecordSchema = z
     distanceKm: z.number(),
     netTimeSec: z.int().nullable(),
     grossTimeSec: z.int().nullable(),
+    rank: z.int().nullable().describe('As the organiser gave it'),
     splits: z.array(splitSchema).nullable(),
     finished: z.boolean(),
   })

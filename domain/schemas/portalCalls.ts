@@ -27,13 +27,14 @@ export const resultReportSchema = z
     finished: z.boolean(),
     netTimeSec: seconds.nullable().optional(),
     grossTimeSec: seconds.nullable().optional(),
+    rank: z.int().positive().max(1_000_000).nullable().optional(),
     splits: z.array(splitSchema).max(200).nullable().optional(),
   })
   .refine(({ netTimeSec, grossTimeSec }) => !netTimeSec || !grossTimeSec || netTimeSec <= grossTimeSec, {
     path: ['netTimeSec'],
     message: 'The net time is longer than the gross time',
   });
-/** A time or the splits left out keep their stored value; null clears it. */
+/** A time, the rank or the splits left out keep their stored value; null clears it. */
 export type ResultReport = z.infer<typeof resultReportSchema>;
 
 export const activityReportSchema = z

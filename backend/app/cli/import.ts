@@ -17,6 +17,7 @@ interface Flags {
   json?: boolean;
   course?: string;
   race?: string;
+  round?: string;
   lang: Language;
 }
 
@@ -66,7 +67,8 @@ export const importCommand = new Command('import')
   .option('--skip-invalid', 'import the sound listings of a file that has errors')
   .option('--confirm', 'allow removing distances, divisions or options, and changing a length under entries')
   .option('--course <id>', 'the course that a GPX file belongs to')
-  .option('--race <id>', "the race that a timing company's results belong to")
+  .option('--race <id>', "the race that a timing company's results or bibs belong to")
+  .option('--round <id>', 'the lottery that a list of winners belongs to')
   .option('--json', 'print the report as JSON')
   .addOption(new Option('--lang <language>', 'of the error messages').choices(LANGUAGES).default('en'))
   .action(async (kind: ImportKind, file: string, flags: Flags) => {
@@ -84,6 +86,7 @@ export const importCommand = new Command('import')
           isConfirmed: flags.confirm,
           courseId: flags.course,
           raceId: flags.race,
+          roundId: flags.round,
           language: flags.lang,
           onProgress: showProgress,
         },

@@ -5,14 +5,15 @@ import { FileFault, tooLarge } from './faults';
 import { importFeed } from './feeds/importFeed';
 import { importGpx } from './gpx/importGpx';
 import { SHEET_NAMES, sheetOf } from '../services/listings/allSheets';
-import type { Sheet } from '../services/listings/sheet';
+import type { UploadedSheet } from '../services/listings/sheet';
 import { MAX_FILE_BYTES } from './limits';
 import type { ImportOptions } from '../services/listings/options';
 import { headersOf, refusedReport, reportOf, type ImportReport } from '../services/listings/report';
+import { sheetOfRace } from './raceFiles';
 import { readSheet } from './spreadsheets/readSheet';
 import { looksLikeXml } from './xmlGuard';
 
-export const IMPORT_KINDS = [...SHEET_NAMES, 'gpx'] as const;
+export const IMPORT_KINDS = [...SHEET_NAMES, 'gpx', 'bibs', 'winners'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export interface ImportedFile {
@@ -28,7 +29,7 @@ const stillPacked = () =>
     en: 'This is an archive. Unpack it first',
   });
 
-async function importSheet(site: Site, kind: Sheet, bytes: Uint8Array, options: ImportOptions) {
+async function importSheet(site: Site, kind: UploadedSheet, bytes: Uint8Array, options: ImportOptions) {
   const { rows, columns, headers, unusedColumns, warnings, worksheets } = await readSheet(bytes, kind);
   const parsed = await parseRows({ columns }, rows, options);
   const outcome = await applyPlan(site, (context) => kind.plan(parsed, context), options);
@@ -48,7 +49,14 @@ export async function importFile(
     if (ARCHIVE.test(name)) throw stillPacked();
     if (kind === 'gpx') return await importGpx(site, bytes, options);
     if (kind === 'articles' && looksLikeXml(bytes)) return await importFeed(site, bytes, options);
-    return await importSheet(site, sheetOf(kind), bytes, options);
+    const isOfOneRace =
+      kind === 'bibs' || kind === 'winners' || (kind === 'results' && options.raceId !== undefined);
+    return await importSheet(
+      site,
+      isOfOneRace ? await sheetOfRace(site, kind, options) : sheetOf(kind),
+      bytes,
+      options,
+    );
   } catch (error) {
     if (!(error instanceof FileFault)) throw error;
     return refusedReport([

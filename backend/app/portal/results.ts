@@ -22,36 +22,46 @@ export async function attachResults(db: Database, userId: string): Promise<void>
   await db.update(raceRecords).set({ userId }).where(awaiting(userId));
 }
 
-const asColumns = (report: ResultReport) => ({
+type SavedResult = ResultReport & { userId?: string; ordinal?: number };
+
+const asColumns = (report: SavedResult) => ({
   email: report.email,
+  user_id: report.userId,
+  ordinal: report.ordinal ?? 0,
   race_id: report.raceId,
   distance_km: report.distanceKm,
   finished: report.finished,
   net_time_sec: report.netTimeSec,
   gross_time_sec: report.grossTimeSec,
+  rank: report.rank,
   splits: report.splits && report.splits.toSorted((a, b) => a.km - b.km),
 });
 
-/** An address has one result in a race: a later report corrects it. */
-export async function saveResults(tx: Database, reports: readonly ResultReport[]) {
-  const latest = new Map(reports.map((report) => [`${report.email} ${report.raceId}`, report]));
+/** A later report corrects the one of its address, race and ordinal. */
+export async function saveResults(tx: Database, reports: readonly SavedResult[]) {
+  const latest = new Map(
+    reports.map((report) => [`${report.email} ${report.raceId} ${report.ordinal ?? 0}`, report]),
+  );
   let created = 0;
   for (const chunk of inChunks([...latest.values()], RESULTS_PER_STATEMENT)) {
     // jsonb_populate_record takes the fields that a report leaves out from the stored row.
     const { rows } = await tx.execute<{ is_new: boolean }>(sql`
-      insert into race_records (email, user_id, race_id, distance_km, finished, net_time_sec, gross_time_sec, splits)
+      insert into race_records
+        (email, user_id, race_id, ordinal, distance_km, finished, net_time_sec, gross_time_sec, rank, splits)
       select merged.email,
         coalesce(merged.user_id, (select id from users where email = merged.email and email_verified)),
-        race_id, distance_km, finished, net_time_sec, gross_time_sec, splits
+        race_id, ordinal, distance_km, finished, net_time_sec, gross_time_sec, rank, splits
       from jsonb_array_elements(${JSON.stringify(chunk.map(asColumns))}::text::jsonb) report,
         jsonb_populate_record(
-          (select stored from race_records stored where email = report->>'email' and race_id = report->>'race_id'),
+          (select stored from race_records stored
+            where email = report->>'email' and race_id = report->>'race_id' and ordinal = (report->>'ordinal')::int),
           report
         ) merged
-      order by merged.email, race_id
-      on conflict (email, race_id) do update set
+      order by merged.email, race_id, ordinal
+      on conflict (email, race_id, ordinal) do update set
         user_id = excluded.user_id, distance_km = excluded.distance_km, finished = excluded.finished,
-        net_time_sec = excluded.net_time_sec, gross_time_sec = excluded.gross_time_sec, splits = excluded.splits
+        net_time_sec = excluded.net_time_sec, gross_time_sec = excluded.gross_time_sec,
+        rank = excluded.rank, splits = excluded.splits
       returning xmax = 0 as is_new`);
     created += rows.filter((row) => row.is_new).length;
   }

@@ -17,6 +17,7 @@ const toRecord = (userId: string, { result, race, distance }: RaceResult): RaceR
   distanceKm: result.distanceKm,
   netTimeSec: result.netTimeSec,
   grossTimeSec: result.grossTimeSec,
+  rank: result.rank,
   splits: result.splits?.length ? result.splits : null,
   finished: result.finished,
 });

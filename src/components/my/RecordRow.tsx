@@ -35,6 +35,14 @@ export function RecordRow({ record }: { record: RaceRecord }) {
               />
             ),
         )}
+        {!!record.rank && (
+          <CaptionedFigure
+            label={t('my.records.rank')}
+            value={t('my.records.place', { rank: record.rank })}
+            variant="figure"
+            color="textSecond"
+          />
+        )}
       </Inline>
     </ListingRow>
   );

@@ -69,6 +69,8 @@ export const myTexts = defineTexts({
     gross: { ja: 'グロスタイム', en: 'Gross time' },
     netShort: { ja: 'ネット', en: 'Net' },
     grossShort: { ja: 'グロス', en: 'Gross' },
+    rank: { ja: '順位', en: 'Rank' },
+    place: { ja: '{{rank}}位', en: '#{{rank}}' },
     pace: { ja: '平均ペース', en: 'Average pace' },
     finished: { ja: '完走', en: 'Finished' },
     unfinished: { ja: '未完走', en: 'Did not finish' },

@@ -21,11 +21,12 @@ import type { ScreenProps } from '@/types/navigation';
 function RecordDetail({ record }: { record: RaceRecord }) {
   const { t } = useTexts();
   const format = useFormats();
-  const { finished, netTimeSec, grossTimeSec, distanceKm, splits } = record;
+  const { finished, netTimeSec, grossTimeSec, distanceKm, rank, splits } = record;
   const finishSec = finished ? (netTimeSec ?? grossTimeSec) : null;
   const withoutTime = t(finished ? 'my.records.finished' : 'my.records.unfinished');
   const figures = [
     { label: record.distanceLabel ?? t('common.fact.distance'), value: format.km(distanceKm) },
+    rank && { label: t('my.records.rank'), value: t('my.records.place', { rank }) },
     netTimeSec && grossTimeSec && { label: t('my.records.gross'), value: format.stopwatch(grossTimeSec) },
     finishSec && { label: t('my.records.pace'), value: format.pace(finishSec / distanceKm) },
   ].filter((figure) => !!figure);

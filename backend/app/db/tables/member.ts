@@ -7,6 +7,7 @@ import {
   numeric,
   pgTable,
   primaryKey,
+  smallint,
   text,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
@@ -87,14 +88,17 @@ export const raceRecords = pgTable(
     raceId: text()
       .notNull()
       .references(() => races.id),
+    /** Tells apart one runner's results, in a race that allows several distances. */
+    ordinal: smallint().notNull().default(0),
     distanceKm: kilometres().notNull(),
     netTimeSec: integer(),
     grossTimeSec: integer(),
+    rank: integer(),
     splits: jsonb().$type<Split[]>(),
     finished: boolean().notNull(),
   },
   (table) => [
-    uniqueIndex().on(table.email, table.raceId),
+    uniqueIndex().on(table.email, table.raceId, table.ordinal),
     index().on(table.userId),
     index().on(table.raceId),
   ],

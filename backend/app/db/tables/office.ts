@@ -14,6 +14,8 @@ export const EDITOR_ACTIONS = [
   'confirm_payment',
   'settle_refund',
   'check_in',
+  'undo_check_in',
+  'draw',
   'accepted',
   'declined',
 ] as const;
@@ -37,7 +39,8 @@ export const uploads = pgTable('uploads', {
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' }),
   kind: text().notNull(),
-  courseId: text(),
+  /** The course, the race or the lottery that the file belongs to, where it belongs to one. */
+  subjectId: text(),
   fileName: text().notNull(),
   /** Base64. Null from the moment that its import starts. */
   content: text(),

@@ -1,6 +1,6 @@
 import type { Cells, Column } from '../../services/listings/column';
 import { placeOfRow, rowNumberIn } from '../../services/listings/rowNumbers';
-import type { RowFault, Sheet, SheetRow } from '../../services/listings/sheet';
+import type { RowFault, SheetRow, UploadedSheet } from '../../services/listings/sheet';
 import { inSlices } from '../../services/slices';
 import { FileFault } from '../faults';
 import { MAX_ROWS } from '../limits';
@@ -43,7 +43,7 @@ const surplusCells = (row: number): RowFault => ({
 
 function positionsIn(
   { header, headerIndex, score }: Worksheet,
-  sheet: Sheet,
+  sheet: UploadedSheet,
   known: Column[],
 ): Map<Column, number> {
   const row = score > 0 ? headerIndex + 1 : null;
@@ -70,7 +70,12 @@ function positionsIn(
   return positions;
 }
 
-async function addWorksheet(contents: SheetContents, worksheet: Worksheet, sheet: Sheet, known: Column[]) {
+async function addWorksheet(
+  contents: SheetContents,
+  worksheet: Worksheet,
+  sheet: UploadedSheet,
+  known: Column[],
+) {
   const { header, headerIndex, rows } = worksheet;
   const positions = positionsIn(worksheet, sheet, known);
   const keys = header.map(headerKey);
@@ -108,7 +113,7 @@ async function addWorksheet(contents: SheetContents, worksheet: Worksheet, sheet
   });
 }
 
-export async function readSheet(bytes: Uint8Array, sheet: Sheet): Promise<SheetContents> {
+export async function readSheet(bytes: Uint8Array, sheet: UploadedSheet): Promise<SheetContents> {
   const known = [...sheet.columns, ...(sheet.combinedColumns ?? [])];
   const grids = await readGrids(bytes, known.flatMap(namesOf));
   const { read, warnings } = chooseWorksheets(grids, known);

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import type { FastifyInstance } from 'fastify';
 import { packageFile } from '../../core/packageFiles';
 import { forGuests } from '../../http/routes';
@@ -7,6 +8,8 @@ import { html } from './html';
 /** Pages work without them. Each adds what only a browser can do. */
 const SCRIPTS = {
   typedInput: packageFile('backend/browser/typedInput.js'),
+  scanPass: packageFile('backend/browser/scanPass.js'),
+  qrReader: createRequire(import.meta.url).resolve('jsqr'),
 };
 
 export const script = (name: keyof typeof SCRIPTS) =>

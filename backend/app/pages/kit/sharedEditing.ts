@@ -11,6 +11,11 @@ const CLASH = {
   en: 'Nothing was saved: another editor changed the same fields meanwhile. Check those that are marked, and save again.',
 };
 
+const PART_GONE = {
+  ja: 'あなたが変更した項目は、他の編集者が削除または移動しました。まだ保存していません。内容を確認して、もう一度保存してください。',
+  en: 'Nothing was saved: another editor has removed or moved something that you changed. Check the form, and save again.',
+};
+
 const theirs = (value: string) => ({
   ja: value ? `他の編集者が「${value}」に変更しました。` : '他の編集者が空欄にしました。',
   en: value ? `Another editor changed this to "${value}".` : 'Another editor cleared this.',
@@ -46,7 +51,10 @@ export function keepBothChanges(typed: FormValues, stored: FormValues, language:
     merged[name] = typed[name] ?? '';
     if (before !== null && now !== before) errors[name] = theirs(value)[language];
   }
-  if (Object.keys(errors).length === 0) return merged;
+  const isPartGone = [...opened].some(
+    ([name, before]) => !(name in stored) && fingerprint(typed[name]) !== before,
+  );
+  if (Object.keys(errors).length === 0 && !isPartGone) return merged;
   const values = { ...merged, [OPENED_FIELD]: fingerprints(stored) };
-  throw new RefusedForm(409, { values, errors, message: CLASH[language] });
+  throw new RefusedForm(409, { values, errors, message: (isPartGone ? PART_GONE : CLASH)[language] });
 }

@@ -57,6 +57,8 @@ img { max-width: 100%; border-radius: 18px; }
 
 .notice { margin: 0 0 16px; padding: 12px 16px; border-radius: 14px; background: var(--card); border: 1px solid var(--border); }
 .notice.success { border-color: var(--success); color: var(--success); font-weight: 700; }
+.notice.success:has(strong) { color: inherit; font-weight: 400; }
+.notice.success strong { color: var(--success); }
 .notice.error { border-color: var(--error); color: var(--error); font-weight: 700; }
 .tag { padding: 2px 10px; border: 1px solid; border-radius: 999px; color: var(--textSecond); font-size: 0.8125rem; font-weight: 700; white-space: nowrap; }
 .tag.success { color: var(--success); }
@@ -73,7 +75,8 @@ legend { padding: 0 8px; font-weight: 800; }
 .field { margin: 0 0 16px; }
 .field label { display: block; margin-bottom: 4px; font-size: 0.8125rem; font-weight: 700; }
 .field p { margin: 4px 0 0; }
-.field .fault { color: var(--error); font-size: 0.8125rem; font-weight: 700; }
+td p { margin: 0; }
+.fault { color: var(--error); font-size: 0.8125rem; font-weight: 700; }
 input, select, textarea {
   width: 100%; min-height: 48px; padding: 10px 14px; border: 1px solid var(--textThird); border-radius: 14px;
   background: var(--card); color: inherit; font: inherit; font-size: 1rem;
@@ -108,6 +111,19 @@ progress { width: 100%; height: 24px; accent-color: var(--brand); }
 .fold summary { padding: 12px 0; font-weight: 700; cursor: pointer; }
 .help .fold { margin-top: 32px; background: none; }
 .help li { margin-bottom: 8px; max-width: 48rem; }
+.line { display: flex; flex-wrap: wrap; align-items: start; gap: 0 12px; padding-top: 12px; border-top: 1px solid var(--border); }
+.line > .field { flex: 1 1 7rem; min-width: 0; }
+.line > .field:first-child { flex: 2 1 12rem; }
+.line .field .check { margin-top: 1.625rem; }
+.losses.grave { border: 2px solid var(--error); }
+.losses li { margin-bottom: 8px; }
+del { color: var(--textSecond); }
+ins { font-weight: 700; text-decoration: none; }
+form + .fold, .fold + .row { margin-top: 20px; }
+.cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 24rem), 1fr)); gap: 0 16px; align-items: start; }
+.figure .name { font-size: 1.25rem; }
+.camera { width: 100%; max-width: 26rem; max-height: 35vh; margin-bottom: 12px; border-radius: 14px; object-fit: cover; }
+[hidden] { display: none !important; }
 .tallies { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(46%, 11rem), 1fr)); gap: 0 12px; }
 .tally { padding: 14px 16px; }
 a.tally { color: inherit; text-decoration: none; }

@@ -2,20 +2,20 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { idParams, textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
-import { saveCells } from '../../services/listings/editing';
-import type { Cells, Column } from '../../services/listings/column';
 import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
-import { logChange } from '../../services/office/changeLog';
+import { readRace } from '../../services/office/races';
 import type { Site } from '../../services/site';
-import { postForm } from '../kit/forms';
+import type { Content } from '../kit/html';
 import { sayIn } from '../kit/language';
-import { forEditors } from '../kit/servePages';
-import { typedValues, type FormState } from '../kit/submission';
-import { LONG_FORM, officePath, sectionName, sendOfficePage } from './frame';
+import { heading } from '../kit/parts';
+import { withKeys } from './forms/cellFields';
+import { detailLayout, layoutOf, OWN_WINDOW_KEYS } from './forms/detailLayouts';
+import { serveSheetForm } from './forms/sheetForm';
+import { help, LONG_FORM, officePath, sectionName, sendOfficePage } from './frame';
 import { ACTIONS, deletion, listingActions } from './listingActions';
-import { listingFields, refusedForm, rowsOf, valuesOf, withAnotherPart } from './listingForm';
-import { describeChange, nameOf, storedRows, versionOf } from './storedListing';
-import { takesEntries, takingsNotice } from './takings';
+import { DETAIL_HELP, NOTICE_HELP } from './listingHelp';
+import { ENTERED_KINDS, isEnteredKind, sendListingPart } from './listingPage';
+import { nameOf, storedRows } from './storedListing';
 
 /** What cancelling or moving a race or an event touches. */
 const NOTICE_KEYS = [
@@ -26,121 +26,97 @@ const NOTICE_KEYS = [
   'endDate',
   'applicationDeadline',
   'notice',
+  'callOffRefundYen',
 ];
 
-const CHANGED_MEANWHILE = {
-  ja: 'このフォームを開いた後に、別の変更が保存されています。もう一度保存すると、この画面の内容で上書きします。',
-  en: 'Another change was saved after you opened this form. Saving again replaces it with what is here.',
-};
+const savedPath = (kind: ListingSheetName) => (id: string) =>
+  officePath(`${kind}/edit`, { id, done: 'saved' });
 
-interface ListingForm {
-  kind: ListingSheetName;
-  columns: Column[];
-  /** Left out for a new listing. */
-  stored?: { id: string; rows: Cells[] };
-  show(form: FormState): Promise<void>;
-}
+/** A race that has rounds takes its windows from them. */
+const unusedKeys = async (site: Site, kind: ListingSheetName, id: string) =>
+  kind === 'races' && (await readRace(site.db, id)).rounds.length > 0 ? OWN_WINDOW_KEYS : [];
 
-async function saveForm(site: Site, reply: FastifyReply, { kind, columns, stored, show }: ListingForm) {
-  const { language, userId } = reply.request;
-  const say = sayIn(language);
-  const values = typedValues(reply.request);
-  if (values.addPart) return show({ values: withAnotherPart(values), errors: {} });
-
-  if (stored && values.version !== versionOf(stored.rows)) {
-    reply.status(409);
-    return show({
-      values: { ...values, version: versionOf(stored.rows) },
-      errors: {},
-      message: say(CHANGED_MEANWHILE),
-    });
-  }
-
-  const rows = rowsOf(columns, values).map((cells) => (stored ? { ...cells, id: stored.id } : cells));
-  const { id, errors } = await saveCells(site, kind, rows, {
-    language,
-    isNew: !stored,
-    async beforeCommit(inTransaction, [change]) {
-      if (!change || change.action === 'none') return;
-      const { action, id: subject } = change;
-      await logChange(inTransaction, userId, {
-        action,
-        section: kind,
-        subject,
-        detail: describeChange(kind, change),
-      });
-    },
-  });
-  if (id === null) {
-    reply.status(400);
-    return show(refusedForm(say, columns, values, errors));
-  }
-  return reply.redirect(officePath(`${kind}/edit`, { id, done: 'saved' }), 303);
-}
-
-function newListingForm(reply: FastifyReply, kind: ListingSheetName): ListingForm {
-  const say = sayIn(reply.request.language);
-  const { columns } = listingOf(kind);
-  const title = `${sectionName(say, kind)}: ${say(ACTIONS.create)}`;
-  const show = (form: FormState) =>
-    sendOfficePage(reply, kind, postForm('', listingFields(say, columns, form)), title);
-  return { kind, columns, show };
-}
-
-async function storedListingForm(
-  site: Site,
-  reply: FastifyReply,
-  kind: ListingSheetName,
-  id: string,
-  page: string,
-) {
+async function serveDetails(site: Site, reply: FastifyReply, kind: ListingSheetName, id: string) {
   const say = sayIn(reply.request.language);
   const rows = await storedRows(site, kind, id);
-  const takings = await takingsNotice(site, say, kind, rows);
-  const all = listingOf(kind).columns;
-  const columns =
-    page === 'notice'
-      ? NOTICE_KEYS.flatMap((noticeKey) => all.filter(({ key }) => key === noticeKey))
-      : all.filter(({ key }) => key !== 'id');
-  const show = (form: FormState) => {
-    const fields = postForm('', listingFields(say, columns, form));
-    if (page === 'notice')
-      return sendOfficePage(reply, kind, [takings, fields], `${say(ACTIONS.notice)}: ${nameOf(kind, rows)}`);
-    return sendOfficePage(
-      reply,
-      kind,
-      [listingActions(say, kind, rows), takings, fields, deletion(say, kind, id)],
-      nameOf(kind, rows),
-    );
-  };
-  return { kind, columns, stored: { id, rows }, show };
+  const unused = await unusedKeys(site, kind, id);
+  async function sendPage(form: Content) {
+    const body = [
+      await listingActions(site, say, kind, rows),
+      form,
+      deletion(say, officePath(`${kind}/delete`, { id })),
+      help(say, ...DETAIL_HELP),
+    ];
+    return isEnteredKind(kind)
+      ? sendListingPart(site, reply, { kind, id, part: 'edit' }, body)
+      : sendOfficePage(reply, kind, body, nameOf(kind, rows));
+  }
+  return serveSheetForm(site, reply, {
+    sheet: kind,
+    id,
+    layOut: (stored) => detailLayout(say, kind, stored, unused),
+    sendPage,
+    pathOnceSaved: savedPath(kind),
+  });
 }
 
-/** A link may fill in a new listing's fields, as "Make a pick" does. */
-const prefill = { querystring: z.record(z.string(), textUpTo(1000)) };
-
 export const editingPages: Routes = async (server, { site }) => {
-  for (const kind of LISTING_SHEET_NAMES) {
-    server.get(`/${kind}/new`, { config: forEditors, schema: prefill }, ({ query }, reply) => {
-      const { columns, show } = newListingForm(reply, kind);
-      return show({ values: valuesOf(columns, [query]), errors: {} });
-    });
-    server.post(`/${kind}/new`, LONG_FORM, (_request, reply) =>
-      saveForm(site, reply, newListingForm(reply, kind)),
-    );
+  const forListing = { ...LONG_FORM, schema: { querystring: idParams } };
 
-    const schema = { querystring: idParams };
-    for (const page of takesEntries(kind) ? ['edit', 'notice'] : ['edit']) {
-      server.get(`/${kind}/${page}`, { config: forEditors, schema }, async ({ query }, reply) => {
-        const { columns, stored, show } = await storedListingForm(site, reply, kind, query.id, page);
-        return show({
-          values: { ...valuesOf(columns, stored.rows), version: versionOf(stored.rows) },
-          errors: {},
+  for (const kind of LISTING_SHEET_NAMES) {
+    server.route({
+      ...LONG_FORM,
+      url: `/${kind}/new`,
+      // A link may fill in a new listing's fields, as "Make a pick" does.
+      schema: { querystring: z.record(z.string(), textUpTo(1000)) },
+      handler({ query, language }, reply) {
+        const say = sayIn(language);
+        const title = `${sectionName(say, kind)}: ${say(ACTIONS.create)}`;
+        const sendPage = (form: Content) =>
+          sendOfficePage(reply, kind, [form, help(say, ...DETAIL_HELP)], title);
+        const layOut = () => detailLayout(say, kind, []);
+        return serveSheetForm(
+          site,
+          reply,
+          { sheet: kind, id: null, layOut, sendPage, pathOnceSaved: savedPath(kind) },
+          query,
+        );
+      },
+      method: ['GET', 'POST'],
+    });
+    server.route({
+      ...forListing,
+      method: ['GET', 'POST'],
+      url: `/${kind}/edit`,
+      handler: ({ query }, reply) => serveDetails(site, reply, kind, query.id),
+    });
+  }
+
+  for (const kind of ENTERED_KINDS) {
+    server.route({
+      ...forListing,
+      method: ['GET', 'POST'],
+      url: `/${kind}/notice`,
+      async handler({ query: { id }, language }, reply) {
+        const say = sayIn(language);
+        const unused = await unusedKeys(site, kind, id);
+        const columns = withKeys(
+          listingOf(kind).columns,
+          NOTICE_KEYS.filter((key) => !unused.includes(key)),
+        );
+        return serveSheetForm(site, reply, {
+          sheet: kind,
+          id,
+          layOut: (stored) => layoutOf(say, columns, stored),
+          sendPage: (form) =>
+            sendListingPart(site, reply, { kind, id, part: 'edit' }, [
+              heading(say(ACTIONS.notice)),
+              form,
+              help(say, ...NOTICE_HELP),
+            ]),
+          pathOnceSaved: savedPath(kind),
         });
-      });
-      server.post(`/${kind}/${page}`, { ...LONG_FORM, schema }, async ({ query }, reply) =>
-        saveForm(site, reply, await storedListingForm(site, reply, kind, query.id, page)),
-      );
-    }
+      },
+    });
   }
 };

@@ -1,28 +1,8 @@
-import { hoursAndMinutes } from '@domain/entryForm';
-import type { Bilingual, EntryStatus } from '@domain/vocabulary';
 import type { Entrant } from '../../services/entries/entrants';
 import { timestampText, yen } from '../kit/format';
 import type { Say } from '../kit/language';
 import { facts } from '../kit/parts';
-
-const STATUSES: Record<EntryStatus, Bilingual> = {
-  pending_payment: { ja: '入金待ち', en: 'Awaiting payment' },
-  paid: { ja: '支払済み', en: 'Paid' },
-  cancelled: { ja: 'キャンセル', en: 'Cancelled' },
-  expired: { ja: '期限切れ', en: 'Expired' },
-  applied: { ja: '抽選待ち', en: 'Applied' },
-  not_selected: { ja: '落選', en: 'Not selected' },
-  waitlisted: { ja: 'キャンセル待ち', en: 'Waiting' },
-  offered: { ja: '繰り上げ案内中', en: 'Offered a place' },
-};
-const AT_VENUE = { ja: '当日払い', en: 'Pays at the venue' };
-const DELETED_ACCOUNT = { ja: '（退会済み）', en: '(account deleted)' };
-
-const SEXES: Record<string, Bilingual> = {
-  female: { ja: '女性', en: 'Female' },
-  male: { ja: '男性', en: 'Male' },
-  other: { ja: 'その他', en: 'Other' },
-};
+import { AT_VENUE, DELETED_ACCOUNT, STATUSES } from './entryWords';
 
 type Reader = (entrant: Entrant, say: Say) => string | null | undefined;
 
@@ -31,7 +11,7 @@ const fact = (ja: string, en: string, read: Reader) => ({
   of: (entrant: Entrant, say: Say) => read(entrant, say) ?? '',
 });
 
-/** What the back office can say about an entrant. The export has them all, and each page takes some. */
+/** What the pages about money say of an entry. */
 export const ENTRANT_FACTS = {
   reference: fact('支払番号', 'Payment reference', (entrant) => entrant.paymentReference),
   listing: fact('大会・イベント', 'Race or event', ({ listing }) => listing.name),
@@ -42,6 +22,7 @@ export const ENTRANT_FACTS = {
     'Name',
     ({ runner, memberName }, say) => runner?.name ?? memberName ?? say(DELETED_ACCOUNT),
   ),
+  kana: fact('フリガナ', 'Name in kana', ({ runner }) => runner?.nameKana),
   email: fact('会員メール', 'Email', (entrant) => entrant.memberEmail),
   status: fact('状態', 'Status', ({ status, paysAtVenue }, say) =>
     say(status === 'paid' && paysAtVenue ? AT_VENUE : STATUSES[status]),
@@ -56,20 +37,6 @@ export const ENTRANT_FACTS = {
     refundDueYen > 0 ? yen(refundDueYen) : null,
   ),
   entered: fact('申込日時', 'Entered', ({ createdAt }) => timestampText(createdAt)),
-  checkedIn: fact('受付日時', 'Checked in', ({ checkedInAt }) => checkedInAt && timestampText(checkedInAt)),
-  shirt: fact('Tシャツ', 'T-shirt', ({ answers }) => answers.tshirtSize),
-  estimate: fact('予想タイム', 'Estimated time', ({ answers: { estimatedFinishMin } }) =>
-    estimatedFinishMin ? hoursAndMinutes(estimatedFinishMin) : null,
-  ),
-  kana: fact('フリガナ', 'Name in kana', ({ runner }) => runner?.nameKana),
-  birthDate: fact('生年月日', 'Date of birth', ({ runner }) => runner?.birthDate),
-  sex: fact('性別', 'Sex', ({ runner }, say) => {
-    const name = SEXES[runner?.sex ?? ''];
-    return name && say(name);
-  }),
-  phone: fact('電話番号', 'Phone', ({ runner }) => runner?.phone),
-  emergencyName: fact('緊急連絡先', 'Emergency contact', ({ runner }) => runner?.emergencyName),
-  emergencyPhone: fact('緊急連絡先の電話番号', 'Emergency phone', ({ runner }) => runner?.emergencyPhone),
 };
 
 export type EntrantFact = keyof typeof ENTRANT_FACTS;

@@ -12,7 +12,7 @@ import { html } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { button, link, notice, row, table } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
-import { officePath, sectionName, sendOfficePage } from './frame';
+import { help, officePath, sectionName, sendOfficePage } from './frame';
 import { nameOf, refuseOnError, storedRows } from './storedListing';
 
 const MOVES = {
@@ -88,6 +88,10 @@ export const featuredPages: Routes = async (server, { site }) => {
               collection,
             )
           : notice(say(WORDS.none)),
+        help(say, {
+          ja: 'アプリの「おすすめコース」に、この順で表示されます。おすすめ理由は、各コースのページで書きます。',
+          en: "The app's featured collection shows these, in this order. The reason for each is on the course's own page.",
+        }),
       ]);
     },
   );

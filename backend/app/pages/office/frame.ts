@@ -3,17 +3,20 @@ import { z } from 'zod';
 import type { Bilingual } from '@domain/vocabulary';
 import { SHEET_MEDIA_TYPES, type SheetFormat } from '../../imports/spreadsheets/writeSheet';
 import { sentQuery } from '../kit/address';
+import { grouped } from '../kit/format';
 import { html, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { sendPage } from '../kit/page';
-import { fold, linkButton, notice, tabs } from '../kit/parts';
+import { fold, linkButton, muted, notice, row, tabs } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
 import { MENU, SECTION_NAMES, type Section } from './menu';
 
 export const ROWS_A_PAGE = 100;
 
+type Query = Record<string, string | number | null | undefined>;
+
 /** An address under /office. Parameters that are empty are left out. */
-export function officePath(path: string, query: Record<string, string | number | null | undefined> = {}) {
+export function officePath(path: string, query: Query = {}) {
   const given = Object.entries(query).flatMap(([name, value]) => (value ? [[name, String(value)]] : []));
   return `/office/${path}${given.length > 0 ? `?${new URLSearchParams(given)}` : ''}`;
 }
@@ -64,20 +67,51 @@ export const help = (say: Say, ...points: Bilingual[]) =>
 const DONE = new Map([
   ['saved', { ja: '保存しました。', en: 'Saved.' }],
   ['deleted', { ja: '削除しました。', en: 'Deleted.' }],
+  [
+    'copied',
+    {
+      ja: '来年の大会としてコピーしました。日付は52週後にしてあります。確認してから「掲載を再開」してください。',
+      en: 'This is the copy for next year, with every date 52 weeks on. Check it, then publish it.',
+    },
+  ],
 ]);
 
-export function sendOfficePage(reply: FastifyReply, section: Section, body: Content, title?: string) {
+/** `head` stands above the word on what was done. */
+export function sendOfficePage(
+  reply: FastifyReply,
+  section: Section,
+  body: Content,
+  title?: string,
+  head?: Content,
+) {
   const { language, method } = reply.request;
   const say = sayIn(language);
   const done = method === 'GET' && DONE.get(sentQuery(reply.request).get('done') ?? '');
   return sendPage(reply, {
     ...frameOf(say, section, title),
-    body: [done && notice(say(done), 'success'), body],
+    body: [head, done && notice(say(done), 'success'), body],
   });
 }
 
 export const nextPageLink = (say: Say, href: string) =>
   linkButton(href, say({ ja: '次のページ', en: 'Next page' }), 'quiet');
+
+export const pageOf = (page: number) => ({ limit: ROWS_A_PAGE, offset: (page - 1) * ROWS_A_PAGE });
+
+export const countLine = (say: Say, total: number) =>
+  muted(say({ ja: `全${grouped(total)}件`, en: `${grouped(total)} in all` }));
+
+export const pageLinks = (say: Say, path: string, query: Query & { page: number }, total: number) =>
+  row(
+    query.page > 1 &&
+      linkButton(
+        officePath(path, { ...query, page: query.page - 1 }),
+        say({ ja: '前のページ', en: 'Previous page' }),
+        'quiet',
+      ),
+    query.page * ROWS_A_PAGE < total &&
+      nextPageLink(say, officePath(path, { ...query, page: query.page + 1 })),
+  );
 
 export const formatQuery = z.object({ format: z.enum(['xlsx', 'csv']).default('xlsx') });
 

@@ -3,17 +3,18 @@ import type { Routes } from '../../http/routes';
 import { findListings } from '../../services/listings/editing';
 import type { Cells, Column } from '../../services/listings/column';
 import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
+import { picksOfNothing } from '../../services/listings/picks';
 import { grouped } from '../kit/format';
 import { SEARCH, searchForm } from '../kit/forms';
 import { html } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { link, linkButton, notice, row, table, tag } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
-import { ENTRANTS } from './entrants';
-import { nextPageLink, officePath, pageQuery, sectionName, sendOfficePage } from './frame';
-import { ACTIONS, WITHDRAWN } from './listingActions';
+import { help, nextPageLink, officePath, pageQuery, sectionName, sendOfficePage } from './frame';
+import { ACTIONS, TARGET_GONE, WITHDRAWN } from './listingActions';
+import { LIST_HELP } from './listingHelp';
+import { isEnteredKind, partName } from './listingPage';
 import { IMPORT_AND_EXPORT } from './sheets';
-import { takesEntries } from './takings';
 
 /** A list shows those of these that its kind has. */
 const LISTED_KEYS = [
@@ -29,6 +30,8 @@ const LISTED_KEYS = [
   'disruption',
   'id',
 ];
+
+const ENTRANTS = partName('entrants');
 
 const WORDS = {
   keyword: { ja: '名前・IDで検索', en: 'Name or ID' },
@@ -46,18 +49,19 @@ function cellText(say: Say, { key, cell }: Column, cells: Cells) {
 
 type Found = Awaited<ReturnType<typeof findListings>>;
 
-function listingTable(say: Say, kind: ListingSheetName, { items }: Found) {
+function listingTable(say: Say, kind: ListingSheetName, { items }: Found, deadIds: Set<string>) {
   const { columns, nameKey } = listingOf(kind);
   const [nameColumn, ...others] = [nameKey, ...LISTED_KEYS].flatMap((listed) =>
     columns.filter(({ key }) => key === listed),
   );
-  const headings = [nameColumn, ...others, takesEntries(kind) && ENTRANTS].flatMap((words) =>
+  const headings = [nameColumn, ...others, isEnteredKind(kind) && ENTRANTS].flatMap((words) =>
     words ? say(words) : [],
   );
   const rows = items.map(({ id, name, cells }) => [
-    html`${link(officePath(`${kind}/edit`, { id }), name)} ${cells.withdrawn && tag(say(WITHDRAWN), 'error')}`,
+    html`${link(officePath(`${kind}/edit`, { id }), name)} ${cells.withdrawn && tag(say(WITHDRAWN), 'error')}
+    ${deadIds.has(id) && html`<p class="fault">${say(TARGET_GONE)}</p>`}`,
     ...others.map((column) => cellText(say, column, cells)),
-    ...(takesEntries(kind) ? [link(officePath(`${kind}/entrants`, { id }), say(ENTRANTS))] : []),
+    ...(isEnteredKind(kind) ? [link(officePath(`${kind}/entrants`, { id }), say(ENTRANTS))] : []),
   ]);
   return table(sectionName(say, kind), headings, rows);
 }
@@ -73,6 +77,10 @@ export const listPages: Routes = async (server, { site }) => {
         const say = sayIn(language);
         const { q, page } = query;
         const found = await findListings(site, kind, query);
+        const deadIds = await picksOfNothing(
+          site.db,
+          kind === 'picks' ? found.items.map(({ id }) => id) : [],
+        );
         const total = grouped(found.total);
         const count = say({
           ja: `${total}件（${page} / ${found.pageCount}ページ）`,
@@ -85,9 +93,10 @@ export const listPages: Routes = async (server, { site }) => {
           ),
           searchForm({ name: 'q', label: say(WORDS.keyword), value: q }, say(SEARCH)),
           found.items.length > 0
-            ? [html`<p class="muted">${count}</p>`, listingTable(say, kind, found)]
+            ? [html`<p class="muted">${count}</p>`, listingTable(say, kind, found, deadIds)]
             : notice(say(q || page > 1 ? WORDS.noMatch : WORDS.nothingYet)),
           page < found.pageCount && nextPageLink(say, officePath(kind, { q, page: page + 1 })),
+          help(say, ...LIST_HELP),
         ]);
       },
     );

@@ -6,7 +6,7 @@ import { timestampText } from '../kit/format';
 import { sayIn } from '../kit/language';
 import { notice, table } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
-import { nextPageLink, officePath, ROWS_A_PAGE, sectionName, sendOfficePage } from './frame';
+import { help, nextPageLink, officePath, ROWS_A_PAGE, sectionName, sendOfficePage } from './frame';
 
 const ACTIONS: Record<LoggedChange['action'], Bilingual> = {
   create: { ja: '作成', en: 'Created' },
@@ -19,6 +19,8 @@ const ACTIONS: Record<LoggedChange['action'], Bilingual> = {
   confirm_payment: { ja: '入金確認', en: 'Confirmed payment' },
   settle_refund: { ja: '返金済み', en: 'Settled refund' },
   check_in: { ja: '受付', en: 'Checked in' },
+  undo_check_in: { ja: '受付の取り消し', en: 'Undid check-in' },
+  draw: { ja: '抽選', en: 'Drew' },
   accepted: { ja: '承認', en: 'Accepted' },
   declined: { ja: 'お断り', en: 'Declined' },
 };
@@ -52,6 +54,10 @@ export const logPages: Routes = async (server, { site }) => {
         ? table(sectionName(say, 'log'), HEADINGS.map(say), rows)
         : notice(say({ ja: 'まだ変更はありません。', en: 'Nothing has been changed yet.' })),
       changes.length > ROWS_A_PAGE && nextPageLink(say, officePath('log', { before: shown.at(-1)?.id })),
+      help(say, {
+        ja: '管理画面での変更と、申込者の書き出しの記録です。コマンドからの取り込みと、外部ポータルからの報告は含みません。',
+        en: "It lists each change made in the office, and each export of entrants. Imports from the command line and an outside portal's calls are not here.",
+      }),
     ]);
   });
 };

@@ -7,8 +7,9 @@ export const MENU = [
     name: { ja: '大会', en: 'Races' },
     sections: {
       races: { ja: '大会', en: 'Races' },
-      rounds: { ja: '受付のシート', en: 'Sheets of rounds' },
-      questions: { ja: '質問のシート', en: 'Sheets of questions' },
+      draws: { ja: '抽選', en: 'Draws' },
+      rounds: { ja: '受付期間の取り込み', en: 'Sheets of rounds' },
+      questions: { ja: '質問の取り込み', en: 'Sheets of questions' },
     },
   },
   {
@@ -32,8 +33,8 @@ export const MENU = [
   {
     name: { ja: '大会当日', en: 'Race day' },
     sections: {
-      passes: { ja: '受付', en: 'Check-in' },
-      results: { ja: '大会結果', en: 'Results' },
+      passes: { ja: '当日受付', en: 'Check-in' },
+      results: { ja: '結果の一括取り込み', en: 'Sheets of results' },
     },
   },
   {
@@ -56,7 +57,8 @@ export const MENU = [
 type PathsOf<Group> = Group extends { sections: infer Sections } ? keyof Sections : never;
 export type Section = PathsOf<(typeof MENU)[number]>;
 
+/** With the names that the log gives to the parts of a race. */
 export const SECTION_NAMES: Record<string, Bilingual> = Object.assign(
-  {},
+  { entrants: { ja: '申込者', en: 'Entrants' } },
   ...MENU.map(({ sections }) => sections),
 );

@@ -1,13 +1,20 @@
 import type { Routes } from '../../http/routes';
 import { servePages } from '../kit/servePages';
 import { editingPages } from './editing';
-import { entrantPages } from './entrants';
+import { entryPages } from './entrants/entry';
+import { entrantPages } from './entrants/list';
 import { featuredPages } from './featured';
 import { listingActionPages } from './listingActions';
 import { listPages } from './lists';
 import { logPages } from './log';
-import { passPages } from './passes';
 import { paymentPages } from './payments';
+import { distancePages } from './race/distances';
+import { drawPages } from './race/draws';
+import { questionPages } from './race/questions';
+import { roundPages } from './race/rounds';
+import { bibPages } from './raceDay/bibs';
+import { deskPages } from './raceDay/desk';
+import { resultPages } from './raceDay/results';
 import { refundPages } from './refunds';
 import { sheetPages } from './sheets';
 import { teamRequestPages } from './teamRequests';
@@ -20,13 +27,20 @@ const PAGES = [
   listPages,
   editingPages,
   listingActionPages,
+  distancePages,
+  roundPages,
+  drawPages,
+  questionPages,
   featuredPages,
   sheetPages,
   uploadPages,
   entrantPages,
+  entryPages,
   paymentPages,
   refundPages,
-  passPages,
+  deskPages,
+  bibPages,
+  resultPages,
   teamRequestPages,
   textPages,
   logPages,

@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { idSchema } from '@domain/schemas/common';
+import type { Bilingual } from '@domain/vocabulary';
 import { invalidInput, Refusal } from '../../core/refusal';
 import type { Routes } from '../../http/routes';
 import { TICKED } from '../../services/listings/cells/choices';
@@ -10,13 +11,14 @@ import { tooLarge } from '../../imports/faults';
 import type { ImportKind } from '../../imports/importFile';
 import { LISTING_SHEET_NAMES, SHEET_NAMES, sheetOf, type SheetName } from '../../services/listings/allSheets';
 import { inMegabytes, MAX_FILE_BYTES } from '../../imports/limits';
+import { RACE_FILE_KINDS, type RaceFileKind } from '../../imports/raceFiles';
 import { keepUpload } from '../../services/office/uploads';
 import { field, uploadForm } from '../kit/forms';
 import { html } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { button, row, table } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
-import { formatQuery, officePath, sectionName, sendOfficePage, sendSheet, sheetLinks } from './frame';
+import { formatQuery, help, officePath, sendOfficePage, sendSheet, sheetLinks } from './frame';
 import { nameOf, storedRows } from './storedListing';
 
 export const IMPORT_AND_EXPORT = { ja: '取り込み・書き出し', en: 'Import and export' };
@@ -33,8 +35,23 @@ const WORDS = {
     en: `Excel (xlsx), CSV or TSV, up to ${inMegabytes(MAX_FILE_BYTES)}. Nothing changes until you apply the preview.`,
   },
   feeds: { ja: 'RSS・Atomのフィードも使えます。', en: 'An RSS or Atom feed works too.' },
+  byBib: {
+    ja: 'ここでは、会員メールで指定した結果を取り込みます。計測会社のファイルは、大会のページの「結果」から取り込みます。',
+    en: "This takes results that name a member's address. A timing company's file goes in under Results on its race's page.",
+  },
   gpx: { ja: 'このコースのGPXファイル。', en: "This course's GPX file." },
 };
+
+const HELP = [
+  {
+    ja: 'ファイルにない列は変わらず、空欄のセルは値を消します。まず書き出して、それを直すと安全です。',
+    en: 'A column that the file leaves out stays as it is, and a blank cell clears its value. It is safest to export first, and edit that.',
+  },
+  {
+    ja: '確認画面には、削除されるものが最初に、続いて変更前後の値が出ます。削除には確認のチェックが必要です。',
+    en: 'The preview shows first what would be removed, then old and new values. Removing needs a tick.',
+  },
+];
 
 const COLUMN_HEADINGS = [
   { ja: '列名', en: 'Header' },
@@ -43,26 +60,30 @@ const COLUMN_HEADINGS = [
   { ja: '書き方', en: 'What to write' },
 ];
 
-const fileForm = (say: Say, action: string, hint: string) =>
+export const fileForm = (say: Say, action: string, hint: string) =>
   uploadForm(
     action,
     field({ name: 'file', label: say(WORDS.file), hint, input: { type: 'file', required: true } }),
     row(button(say(WORDS.preview))),
   );
 
+/** For a file that belongs to one race or one lottery. */
+export const uploadFor = (say: Say, kind: RaceFileKind, subject: string, hint: Bilingual) =>
+  fileForm(say, officePath(`races/upload/${kind}`, { subject }), `${say(hint)} ${say(WORDS.sheets)}`);
+
 function columnGuide(say: Say, kind: SheetName) {
   const rows = sheetOf(kind).columns.map(({ ja, en, required, cell, hint = cell.hint }) => {
     const choices = cell.options?.slice(0, 6).map(({ label }) => say(label)) ?? [];
     const more = choices.length < (cell.options?.length ?? 0) ? ' …' : '';
-    const help = hint ? say(hint) : choices.join(' / ') + more || (cell.control === 'checkbox' && TICKED);
-    return [ja, en, required && say(WORDS.required), html`<span class="muted">${help}</span>`];
+    const advice = hint ? say(hint) : choices.join(' / ') + more || (cell.control === 'checkbox' && TICKED);
+    return [ja, en, required && say(WORDS.required), html`<span class="muted">${advice}</span>`];
   });
   return [html`<h2>${say(WORDS.columns)}</h2>`, table(say(WORDS.columns), COLUMN_HEADINGS.map(say), rows)];
 }
 
 const noFile = () => invalidInput('file', { ja: 'ファイルを選んでください', en: 'Choose a file' });
 
-async function postedFile(request: FastifyRequest) {
+export async function postedFile(request: FastifyRequest) {
   // The parser's errors for a broken body carry no status.
   const part = await request.file().catch(() => undefined);
   const bytes = await part?.toBuffer().catch(() => undefined);
@@ -80,9 +101,9 @@ async function postedFile(request: FastifyRequest) {
 export const sheetPages: Routes = async (server, { site }) => {
   await server.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } });
 
-  async function receive(reply: FastifyReply, kind: ImportKind, courseId: string | null) {
+  async function receive(reply: FastifyReply, kind: ImportKind, subjectId: string | null) {
     const file = await postedFile(reply.request);
-    const id = await keepUpload(site, { ...file, kind, courseId, editorId: reply.request.userId });
+    const id = await keepUpload(site, { ...file, kind, subjectId, editorId: reply.request.userId });
     return reply.redirect(officePath(`uploads/${id}`), 303);
   }
 
@@ -99,8 +120,9 @@ export const sheetPages: Routes = async (server, { site }) => {
           sheetLinks(say(WORDS.export), `${kind}/export`),
         ),
         columnGuide(say, kind),
+        help(say, ...(kind === 'results' ? [WORDS.byBib] : []), ...HELP),
       ];
-      return sendOfficePage(reply, kind, body, `${sectionName(say, kind)}: ${say(IMPORT_AND_EXPORT)}`);
+      return sendOfficePage(reply, kind, body, `${say(sheetOf(kind).title)}: ${say(IMPORT_AND_EXPORT)}`);
     });
     server.post(`/${path}`, { config: forEditors }, (_request, reply) => receive(reply, kind, null));
 
@@ -112,6 +134,14 @@ export const sheetPages: Routes = async (server, { site }) => {
       sendSheet(reply, kind, format, await exportSheet(site, kind, format)),
     );
   }
+
+  const forRace = {
+    params: z.object({ file: z.enum(RACE_FILE_KINDS) }),
+    querystring: z.object({ subject: idSchema }),
+  };
+  server.post('/races/upload/:file', { config: forEditors, schema: forRace }, ({ params, query }, reply) =>
+    receive(reply, params.file, query.subject),
+  );
 
   const forCourse = { config: forEditors, schema: { querystring: z.object({ course: idSchema }) } };
   server.get('/gpx', forCourse, async ({ query: { course }, language }, reply) => {

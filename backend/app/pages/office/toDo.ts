@@ -1,6 +1,7 @@
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
 import type { Site } from '../../services/site';
+import { drawsDue } from '../../services/office/lotteries';
 import { countWaitingTeamRequests } from '../../services/office/waiting';
 import { grouped } from '../kit/format';
 import { html } from '../kit/html';
@@ -18,6 +19,11 @@ interface Chore {
 
 /** The most pressing first. One whose count is 0 is not shown. */
 const CHORES: Chore[] = [
+  {
+    label: { ja: '抽選を待つ受付', en: 'Draws due' },
+    path: 'draws',
+    count: async (site) => (await drawsDue(site)).length,
+  },
   {
     label: { ja: '回答待ちの入会申請', en: 'Team requests to answer' },
     path: 'team-requests',

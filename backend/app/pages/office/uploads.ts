@@ -1,10 +1,16 @@
+import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
 import { IMPORT_KINDS, importFile } from '../../imports/importFile';
 import type { ImportOptions } from '../../services/listings/options';
-import { countChanges, type ImportReport } from '../../services/listings/report';
+import {
+  countChanges,
+  mustBeConfirmed,
+  refusedReport,
+  type ImportReport,
+} from '../../services/listings/report';
 import { logChange } from '../../services/office/changeLog';
 import { claimUpload, keepReport, readUpload, type Upload } from '../../services/office/uploads';
 import type { Site } from '../../services/site';
@@ -17,6 +23,8 @@ import { forEditors } from '../kit/servePages';
 import { typedValues } from '../kit/submission';
 import { frameOf, officePath, sectionName, sendOfficePage } from './frame';
 import { progressReporter, reportView } from './importReport';
+import { lossList, lossTick } from './losses';
+import { storedRows } from './storedListing';
 
 const WORDS = {
   preview: {
@@ -37,57 +45,97 @@ const WORDS = {
   },
 };
 
+const PREVIEW = { dryRun: true, skipInvalid: true };
+
 const kindOf = ({ kind }: Upload) => z.enum(IMPORT_KINDS).parse(kind);
 
-function sectionOf(upload: Upload) {
-  const kind = kindOf(upload);
-  return kind === 'gpx' ? 'courses' : kind;
+/** Where the upload was made: its section, its page and what its file belongs to. */
+async function originOf(site: Site, upload: Upload) {
+  const [kind, id] = [kindOf(upload), upload.subjectId ?? undefined];
+  if (kind === 'gpx')
+    return {
+      section: 'courses',
+      path: officePath('courses/edit', { id }),
+      target: { courseId: id },
+    } as const;
+  if (kind === 'winners') {
+    const raceId = (await storedRows(site, 'rounds', id ?? ''))[0]?.raceId;
+    return {
+      section: 'races',
+      path: officePath('races/draw', { id: raceId, round: id }),
+      target: { raceId, roundId: id },
+    } as const;
+  }
+  if (kind === 'bibs' || id)
+    return { section: 'races', path: officePath(`races/${kind}`, { id }), target: { raceId: id } } as const;
+  return { section: kind, path: officePath(kind), target: {} };
 }
 
-const titleOf = (say: Say, upload: Upload) => `${sectionName(say, sectionOf(upload))}: ${upload.fileName}`;
-const backLink = (say: Say, upload: Upload) =>
-  linkButton(officePath(sectionOf(upload)), say(WORDS.back), 'quiet');
+type Opened = Upload & Awaited<ReturnType<typeof originOf>>;
 
-function previewOf(say: Say, upload: Upload, report: ImportReport): Content {
+async function openUpload(site: Site, id: string): Promise<Opened> {
+  const upload = await readUpload(site, id);
+  return { ...upload, ...(await originOf(site, upload)) };
+}
+
+const titleOf = (say: Say, upload: Opened) => `${sectionName(say, upload.section)}: ${upload.fileName}`;
+const backLink = (say: Say, upload: Opened) => linkButton(upload.path, say(WORDS.back), 'quiet');
+
+/** A tick confirms the losses that were shown, and none that another editor's change has added since. */
+const confirmationOf = ({ losses }: ImportReport) =>
+  hash(
+    'sha256',
+    JSON.stringify(
+      losses
+        .filter(mustBeConfirmed)
+        .map(({ id, message }) => `${id} ${message}`)
+        .sort(),
+    ),
+  );
+
+function previewOf(say: Say, upload: Opened, report: ImportReport): Content {
   const apply =
     report.errors.length > 0
       ? button(say(WORDS.applySound), 'danger', { name: 'skipInvalid', value: 'true' })
-      : button(say(WORDS.apply));
-  const next = row(report.created + report.updated > 0 && postForm('', apply), backLink(say, upload));
-  return [notice(say(WORDS.preview)), reportView(say, report, next)];
+      : button(say(WORDS.apply), report.needsConfirmation ? 'danger' : 'primary');
+  const next = row(report.created + report.updated > 0 && apply, backLink(say, upload));
+  const tick = report.needsConfirmation && lossTick(say, confirmationOf(report));
+  return [
+    notice(say(WORDS.preview)),
+    postForm('', lossList(say, report.losses, tick), reportView(say, report, next)),
+  ];
 }
 
-const resultOf = (say: Say, upload: Upload, report: ImportReport): Content => [
+const resultOf = (say: Say, upload: Opened, report: ImportReport): Content => [
   report.isRefused ? notice(say(WORDS.refused), 'error') : notice(say(WORDS.applied), 'success'),
   reportView(say, report, row(backLink(say, upload))),
 ];
 
-function showApplied(reply: FastifyReply, upload: Upload) {
+function showApplied(reply: FastifyReply, upload: Opened) {
   const say = sayIn(reply.request.language);
   const body = upload.report
-    ? resultOf(say, upload, upload.report as ImportReport)
+    ? resultOf(say, upload, { ...refusedReport([]), ...upload.report })
     : notice(say(WORDS.underWay));
-  return sendOfficePage(reply, sectionOf(upload), body, titleOf(say, upload));
+  return sendOfficePage(reply, upload.section, body, titleOf(say, upload));
 }
 
 /** Progress is streamed, since the embedded database could answer no poll while the import's transaction is open. */
 function importWithProgress(
   site: Site,
   reply: FastifyReply,
-  upload: Upload & { bytes: Buffer },
+  upload: Opened & { bytes: Buffer },
   options: ImportOptions,
   conclude: (report: ImportReport) => Content | Promise<Content>,
 ) {
   const { language } = reply.request;
   const say = sayIn(language);
-  return streamPage(reply, frameOf(say, sectionOf(upload), titleOf(say, upload)), async (append) => {
+  return streamPage(reply, frameOf(say, upload.section, titleOf(say, upload)), async (append) => {
     const onProgress = progressReporter(say, append);
     onProgress({ stage: 'checking', done: 0, total: 1 });
     const file = { name: upload.fileName, bytes: upload.bytes };
-    const courseId = upload.courseId ?? undefined;
     append(
       await conclude(
-        await importFile(site, kindOf(upload), file, { ...options, courseId, language, onProgress }),
+        await importFile(site, kindOf(upload), file, { ...options, ...upload.target, language, onProgress }),
       ),
     );
   });
@@ -97,29 +145,34 @@ export const uploadPages: Routes = async (server, { site }) => {
   const options = { config: forEditors, schema: { params: idParams } };
 
   server.get('/uploads/:id', options, async ({ params, language }, reply) => {
-    const upload = await readUpload(site, params.id);
+    const upload = await openUpload(site, params.id);
     const { bytes } = upload;
     if (!bytes) return showApplied(reply, upload);
-    return importWithProgress(
-      site,
-      reply,
-      { ...upload, bytes },
-      { dryRun: true, skipInvalid: true },
-      (report) => previewOf(sayIn(language), upload, report),
+    return importWithProgress(site, reply, { ...upload, bytes }, PREVIEW, (report) =>
+      previewOf(sayIn(language), upload, report),
     );
   });
 
   server.post('/uploads/:id', options, async (request, reply) => {
-    const upload = await readUpload(site, request.params.id);
+    const upload = await openUpload(site, request.params.id);
     const { id, bytes, fileName } = upload;
-    if (!bytes || !(await claimUpload(site, id))) return reply.redirect(officePath(`uploads/${id}`), 303);
+    const { skipInvalid, confirmed } = typedValues(request);
+    const showAgain = () => reply.redirect(officePath(`uploads/${id}`), 303);
+    if (!bytes) return showAgain();
+    if (confirmed) {
+      const trial = { ...upload.target, ...PREVIEW, language: request.language };
+      const report = await importFile(site, kindOf(upload), { name: fileName, bytes }, trial);
+      if (confirmed !== confirmationOf(report)) return showAgain();
+    }
+    if (!(await claimUpload(site, id))) return showAgain();
 
     const applying: ImportOptions = {
-      skipInvalid: Boolean(typedValues(request).skipInvalid),
+      skipInvalid: Boolean(skipInvalid),
+      isConfirmed: Boolean(confirmed),
       beforeCommit(inTransaction, changes) {
         const { created, updated } = countChanges(changes);
         const detail = { ja: `新規${created}件、変更${updated}件`, en: `${created} new, ${updated} changed` };
-        const change = { action: 'import', section: sectionOf(upload), subject: fileName, detail } as const;
+        const change = { action: 'import', section: upload.section, subject: fileName, detail } as const;
         return logChange(inTransaction, request.userId, change);
       },
     };

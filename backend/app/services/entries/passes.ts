@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { toRomaji } from 'wanakana';
-import { checkIn } from '@domain/entries/checkIn';
+import { checkIn, type CheckInVerdict } from '@domain/entries/checkIn';
 import { entryIdOf } from '@domain/entries/entryRecord';
 import { poolOf } from '@domain/entries/guidelines';
 import { startBlockOf } from '@domain/raceDay/startBlocks';
@@ -51,16 +51,24 @@ export async function memberPass(runtime: Runtime, userId: string, id: string): 
   };
 }
 
+/** A scanner types like a keyboard, so a Japanese input method may have widened the code. */
+const asPrinted = (code: string) => code.normalize('NFKC').trim();
+
+export const participantOfPass = ({ secret }: Runtime, code: string): string | undefined =>
+  unseal(secret, 'pass', asPrinted(code));
+
+/** Tells a pass of some other site, or a garbled one, from a name that is looked for. */
+export const looksLikePass = (code: string): boolean => /^[!-?A-~]{30,}$/.test(asPrinted(code));
+
 export interface PassCheck {
-  verdict: 'valid' | 'already_used' | 'cancelled' | 'unknown';
+  verdict: CheckInVerdict | 'unknown';
   /** Given unless the code is unknown. */
   entrant?: Entrant;
 }
 
 /** A valid pass is marked as used, so of two desks that scan it at once only one is told that it is valid. */
 export async function checkPass(runtime: Runtime, code: string): Promise<PassCheck> {
-  // A scanner types like a keyboard, so a Japanese input method may have widened the code.
-  const participantId = unseal(runtime.secret, 'pass', code.normalize('NFKC').trim());
+  const participantId = participantOfPass(runtime, code);
   if (participantId === undefined) return { verdict: 'unknown' };
   const isItsEntry = eq(entries.id, entryIdOf(participantId));
   const [found] = await runtime.db.select({ bookId: entries.bookId }).from(entries).where(isItsEntry);

@@ -7,7 +7,7 @@ import { eventSheet } from './sheets/events';
 import { questionSheet } from './sheets/questions';
 import { roundSheet } from './sheets/rounds';
 import { raceSheet } from './sheets/races';
-import { resultSheet } from './sheets/results';
+import { resultSheet } from './results/byAddress';
 import type { Sheet } from './sheet';
 import { teamSheet } from './sheets/teams';
 

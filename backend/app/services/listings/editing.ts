@@ -1,10 +1,11 @@
 // What the back office's forms and lists call. A form is a sheet of one listing, and passes the same checks.
+import { daysBetween, tokyoDate } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
 import type { Database } from '../../db/database';
 import type { Site } from '../site';
 import { applyPlan } from './applyPlan';
 import { meansUnknown, withoutSpaces } from './cells/cellType';
-import type { Cells } from './column';
+import type { Cells, Values } from './column';
 import { listingOf, type EditedSheetName, type ListingSheetName, type RacePartSheetName } from './allSheets';
 import { freshId } from './planning/overlay';
 import type { ImportOptions } from './options';
@@ -121,6 +122,14 @@ interface ListingQuery {
   featured?: boolean;
 }
 
+/** Races and events to come, the soonest first, then past ones, the latest first. Other kinds keep their order. */
+const comingFirst = (today: string) => (a: Values, b: Values) => {
+  const [first = today, second = today] = [a, b].map(
+    ({ raceDate, startDate }) => (raceDate ?? startDate) as string | undefined,
+  );
+  return Math.sign(daysBetween(second, first)) * (first < today || second < today ? -1 : 1);
+};
+
 /** Searches what is stored, withdrawn listings included. Every word must occur. */
 export async function findListings(
   site: Site,
@@ -130,7 +139,13 @@ export async function findListings(
   const { store, nameKey, cellsById } = listingOf(kind);
   const words = q.split(/\s+/).map(withoutSpaces).filter(Boolean);
   const keys = words.length > 0 ? [nameKey, ...SEARCHED_KEYS] : [];
-  const outline = await store.outline(site.db, [...keys, 'featured', 'featuredOrder']);
+  const outline = await store.outline(site.db, [
+    ...keys,
+    'featured',
+    'featuredOrder',
+    'raceDate',
+    'startDate',
+  ]);
 
   const found = outline.filter((listing) => {
     const text = withoutSpaces(keys.map((key) => listing[key]).join('|'));
@@ -138,7 +153,7 @@ export async function findListings(
   });
   const orderOf = (listing: (typeof found)[number]) =>
     Number(listing.featuredOrder ?? Number.MAX_SAFE_INTEGER);
-  if (featured) found.sort((a, b) => orderOf(a) - orderOf(b));
+  found.sort(featured ? (a, b) => orderOf(a) - orderOf(b) : comingFirst(tokyoDate(site.clock.now())));
 
   const ids = found.slice((page - 1) * LISTINGS_A_PAGE, page * LISTINGS_A_PAGE).map(({ id }) => id);
   const items = [...(await cellsById(site.db, ids))].map(([id, [cells = {}]]) => ({

@@ -20,6 +20,8 @@ export interface ImportOptions {
   courseId?: string;
   /** The race that a file of results belongs to. */
   raceId?: string;
+  /** The lottery that a list of winners belongs to. */
+  roundId?: string;
   /** Of the report's messages. English unless told. */
   language?: Language;
   onProgress?(progress: Progress): void;

@@ -138,6 +138,10 @@ export function reportOf(
 }
 
 export const headersOf =
-  ({ columns }: Sheet, { language = 'en' }: ImportOptions, inFile: Record<string, string> = {}) =>
+  (
+    { columns }: Pick<Sheet, 'columns'>,
+    { language = 'en' }: ImportOptions,
+    inFile: Record<string, string> = {},
+  ) =>
   (key: string): string =>
     inFile[key] ?? columns.find((column) => column.key === key)?.[language] ?? key;

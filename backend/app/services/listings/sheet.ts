@@ -92,6 +92,9 @@ export interface ForeignLayout {
   translate(cells: Cells, extra: (header: string) => string): Cells;
 }
 
+/** A sheet that is only ever read. */
+export type UploadedSheet = Omit<Sheet, 'title' | 'storedRows'>;
+
 /** The one description of a sheet that importing, exporting and the back office's forms all work from. */
 export interface Sheet {
   title: Bilingual;

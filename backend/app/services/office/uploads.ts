@@ -8,7 +8,7 @@ import { uploads } from '../../db/tables/office';
 type Stored = typeof uploads.$inferSelect;
 export type Upload = Omit<Stored, 'content'> & { bytes: Buffer | null };
 
-type NewUpload = Pick<Stored, 'editorId' | 'kind' | 'courseId' | 'fileName'> & { bytes: Buffer };
+type NewUpload = Pick<Stored, 'editorId' | 'kind' | 'subjectId' | 'fileName'> & { bytes: Buffer };
 
 /** Returns its id. */
 export async function keepUpload({ db, clock }: Runtime, { bytes, ...upload }: NewUpload): Promise<string> {

@@ -2,11 +2,12 @@ import { desc, eq } from 'drizzle-orm';
 import { isoInstant } from '@domain/time';
 import { PICK_TARGETS } from '@domain/vocabulary';
 import { existingIds } from '../../../db/database';
-import { articles, courses, events, races } from '../../../db/tables/catalogue';
+import { articles, races } from '../../../db/tables/catalogue';
 import { choice } from '../cells/choices';
 import { closingMoment, openingMoment } from '../cells/moments';
 import { wholeNumber } from '../cells/numbers';
 import { identifier, line, listOf, paragraphs, webAddress } from '../cells/text';
+import { refuseSecondPicks, TARGET_TABLES } from '../picks';
 import { refuse, type Draft } from '../planning/draft';
 import type { ListingRules } from '../planning/listingRules';
 import { listingSheet } from '../planning/listingSheet';
@@ -51,23 +52,19 @@ const pageColumns: ColumnsOf<Omit<ArticleRow, 'id' | 'kind' | 'title' | keyof Pi
   ...housekeepingColumns,
 };
 
+export const pickTarget = choice({
+  race: ['大会', 'Race'],
+  event: ['イベント', 'Event'],
+  course: ['コース', 'Course'],
+  article: ['記事', 'Article'],
+});
+
 const pickColumns: ColumnsOf<PickFields> = {
   comment: column('コメント', 'Comment', paragraphs),
-  targetKind: column(
-    '対象の種類',
-    'Points to',
-    choice({
-      race: ['大会', 'Race'],
-      event: ['イベント', 'Event'],
-      course: ['コース', 'Course'],
-      article: ['記事', 'Article'],
-    }),
-  ),
+  targetKind: column('対象の種類', 'Points to', pickTarget),
   targetId: column('対象ID', 'Target ID', identifier),
   position: column('表示順', 'Order', wholeNumber(1_000_000)),
 };
-
-const TARGET_TABLES = { race: races, event: events, course: courses, article: articles };
 
 function check(draft: Draft<ArticleRow>) {
   const { url, body, publishedAt, publishedUntil, targetKind, targetId } = draft.record;
@@ -90,7 +87,8 @@ function check(draft: Draft<ArticleRow>) {
   }
 }
 
-async function checkAll(drafts: Draft<ArticleRow>[], { tx }: PlanContext) {
+async function checkAll(drafts: Draft<ArticleRow>[], context: PlanContext) {
+  const { tx } = context;
   const created = drafts.filter(({ stored }) => !stored);
   const taken = await existingIds(
     tx,
@@ -111,6 +109,7 @@ async function checkAll(drafts: Draft<ArticleRow>[], { tx }: PlanContext) {
       .map((draft) => (draft.stored?.targetKind === target ? draft : { ...draft, stored: undefined }));
     await checkReferences(tx, pointing, 'targetId', TARGET_TABLES[target]);
   }
+  await refuseSecondPicks(drafts, context);
 }
 
 /** Articles and picks share a table, and each kind sees only its own part. */

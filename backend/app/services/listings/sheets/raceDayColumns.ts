@@ -17,7 +17,7 @@ function parseBlock(text: string): StartBlock {
   unreadable(`「${BLOCKS_EXAMPLE}」のように書いてください`, `Write these as in "${BLOCKS_EXAMPLE}"`);
 }
 
-const startBlocks: CellType<StartBlock[]> = {
+export const startBlocks: CellType<StartBlock[]> = {
   control: 'text',
   hint: {
     ja: `ブロック名と予想タイムの上限を、速い順に（例: ${BLOCKS_EXAMPLE}）`,
