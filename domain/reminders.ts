@@ -22,6 +22,8 @@ const OFFSETS_MIN: Record<DeadlineTopic, number[]> = {
   payment_deadline: [72 * 60, 24 * 60],
 };
 
+export const FIRST_PAYMENT_REMINDER_MS = Math.max(...OFFSETS_MIN.payment_deadline) * MINUTE_MS;
+
 export interface Deadline {
   type: DeadlineTopic;
   /** The race or one of its rounds, or for a payment the entry. */
@@ -65,3 +67,12 @@ export function momentsOwed(deadline: Deadline, delivered: Delivered, now: numbe
   const overdueCount = moments.filter(({ fireAt }) => fireAt <= now).length;
   return moments.slice(Math.max(overdueCount - 1, 0)).filter(({ id }) => !delivered.has(id));
 }
+
+/** Whether a reminder has fallen due that no device has taken on, and the member has not been told of this deadline since. */
+export const isMailOwed = (
+  deadline: Deadline,
+  onDevices: Delivered,
+  lastToldAt: number,
+  now: number,
+): boolean =>
+  momentsOwed(deadline, onDevices, now).some(({ fireAt }) => fireAt <= now && lastToldAt < fireAt);

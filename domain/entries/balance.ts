@@ -1,7 +1,10 @@
 import type { EntryStatus } from '../vocabulary';
 import type { EntryRecord } from './entryRecord';
 
-type Sums = Pick<EntryRecord, 'status' | 'feeYen' | 'waivedYen' | 'paidYen' | 'repaidYen' | 'paysAtVenue'>;
+export type Sums = Pick<
+  EntryRecord,
+  'status' | 'feeYen' | 'waivedYen' | 'paidYen' | 'repaidYen' | 'paysAtVenue'
+>;
 
 const NOT_CHARGED_YET: readonly EntryStatus[] = ['applied', 'waitlisted', 'offered'];
 
@@ -12,3 +15,9 @@ const balanceYen = (entry: Sums) => chargedYen(entry) - entry.paidYen + entry.re
 
 export const dueYen = (entry: Sums): number => Math.max(balanceYen(entry), 0);
 export const refundDueYen = (entry: Sums): number => Math.max(-balanceYen(entry), 0);
+
+/** What a notice says about paying. */
+export const toPay = (entry: Sums & Pick<EntryRecord, 'paymentDeadline'>) => ({
+  dueYen: dueYen(entry),
+  payBy: entry.status === 'pending_payment' ? entry.paymentDeadline : null,
+});

@@ -1,4 +1,5 @@
 import { canCancelEntry } from '../entryRules';
+import { keptOnCancelling } from '../money/refundTerms';
 import { refundDueYen } from './balance';
 import type { EntryBook } from './book';
 import { hasCheckedIn, type EntryRecord } from './entryRecord';
@@ -12,7 +13,8 @@ export function cancel(book: EntryBook, entry: EntryRecord): EntryRecord | Rejec
   const { listing } = poolOf(book.guidelines, entry);
   if (!canCancelEntry({ ...entry, listing }, book.now)) return rejected('too_late');
   if (hasCheckedIn(entry)) return rejected('checked_in');
-  return end(book, entry, { status: 'cancelled', reason: 'cancelled' }, (cancelled) => ({
+  const waivedYen = entry.feeYen - keptOnCancelling(entry, book.guidelines.refundDeadline, book.now);
+  return end(book, entry, { status: 'cancelled', reason: 'cancelled', waivedYen }, (cancelled) => ({
     kind: 'cancelled',
     refundDueYen: refundDueYen(cancelled),
   }));

@@ -2,6 +2,7 @@
 import { eventBarrier, roundBarrier, type EntryBarrier } from '../entryBarrier';
 import { DAYS_TO_PAY } from '../entryRules';
 import { formRulesFor, type FormRules } from '../form/rules';
+import type { RefundDeadline } from '../money/refundTerms';
 import { changeDeadlineOf, eventChangeDeadline, leadingRound, roundsOf, servesDistance } from '../rounds';
 import type { EntryListing } from '../schemas/entry';
 import type { Round } from '../schemas/round';
@@ -38,6 +39,9 @@ export interface Guidelines {
   hasWaitingList: boolean;
   withdrawn: boolean;
   disruption: Disruption | null;
+  refundDeadline: RefundDeadline;
+  /** For each paid place of a race that is called off. Null is the whole fee. */
+  callOffRefundYen: number | null;
   /** Null takes the operator's. */
   terms: string | null;
 }
@@ -50,11 +54,12 @@ const summaryOf = ({ prefectureCode, town, disruption, notice, isSample }: Liste
   isSample,
 });
 
-const settingsOf = ({ hasWaitingList, withdrawn, disruption, terms }: ListedRace | ListedEvent) => ({
-  hasWaitingList,
-  withdrawn,
-  disruption,
-  terms,
+const settingsOf = (listed: ListedRace | ListedEvent) => ({
+  hasWaitingList: listed.hasWaitingList,
+  withdrawn: listed.withdrawn,
+  disruption: listed.disruption,
+  callOffRefundYen: listed.callOffRefundYen,
+  terms: listed.terms,
 });
 
 export function raceGuidelines(race: ListedRace, drawnAt: Guidelines['drawnAt'] = {}): Guidelines {
@@ -89,6 +94,7 @@ export function raceGuidelines(race: ListedRace, drawnAt: Guidelines['drawnAt'] 
     drawnAt,
     changeDeadline: changeDeadlineOf(race, drawnAt),
     daysToPay: race.daysToPay,
+    refundDeadline: race.refundDeadline,
     ...settingsOf(race),
   };
 }
@@ -131,6 +137,7 @@ export function eventGuidelines(event: ListedEvent): Guidelines {
     drawnAt: {},
     changeDeadline: eventChangeDeadline(event),
     daysToPay: DAYS_TO_PAY,
+    refundDeadline: null,
     ...settingsOf(event),
   };
 }

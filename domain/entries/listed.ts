@@ -16,6 +16,7 @@ interface Listed extends Pick<
   withdrawn: boolean;
   terms: string | null;
   hasWaitingList: boolean;
+  callOffRefundYen: number | null;
 }
 
 export type ListedDistance = Omit<RaceDistance, 'placesLeft'> & BibRange & { startBlocks: StartBlock[] };

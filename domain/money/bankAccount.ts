@@ -35,7 +35,11 @@ export function cleanAccount(typed: BankAccount): BankAccount {
 }
 
 const RULES: [keyof BankAccount, RegExp, Bilingual][] = [
-  ['bankName', /./, { ja: '金融機関名を入力してください', en: "Enter the bank's name" }],
+  [
+    'bankName',
+    /^.{1,60}$/,
+    { ja: '金融機関名を60文字以内で入力してください', en: "Enter the bank's name, in up to 60 characters" },
+  ],
   ['bankCode', /^\d{4}$/, { ja: '4桁の数字で入力してください', en: 'Enter four digits' }],
   ['branchCode', /^\d{3}$/, { ja: '3桁の数字で入力してください', en: 'Enter three digits' }],
   [

@@ -27,17 +27,18 @@ export interface Bill {
 export const QUEUE_REASONS = ['unknown', 'ambiguous', 'maybe_repeat'] as const;
 export type QueueReason = (typeof QUEUE_REASONS)[number];
 
-export type Match = { bill: Bill; by: 'reference' | 'name' } | { bill: null; reason: QueueReason };
+export type Match<Listed extends Bill = Bill> =
+  { bill: Listed; by: 'reference' | 'name'; reason?: undefined } | { bill: null; reason: QueueReason };
 
-function indexed(bills: readonly Bill[], keysOf: (bill: Bill) => string[]) {
-  const index = new Map<string, Bill[]>();
+function indexed<Listed extends Bill>(bills: readonly Listed[], keysOf: (bill: Bill) => string[]) {
+  const index = new Map<string, Listed[]>();
   for (const bill of bills) {
     for (const key of new Set(keysOf(bill))) index.set(key, [...(index.get(key) ?? []), bill]);
   }
   return (keys: string[]) => keys.flatMap((key) => index.get(key) ?? []);
 }
 
-function onlyPayerOf(bills: Bill[], by: 'reference' | 'name'): Match {
+function onlyPayerOf<Listed extends Bill>(bills: Listed[], by: 'reference' | 'name'): Match<Listed> {
   const [bill] = bills;
   if (!bill) return { bill: null, reason: 'unknown' };
   return bills.every(({ payerId }) => payerId === bill.payerId)
@@ -57,7 +58,10 @@ function awaits({ sumsYen, unseen, enteredOn }: Bill, { amountYen, paidAt }: Tra
  * By the reference anywhere in the payer's text, then by the kana name with the amount. A name pays a member's bill
  * once, and not where a reference has: a second such line may be a namesake's.
  */
-export function matchTransfers(transfers: readonly Transfer[], bills: readonly Bill[]): Match[] {
+export function matchTransfers<Listed extends Bill>(
+  transfers: readonly Transfer[],
+  bills: readonly Listed[],
+): Match<Listed>[] {
   const withReferences = indexed(bills, ({ reference }) => [reference]);
   const withNames = indexed(bills, ({ names }) => names);
   const matches = transfers.map(({ payerText }) =>

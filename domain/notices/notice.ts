@@ -35,6 +35,7 @@ export type Notice =
   | ({ kind: 'refund_due' } & OwedBack)
   | { kind: 'refund_paid'; yen: number }
   | ({ kind: 'called_off' } & OwedBack)
+  | ({ kind: 'reinstated' } & ToPay)
   | { kind: 'moved'; date: string }
   /** An editor's words, which are stored once for all who get them. */
   | { kind: 'message'; messageId: string };

@@ -170,6 +170,15 @@ function linesOf(notice: Exclude<Notice, { kind: 'message' }>): Lines {
         say('主催者が開催を中止しました。', 'The organiser has called it off.'),
         owedBack(notice),
       ];
+    case 'reinstated':
+      return [
+        say('中止の取り消し', 'Going ahead'),
+        say(
+          '開催の中止は取り消されました。お申し込みは元どおり有効です。',
+          'It is no longer called off, and your entry stands again.',
+        ),
+        pleasePay(notice),
+      ];
     case 'moved': {
       const day = dateInWords(notice.date);
       return [

@@ -131,6 +131,12 @@ export const entrySchema = z
     paidYen: z.int(),
     dueYen: z.int(),
     refundDueYen: z.int(),
+    repaidYen: z.int(),
+    refundDeadline: z
+      .string()
+      .nullable()
+      .describe('Until when cancelling is refunded: an instant, `never`, or null for always'),
+    hasRefundAccount: z.boolean(),
     paysAtVenue: z.boolean().describe('The place is confirmed, and the fee is paid on the day'),
     paymentReference: z.string(),
     paymentDeadline: instantSchema.nullable().describe('Null where nothing is paid in advance, or not yet'),

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common';
 import type { TabName } from '@/config/screens';
+import { useUnreadCount } from '@/hooks/useNotices';
 import { useTexts } from '@/i18n';
 import { haptics } from '@/services/haptics';
 import { useDepartures } from '@/stores/session';
@@ -22,6 +23,7 @@ export function BottomTabs() {
   const { t } = useTexts();
   const { colors } = useAppTheme();
   const departures = useDepartures(({ count }) => count);
+  const unreadCount = useUnreadCount();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
@@ -36,6 +38,7 @@ export function BottomTabs() {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: TYPE_SCALE.captionBold,
+        tabBarBadgeStyle: { ...TYPE_SCALE.captionBold, backgroundColor: colors.brand, color: colors.onBrand },
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >
@@ -49,6 +52,7 @@ export function BottomTabs() {
           options={{
             title: t(`common.tabs.${label}`),
             tabBarAccessibilityLabel: t(`common.tabs.${label}`),
+            tabBarBadge: name === 'MyTab' && unreadCount > 0 ? unreadCount : undefined,
             tabBarButtonTestID: name,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? icon : idleIcon} size={24} color={focused ? 'text' : 'textThird'} />

@@ -2,7 +2,7 @@ import type { AddressOf, RouteFor } from '@/types/api';
 import { callApiForText, type ApiAddress } from './api';
 import { handOverFile } from './handOverFile';
 
-const MIME_TYPES = { ics: 'text/calendar', gpx: 'application/gpx+xml' };
+const MIME_TYPES = { ics: 'text/calendar', gpx: 'application/gpx+xml', html: 'text/html' };
 
 /** Fetches a file and offers it in the share sheet, or as a download in a browser. */
 export async function saveFile<R extends RouteFor<'GET'>>(

@@ -7,6 +7,7 @@ import { accountRoutes } from './account/routes';
 import { catalogueRoutes } from './catalogue/routes';
 import { entryRoutes } from './entries/routes';
 import { memberRoutes } from './member/routes';
+import { moneyRoutes } from './money/routes';
 import { portalCallRoutes } from './portalCalls/routes';
 
 export const API_PREFIX = '/api/v1';
@@ -43,7 +44,14 @@ export const apiRoutes: Routes = async (server, { site }) => {
   });
 
   server.get('/openapi.json', { config: forGuests, schema: { hide: true } }, () => server.swagger());
-  for (const routes of [catalogueRoutes, entryRoutes, memberRoutes, accountRoutes, portalCallRoutes]) {
+  for (const routes of [
+    catalogueRoutes,
+    entryRoutes,
+    moneyRoutes,
+    memberRoutes,
+    accountRoutes,
+    portalCallRoutes,
+  ]) {
     await server.register(routes, { site });
   }
 };

@@ -23,7 +23,7 @@ export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 export const MIGRATIONS = { migrationsFolder: packageFile('backend/migrations') };
 
 /** Advisory lock numbers. */
-export const LOCKS = { migration: 7001, catalogue: 7002 } as const;
+export const LOCKS = { migration: 7001, catalogue: 7002, payments: 7003, reminders: 7004 } as const;
 
 const ROWS_PER_STATEMENT = 500;
 

@@ -1,11 +1,12 @@
-import { and, eq, isNull, sql, sum } from 'drizzle-orm';
+import { and, eq, sql, sum } from 'drizzle-orm';
 import { mileagePointsFor, rewardPointsFor, stageFor } from '@domain/activity';
+import { takingsOf } from '@domain/money/ledger';
 import type { ActivitySummary } from '@domain/schemas/member';
 import type { ActivityReport, MemberReceipt } from '@domain/schemas/portalCalls';
 import { isoInstant, tokyoMonth } from '@domain/time';
 import { inChunks, type Database } from '../db/database';
 import type { Runtime } from '../db/runtime';
-import { entries, payments } from '../db/tables/entries';
+import { entries } from '../db/tables/entries';
 import { activityFigures, monthDistances, raceRecords } from '../db/tables/member';
 import { resultsOf } from './results';
 import { matchMembers } from './verifiedMembers';
@@ -59,14 +60,13 @@ async function finishedKm(db: Database, userId: string): Promise<number> {
   return Number(total?.km ?? 0);
 }
 
-/** Money that is owed back earns nothing. */
+/** Only money that has bought a place earns anything. */
 async function paidYen(db: Database, userId: string): Promise<number> {
-  const [total] = await db
-    .select({ yen: sum(payments.amountYen) })
-    .from(payments)
-    .innerJoin(entries, eq(entries.id, payments.entryId))
-    .where(and(eq(entries.userId, userId), isNull(payments.refundReason)));
-  return Number(total?.yen ?? 0);
+  const paid = await db
+    .select()
+    .from(entries)
+    .where(and(eq(entries.userId, userId), eq(entries.status, 'paid')));
+  return takingsOf(paid).keptYen;
 }
 
 /** Each figure is the one last reported, or else derived from the member's races. */

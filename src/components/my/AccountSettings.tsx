@@ -1,13 +1,17 @@
 import { useState } from 'react';
 import { tokyoDate } from '@domain/time';
+import { useClock } from '@/hooks/useClock';
+import { useKnownEntries } from '@/hooks/useEntries';
 import { useAccount, useAccountDeletion, useVerificationMail } from '@/hooks/useMyPages';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { useFormats } from '@/i18n/formats';
+import { refreshRoutes } from '@/services/apiQueries';
 import { openScreen } from '@/services/navigation';
 import { leaveDevice } from '@/stores/account';
 import { useSession, type Identity } from '@/stores/session';
 import { hasStatus } from '@/types/callError';
+import { owedOnLeaving } from '@/utils/entryMoney';
 import { ConfirmDialog, FactRow, LinkRow, NoticeBanner, RowGroup, useToasts } from '../common';
 
 export function AccountStatus({ member }: { member: Identity }) {
@@ -58,6 +62,9 @@ export function AccountStatus({ member }: { member: Identity }) {
 export function AccountExits() {
   const { t } = useTexts();
   const toasts = useToasts();
+  const format = useFormats();
+  const entries = useKnownEntries();
+  const owedYen = useClock((now) => owedOnLeaving(entries, now));
   const [asking, setAsking] = useState<'signOut' | 'delete'>();
   const deletion = useAccountDeletion(() => {
     toasts.confirm(t('my.settings.deleted'));
@@ -87,7 +94,11 @@ export function AccountExits() {
           icon="trash"
           tone="error"
           label={t('my.settings.delete')}
-          onPress={() => setAsking('delete')}
+          onPress={() => {
+            // What is owed may have changed since the entries were last fetched.
+            void refreshRoutes('/me/entries');
+            setAsking('delete');
+          }}
         />
       </RowGroup>
       <ConfirmDialog
@@ -102,7 +113,12 @@ export function AccountExits() {
         destructive
         visible={asking === 'delete'}
         title={t('my.settings.deleteTitle')}
-        message={t('my.settings.deleteMessage')}
+        message={[
+          owedYen > 0 && t('money.refund.onLeaving', { sum: format.yen(owedYen) }),
+          t('my.settings.deleteMessage'),
+        ]
+          .filter(Boolean)
+          .join('\n\n')}
         confirmLabel={t('my.settings.deleteConfirm')}
         busy={deletion.isPending}
         error={deletion.error && failureLine(deletion.error)}

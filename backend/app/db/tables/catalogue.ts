@@ -42,6 +42,8 @@ const enterableColumns = () => ({
   /** Null takes the operator's terms. */
   terms: text(),
   disruption: text({ enum: DISRUPTIONS }),
+  /** What goes back for each paid place once it is cancelled. Null is the whole fee. */
+  callOffRefundYen: integer(),
   notice: text(),
   hasWaitingList: boolean().notNull().default(true),
 });

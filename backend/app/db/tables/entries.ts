@@ -126,27 +126,6 @@ export const draws = pgTable('draws', {
   isOrganisersList: boolean().notNull().default(false),
 });
 
-export const REFUND_REASONS = ['cancelled', 'called_off', 'late', 'full', 'paid_twice'] as const;
-export type RefundReason = (typeof REFUND_REASONS)[number];
-
-/** Money that was received. It either pays for its entry or is owed back. */
-export const payments = pgTable(
-  'payments',
-  {
-    id: text().primaryKey(),
-    entryId: text()
-      .notNull()
-      .references(() => entries.id),
-    /** The reporting system's own id for it. */
-    externalId: text().unique(),
-    amountYen: integer().notNull(),
-    paidAt: instant().notNull(),
-    refundReason: text({ enum: REFUND_REASONS }),
-    refundedAt: instant(),
-  },
-  (table) => [index().on(table.entryId)],
-);
-
 /** What the entry form is prefilled with. */
 export const runnerProfiles = pgTable('runner_profiles', {
   userId: text()

@@ -27,6 +27,7 @@ const WORDS = {
   },
   confirm: { ja: '入金を確認する', en: 'Confirm payment' },
   paid: { ja: '入金を確認しました。', en: 'The payment is confirmed.' },
+  short: { ja: '入金を記録しました。金額が不足しています。', en: 'The money is recorded. It is too little.' },
   refund_due: {
     ja: '入金を記録しましたが、参加枠には充てられません。「返金」に追加しました。',
     en: 'The money is recorded but cannot pay for a place. It is listed under Refunds.',
@@ -48,7 +49,7 @@ const paymentForm = z.object({
 
 const querystring = z.object({
   reference: textUpTo(200).default(''),
-  outcome: z.enum(['paid', 'refund_due']).optional(),
+  outcome: z.enum(['paid', 'short', 'refund_due']).optional(),
 });
 
 const confirmForm = (say: Say, form: FormState) =>

@@ -1,26 +1,16 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { cancel, forgetMember } from '@domain/entries/cancel';
-import type { EntryRecord } from '@domain/entries/entryRecord';
-import { Rejection } from '@domain/entries/rejection';
 import type { Entry } from '@domain/schemas/entry';
 import type { Database } from '../../db/database';
 import { users } from '../../db/tables/accounts';
-import { entries, payments } from '../../db/tables/entries';
+import { entries } from '../../db/tables/entries';
+import { keepPayee } from '../money/payees';
 import { changeBook, changeEntry } from './changeBook';
 import { lockBooks } from './readBooks';
 import type { Storage } from './readEntries';
 
-async function oweBack(tx: Database, outcome: EntryRecord | Rejection) {
-  if (outcome instanceof Rejection || outcome.status !== 'cancelled') return outcome;
-  await tx
-    .update(payments)
-    .set({ refundReason: 'cancelled' })
-    .where(and(eq(payments.entryId, outcome.id), isNull(payments.refundReason)));
-  return outcome;
-}
-
 export const cancelEntry = (storage: Storage, userId: string, id: string): Promise<Entry> =>
-  changeEntry(storage, id, (book, entry, { tx }) => oweBack(tx, cancel(book, entry)), userId);
+  changeEntry(storage, id, cancel, userId);
 
 /** For the transaction that deletes an account: cancels what still can be cancelled and wipes what the member told us. */
 export async function releaseMember(tx: Database, userId: string, now: number): Promise<void> {
@@ -32,7 +22,8 @@ export async function releaseMember(tx: Database, userId: string, now: number): 
   await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
   for (const bookId of await ownBookIds()) {
     await changeBook({ db: tx, clock: { now: () => now } }, bookId, async (book, { load }) => {
-      for (const entry of await load(isOwn)) await oweBack(tx, forgetMember(book, entry));
+      const forgotten = (await load(isOwn)).map((entry) => forgetMember(book, entry));
+      await keepPayee(tx, userId, forgotten);
     });
   }
 }

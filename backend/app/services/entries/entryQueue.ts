@@ -104,7 +104,7 @@ async function enterTogether(storage: Storage, bookId: string, batch: Applicatio
   return verdicts.map((verdict) => {
     if (verdict instanceof Refusal) return verdict;
     const { entry, terms } = verdict;
-    return reread.get(entry.id) ?? (book && terms ? toEntry(book, entry, terms.wording, null) : notFound());
+    return reread.get(entry.id) ?? (book && terms ? toEntry(book, entry, terms.wording) : notFound());
   });
 }
 

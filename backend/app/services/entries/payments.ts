@@ -1,88 +1,80 @@
-import { randomUUID } from 'node:crypto';
-import { eq, or } from 'drizzle-orm';
-import { refundDueYen } from '@domain/entries/balance';
-import type { EntryBook } from '@domain/entries/book';
+// One payment, as an editor, a portal or the demo's pay page reports it.
+import { eq } from 'drizzle-orm';
+import { dueYen, refundDueYen } from '@domain/entries/balance';
 import type { EntryRecord } from '@domain/entries/entryRecord';
-import { canRetakePlace, confirm } from '@domain/entries/steps';
+import { neededYen, type PaymentOutcome } from '@domain/entries/pay';
+import { rejected } from '@domain/entries/rejection';
+import { readReference } from '@domain/money/references';
+import type { PaymentSource } from '@domain/money/sameMoney';
 import type { Entry } from '@domain/schemas/entry';
-import { epochMs, isoInstant } from '@domain/time';
+import { isoInstant, tokyoDate } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
-import type { Database } from '../../db/database';
-import { entries, payments, type RefundReason } from '../../db/tables/entries';
+import { entries } from '../../db/tables/entries';
+import { payments } from '../../db/tables/money';
 import { changeEntry } from './changeBook';
 import type { Storage } from './readEntries';
-import { readReference } from './references';
-import { conflict, wrongAmount } from './refusals';
+import { newPayment, receive, type Payment } from '../money/receiving';
 
 export type PaymentReport = ({ entryId: string } | { reference: string }) & {
-  /** Left out by an editor who confirms the fee as it stands. */
+  /** Left out, it is a test payment of what the entry needs, and a repeat unless it names another day. */
   amountYen?: number;
   /** When the money was paid, which may be well before it is reported. Left out, it is now. */
   paidAt?: string;
-  /** The reporting system's id for it. Only two different ids make two payments for one entry. */
+  /** A portal's own id for it, under which it counts once however often it is reported. */
   externalId?: string;
 };
 
 export interface RecordedPayment {
-  outcome: 'paid' | 'refund_due';
+  outcome: PaymentOutcome;
   /** It had been recorded before, and nothing changed. */
   isRepeat: boolean;
   entry: Entry;
 }
 
-async function earlierRecordOf(tx: Database, entryId: string, externalId: string | undefined) {
-  const recorded = await tx
-    .select()
-    .from(payments)
-    .where(or(eq(payments.entryId, entryId), externalId ? eq(payments.externalId, externalId) : undefined));
-  if (!externalId) return recorded.find(({ refundReason }) => !refundReason) ?? recorded[0];
+const sourceOf = ({ amountYen, externalId }: PaymentReport): PaymentSource =>
+  externalId ? 'portal' : amountYen === undefined ? 'test' : 'editor';
 
-  const same = recorded.find((payment) => payment.externalId === externalId);
-  if (same && same.entryId !== entryId) throw conflict('payment_id_reused');
-  if (same) return same;
-  // An editor may have confirmed the same money by hand before it was reported.
-  const confirmedByHand = recorded.find((payment) => payment.externalId === null);
-  if (confirmedByHand)
-    await tx.update(payments).set({ externalId }).where(eq(payments.id, confirmedByHand.id));
-  return confirmedByHand;
+/** What a repeat is answered with: how the entry's money stands now. */
+function outcomeNow(entry: EntryRecord): PaymentOutcome {
+  if (dueYen(entry) > 0) return 'short';
+  const isSpent = entry.status === 'paid' || (entry.endReason === 'entered_again' && entry.paidYen === 0);
+  return isSpent && refundDueYen(entry) === 0 ? 'paid' : 'refund_due';
 }
 
-function whyOwedBack(book: EntryBook, entry: EntryRecord, paidAt: string): RefundReason | null {
-  if (entry.status === 'cancelled') return 'cancelled';
-  if (entry.status === 'paid') return 'paid_twice';
-  if (book.guidelines.disruption === 'cancelled') return 'called_off';
-  if (epochMs(paidAt) > epochMs(entry.paymentDeadline ?? Infinity)) return 'late';
-  return entry.status === 'expired' && !canRetakePlace(book, entry) ? 'full' : null;
-}
-
-/** Records money received. It is judged by when it was paid, and it never takes a place beyond the capacity. */
+/** Records money, whatever its amount. It is judged by when it was paid, and never takes a place beyond the capacity. */
 export async function recordPayment(storage: Storage, report: PaymentReport): Promise<RecordedPayment> {
   const which =
     'entryId' in report
       ? eq(entries.id, report.entryId)
       : eq(entries.paymentReference, readReference(report.reference));
-  const { id: entryId } = orNotFound(
-    (await storage.db.select({ id: entries.id }).from(entries).where(which))[0],
-  );
+  const [found] = await storage.db.select({ id: entries.id }).from(entries).where(which);
+  const entryId = orNotFound(found).id;
+  const { externalId = null } = report;
+  const source = sourceOf(report);
 
-  const recorded = { refundReason: null as RefundReason | null, isRepeat: false };
-  const entry = await changeEntry(storage, entryId, async (book, before, { tx }) => {
-    const { feeYen } = before;
-    if (before.paymentDeadline === null) throw conflict('nothing_to_pay');
-    if ((report.amountYen ?? feeYen) !== feeYen) throw wrongAmount(feeYen);
-    const earlier = await earlierRecordOf(tx, entryId, report.externalId);
-    if (earlier) return Object.assign(recorded, { refundReason: earlier.refundReason, isRepeat: true });
+  let recorded: Omit<RecordedPayment, 'entry'> | undefined;
+  const entry = await changeEntry(storage, entryId, async (book, before, locked) => {
+    const isAskedFor = before.paymentDeadline !== null || dueYen(before) > 0;
+    if (source !== 'editor' && !isAskedFor) return rejected('nothing_to_pay');
+    const isEarlier =
+      externalId === null ? eq(payments.entryId, entryId) : eq(payments.externalId, externalId);
+    const earlier = source === 'editor' ? [] : await locked.tx.select().from(payments).where(isEarlier);
+    if (earlier.some((payment) => payment.entryId !== entryId)) return rejected('payment_id_reused');
 
+    const amountYen = report.amountYen ?? (neededYen(before) || before.feeYen);
     const paidAt = isoInstant(report.paidAt ?? book.now);
-    const refundReason = (recorded.refundReason = whyOwedBack(book, before, paidAt));
-    const { externalId } = report;
-    await tx
-      .insert(payments)
-      .values({ id: randomUUID(), entryId, externalId, amountYen: feeYen, paidAt, refundReason });
-    const credited = { ...before, paidYen: before.paidYen + feeYen };
-    return refundReason
-      ? book.record(credited, { kind: 'refund_due', refundDueYen: refundDueYen(credited) })
-      : confirm(book, credited, (paid) => ({ kind: 'paid', refundDueYen: refundDueYen(paid) }));
+    const isOfSameDay = (payment: Payment) =>
+      !report.paidAt || tokyoDate(payment.paidAt) === tokyoDate(paidAt);
+    const isRepeat =
+      source === 'test' ? neededYen(before) === 0 && earlier.some(isOfSameDay) : earlier.length > 0;
+    const [outcome = 'known'] = isRepeat
+      ? []
+      : await receive(locked, [newPayment({ entryId, amountYen, paidAt, source, externalId })]);
+    recorded =
+      outcome === 'known'
+        ? { outcome: outcomeNow(book.get(entryId)), isRepeat: true }
+        : { outcome, isRepeat: false };
+    return undefined;
   });
-  return { outcome: recorded.refundReason ? 'refund_due' : 'paid', isRepeat: recorded.isRepeat, entry };
+  return { ...orNotFound(recorded), entry };
 }

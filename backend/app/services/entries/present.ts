@@ -23,12 +23,17 @@ function oddsOf(book: EntryBook, pool: Pool, { roundId }: EntryRecord): Entry['o
   };
 }
 
+/** What is not on the entry's own row. */
+type LookedUp = Pick<Entry, 'waitingPosition' | 'hasRefundAccount'>;
+
+const OF_NEW_ENTRY: LookedUp = { waitingPosition: null, hasRefundAccount: false };
+
 /** An entry as the API shows it at the book's instant. */
 export function toEntry(
   book: EntryBook,
   stored: EntryRecord,
   terms: string,
-  waitingPosition: number | null,
+  { waitingPosition, hasRefundAccount }: LookedUp = OF_NEW_ENTRY,
 ): Entry {
   const entry = entryAt(stored, book.now);
   const pool = poolOf(book.guidelines, entry);
@@ -60,6 +65,9 @@ export function toEntry(
     paidYen: entry.paidYen,
     dueYen: dueYen(entry),
     refundDueYen: refundDueYen(entry),
+    repaidYen: entry.repaidYen,
+    refundDeadline: book.guidelines.refundDeadline,
+    hasRefundAccount,
     paysAtVenue: entry.paysAtVenue,
     paymentReference: entry.paymentReference,
     paymentDeadline: entry.paymentDeadline,

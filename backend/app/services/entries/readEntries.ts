@@ -28,6 +28,8 @@ const WAITING_POSITION = sql<number | null>`case when entries.status = 'waitlist
   select count(*)::int from entries ahead where ahead.status = 'waitlisted' and ahead.pool_id = entries.pool_id
     and ahead.round_id = entries.round_id and ahead.queue_number <= entries.queue_number) end`;
 
+const HAS_REFUND_ACCOUNT = sql<boolean>`exists (select from payees where entry_id = entries.id and account is not null)`;
+
 export async function readEntryRows(
   { db, clock }: Storage,
   which: SQL | undefined,
@@ -37,7 +39,7 @@ export async function readEntryRows(
     .select({
       stored: entries,
       terms: agreedTerms.wording,
-      waitingPosition: WAITING_POSITION,
+      lookedUp: { waitingPosition: WAITING_POSITION, hasRefundAccount: HAS_REFUND_ACCOUNT },
       memberName: users.name,
       memberEmail: users.email,
     })
@@ -47,9 +49,9 @@ export async function readEntryRows(
     .where(which);
   const rows = await (page ? query.orderBy(page.orderBy).limit(page.limit) : query);
   const books = await readBooks(db, [...new Set(rows.map(({ stored }) => stored.bookId))], clock.now());
-  return rows.map(({ stored, terms, waitingPosition, ...member }) => {
+  return rows.map(({ stored, terms, lookedUp, ...member }) => {
     const book = orNotFound(books.get(stored.bookId));
-    return { entry: toEntry(book, stored, terms, waitingPosition), stored, book, ...member };
+    return { entry: toEntry(book, stored, terms, lookedUp), stored, book, ...member };
   });
 }
 

@@ -20,11 +20,5 @@ export const keyReused = () =>
     en: 'This request was already accepted with other details. Check your entries',
   });
 
-export const wrongAmount = (feeYen: number) =>
-  new Refusal(409, 'wrong_amount', {
-    ja: `金額が参加料（${feeYen.toLocaleString('ja')}円）と一致しません`,
-    en: `The amount is not the fee of ¥${feeYen.toLocaleString('en')}`,
-  });
-
 export const noPass = () =>
   new Refusal(404, 'no_pass', { ja: 'このエントリーに受付パスはありません', en: 'This entry has no pass' });

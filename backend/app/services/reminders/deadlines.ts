@@ -31,7 +31,7 @@ export async function deadlinesOf(site: Site, userId: string, now: number): Prom
   for (const entry of held) {
     const listing = entry.race ?? entry.event;
     const isUnpaid = entry.status === 'pending_payment';
-    if (!isUnpaid || !entry.paymentDeadline || !listing || listing.disruption) continue;
+    if (!isUnpaid || !entry.paymentDeadline || !listing || listing.disruption === 'cancelled') continue;
     deadlines.push({
       type: 'payment_deadline',
       subjectId: entry.id,

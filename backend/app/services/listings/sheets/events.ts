@@ -1,6 +1,7 @@
 import { tokyoDate } from '@domain/time';
+import { bookIdOf } from '@domain/entries/entryRecord';
 import { courses, events, races } from '../../../db/tables/catalogue';
-import { movePaymentDeadlines, type MovedListing } from '../../paymentDeadlines';
+import { withEntriesFollowing } from '../../entries/listingChanges';
 import { orElse } from '../cells/cellType';
 import { choice, yesOrNo } from '../cells/choices';
 import { calendarDate } from '../cells/dates';
@@ -119,22 +120,19 @@ function check(draft: Draft<EventRow>) {
   }
 }
 
-const isMoved = ({ stored, record }: Draft<EventRow>) =>
-  stored !== undefined && (stored.startDate !== record.startDate || stored.startTime !== record.startTime);
+const reachesEntries = ({ stored, record }: Draft<EventRow>) =>
+  stored !== undefined &&
+  (['startDate', 'startTime', 'disruption', 'callOffRefundYen'] as const).some(
+    (key) => stored[key] !== record[key],
+  );
 
 const eventsAlone = tableStore('events', events, { order: [events.startDate, events.startTime] });
 
 const store: ListingStore<EventRow> = {
   ...eventsAlone,
-  async save(tx, drafts, now) {
-    await eventsAlone.save(tx, drafts, now);
-    const moved = drafts.filter(isMoved).map(({ record: { id, startDate, startTime } }): MovedListing => ({
-      kind: 'event',
-      id,
-      date: startDate,
-      startTime,
-    }));
-    await movePaymentDeadlines(tx, moved, now);
+  save(tx, drafts, now) {
+    const bookIds = drafts.filter(reachesEntries).map(({ record }) => bookIdOf({ eventId: record.id }));
+    return withEntriesFollowing(tx, bookIds, now, () => eventsAlone.save(tx, drafts, now));
   },
 };
 

@@ -1,7 +1,8 @@
+import { bookIdOf } from '@domain/entries/entryRecord';
 import { markChanged } from '../../../db/catalogueChanges';
-import { isAmong } from '../../../db/database';
+import { isAmong, type Database } from '../../../db/database';
 import { raceDistances, races } from '../../../db/tables/catalogue';
-import { movePaymentDeadlines, type MovedListing } from '../../paymentDeadlines';
+import { withEntriesFollowing } from '../../entries/listingChanges';
 import { groupedBy } from '../../slices';
 import type { Draft } from '../planning/draft';
 import type { ListingStore } from '../planning/listingRules';
@@ -18,10 +19,36 @@ export const counterpart = ({ distanceId }: DistanceRow, race?: RaceRow) =>
 export const droppedDistances = ({ stored, record }: Draft<RaceRow>) =>
   stored?.distances.filter((distance) => !counterpart(distance, record)) ?? [];
 
-const isMoved = ({ stored, record }: Draft<RaceRow>) =>
-  stored !== undefined && stored.raceDate !== record.raceDate;
+const reachesEntries = ({ stored, record }: Draft<RaceRow>) =>
+  stored !== undefined &&
+  ((['raceDate', 'disruption', 'callOffRefundYen'] as const).some((key) => stored[key] !== record[key]) ||
+    stored.distances.some(
+      (distance) => distance.distanceDate !== counterpart(distance, record)?.distanceDate,
+    ));
 
 const racesAlone = tableStore('races', races, { order: [races.raceDate] });
+
+async function saveRaces(tx: Database, drafts: Draft<RaceRow>[]): Promise<void> {
+  const records = drafts.map(({ record }) => {
+    const { closesAt, closesWhenFull } = closingFields(record.entryClosesAt);
+    return { ...record, entryClosesAt: closesAt, closesWhenFull };
+  });
+  await upsert(tx, races, records);
+  const droppedIds = drafts.flatMap(droppedDistances).map(({ distanceId }) => distanceId);
+  await tx.delete(raceDistances).where(isAmong(raceDistances.id, droppedIds));
+  const distances = records.flatMap((race) =>
+    race.distances.map((distance, position) => ({
+      ...distance,
+      id: distance.distanceId,
+      raceId: race.id,
+      position,
+      date: distance.distanceDate,
+      partyMin: distance.party.min,
+      partyMax: distance.party.max,
+    })),
+  );
+  await upsert(tx, raceDistances, distances);
+}
 
 export const raceStore: ListingStore<RaceRow> = {
   outline: racesAlone.outline,
@@ -52,32 +79,8 @@ export const raceStore: ListingStore<RaceRow> = {
       ),
     }));
   },
-  async save(tx, drafts, now) {
-    const records = drafts.map(({ record }) => {
-      const { closesAt, closesWhenFull } = closingFields(record.entryClosesAt);
-      return { ...record, entryClosesAt: closesAt, closesWhenFull };
-    });
-    await upsert(tx, races, records);
-    const droppedIds = drafts.flatMap(droppedDistances).map(({ distanceId }) => distanceId);
-    await tx.delete(raceDistances).where(isAmong(raceDistances.id, droppedIds));
-    const distances = records.flatMap((race) =>
-      race.distances.map((distance, position) => ({
-        ...distance,
-        id: distance.distanceId,
-        raceId: race.id,
-        position,
-        date: distance.distanceDate,
-        partyMin: distance.party.min,
-        partyMax: distance.party.max,
-      })),
-    );
-    await upsert(tx, raceDistances, distances);
-    const moved = drafts.filter(isMoved).map(({ record: { id, raceDate } }): MovedListing => ({
-      kind: 'race',
-      id,
-      date: raceDate,
-      startTime: null,
-    }));
-    await movePaymentDeadlines(tx, moved, now);
+  save(tx, drafts, now) {
+    const bookIds = drafts.filter(reachesEntries).map(({ record }) => bookIdOf({ raceId: record.id }));
+    return withEntriesFollowing(tx, bookIds, now, () => saveRaces(tx, drafts));
   },
 };

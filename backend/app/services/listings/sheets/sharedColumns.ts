@@ -1,4 +1,6 @@
+import { withoutSpaces, type CellType } from '../cells/cellType';
 import { choice, prefecture, splitPlace, tick, yesUnlessNo } from '../cells/choices';
+import { yen } from '../cells/numbers';
 import { identifier, line, listOf, mailAddress, paragraphs, webAddress } from '../cells/text';
 import { column } from '../column';
 
@@ -30,6 +32,16 @@ export const stationColumn = column('最寄駅', 'Nearest station', line(), {
   aliases: ['最寄り駅', 'station'],
 });
 
+const callOffRefund: CellType<number> = {
+  ...yen,
+  hint: {
+    ja: '中止のときに返金する、1人（1組）あたりの金額。空欄は全額、0 は返金なし',
+    en: 'What each paid runner or party gets back if it is cancelled. Blank is the whole fee, and 0 is nothing',
+  },
+  blankSpellings: /^(全額(返金)?|full)$/,
+  parse: (text) => (/^(返金)?(なし|無し?)$|^(none|no)$/.test(withoutSpaces(text)) ? 0 : yen.parse(text)),
+};
+
 /** What races and events share because people enter them. */
 export const enterableColumns = {
   venue: column('会場', 'Venue', line(), { aliases: ['場所名称', '開催場所', '場所'] }),
@@ -52,8 +64,14 @@ export const enterableColumns = {
       cancelled: ['中止', 'Cancelled', 'canceled'],
       moved: ['日程変更', 'Moved', '延期', '変更', 'postponed'],
     }),
-    { hint: { ja: '設定すると申込を受け付けなくなります', en: 'Setting it stops entries' } },
+    {
+      hint: {
+        ja: '設定すると申込の受付を止め、申込者にお知らせします。中止では申込が終了します',
+        en: 'Setting it stops entries and tells the entrants. Cancelling ends their entries',
+      },
+    },
   ),
+  callOffRefundYen: column('中止時の返金額', 'Refund if cancelled', callOffRefund),
   notice: column('お知らせ', 'Notice', paragraphs),
 };
 
