@@ -1,8 +1,9 @@
 // When an entry must be paid, when it can be cancelled and what state it is in. Races and events share these.
+import { clash } from './clashes';
 import { hasCheckedIn } from './entries/entryRecord';
 import { eventStart } from './entryWindow';
 import type { Entry, EntryListing } from './schemas/entry';
-import { addDays, daysBetween, endOfTokyoDay, epochMs, startOfTokyoDay, tokyoDate } from './time';
+import { addDays, endOfTokyoDay, epochMs, startOfTokyoDay, tokyoDate } from './time';
 import type { EntryStatus } from './vocabulary';
 
 export const DAYS_TO_PAY = 7;
@@ -58,6 +59,5 @@ export const clashingEntries = (entries: readonly Entry[], days: ListingDays, no
     (entry) =>
       holdsPlace(entryStatusAt(entry, now)) &&
       entry.listing.disruption !== 'cancelled' &&
-      daysBetween(lastDayOf(days), entry.listing.date) <= 1 &&
-      daysBetween(lastDayOf(entry.listing), days.date) <= 1,
+      clash(entry.listing, days),
   );

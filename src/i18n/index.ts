@@ -18,6 +18,7 @@ import { noticeTexts } from './texts/notices';
 import { raceTexts } from './texts/race';
 import { screenTexts } from './texts/screens';
 import { searchTexts } from './texts/search';
+import { seasonTexts } from './texts/season';
 import { teamTexts } from './texts/team';
 import { textsIn, type TextResource } from './textTree';
 
@@ -34,6 +35,7 @@ const TEXTS = {
   course: courseTexts,
   team: teamTexts,
   my: myTexts,
+  season: seasonTexts,
   money: moneyTexts,
   notices: noticeTexts,
 };

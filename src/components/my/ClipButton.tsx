@@ -4,8 +4,8 @@ import { useIsClipped } from '@/hooks/useClips';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { haptics } from '@/services/haptics';
-import { clipRace, unclipRace } from '@/stores/clips';
-import { IconButton } from '../common';
+import { clipRace, clipStateOf, unclipRace } from '@/stores/clips';
+import { IconButton, useToasts } from '../common';
 
 interface ClipButtonProps extends Pick<ComponentProps<typeof IconButton>, 'size' | 'filled'> {
   race: Race;
@@ -15,16 +15,24 @@ export function ClipButton({ race, ...look }: ClipButtonProps) {
   const { t } = useTexts();
   const format = useFormats();
   const isClipped = useIsClipped(race.id);
+  const toasts = useToasts();
+
+  function toggle() {
+    haptics.tap();
+    if (!isClipped) return clipRace(race);
+    const clip = clipStateOf(race.id);
+    const undo = unclipRace(race);
+    // Another tap would bring back a plain clip, but not its mark or its note.
+    if (clip?.mark || clip?.note) toasts.offerUndo(t('my.clips.removed'), undo);
+  }
+
   return (
     <IconButton
       {...look}
       icon={isClipped ? 'bookmark' : 'bookmark-outline'}
       label={t('my.clips.toggle', { name: format.name(race) })}
       checked={isClipped}
-      onPress={() => {
-        haptics.tap();
-        (isClipped ? unclipRace : clipRace)(race);
-      }}
+      onPress={toggle}
     />
   );
 }

@@ -20,11 +20,12 @@ import {
   useToasts,
 } from '../common';
 import { RaceRow } from '../race/RaceRow';
+import { MarkButton, MarkTag } from '../season/MarkControls';
 
 const SWIPE_WIDTH = 120;
 
 export function ClipRow({ clip }: { clip: ShownClip }) {
-  const { race, isPending, isFromPortal, hasDraft } = clip;
+  const { race, isPending, isFromPortal, hasDraft, mark, note } = clip;
   const { t } = useTexts();
   const format = useFormats();
   const styles = useStyles();
@@ -79,6 +80,7 @@ export function ClipRow({ clip }: { clip: ShownClip }) {
             onPress={() => isSwiping.current || toasts.fail(t('my.clips.withdrawnHint'))}
           >
             <IconLine icon="location-outline">{format.place(race)}</IconLine>
+            {!!note && <IconLine icon="document-text-outline">{note}</IconLine>}
           </ListingRow>
         ) : (
           <RaceRow
@@ -86,22 +88,30 @@ export function ClipRow({ clip }: { clip: ShownClip }) {
             onPress={() => isSwiping.current || openScreen('Race', { id: race.id })}
             trailing={bin}
           >
-            {(isPending || hasDraft || isFromPortal) && (
+            {(mark || isPending || hasDraft || isFromPortal) && (
               <Inline wrap gap="xs">
+                {mark && <MarkTag mark={mark} />}
                 {isPending && <StatusTag tone="warning" icon="sync" label={t('my.clips.pending')} />}
                 {hasDraft && <StatusTag tone="info" icon="create" label={t('my.clips.draft')} />}
                 {isFromPortal && <StatusTag label={t('my.clips.fromPortal')} />}
               </Inline>
             )}
+            {!!note && <IconLine icon="document-text-outline">{note}</IconLine>}
           </RaceRow>
         )}
       </Swipeable>
+      {!clip.isWithdrawn && (
+        <View style={styles.below}>
+          <MarkButton race={race} />
+        </View>
+      )}
     </GestureHandlerRootView>
   );
 }
 
 const useStyles = themedStyles(({ tones }) => ({
   root: { flexGrow: 0 },
+  below: { alignItems: 'flex-end', marginBottom: -SPACE.sm },
   behind: {
     width: SWIPE_WIDTH,
     marginLeft: SPACE.sm,

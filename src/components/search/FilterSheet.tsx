@@ -29,7 +29,7 @@ export function FilterSheet({ filters, results, onClose, ...control }: FilterShe
   }
 
   function buttonLabel() {
-    if (results.isCatchingUp && !problem) return `${t('common.loading')}…`;
+    if (results.isCatchingUp && !problem) return t('search.counting');
     if (total === undefined) return t('search.showResults');
     if (total === 0) return t('search.showNone');
     return t('search.showCount', { results: countLabel(control.search.kind, total, wording) });

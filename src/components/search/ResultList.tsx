@@ -38,7 +38,7 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
     (item: Listing) => {
       const open = () => {
         rememberKeyword(answered.q);
-        openScreen(view.detailScreen, { id: item.id });
+        openScreen(...view.detailOf(item));
       };
       return view.row(item, open, answered);
     },

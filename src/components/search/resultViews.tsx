@@ -6,6 +6,7 @@ import { startOfTokyoDay } from '@domain/time';
 import type { SearchKind } from '@domain/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
 import type { Listing, ResultsPage } from '@/hooks/useSearchResults';
+import type { Destination } from '@/types/navigation';
 import type { Wording } from '@/utils/search/filter';
 import { apiQueryOf, isNarrowed, sortOf, type Search } from '@/utils/search/search';
 import type { IconName } from '../common';
@@ -20,7 +21,7 @@ import { WeekStrip } from './WeekStrip';
 
 interface ResultView<Item> {
   icon: IconName;
-  detailScreen: 'Race' | 'Event' | 'Course' | 'Team';
+  detailOf(item: Item): Destination;
   row(item: Item, onPress: () => void, search: Search): ReactElement;
   /** Stands above the count. */
   lead?(props: SearchControl & { page: ResultsPage | undefined }): ReactNode;
@@ -29,7 +30,10 @@ interface ResultView<Item> {
 
 const RACES: ResultView<Race> = {
   icon: 'flag',
-  detailScreen: 'Race',
+  detailOf: ({ id, distances, allDistances }) => [
+    'Race',
+    { id, ...(allDistances && { distanceId: distances[0]?.id }) },
+  ],
   row: (race, onPress) => <RaceRow race={race} onPress={onPress} trailing={<ClipButton race={race} />} />,
 };
 
@@ -37,7 +41,7 @@ const isByDay = (search: Search) => sortOf(search) === 'date';
 
 const EVENTS: ResultView<RunEvent> = {
   icon: 'calendar',
-  detailScreen: 'Event',
+  detailOf: ({ id }) => ['Event', { id }],
   row: (event, onPress, search) => <EventRow event={event} onPress={onPress} dated={!isByDay(search)} />,
   lead: (props) => <WeekStrip {...props} />,
   headingOf({ startDate, endDate }, search, { format, today }) {
@@ -51,14 +55,14 @@ const EVENTS: ResultView<RunEvent> = {
 
 const COURSES: ResultView<Course> = {
   icon: 'trail-sign',
-  detailScreen: 'Course',
+  detailOf: ({ id }) => ['Course', { id }],
   row: (course, onPress) => <CourseRow course={course} onPress={onPress} />,
   lead: ({ search }) => !isNarrowed(search) && <FeaturedStrip />,
 };
 
 const TEAMS: ResultView<Team> = {
   icon: 'people',
-  detailScreen: 'Team',
+  detailOf: ({ id }) => ['Team', { id }],
   row: (team, onPress) => <TeamRow team={team} onPress={onPress} />,
 };
 

@@ -85,6 +85,7 @@ export const searchTexts = defineTexts({
   filtersSet: { ja: '絞り込み（{{count}}件設定中）', en: 'Filters, {{count}} set' },
   reset: { ja: 'リセット', en: 'Reset' },
   showCount: { ja: '{{results}}を表示', en: 'Show {{results}}' },
+  counting: { ja: '件数を確認中…', en: 'Counting…' },
   showResults: { ja: '結果を表示', en: 'Show results' },
   showNone: { ja: '該当なし（条件を見直す）', en: 'No matches: see what to loosen' },
   checkRange: { ja: '「{{name}}」の範囲を確認してください', en: 'Check the range of “{{name}}”' },

@@ -1,0 +1,120 @@
+// A member's entries, applications and clips as one calendar.
+import { crowd } from '@domain/clashes';
+import { hasPlaceBy, isStillToEnter } from '@domain/clipMarks';
+import { entryStatusAt, holdsPlace, isLive, isUpcomingEntry } from '@domain/entryRules';
+import { currentFee } from '@domain/fees';
+import type { Entry, EntryListing } from '@domain/schemas/entry';
+import { epochMs, tokyoDate, type Instant } from '@domain/time';
+import { awaitedResultOf, isEnteredByMark, markedDay, markedDistance, type MarkedClip } from './markedClips';
+import { nextEndOf } from './raceRounds';
+
+export interface NextDate {
+  kind: 'opening' | 'closing' | 'result' | 'payment' | 'offer';
+  at: number;
+}
+
+type Listing = Pick<
+  EntryListing,
+  'kind' | 'name' | 'nameEn' | 'date' | 'endDate' | 'distanceKm' | 'distanceLabel' | 'prefectureCode'
+>;
+
+export type SeasonItem = ({ entry: Entry; clip?: undefined } | { clip: MarkedClip; entry?: undefined }) & {
+  id: string;
+  listing: Listing;
+  /** `hoped` is an application or a wait; `off` is a lost draw, or a race that is not held on this day. */
+  certainty: 'entered' | 'hoped' | 'clipped' | 'off';
+  next: NextDate | null;
+  /** Null where it is not known. */
+  feeYen: number | null;
+};
+
+const dateAhead = (kind: NextDate['kind'], instant: Instant | null | undefined, now: number) =>
+  instant && epochMs(instant) >= now ? { kind, at: epochMs(instant) } : null;
+
+function nextDateOfEntry(entry: Entry, now: number): NextDate | null {
+  if (entry.status === 'pending_payment') return dateAhead('payment', entry.paymentDeadline, now);
+  if (entry.status === 'offered') return dateAhead('offer', entry.offerExpiresAt, now);
+  return entry.status === 'applied' ? dateAhead('result', entry.round?.resultAt, now) : null;
+}
+
+function entryItem(entry: Entry, now: number): SeasonItem {
+  const isOff = entry.listing.disruption === 'cancelled';
+  return {
+    id: entry.id,
+    entry,
+    listing: entry.listing,
+    certainty: isOff ? 'off' : holdsPlace(entry.status) ? 'entered' : 'hoped',
+    next: isOff ? null : nextDateOfEntry(entry, now),
+    feeYen: entry.feeYen,
+  };
+}
+
+function nextDateOfClip(clip: MarkedClip, now: number): NextDate | null {
+  const { race, mark } = clip;
+  if (race.disruption) return null;
+  if (!isStillToEnter(mark, race)) return dateAhead('result', awaitedResultOf(clip, now), now);
+  const [next] = race.rounds.flatMap((round) => nextEndOf(round, now) ?? []).sort((a, b) => a.at - b.at);
+  return next ? { kind: next.end, at: next.at } : null;
+}
+
+function clipItem(clip: MarkedClip, now: number): SeasonItem {
+  const { race, mark } = clip;
+  const distance = markedDistance(clip);
+  const next = nextDateOfClip(clip, now);
+  const isOff = !!race.disruption || (mark === 'not_drawn' && !next);
+  return {
+    id: `clip/${race.id}`,
+    clip,
+    listing: {
+      ...race,
+      kind: 'race',
+      date: markedDay(clip),
+      endDate: null,
+      distanceKm: distance?.distanceKm ?? null,
+      distanceLabel: distance?.label ?? null,
+    },
+    certainty: isEnteredByMark(clip) ? (hasPlaceBy(mark) ? 'entered' : 'hoped') : isOff ? 'off' : 'clipped',
+    next,
+    feeYen: distance ? currentFee(race, distance, now) : null,
+  };
+}
+
+/** What is still to come, by date. An entry speaks for its race, so a clip of the same race is left out. */
+export function seasonOf(entries: readonly Entry[], clips: readonly MarkedClip[], now: number): SeasonItem[] {
+  const live = entries.filter((entry) => isUpcomingEntry(entry, now) && isLive(entryStatusAt(entry, now)));
+  const watched = clips.filter(
+    (clip) =>
+      !clip.isWithdrawn &&
+      markedDay(clip) >= tokyoDate(now) &&
+      !live.some(({ raceId }) => raceId === clip.race.id),
+  );
+  return [...live.map((entry) => entryItem(entry, now)), ...watched.map((clip) => clipItem(clip, now))].sort(
+    (a, b) => epochMs(a.listing.date) - epochMs(b.listing.date),
+  );
+}
+
+const subjectOf = ({ entry, clip }: SeasonItem) =>
+  entry ? `${entry.raceId}/${entry.eventId}` : `${clip.race.id}/null`;
+
+/** The others that are too near to it. A race that is only clipped is no worry to one that has been entered. */
+export const crowdingOf = (item: SeasonItem, season: readonly SeasonItem[]): SeasonItem[] =>
+  season.filter(
+    (other) =>
+      subjectOf(other) !== subjectOf(item) &&
+      item.certainty !== 'off' &&
+      other.certainty !== 'off' &&
+      (other.certainty !== 'clipped' || item.certainty === 'clipped') &&
+      crowd(item.listing, other.listing),
+  );
+
+export function feesOf(season: readonly SeasonItem[]) {
+  const sumOf = (wanted: SeasonItem['certainty']) =>
+    season.reduce((sum, { certainty, feeYen }) => sum + (certainty === wanted ? (feeYen ?? 0) : 0), 0);
+  const counted = season.filter(({ certainty }) => certainty === 'entered' || certainty === 'hoped');
+  return {
+    enteredYen: sumOf('entered'),
+    hopedYen: sumOf('hoped'),
+    unknownCount: counted.filter(({ feeYen }) => feeYen === null).length,
+    hasListedFees: counted.some(({ clip, feeYen }) => clip && feeYen !== null),
+  };
+}
