@@ -82,6 +82,7 @@ const VISITS: Record<ScreenName, Visit> = {
   Record: { arrange: finished, action: /View the race|大会の情報を見る/ },
   Clips: { arrange: clipped, action: MARATHON },
   Badges: { arrange: finished, role: 'radio', action: /Prefectures|47都道府県/ },
+  Season: { arrange: clipped, action: /^Status and note|の申込状況とメモ$/ },
   MyTeams: {
     arrange: ({ standin, member }) =>
       standin.api('POST', '/team-requests', { as: member, body: { teamId: 'team-tokyo' } }),

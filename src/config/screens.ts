@@ -35,6 +35,7 @@ export const SCREENS: Record<ScreenName, ScreenFacts> = {
   Records: { path: 'my/records', tab: 'MyTab', forMembers: true },
   Record: { path: 'my/records/:id', tab: 'MyTab', forMembers: true },
   Notices: { path: 'my/notices', tab: 'MyTab', forMembers: true },
+  Season: { path: 'my/season', tab: 'MyTab', forMembers: true },
   Clips: { path: 'my/clips', tab: 'MyTab', forMembers: true },
   Badges: { path: 'my/badges', tab: 'MyTab', forMembers: true },
   Companions: { path: 'my/companions', tab: 'MyTab', forMembers: true },

@@ -23,6 +23,7 @@ export { MyTeamsScreen as MyTeams } from '@/screens/my/MyTeamsScreen';
 export { NoticesScreen as Notices } from '@/screens/my/NoticesScreen';
 export { RecordScreen as Record } from '@/screens/my/RecordScreen';
 export { RecordsScreen as Records } from '@/screens/my/RecordsScreen';
+export { SeasonScreen as Season } from '@/screens/my/SeasonScreen';
 export { SettingsScreen as Settings } from '@/screens/my/SettingsScreen';
 export { RaceScreen as Race } from '@/screens/race/RaceScreen';
 export { SearchScreen as Search } from '@/screens/search/SearchScreen';

@@ -141,7 +141,7 @@ export const clipRace = (race: Race) =>
     queueChange({ race, isClipped: true, ...(isPrepared && { hasDraft: true }) });
   });
 
-export const markClip = (race: Race, marking: ClipMarking) =>
+export const markClip = (race: Race, marking: Partial<ClipMarking>) =>
   queueChange({ race, isClipped: true, ...marking });
 
 /** Returns the way to undo it. */

@@ -8,7 +8,7 @@ import { queryClient } from '@/services/queryCache';
 import { serverNow, toServerTime } from '@/services/serverClock';
 import { hasPlaceIn } from '@/utils/entryTarget';
 import { isDated, isText, withFields } from '@/utils/shapes';
-import { clipStateOf } from './clips';
+import { clipStateOf, isWatchingEntry } from './clips';
 import { defineStore, onMemberCleared } from './defineStore';
 import { inTurnForMember } from './memberWork';
 import { readPermission } from './notificationPermission';
@@ -59,8 +59,8 @@ function isWanted({ type, raceId, entryId, offsetMin, deadline }: Reminder): boo
     return !cachedEntries().some(({ id, status }) => id === entryId && status !== 'pending_payment');
   if (type === 'news' || !raceId) return true;
 
-  const clip = clipStateOf(raceId);
-  if (clip && (!clip.isClipped || (offsetMin === DRAFT_OFFSET_MIN && !clip.hasDraft))) return false;
+  if (!isWatchingEntry(raceId)) return false;
+  if (offsetMin === DRAFT_OFFSET_MIN && clipStateOf(raceId)?.hasDraft === false) return false;
   return type !== 'clip_entry_close' || !hasPlaceIn(cachedEntries(), raceId, now);
 }
 

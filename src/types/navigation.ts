@@ -29,6 +29,7 @@ export type ScreenParams = {
   Records: undefined;
   Record: { id: string };
   Notices: undefined;
+  Season: undefined;
   Clips: undefined;
   Badges: undefined;
   MyTeams: undefined;

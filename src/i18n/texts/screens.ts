@@ -24,6 +24,7 @@ export const screenTexts = defineTexts({
   Records: { ja: '大会記録', en: 'Race records' },
   Record: { ja: '記録の詳細', en: 'Record' },
   Notices: { ja: 'お知らせ', en: 'Notices' },
+  Season: { ja: 'マイシーズン', en: 'My season' },
   Clips: { ja: 'クリップ', en: 'Clips' },
   Badges: { ja: 'バッジ', en: 'Badges' },
   Companions: { ja: '家族・仲間', en: 'Companions' },

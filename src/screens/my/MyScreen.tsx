@@ -52,6 +52,7 @@ function MemberLinks() {
   const unreadCount = useUnreadCount();
   const links = [
     { screen: 'Upcoming', icon: 'ticket', count: upcomingCount },
+    { screen: 'Season', icon: 'calendar', count: 0 },
     { screen: 'Clips', icon: 'bookmark', count: clips.length },
     { screen: 'Records', icon: 'stopwatch', count: 0 },
     { screen: 'Badges', icon: 'medal', count: 0 },

@@ -13,6 +13,7 @@ import { RaceFacts } from '@/components/race/RaceFacts';
 import { RaceFigures, RaceHero } from '@/components/race/RaceHero';
 import { RoundTimeline } from '@/components/race/RoundTimeline';
 import { useShownRound } from '@/components/race/useRaceStatus';
+import { MarkRow } from '@/components/season/MarkControls';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
 import { useSavedRunners } from '@/hooks/useEntryForm';
 import { useListingDetail } from '@/hooks/useListingDetail';
@@ -51,6 +52,7 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
       <RaceHero race={race} />
       <DisruptionNotice listing={race} />
       <RaceFigures race={race} />
+      <MarkRow race={race} />
       {race.alternatives.length > 0 && (
         <TitledSection title={t('race.alternatives')} icon="swap-horizontal" tone="success">
           <CardRail>
