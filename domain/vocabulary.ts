@@ -25,7 +25,7 @@ export type RaceCategory = (typeof RACE_CATEGORIES)[number];
 export const DISTANCE_BANDS = ['under_10k', '10k', 'half', '30k', 'full', 'ultra'] as const;
 export type DistanceBand = (typeof DISTANCE_BANDS)[number];
 
-export const BIB_PICKUPS = ['mail', 'day_before', 'race_day'] as const;
+export const BIB_PICKUPS = ['mail', 'day_before', 'race_day', 'both_days'] as const;
 export const RACE_SORTS = ['status', 'date', 'closing', 'opening', 'fee', 'rating'] as const;
 
 export const EVENT_TYPES = ['practice', 'seminar', 'other'] as const;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { pointOnProfile } from '../elevation';
+import { gradientLengthM, pointOnProfile } from '../elevation';
 
 test('reads distance, height and gradient, at the ends too', () => {
   const hill = { distanceKm: 4, heights: [10, 30, 90, 30, 20] };
@@ -11,6 +11,12 @@ test('reads distance, height and gradient, at the ends too', () => {
     { km: 3, metres: 30, gradient: -3.5 },
     { km: 4, metres: 20, gradient: -1 },
   ]);
+});
+
+test('a fine profile takes its gradient over 100 m, and a coarse one between neighbours', () => {
+  const bump = { distanceKm: 0.2, heights: [0, 0, 0, 0, 1, 3, 2, 2, 2] };
+  expect([gradientLengthM(bump), pointOnProfile(bump, 4).gradient]).toEqual([100, 2]);
+  expect(gradientLengthM({ distanceKm: 4, heights: [10, 30, 90, 30, 20] })).toBe(2000);
 });
 
 test('an even slope has its own gradient at every point', () => {

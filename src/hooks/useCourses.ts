@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { wholeListQuery } from '@/services/apiQueries';
-import { renewSavedCourse, useSavedCourse } from '@/stores/savedCourses';
+import { markWithdrawn, renewSavedCourse, useSavedCourse } from '@/stores/savedCourses';
 import { isDefiniteRefusal } from '@/types/callError';
 import { useApiQuery } from './useApiQuery';
 import { useListingDetail } from './useListingDetail';
@@ -18,10 +18,23 @@ export function useCourse(id: string) {
   const saved = useSavedCourse(id);
   const savedDetail = useMemo(() => saved && { ...saved.course, ...NOT_IN_A_ROW }, [saved]);
 
-  useEffect(() => {
-    if (data) renewSavedCourse(data, dataUpdatedAt);
-  }, [data, dataUpdatedAt]);
+  const isRefused = isDefiniteRefusal(query.error);
+  const isNews = isRefused && !!saved && !saved.isWithdrawn;
+  // Only the server's own reply shows that a withdrawn course is back: a cached row may be older than that.
+  const mayRenew = !(saved?.isWithdrawn && query.isPartial);
 
-  const isBehind = saved && (!data || dataUpdatedAt < saved.fetchedAt) && !isDefiniteRefusal(query.error);
-  return isBehind ? { ...query, data: savedDetail, dataUpdatedAt: saved.fetchedAt } : query;
+  useEffect(() => {
+    if (isNews) markWithdrawn(id);
+    else if (data && mayRenew) renewSavedCourse(data, dataUpdatedAt);
+  }, [id, isNews, mayRenew, data, dataUpdatedAt]);
+
+  const isWithdrawn = !!saved && (isRefused || !!saved.isWithdrawn);
+  if (!saved || (data && dataUpdatedAt >= saved.fetchedAt)) return { ...query, isWithdrawn };
+  return {
+    ...query,
+    data: savedDetail,
+    dataUpdatedAt: saved.fetchedAt,
+    error: isRefused ? null : query.error,
+    isWithdrawn,
+  };
 }

@@ -8,6 +8,8 @@ interface SavedCourse {
   course: Course;
   /** On the device's clock. */
   fetchedAt: number;
+  /** The server no longer lists it. The next copy that it gives clears this. */
+  isWithdrawn?: boolean;
 }
 
 // Apart from the query cache, which lets its oldest replies go.
@@ -51,6 +53,12 @@ export function forgetCourse(id: string): () => void {
     useCourseCopies.setState(({ saved }) => ({
       saved: putBack(saved, before, ({ course }) => course.id === id),
     }));
+}
+
+export function markWithdrawn(id: string): void {
+  useCourseCopies.setState(({ saved }) => ({
+    saved: saved.map((copy) => (copy.course.id === id ? { ...copy, isWithdrawn: true } : copy)),
+  }));
 }
 
 /** Changes nothing unless an older copy of that course is saved. */

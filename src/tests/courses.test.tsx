@@ -118,6 +118,17 @@ describe('saved courses', () => {
     await seeText('No saved courses yet');
   });
 
+  test('one that is withdrawn is marked, offline too, and can still be read', async () => {
+    await launchApp({ link: '/courses/course-night-loop' });
+    await press('Save course');
+    await standin.importSheet('courses', 'withdraw.csv', 'コースID,掲載停止\ncourse-night-loop,○\n');
+    await launchApp({ link: '/saved-courses' });
+    await seeText('No longer listed');
+    await restartOfflineWithoutCache('/courses/course-night-loop');
+    await seeText('No longer listed');
+    await seeText('ひろばから運河沿いに南へ進みます。');
+  });
+
   test('the copy follows what the editors change', async () => {
     await launchApp({ link: '/courses/course-unknown' });
     await press('Save course');
@@ -141,9 +152,11 @@ test("the featured collection is in the editors' order, by theme, region and pre
   await press('Kansai 2', 'radio');
   await press('Hyogo 1', 'radio');
   await waitFor(() => expect(cardsShown()).toEqual(['Rokko Lookout Climb']));
+  expect(screen.queryByRole('checkbox', { name: /Castles/ })).not.toBeOnTheScreen();
+  await press('All 2', 'radio');
   await press(/Castles/, 'checkbox');
   await waitFor(() => expect(cardsShown()).toEqual(['Hikone Moat Loop']));
-  expect(screen.getByRole('radio', { name: 'All Japan 1' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Kansai 1' })).toBeChecked();
   await press(/The keep is in view all the way/);
   await expectPath('/courses/course-castle');
 });

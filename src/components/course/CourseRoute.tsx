@@ -1,3 +1,4 @@
+import { gradientLengthM } from '@domain/elevation';
 import type { Course } from '@domain/schemas/course';
 import { View } from 'react-native';
 import { useTexts } from '@/i18n';
@@ -11,14 +12,17 @@ export function CourseRoute({ course }: { course: Course }) {
   const { t } = useTexts();
   const styles = useStyles();
   const { profile, distanceKm, directions } = course;
-  const description = useFormats().localised(course.routeText, course.routeTextEn);
+  const format = useFormats();
+  const description = format.localised(course.routeText, course.routeTextEn);
   return (
     <>
       {profile && profile.length > 1 && (
         <TitledSection title={t('course.profile.title')} icon="trending-up">
           <ProfileChart heights={profile} distanceKm={distanceKm} />
           <AppText aria-hidden variant="caption" color="textSecond">
-            {t('course.profile.hint')}
+            {t('course.profile.hint', {
+              length: format.metres(gradientLengthM({ heights: profile, distanceKm })),
+            })}
           </AppText>
         </TitledSection>
       )}

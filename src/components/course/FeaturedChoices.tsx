@@ -15,13 +15,13 @@ interface ChoicesProps {
   onChange: (view: CollectionView) => void;
 }
 
-/** A theme starts again from the whole country, so no choice leads to an empty list. */
+/** The themes that the chosen area has, each with its count there, so no choice leads to an empty list. */
 export function ThemeTiles({ courses, view, onChange }: ChoicesProps) {
   const { t } = useTexts();
   const styles = useStyles();
   const themes = COURSE_THEMES.map((theme) => ({
     theme,
-    count: coursesInView(courses, { theme }).length,
+    count: coursesInView(courses, { ...view, theme }).length,
   })).filter(({ count }) => count > 0);
   if (themes.length === 0) return null;
   return (
@@ -34,7 +34,7 @@ export function ThemeTiles({ courses, view, onChange }: ChoicesProps) {
               key={theme}
               role="checkbox"
               aria-checked={isChosen}
-              onPress={() => onChange(isChosen ? {} : { theme })}
+              onPress={() => onChange({ ...view, theme: isChosen ? undefined : theme })}
               style={[styles.ring, isChosen && styles.chosen]}
             >
               <View style={styles.tile}>

@@ -22,8 +22,8 @@ export const courseTexts = defineTexts({
   profile: {
     title: { ja: '高低図', en: 'Elevation profile' },
     hint: {
-      ja: 'グラフをなぞると、その地点の標高と勾配がわかります。',
-      en: 'Trace the chart to read any point.',
+      ja: 'グラフをなぞると、その地点の標高と勾配がわかります。勾配は、その地点を中心とする{{length}}の平均です。',
+      en: 'Trace the chart to read any point. A gradient is the average over the {{length}} around it.',
     },
     summary: {
       ja: '高低図。標高{{start}}mからスタートし、最高地点は{{peakKm}}km地点の{{highest}}m、最低地点は{{lowest}}m、フィニッシュは{{finish}}mです。',
@@ -83,6 +83,11 @@ export const courseTexts = defineTexts({
     about: {
       ja: 'この端末に保存されていて、オフラインでも開けます。',
       en: 'Kept on this device, so they open offline.',
+    },
+    withdrawn: { ja: '掲載終了', en: 'No longer listed' },
+    withdrawnAdvice: {
+      ja: '保存したときの内容です。いまは走れないかもしれません。',
+      en: 'This is the copy that you saved. The course may no longer be open.',
     },
     none: { ja: '保存したコースはありません', en: 'No saved courses yet' },
     noneAdvice: {

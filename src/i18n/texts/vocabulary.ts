@@ -35,6 +35,7 @@ export const vocabularyTexts = defineTexts({
   },
   bibPickup: {
     mail: { ja: '事前郵送', en: 'By post' },
+    both_days: { ja: '前日・当日受付', en: 'The day before or on race day' },
     day_before: { ja: '前日受付', en: 'The day before' },
     race_day: { ja: '当日受付', en: 'On race day' },
   },
@@ -105,7 +106,7 @@ export const vocabularyTexts = defineTexts({
   },
   courseTheme: {
     castle: { ja: 'お城', en: 'Castles' },
-    waterside: { ja: '湖・川', en: 'Lakes & rivers' },
+    waterside: { ja: '水辺', en: 'Waterside' },
     night: { ja: 'ナイトラン', en: 'Night running' },
     hills: { ja: '坂・丘', en: 'Hills' },
   },

@@ -20,18 +20,26 @@ export function CourseScreen({ route }: ScreenProps<'Course'>) {
   return (
     <ScreenFrame onRefresh={query.refetch} actionBar={bar}>
       <QueryView query={query} skeleton={<DetailSkeleton />}>
-        {(course) => <CourseSections course={course} />}
+        {(course) => <CourseSections course={course} isWithdrawn={query.isWithdrawn} />}
       </QueryView>
     </ScreenFrame>
   );
 }
 
-function CourseSections({ course }: { course: CourseInDetail }) {
+function CourseSections({ course, isWithdrawn }: { course: CourseInDetail; isWithdrawn: boolean }) {
   const { t } = useTexts();
   const reason = useFormats().localised(course.featuredReason, course.featuredReasonEn);
   return (
     <>
       <CourseHero course={course} />
+      {isWithdrawn && (
+        <NoticeBanner
+          tone="error"
+          icon="alert-circle"
+          title={t('course.saved.withdrawn')}
+          message={t('course.saved.withdrawnAdvice')}
+        />
+      )}
       <CourseFigures course={course} />
       {course.featured && !!reason && (
         <NoticeBanner tone="brand" icon="ribbon" title={t('course.featured.why')} message={reason} />

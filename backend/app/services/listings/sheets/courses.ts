@@ -40,7 +40,7 @@ const lighting = choice({
 
 const theme = choice({
   castle: ['お城', 'Castles', '城'],
-  waterside: ['水辺', 'Lakes and rivers', '湖・川', '湖', '川'],
+  waterside: ['水辺', 'Waterside', 'Lakes and rivers', '湖・川', '湖', '川', '海', '海沿い'],
   night: ['ナイトラン', 'Night running', '夜'],
   hills: ['坂道', 'Hills', '坂', 'アップダウン'],
 });

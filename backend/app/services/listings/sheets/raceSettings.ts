@@ -1,6 +1,6 @@
 // How a race takes its entries, beyond its window, and what it offers.
 import type { races } from '../../../db/tables/catalogue';
-import { NONE, orElse, unreadable, withoutSpaces, type CellType } from '../cells/cellType';
+import { NONE, orElse, orNull, unreadable, withoutSpaces, type CellType } from '../cells/cellType';
 import { choice, tick, yesUnlessNo } from '../cells/choices';
 import { closingMoment } from '../cells/moments';
 import { wholeNumber } from '../cells/numbers';
@@ -15,17 +15,22 @@ const onePickup = choice<BibPickup>({
   mail: ['郵送', 'By mail', '事前郵送', '事前発送', '事前送付', '発送', '送付'],
   day_before: ['前日', 'The day before', '前日受付', '前日のみ', '前々日', '前々日受付', '前日まで'],
   race_day: ['当日', 'On race day', '当日受付', '当日のみ', '当日配布', '当日渡し'],
+  both_days: ['前日・当日', 'The day before or on race day', '両日', '前日当日'],
 });
+
+const BETWEEN_DAYS = /[・、,/&+~]|または|又は|および|及び|もしくは|(?<=日)[とかも]/;
 
 const bibPickup: CellType<BibPickup> = {
   ...onePickup,
   parse(text) {
-    const days = withoutSpaces(splitRemark(text)[0]).split(
-      /[・、,/&+~]|または|又は|および|及び|もしくは|(?<=日)[とか]/,
-    );
-    const ways = new Set(days.map(onePickup.parse));
-    if (ways.size === 1) return onePickup.parse(days[0] ?? text);
-    return onePickup.parse(text);
+    const named = withoutSpaces(splitRemark(text)[0])
+      .replace(/(とも|どちらも|どちらでも|いずれか|いずれも)?(可能?|ok)?$/, '')
+      .split(BETWEEN_DAYS)
+      .filter(Boolean);
+    const [way, ...others] = new Set(named.map((day) => orNull(onePickup, day)));
+    if (way && others.length === 0) return way;
+    const isInPerson = [way, ...others].every((each) => each && each !== 'mail');
+    return isInPerson ? 'both_days' : onePickup.parse(text);
   },
 };
 
