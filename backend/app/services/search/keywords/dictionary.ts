@@ -1,14 +1,7 @@
 // The IPA dictionary, through kuromoji. Lighter analysers give only the likeliest reading of a word, which for many
 // towns is the wrong one: 古河, 三田, 羽生.
-import { createRequire } from 'node:module';
-import path from 'node:path';
-import { promisify } from 'node:util';
-import kuromoji, {
-  type IpadicFeatures,
-  type Tokenizer,
-  type ViterbiLattice,
-  type ViterbiNode,
-} from 'kuromoji';
+import type { IpadicFeatures, Tokenizer, ViterbiLattice, ViterbiNode } from 'kuromoji';
+import { loadTokenizer } from './loadTokenizer';
 
 /** Positions in a dictionary entry's comma-separated features. */
 const FEATURE = { kindOfProperNoun: 3, reading: 8 };
@@ -16,15 +9,9 @@ const FEATURE = { kindOfProperNoun: 3, reading: 8 };
 let tokenizer: Tokenizer<IpadicFeatures> | undefined;
 let loading: Promise<void> | undefined;
 
-/** It takes most of a second and 300 MB, so it is loaded when the first listing is indexed. */
-export function loadDictionary(): Promise<void> {
-  const dicPath = path.join(
-    path.dirname(createRequire(import.meta.url).resolve('kuromoji/package.json')),
-    'dict',
-  );
-  const builder = kuromoji.builder({ dicPath });
-  return (loading ??= promisify(builder.build.bind(builder))().then((built) => void (tokenizer = built)));
-}
+/** It is large, so it is loaded when the first listing is indexed. */
+export const loadDictionary = (): Promise<void> =>
+  (loading ??= loadTokenizer().then((built) => void (tokenizer = built)));
 
 function loaded(): Tokenizer<IpadicFeatures> {
   if (!tokenizer) throw new Error('loadDictionary has not finished');
