@@ -1,10 +1,5 @@
 import { endOfTokyoDay, epochMs, tokyoInstant, type Instant } from './time';
 
-export interface EntryWindow {
-  entryOpensAt: Instant | null;
-  entryClosesAt: Instant | null;
-}
-
 export interface EventTiming {
   startDate: string;
   startTime: string | null;

@@ -13,9 +13,6 @@ import { rejected, type Rejection } from './rejection';
 import { end, joinQueue, takePlace } from './steps';
 import { withoutSoldOut } from './stock';
 
-/** Applications are drawn in the order of this text's hexadecimal SHA-256, lowest first. */
-export const ticketText = (seed: string, applicationNumber: number): string => `${seed}:${applicationNumber}`;
-
 const isResultTime = ({ resultAt }: Round, now: number) => now >= epochMs(resultAt ?? Infinity);
 
 export function whyNotDraw(guidelines: Guidelines, round: Round, now: number): Rejection | null {

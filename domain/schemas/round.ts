@@ -22,6 +22,12 @@ export const raceRoundSchema = z
     quota: z.int().nullable().describe('The places set aside for it in each of its distances'),
     feeYen: z.int().nullable().describe("In place of the distance's fee"),
     losersRoundId: z.string().nullable().describe('The round to which a lottery passes those not drawn'),
+    odds: z
+      .array(z.object({ distanceId: z.string(), applied: z.int(), places: z.int().nullable() }))
+      .optional()
+      .describe(
+        "In a race's detail, until a lottery is drawn: the places asked for so far, and those to be drawn",
+      ),
     url: z.string().nullable().describe('Where a round that is entered elsewhere takes its entries'),
   })
   .meta({ id: 'Round' });

@@ -1,40 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
-import { entryStatusAt, holdsPlace } from '@domain/entryRules';
+import { isLive } from '@domain/entryRules';
 import type { Entry } from '@domain/schemas/entry';
-import { callApi } from '@/services/api';
-import { entriesQuery, noteEntry } from '@/services/entries';
-import { dropDraft } from '@/stores/entryDrafts';
-import { standingEntry, targetOf, type EntryTarget } from '@/utils/entryTarget';
+import { MINUTE_MS } from '@domain/time';
+import { entriesQuery } from '@/services/entries';
+import { isHopeful, stageOf } from '@/utils/entryStage';
+import { currentEntry, type EntryTarget } from '@/utils/entryTarget';
 import { useApiQuery } from './useApiQuery';
 import { useClock } from './useClock';
 
+/** A draw, an offer and the taking of a released place happen without the member, so the app keeps asking. */
+const refetchInterval = ({ state }: { state: { data?: Entry[] } }) =>
+  state.data?.some((entry) => isHopeful(entry) || (entry.status === 'paid' && entry.releasedAt))
+    ? MINUTE_MS
+    : false;
+
 /** For a screen that is about the entries: they are fetched again as it opens. */
-export const useEntries = () => useApiQuery({ ...entriesQuery(), refetchOnMount: 'always' });
+export const useEntries = () => useApiQuery({ ...entriesQuery(), refetchOnMount: 'always', refetchInterval });
 
 /** For a screen that only mentions them: it neither waits for them nor asks for a sign-in. */
-export const useKnownEntries = (): readonly Entry[] => useApiQuery(entriesQuery(true)).data ?? [];
+export const useKnownEntries = (): readonly Entry[] =>
+  useApiQuery({ ...entriesQuery(true), refetchInterval }).data ?? [];
 
-/** From the deadline and the server's clock, never from `entry.status` alone, which ages in the cache. */
-export const useEntryStatus = (entry: Entry) =>
-  useClock((now) => entryStatusAt(entry, now), [entry.paymentDeadline]);
+/** From the deadlines and the server's clock, never from `entry.status` alone, which ages in the cache. */
+export const useEntryStage = (entry: Entry) =>
+  useClock((now) => stageOf(entry, now), [entry.paymentDeadline, entry.offerExpiresAt]);
 
-export function useStandingEntry(target: EntryTarget): Entry | undefined {
+export function useCurrentEntry(target: EntryTarget): Entry | undefined {
   const entries = useKnownEntries();
-  return useClock((now) => standingEntry(entries, target, now));
+  return useClock((now) => currentEntry(entries, target, now));
 }
 
 /** The member's entry for it that has a place or hopes for one. */
 export function useLiveEntry(target: EntryTarget): Entry | undefined {
-  const entry = useStandingEntry(target);
-  return entry && holdsPlace(entry.status) ? entry : undefined;
+  const entry = useCurrentEntry(target);
+  return entry && isLive(entry.status) ? entry : undefined;
 }
-
-export const useCancelEntry = (entry: Entry) =>
-  useMutation({
-    mutationFn: () => callApi('POST', '/entries/{id}/cancel', { params: { id: entry.id } }),
-    async onSuccess(cancelled) {
-      // A submission whose reply was lost leaves its draft behind.
-      dropDraft(targetOf(entry));
-      await noteEntry(cancelled);
-    },
-  });

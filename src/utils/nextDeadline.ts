@@ -3,8 +3,9 @@ import { eventStart } from '@domain/entryWindow';
 import type { Entry } from '@domain/schemas/entry';
 import type { Race } from '@domain/schemas/race';
 import type { Round } from '@domain/schemas/round';
-import { endOfTokyoDay, epochMs } from '@domain/time';
-import { awaitsPayment, hasPlaceIn } from './entryTarget';
+import { endOfTokyoDay, epochMs, type Instant } from '@domain/time';
+import { stageOf } from './entryStage';
+import { hasPlaceIn } from './entryTarget';
 import { nextEndOf, type RoundEnd } from './raceRounds';
 
 export interface WatchedRace {
@@ -12,18 +13,41 @@ export interface WatchedRace {
   hasDraft: boolean;
 }
 
-export type EntryDeadline = { kind: 'payment' | 'start'; at: number; entry: Entry };
+export type EntryDeadline = {
+  kind: 'payment' | 'offer' | 'result' | 'waiting' | 'start';
+  at: number;
+  entry: Entry;
+};
 export type WindowDeadline = { kind: RoundEnd; at: number; round: Round } & WatchedRace;
 export type MemberDeadline = EntryDeadline | WindowDeadline;
 
 function entryDeadline(entry: Entry, now: number): EntryDeadline | [] {
-  const { listing, paymentDeadline } = entry;
-  if (paymentDeadline && awaitsPayment(entry, now))
-    return { kind: 'payment', at: epochMs(paymentDeadline), entry };
-  if (entry.status !== 'paid' || listing.disruption || !isUpcomingEntry(entry, now)) return [];
-  // Once it has started it stays for the day, behind anything else that is due that day.
-  const start = eventStart({ startDate: listing.date, startTime: listing.startTime });
-  return { kind: 'start', at: now <= start ? start : endOfTokyoDay(lastDayOf(listing)), entry };
+  const { listing } = entry;
+  if (!isUpcomingEntry(entry, now)) return [];
+  const due = (kind: EntryDeadline['kind'], at?: Instant | null) => ({
+    kind,
+    at: epochMs(at ?? Infinity),
+    entry,
+  });
+  switch (stageOf(entry, now)) {
+    case 'pending_payment':
+    case 'won':
+      return due('payment', entry.paymentDeadline);
+    case 'offered':
+      return due('offer', entry.offerExpiresAt);
+    case 'applied':
+      return due('result', entry.round?.resultAt);
+    case 'waitlisted':
+      return due('waiting', entry.changeDeadline);
+    case 'paid':
+    case 'released': {
+      // Once it has started it stays for the day, behind anything else that is due that day.
+      const start = eventStart({ startDate: listing.date, startTime: listing.startTime });
+      return due('start', now <= start ? start : endOfTokyoDay(lastDayOf(listing)));
+    }
+    default:
+      return [];
+  }
 }
 
 function windowDeadlines(watched: WatchedRace, now: number): WindowDeadline[] {
@@ -35,7 +59,7 @@ function windowDeadlines(watched: WatchedRace, now: number): WindowDeadline[] {
   });
 }
 
-/** The nearest of: a payment, a start, and the opening or closing of a clipped or drafted race not yet entered. */
+/** The nearest of each entry's next date, and the opening or closing of a clipped or drafted race not yet entered. An offer, which is soon gone, comes first. */
 export function nextDeadline(
   entries: readonly Entry[],
   watched: readonly WatchedRace[],
@@ -44,5 +68,5 @@ export function nextDeadline(
   return [
     ...entries.flatMap((entry) => entryDeadline(entry, now)),
     ...watched.flatMap((each) => (hasPlaceIn(entries, each.race.id, now) ? [] : windowDeadlines(each, now))),
-  ].sort((a, b) => a.at - b.at)[0];
+  ].sort((a, b) => Number(b.kind === 'offer') - Number(a.kind === 'offer') || a.at - b.at)[0];
 }

@@ -142,6 +142,31 @@ test('the detail has the divisions, the parties and the questions', async () => 
   });
 });
 
+test('places left are never given for a lottery, and follow a quota and a stock', async () => {
+  const distance = aDistance({ capacity: 10 });
+  const rounds = [aRound({ quota: 2 }), aRound({ label: '二次', ...during('08-01', '08-10') })];
+  await listOnly({
+    races: [
+      aRace({ id: 'drawn', rounds: [aRound({ method: 'lottery' })] }),
+      aRace({ id: 'quota', distances: [distance], rounds, questions: [aQuestion()] }),
+    ],
+  });
+  expect((await get('/races?method=lottery')).items).toMatchObject([{ distances: [{ placesLeft: null }] }]);
+  expect(await get('/races/drawn')).toMatchObject({
+    isFull: false,
+    distances: [{ placesLeft: null }],
+    rounds: [{ odds: [{ applied: 0, places: 100 }] }],
+  });
+
+  const answers = { tshirtSize: 'M', estimatedFinishMin: 240, questions: { parking: '利用する' } };
+  const body = { raceId: 'quota', distanceId: distance.id, answers, agreedToTerms: true };
+  expect((await context.api('POST /entries', { as: await context.member(), body })).status).toBe(201);
+  expect(await get('/races/quota')).toMatchObject({
+    distances: [{ placesLeft: 1 }],
+    questions: [{ options: [{ stockLeft: 9 }] }],
+  });
+});
+
 test("the calendar holds each round's ends and a draw, and takes whole days where no start is known", async () => {
   const rounds = [
     aRound({ label: '先行', ...during('04-01', '04-10') }),

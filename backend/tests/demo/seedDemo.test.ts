@@ -84,7 +84,12 @@ describe('the catalogue', () => {
         'series',
       ).size,
     ).toBeGreaterThanOrEqual(20);
-    expect(races.filter((race) => race.isFull).map(({ id }) => id)).toEqual(['sample-full']);
+    expect(
+      races
+        .filter((race) => race.isFull)
+        .map(({ id }) => id)
+        .sort(),
+    ).toEqual(['sample-full', 'sample-offered', 'sample-released']);
     expect((await get('/races/sample-few-left')).distances[0].placesLeft).toBe(3);
     const { entryOpensAt } = await get('/races/sample-opening-minutes');
     expect(Date.parse(entryOpensAt) - context.clock.now()).toBe(10 * MINUTE_MS);
@@ -155,6 +160,24 @@ describe('the accounts', () => {
     expect(await get('/me/summary', member)).toMatchObject({
       membershipStage: 'silver',
       monthDistanceKm: 4.3,
+    });
+  });
+
+  test('the applicant has an entry in each state of a lottery and of a waiting list, and one with a child', async () => {
+    const { items } = await get('/me/entries', await signedIn('applicant'));
+    expect(Object.fromEntries(items.map((entry) => [entry.raceId ?? entry.eventId, entry]))).toMatchObject({
+      'sample-draw-open': { status: 'applied', odds: { applied: 35, places: 15 } },
+      'sample-draw-won': { status: 'pending_payment' },
+      'sample-draw-lost': { status: 'not_selected' },
+      'sample-full': { status: 'waitlisted', waitingPosition: 3 },
+      'sample-shoe-trial': { status: 'waitlisted', waitingPosition: 1 },
+      'sample-offered': { status: 'offered' },
+      'sample-released': { status: 'paid', releasedAt: expect.any(String) },
+      'sample-family': {
+        status: 'paid',
+        feeYen: 4000,
+        participants: [{ isMember: true }, { isMember: false }],
+      },
     });
   });
 

@@ -40,7 +40,9 @@ export function WindowLine({ offer, barrier }: { offer: EntryOffer; barrier: Ent
         roundName,
         round?.closesWhenFull ? t('race.rounds.untilFull') : format.closes(closing, now),
       ),
-      isFull ? t('entry.fullNow') : isNear && format.timeLeft(closing, now),
+      isFull
+        ? t(offer.hasWaitingList ? 'entry.waiting.available' : 'entry.fullNow')
+        : isNear && format.timeLeft(closing, now),
     ];
   });
   return (

@@ -3,12 +3,22 @@ import { daysBetween, tokyoDate } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { hasWonDraw } from '@/utils/entryStage';
 import type { EntryDeadline, MemberDeadline, WindowDeadline } from '@/utils/nextDeadline';
 import { HeroCard } from './HeroCard';
 
+const ENTRY_HEROES = {
+  payment: PaymentHero,
+  offer: OfferHero,
+  result: ResultHero,
+  waiting: WaitingHero,
+  start: StartHero,
+};
+
 export function DeadlineHero({ deadline }: { deadline: MemberDeadline }) {
   if ('race' in deadline) return <WindowHero {...deadline} />;
-  return deadline.kind === 'payment' ? <PaymentHero {...deadline} /> : <StartHero {...deadline} />;
+  const Hero = ENTRY_HEROES[deadline.kind];
+  return <Hero {...deadline} />;
 }
 
 function WindowHero({ kind, at, race, round, hasDraft }: WindowDeadline) {
@@ -40,12 +50,68 @@ function PaymentHero({ at, entry }: EntryDeadline) {
   return (
     <HeroCard
       icon="wallet"
-      label={t('home.hero.payment')}
+      label={t(hasWonDraw(entry) ? 'home.hero.won' : 'home.hero.payment')}
       figure={figure}
       title={format.name(entry.listing)}
-      lines={[format.joined(t('home.hero.dueAt', { when }), format.yen(entry.feeYen))]}
+      lines={[format.joined(t('home.hero.dueAt', { when }), format.yen(entry.dueYen))]}
       action={t('home.hero.action.pay')}
       destination={['Pay', { entryId: entry.id }]}
+    />
+  );
+}
+
+function OfferHero({ at, entry }: EntryDeadline) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const [figure, when] = useClock((now) => [format.timeLeft(at, now), format.moment(at, now)]);
+  return (
+    <HeroCard
+      icon="ticket"
+      label={t('entry.offer.title')}
+      figure={figure}
+      title={format.name(entry.listing)}
+      lines={[t('entry.offer.answerBy', { when })]}
+      action={t('home.hero.action.offer')}
+      destination={['Entry', { id: entry.id }]}
+    />
+  );
+}
+
+function ResultHero({ at, entry }: EntryDeadline) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const [figure, line] = useClock((now) => {
+    if (at === Infinity) return [undefined, t('race.rounds.result', { when: t('common.undecided') })];
+    return at <= now
+      ? [undefined, t('entry.lottery.drawing')]
+      : [format.timeUntil(at, now), format.moment(at, now)];
+  });
+  return (
+    <HeroCard
+      icon="ticket"
+      label={t('home.hero.result')}
+      figure={figure}
+      title={format.name(entry.listing)}
+      lines={[line]}
+      action={t('home.hero.action.application')}
+      destination={['Entry', { id: entry.id }]}
+    />
+  );
+}
+
+function WaitingHero({ at, entry }: EntryDeadline) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const when = useClock((now) => format.moment(at, now));
+  return (
+    <HeroCard
+      icon="people"
+      label={t('common.entryStatus.waitlisted')}
+      figure={t('entry.waiting.number', { position: entry.waitingPosition ?? 1 })}
+      title={format.name(entry.listing)}
+      lines={[t('entry.waiting.until', { when })]}
+      action={t('home.hero.action.application')}
+      destination={['Entry', { id: entry.id }]}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { Round } from '@domain/schemas/round';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { applicantsPerPlace } from '@/utils/entryStage';
 import { IconLine } from '../common';
 import { useFeeSummary } from './useFeeSummary';
 
@@ -50,6 +51,17 @@ export function RoundFacts({ race, round }: { race: Race; round: Round }) {
       {round.method === 'lottery' && (
         <IconLine icon="ticket-outline">{t('race.rounds.result', { when: result })}</IconLine>
       )}
+      {round.odds?.map((odds) => {
+        const ratio = odds.applied > 0 && applicantsPerPlace(odds);
+        const label = served.length > 1 && served.find(({ id }) => id === odds.distanceId)?.label;
+        return (
+          ratio && (
+            <IconLine key={odds.distanceId} icon="stats-chart-outline">
+              {format.joined(label, t('race.rounds.odds', { ratio }))}
+            </IconLine>
+          )
+        );
+      })}
       {losersRound && (
         <IconLine icon="return-down-forward-outline">
           {t('race.rounds.losers', { round: losersRound.label })}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { raceBarrier } from '@domain/entryBarrier';
 import type { RaceInDetail } from '@domain/schemas/details';
@@ -13,6 +14,7 @@ import { CORNER, SPACE, themedStyles, useAppTheme } from '@/theme';
 import { formOf } from '@/utils/entryTarget';
 import { instantOfEnd, statusIn } from '@/utils/raceRounds';
 import { AppText, Column, Grow, Inline, Panel, PillButton, StatusTag, TitledSection } from '../common';
+import { DrawSheet } from '../entry/DrawSheet';
 import { OpeningCountdown } from '../entry/WindowLine';
 import { STATUS_TONES } from './RaceTags';
 import { RoundFacts } from './RoundFacts';
@@ -74,6 +76,7 @@ function RoundStop({ race, round, isLast }: RoundProps & { isLast: boolean }) {
           </Inline>
           <RoundFacts race={race} round={round} />
           {status !== 'closed' && <RoundAction race={race} round={round} />}
+          {round.method === 'lottery' && status !== 'opening_soon' && <DrawLink round={round} />}
         </Column>
       </Grow>
     </Inline>
@@ -112,6 +115,31 @@ function RoundAction({ race, round }: RoundProps) {
         {button(t('entry.draft.prepare'), openForm)}
       </Inline>
     )
+  );
+}
+
+function DrawLink({ round }: { round: Round }) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <PillButton
+        kind="secondary"
+        size="small"
+        icon="shield-checkmark-outline"
+        label={t('entry.draw.title')}
+        spokenLabel={format.joined(t('entry.draw.title'), round.label)}
+        onPress={() => setOpen(true)}
+        style={useStyles().action}
+      />
+      <DrawSheet
+        roundId={round.id}
+        applicationNumber={null}
+        visible={isOpen}
+        onClose={() => setOpen(false)}
+      />
+    </>
   );
 }
 

@@ -1,6 +1,9 @@
 import { defineTexts } from '../textTree';
+import { entryStageTexts } from './entryStages';
 
 export const entryTexts = defineTexts({
+  ...entryStageTexts,
+
   // What is worded differently for a race and for an event.
   race: {
     enter: { ja: 'エントリーする', en: 'Enter' },
@@ -12,6 +15,7 @@ export const entryTexts = defineTexts({
     details: { ja: '大会の詳細', en: 'Race details' },
     cancel: { ja: 'エントリーをキャンセル', en: 'Cancel entry' },
     cancelQuestion: { ja: 'エントリーをキャンセルしますか？', en: 'Cancel this entry?' },
+    cancelled: { ja: 'エントリーをキャンセルしました', en: 'Your entry is cancelled' },
     cancelLimit: { ja: 'キャンセルは大会前日まで可能です。', en: 'You can cancel until race day begins.' },
   },
   event: {
@@ -24,6 +28,7 @@ export const entryTexts = defineTexts({
     details: { ja: 'イベントの詳細', en: 'Event details' },
     cancel: { ja: '申し込みをキャンセル', en: 'Cancel application' },
     cancelQuestion: { ja: '申し込みをキャンセルしますか？', en: 'Cancel this application?' },
+    cancelled: { ja: '申し込みをキャンセルしました', en: 'Your application is cancelled' },
     cancelLimit: { ja: 'キャンセルは開始時刻まで可能です。', en: 'You can cancel until the event starts.' },
   },
 
@@ -87,10 +92,6 @@ export const entryTexts = defineTexts({
       en: 'If you have not paid by then, you lose the place.',
     },
     confirmedAtOnce: { ja: '申し込みと同時に確定します。', en: 'Your place is confirmed at once.' },
-    clash: {
-      ja: '同じ日または前後の日に予定があります',
-      en: 'You have another entry on or next to this day',
-    },
   },
   runner: {
     name: { ja: '氏名', en: 'Full name' },
@@ -128,17 +129,6 @@ export const entryTexts = defineTexts({
   payBy: { ja: '支払期限', en: 'Payment deadline' },
   payByLine: { ja: '支払期限 {{when}}', en: 'Payment due: {{when}}' },
   pay: { ja: 'ポータルで支払う', en: 'Pay on portal' },
-  payLead: { ja: '期限までにお支払いいただくと確定します。', en: 'Pay by the deadline to keep your place.' },
-  paidLead: { ja: '参加が確定しています。', en: 'Your place is confirmed. See you on the day.' },
-  expiredLead: {
-    ja: '期限までにお支払いが確認できなかったため、申し込みは無効になりました。',
-    en: 'No payment arrived by the deadline, so the place was released.',
-  },
-  calledOffLead: {
-    ja: '開催中止のため、これ以上のお支払いは不要です。',
-    en: 'It will not take place, so there is nothing more to pay.',
-  },
-  cancelledLead: { ja: 'この申し込みはキャンセルされました。', en: 'You no longer hold this place.' },
   atVenue: { ja: '参加料{{fee}}は当日会場でお支払いください。', en: 'Pay {{fee}} at the venue on the day.' },
   earlierAnswers: {
     ja: '変更前の内容で申し込みが完了していました。内容をご確認ください',
@@ -166,5 +156,5 @@ export const entryTexts = defineTexts({
   none: { ja: 'エントリーはまだありません', en: 'No entries yet' },
   noneComing: { ja: '参加予定はありません', en: 'Nothing coming up' },
   noneLead: { ja: '次に走る大会を見つけましょう。', en: 'Find your next race.' },
-  ended: { ja: 'キャンセル・期限切れ', en: 'Cancelled and expired' },
+  ended: { ja: '終了した申し込み', en: 'Cancelled, expired and not drawn' },
 });

@@ -37,6 +37,8 @@ export const homeTexts = defineTexts({
   },
   hero: {
     payment: { ja: 'お支払い期限', en: 'Payment due' },
+    won: { ja: '当選・お支払い期限', en: 'You were drawn: payment due' },
+    result: { ja: '抽選結果の発表', en: 'Lottery result' },
     opening: { ja: '受付開始まで', en: 'Entry opens' },
     closing: { ja: 'エントリー締切まで', en: 'Entry closes' },
     start: {
@@ -50,6 +52,8 @@ export const homeTexts = defineTexts({
     pick: { ja: '編集部のイチオシ', en: 'Top pick' },
     action: {
       pay: { ja: 'お支払いへ', en: 'Go to payment' },
+      offer: { ja: '案内を確認', en: 'View the offer' },
+      application: { ja: '申し込みを確認', en: 'View application' },
       race: { ja: '大会を見る', en: 'View race' },
       draft: { ja: '下書きを開く', en: 'Open draft' },
       entry: { ja: 'エントリーを確認', en: 'View entry' },

@@ -1,3 +1,4 @@
+import type { Entry } from '@domain/schemas/entry';
 import {
   AwaitedData,
   EmptyNote,
@@ -7,48 +8,67 @@ import {
   RowGroup,
   ScreenFrame,
   StaleNote,
+  useToasts,
+  type QueryLike,
 } from '@/components/common';
-import { CancelEntry } from '@/components/entry/CancelEntry';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
 import { AgreedTerms } from '@/components/entry/EntryFacts';
-import { EntryStanding } from '@/components/entry/EntryStanding';
+import { EntryStatusCard } from '@/components/entry/EntryStatusCard';
+import { EntryWarnings } from '@/components/entry/EntryWarnings';
 import { ListingHead } from '@/components/entry/ListingHead';
+import { LotteryFacts } from '@/components/entry/LotteryFacts';
 import { SentEntry } from '@/components/entry/SentEntry';
+import { WaysOut } from '@/components/entry/WaysOut';
 import { useEntries } from '@/hooks/useEntries';
 import { useEntryAction } from '@/hooks/useEntryAction';
 import { useTexts } from '@/i18n';
+import { failureLine } from '@/i18n/failureTexts';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
 import type { ScreenProps } from '@/types/navigation';
 import { detailOf, targetOf } from '@/utils/entryTarget';
+import { planOf } from '@/utils/entryWarnings';
+
+const openUpcoming = () => openScreen('Upcoming');
 
 export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
   const { t } = useTexts();
-  const format = useFormats();
   const query = useEntries();
   const entry = query.data?.find(({ id }) => id === params.id);
-  const toUpcoming = { label: t('entry.allEntries'), onPress: () => openScreen('Upcoming') };
-  const action = useEntryAction(entry);
+  if (entry) return <FoundEntry entry={entry} query={query} justEntered={params.justEntered} />;
+  return (
+    <ScreenFrame>
+      {query.isSuccess && !query.isFetching ? (
+        <EmptyNote
+          icon="help-circle"
+          title={t('entry.missing')}
+          action={{ label: t('entry.allEntries'), onPress: openUpcoming }}
+        />
+      ) : (
+        <AwaitedData query={query} />
+      )}
+    </ScreenFrame>
+  );
+}
 
-  if (!entry) {
-    const isMissing = query.isSuccess && !query.isFetching;
-    return (
-      <ScreenFrame>
-        {isMissing ? (
-          <EmptyNote icon="help-circle" title={t('entry.missing')} action={toUpcoming} />
-        ) : (
-          <AwaitedData query={query} />
-        )}
-      </ScreenFrame>
-    );
-  }
+interface FoundEntryProps {
+  entry: Entry;
+  query: QueryLike<unknown>;
+  justEntered?: boolean;
+}
 
+function FoundEntry({ entry, query, justEntered }: FoundEntryProps) {
+  const { t } = useTexts();
+  const format = useFormats();
+  const toasts = useToasts();
+  const action = useEntryAction(entry, (error) => toasts.fail(failureLine(error)));
   const { listing, refundDueYen } = entry;
   return (
     <ScreenFrame onRefresh={query.refetch} actionBar={action && <PillButton size="large" {...action} />}>
       <StaleNote query={query} />
       <DisruptionNotice listing={listing} />
-      <EntryStanding entry={entry} justEntered={params.justEntered} />
+      <EntryStatusCard entry={entry} justEntered={justEntered} />
+      <EntryWarnings planAt={(now) => planOf(entry, now)} />
       {refundDueYen > 0 && (
         <NoticeBanner
           icon="cash"
@@ -57,6 +77,7 @@ export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
         />
       )}
       <ListingHead listing={listing} />
+      <LotteryFacts entry={entry} />
       <SentEntry entry={entry} />
       <RowGroup>
         <LinkRow
@@ -64,10 +85,10 @@ export function EntryScreen({ route: { params } }: ScreenProps<'Entry'>) {
           label={t(`entry.${listing.kind}.details`)}
           onPress={() => openScreen(...detailOf(targetOf(entry)))}
         />
-        <LinkRow icon="list" {...toUpcoming} />
+        <LinkRow icon="list" label={t('entry.allEntries')} onPress={openUpcoming} />
         <AgreedTerms terms={entry.terms} />
       </RowGroup>
-      <CancelEntry entry={entry} />
+      <WaysOut entry={entry} />
     </ScreenFrame>
   );
 }

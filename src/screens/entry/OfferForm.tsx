@@ -7,8 +7,8 @@ import {
   Spinner,
   useToasts,
 } from '@/components/common';
-import { ClashWarning } from '@/components/entry/ClashWarning';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
+import { EntryWarnings } from '@/components/entry/EntryWarnings';
 import { ListingHead } from '@/components/entry/ListingHead';
 import { WindowLine } from '@/components/entry/WindowLine';
 import { TermsSection } from '@/components/form/ConsentFields';
@@ -21,6 +21,7 @@ import { useEntryForm, type EntryForm } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
 import { openScreen } from '@/services/navigation';
 import type { EntryOffer } from '@/utils/entryOffer';
+import { planOfEntering } from '@/utils/entryWarnings';
 import { isLottery } from '@/utils/form/requests';
 import { useFormSubmission } from './useFormSubmission';
 
@@ -106,7 +107,7 @@ export function OfferForm({ offer, roundId }: { offer: EntryOffer; roundId?: str
       {isEarly && <NoticeBanner title={t('entry.draft.title')} message={t('entry.draft.lead')} />}
       {entered && <NoticeBanner tone="success" message={t('form.alreadyIn')} {...entered} />}
       {form.lapsed && <NoticeBanner tone="warning" message={t('entry.lapsed')} />}
-      <ClashWarning listing={listing} />
+      <EntryWarnings planAt={(now) => planOfEntering(offer, next.round, now)} />
       {race && <RaceFields {...section} />}
       <FeeSection form={form} />
       <TermsSection {...section} />

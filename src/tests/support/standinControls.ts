@@ -43,6 +43,7 @@ export function standinControls(origin: string, send: typeof fetch) {
     newMember: async (): Promise<TestMember> => (await control('members', { count: 1 })).members[0],
     addListings: (listings: object) => control('listings', listings),
     pay: (entryId: string, paidAt?: string) => control('pay', { entryId, paidAt }),
+    sweep: () => control('sweep'),
     fault: (fault: Fault) => control('faults', fault),
     clearFaults: () => control('clear-faults'),
     /** With `refresh: false` the refresh tokens still work. */

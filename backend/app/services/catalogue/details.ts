@@ -17,6 +17,7 @@ import type { Site } from '../site';
 import { articleFilters, newestFirst, publishedArticle } from './plans/articles';
 import { linkedEvents } from './plans/events';
 import { dayNumber } from './indexes/listing';
+import { withLiveEntryFigures } from './liveEntryFigures';
 import { distanceTests, isNotFull, raceFilters } from './plans/races';
 import { showCourse, showTeam } from './presenting';
 import type { ArticleRow, CourseRow, RaceRow } from './rows';
@@ -101,7 +102,7 @@ export async function raceDetail(site: Site, id: string, language: Language): Pr
     termsOf(site, ownTerms, language),
     isShut || race.isFull ? alternativesTo(site, race) : [],
   ]);
-  return { ...race, ...related, terms, alternatives };
+  return withLiveEntryFigures(site, { ...race, ...related, terms, alternatives });
 }
 
 export async function eventDetail(site: Site, id: string, language: Language): Promise<EventInDetail> {

@@ -84,14 +84,15 @@ export class Presenter {
   ) {}
 
   race(row: RaceRow, shownDistances: DistanceRow[] = row.distances): Race {
-    const allDistances = row.distances.map((distance) =>
-      this.counted(
-        distancePool(distance.id),
-        showDistance(shownDistances.find(({ id }) => id === distance.id) ?? distance),
-      ),
-    );
     const { now } = this.view;
     const rounds = roundsOf(row).map((round) => showRound(round, now));
+    const hasLottery = rounds.some(({ method }) => method === 'lottery');
+    const allDistances = row.distances.map((stored) => {
+      const distance = showDistance(shownDistances.find(({ id }) => id === stored.id) ?? stored);
+      // Applying takes no place, so a count would promise what only the draw can give.
+      const isDrawn = hasLottery && leadingRound(roundsServing(rounds, [stored]), now)?.method === 'lottery';
+      return isDrawn ? { ...distance, placesLeft: null } : this.counted(distancePool(stored.id), distance);
+    });
     const leading = leadingRound(roundsServing(rounds, shownDistances), now);
     // Spelt out, since copying with a spread is a tenth of the time that a search takes.
     const race: Race = {

@@ -2,10 +2,11 @@
 import { hash, randomBytes } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
-import { fitsInDraw, lose, nextToDraw, ticketText, whyNotDraw, win } from '@domain/entries/draw';
+import { fitsInDraw, lose, nextToDraw, whyNotDraw, win } from '@domain/entries/draw';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { findRound, raceGuidelines } from '@domain/entries/guidelines';
 import { rejected, Rejection } from '@domain/entries/rejection';
+import { ticketText } from '@domain/entries/ticket';
 import type { Draw } from '@domain/schemas/entry';
 import { orNotFound } from '../../core/refusal';
 import { inChunks, isAmong, type Database } from '../../db/database';
