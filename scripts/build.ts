@@ -1,6 +1,6 @@
 // Builds the web app into dist/web and the backend into dist/backend, each only if its sources have changed.
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { build } from 'esbuild';
+import { bundleBackend } from './backendBundle';
 import { filesUnder, fingerprintOf } from './files';
 import { buildWeb } from './webBuild';
 
@@ -22,15 +22,4 @@ await buildIfChanged(
   buildWeb,
 );
 
-await buildIfChanged('backend', ['backend/app'], (outdir) =>
-  build({
-    entryPoints: { main: 'backend/app/cli/main.ts', fileWorker: 'backend/app/imports/worker/fileWorker.ts' },
-    outdir,
-    bundle: true,
-    packages: 'external',
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    banner: { js: '#!/usr/bin/env node' },
-  }),
-);
+await buildIfChanged('backend', ['backend/app'], bundleBackend);

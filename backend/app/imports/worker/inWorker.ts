@@ -28,8 +28,7 @@ const tooSlow = ({ seconds }: Caps) =>
 
 function start({ memoryMb }: Caps): ChildProcess {
   const isSource = import.meta.url.endsWith('.ts');
-  const entry = isSource ? 'backend/app/imports/worker/fileWorker.ts' : 'dist/backend/fileWorker.js';
-  const worker = fork(packageFile(entry), {
+  const worker = fork(new URL(isSource ? 'fileWorker.ts' : 'fileWorker.js', import.meta.url), {
     cwd: packageFile(),
     execArgv: [`--max-old-space-size=${memoryMb}`, ...(isSource ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',

@@ -5,7 +5,7 @@ import type { Runtime } from '../../db/runtime';
 import { oauthClients } from '../../db/tables/accounts';
 import { isReturnAddress, NEEDS_SIGN_IN, type Auth } from './auth';
 import type { Cookies } from './sessions';
-import { endPortalSessionsOf, isBeingRefreshed, isGrantStanding, revokeSignIn } from './tokens';
+import { endPortalSessionsOf, isBeingRefreshed, isGrantStillBacked, revokeSignIn } from './tokens';
 
 type Parameters = Record<string, string | undefined>;
 
@@ -70,7 +70,7 @@ export const createAppSignIn = ({ db, settings }: Runtime, auth: Auth): AppSignI
       reply = await grant();
     }
     const granted: { access_token?: string } = await reply.json();
-    if (granted.access_token && !(await isGrantStanding(db, granted.access_token, usedRefreshToken))) {
+    if (granted.access_token && !(await isGrantStillBacked(db, granted.access_token, usedRefreshToken))) {
       await revokeSignIn(db, granted.access_token);
       return { status: 400, body: { error: 'invalid_grant' } };
     }

@@ -100,7 +100,7 @@ export async function signOutEverywhere(tx: Database, userId: string): Promise<v
  * Whether what a new access token was granted on, a refresh token or else a session, is still there. If it is not, a
  * sign-out ran during the grant and has missed the new tokens.
  */
-export async function isGrantStanding(db: Database, accessToken: string, usedRefreshToken?: string) {
+export async function isGrantStillBacked(db: Database, accessToken: string, usedRefreshToken?: string) {
   const itsSession = db
     .select({ id: accessTokens.sessionId })
     .from(accessTokens)
