@@ -10,7 +10,7 @@ import type { EntryRecord } from './entryRecord';
 import { fillForm } from './filling';
 import { findRound, poolOf, type Guidelines } from './guidelines';
 import { rejected, type Rejection } from './rejection';
-import { end, joinQueue, takePlace } from './steps';
+import { end, takePlace } from './steps';
 import { withoutSoldOut } from './stock';
 
 const isResultTime = ({ resultAt }: Round, now: number) => now >= epochMs(resultAt ?? Infinity);
@@ -58,11 +58,11 @@ function passedTo(book: EntryBook, entry: EntryRecord, round: Round): EntryRecor
   return { ...moved, charges, feeYen: totalOf(charges) };
 }
 
-/** Call it in the drawn order, which becomes the order of the queue. */
-export function lose(book: EntryBook, entry: EntryRecord): EntryRecord {
+/** `queueNumber` follows the drawn order. */
+export function lose(book: EntryBook, entry: EntryRecord, queueNumber: number): EntryRecord {
   const next = nextLottery(book, entry);
   if (next) return book.record(passedTo(book, entry, next), { kind: 'lost', next: 'next_round' });
   if (entry.wantsToWait && couldEverFit(book.guidelines, entry))
-    return joinQueue(book, entry, { kind: 'lost', next: 'waiting' });
+    return book.record({ ...entry, status: 'waitlisted', queueNumber }, { kind: 'lost', next: 'waiting' });
   return end(book, entry, { status: 'not_selected', reason: 'not_drawn' }, { kind: 'lost', next: 'none' });
 }

@@ -16,3 +16,6 @@ export function isDatabaseDown(error: unknown): boolean {
     isDatabaseDown(error.cause)
   );
 }
+
+export const isLockTimeout = (error: unknown): boolean =>
+  error instanceof Error && (('code' in error && error.code === '55P03') || isLockTimeout(error.cause));

@@ -4,6 +4,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type pg from 'pg';
 import { DRIZZLE_OPTIONS, type Database } from './database';
+import { isLockTimeout } from './outage';
 
 /** A statement that is built once, and that PostgreSQL plans once for each connection. */
 export interface Prepared {
@@ -53,10 +54,17 @@ export const sendForRow = async <Row>(db: Database, statement: Prepared, values:
 /** The same statement, planned each time: for connections that would keep a poor plan. */
 export const unprepared = (statement: Prepared): Prepared => ({ ...statement, name: '' });
 
+/** For statements that were sent together. Once one fails so do the rest, and only the first error tells why. */
+export async function allInOrder<Sent extends Promise<unknown>[]>(sent: [...Sent]) {
+  for (const outcome of await Promise.allSettled(sent))
+    if (outcome.status === 'rejected') throw outcome.reason;
+  return Promise.all(sent);
+}
+
 export type Write = [Prepared, Values?];
 
-export async function sendInOrder(tx: Database, writes: readonly Write[]): Promise<void> {
-  for (const write of writes) await send(tx, ...write);
+export async function sendTogether(tx: Database, writes: readonly Write[]): Promise<void> {
+  await allInOrder(writes.map((write) => send(tx, ...write)));
 }
 
 export interface Outcome<Result> {
@@ -80,7 +88,7 @@ export async function pipelinedTransaction<Result>(
   if (!client) {
     return db.transaction(async (tx) => {
       const { result, lastWrites } = await work(tx);
-      await sendInOrder(tx, lastWrites);
+      await sendTogether(tx, lastWrites);
       return result;
     });
   }
@@ -92,12 +100,13 @@ export async function pipelinedTransaction<Result>(
     gatherWrites(client);
     const [, { result, lastWrites }] = await Promise.all([client.query('begin'), work(tx)]);
     gatherWrites(client);
-    await Promise.all([...lastWrites.map((write) => send(tx, ...write)), send(tx, COMMIT)]);
+    await sendTogether(tx, [...lastWrites, [COMMIT]]);
     client.release();
     return result;
   } catch (error) {
-    // Closing the connection rolls back, whatever is still on its way.
-    client.release(true);
+    // Closing the connection rolls back, whatever is still on its way. One that only met a lock is worth keeping.
+    const isSound = isLockTimeout(error) && (await client.query('rollback').then(Boolean, () => false));
+    client.release(!isSound);
     throw error;
   }
 }

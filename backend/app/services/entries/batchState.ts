@@ -5,11 +5,11 @@ import type { EntryRecord } from '@domain/entries/entryRecord';
 import { isoInstant } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Database } from '../../db/database';
-import { rowReader, type JsonRow } from '../../db/jsonRows';
-import { prepared, send, sendForRow } from '../../db/pipelined';
-import { entries } from '../../db/tables/entries';
+import type { JsonRow } from '../../db/jsonRows';
+import type { TakeLock } from '../../db/lockWaits';
+import { allInOrder, prepared, send, sendForRow } from '../../db/pipelined';
 import { INITIAL_TEXTS, OPERATOR_TEXTS_KEY, type OperatorTexts } from '../operatorTexts';
-import { catchUp, hasQueuesToTend, lockedBook } from './lockedBook';
+import { catchUp, hasQueuesToTend, lockedBook, readEntryRecord } from './lockedBook';
 import { listingsOf, LOCK_BOOKS, READ_BOOKS, toBook, type BookRow } from './readBooks';
 
 export interface BatchState {
@@ -53,13 +53,12 @@ interface EntriesRow {
   hasDue: boolean;
 }
 
-const readEntry = rowReader(entries);
-
 export async function lockBatchState(
   tx: Database,
   bookId: string,
   batch: { userId: string; idempotencyKey?: string }[],
   now: number,
+  takeLock: TakeLock,
 ): Promise<BatchState> {
   const values = {
     bookId,
@@ -69,8 +68,8 @@ export async function lockBatchState(
     now: isoInstant(now),
   };
   // The book comes first, so that a batch that waits for it keeps no member from entering another.
-  const [, { memberIds }, [bookRow], firstRead] = await Promise.all([
-    send(tx, LOCK_BOOKS, values),
+  const [, { memberIds }, [bookRow], firstRead] = await allInOrder([
+    takeLock(tx, () => send(tx, LOCK_BOOKS, values)),
     sendForRow<{ memberIds: string[] }>(tx, LOCK_MEMBERS, values),
     send<BookRow>(tx, READ_BOOKS, values),
     sendForRow<EntriesRow>(tx, READ_ENTRIES, values),
@@ -87,7 +86,7 @@ export async function lockBatchState(
   return {
     book,
     memberIds: new Set(memberIds),
-    earlier: read.earlier.map(readEntry),
+    earlier: read.earlier.map(readEntryRecord),
     operatorTerms: (read.texts ?? INITIAL_TEXTS).terms,
   };
 }

@@ -7,20 +7,27 @@ import type { Entry } from '@domain/schemas/entry';
 import { batchedByKey } from '../../core/batching';
 import { orNotFound } from '../../core/refusal';
 import type { Database } from '../../db/database';
+import { limitLockWaits, type TakeLock } from '../../db/lockWaits';
 import { entries } from '../../db/tables/entries';
 import { catchUp, lockedBook, serveQueues, type LockedBook } from './lockedBook';
 import { lockBooks, readBooks } from './readBooks';
 import { findEntry, type Storage } from './readEntries';
 import { refusalOf } from './refusals';
 
-type Job = () => Promise<unknown>;
+type Job = (takeLock: TakeLock) => Promise<unknown>;
 const queuesByDatabase = new WeakMap<Database, (bookId: string, job: Job) => Promise<unknown>>();
 
+/** Of the ten connections that are not reserved. */
+const MOST_WAITING = 4;
+
+function createQueues() {
+  const limited = limitLockWaits(MOST_WAITING);
+  return batchedByKey((_, jobs: Job[]) => Promise.all(jobs.map(limited)), { maxBatch: 1 });
+}
+
 /** Changes to one book wait in memory, so that a book that is locked for long takes one connection and not all. */
-function inTurn<Result>(db: Database, bookId: string, job: () => Promise<Result>): Promise<Result> {
-  const enqueue =
-    queuesByDatabase.get(db) ??
-    batchedByKey((_, jobs: Job[]) => Promise.all(jobs.map((run) => run())), { maxBatch: 1 });
+function inTurn<Result>(db: Database, bookId: string, job: (takeLock: TakeLock) => Promise<Result>) {
+  const enqueue = queuesByDatabase.get(db) ?? createQueues();
   queuesByDatabase.set(db, enqueue);
   return enqueue(bookId, job) as Promise<Result>;
 }
@@ -35,9 +42,9 @@ export const changeBook = <Result>(
   bookId: string,
   work: (book: EntryBook, locked: LockedBook) => Result | Rejection | Promise<Result | Rejection>,
 ): Promise<Result> =>
-  inTurn(db, bookId, () =>
+  inTurn(db, bookId, (takeLock) =>
     db.transaction(async (tx) => {
-      await lockBooks(tx, [bookId]);
+      await takeLock(tx, () => lockBooks(tx, [bookId]));
       const book = orNotFound((await readBooks(tx, [bookId], clock.now())).get(bookId));
       const locked = lockedBook(tx, book);
       await catchUp(locked);
@@ -65,7 +72,7 @@ export async function changeEntry(
     .where(and(eq(entries.id, id), ownerId === undefined ? undefined : eq(entries.userId, ownerId)));
   const { bookId, userId } = orNotFound(found);
   await changeBook(storage, bookId, async (book, locked) => {
-    if (userId !== null) await locked.load(eq(entries.userId, userId));
+    if (userId !== null) await locked.loadMember(userId);
     if (!book.has(id)) await locked.load(eq(entries.id, id));
     return decide(book, book.get(id), locked);
   });

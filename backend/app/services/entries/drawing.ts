@@ -2,28 +2,24 @@
 import { hash, randomBytes } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
-import { fitsInDraw, lose, nextToDraw, whyNotDraw, win } from '@domain/entries/draw';
+import { nextToDraw, whyNotDraw } from '@domain/entries/draw';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { findRound, raceGuidelines } from '@domain/entries/guidelines';
 import { rejected, Rejection } from '@domain/entries/rejection';
 import { ticketText } from '@domain/entries/ticket';
 import type { Draw } from '@domain/schemas/entry';
 import { orNotFound } from '../../core/refusal';
-import { inChunks, isAmong, type Database } from '../../db/database';
+import { inChunks, type Database } from '../../db/database';
 import { draws, entries } from '../../db/tables/entries';
 import { raceRounds } from '../../db/tables/rounds';
 import { changeBook } from './changeBook';
+import { giveOutcomes, type Ticket } from './drawOutcomes';
 import { ENTRIES_AT_A_TIME, type LockedBook } from './lockedBook';
 import type { Storage } from './readEntries';
 
 export interface DrawResult {
   won: number;
   lost: number;
-}
-
-interface Ticket {
-  id: string;
-  number: number;
 }
 
 async function drawRow(db: Database, roundId: string) {
@@ -87,7 +83,7 @@ function unknownWinners(winners: ReadonlySet<number>, tickets: Ticket[]): Reject
 }
 
 async function draw(locked: LockedBook, roundId: string, winners?: ReadonlySet<number>) {
-  const { book, tx, load, write } = locked;
+  const { book, tx, write } = locked;
   const { race, drawnAt } = book.guidelines;
   const round = findRound(book.guidelines, roundId);
   if (!race || !round) return rejected('not_found');
@@ -97,7 +93,7 @@ async function draw(locked: LockedBook, roundId: string, winners?: ReadonlySet<n
   const { seed } = await drawRow(tx, roundId);
   await write();
   const applications = await tx
-    .select({ id: entries.id, number: entries.applicationNumber })
+    .select({ id: entries.id, number: entries.applicationNumber, poolId: entries.poolId })
     .from(entries)
     .where(
       and(
@@ -112,28 +108,12 @@ async function draw(locked: LockedBook, roundId: string, winners?: ReadonlySet<n
   const isListed = ({ number }: Ticket) => winners?.has(number) ?? true;
   const order = [...drawn.filter(isListed), ...drawn.filter((ticket) => !isListed(ticket))];
 
-  let won = 0;
-  for (const chunk of inChunks(order, ENTRIES_AT_A_TIME)) {
-    await load(
-      isAmong(
-        entries.id,
-        chunk.map(({ id }) => id),
-      ),
+  const won = await giveOutcomes(locked, roundId, order, isListed);
+  if (winners && won < winners.size)
+    return listRejection(
+      '当選者が定員または募集人数を超えています',
+      'The list has more winners than there are places',
     );
-    for (const ticket of chunk) {
-      const entry = book.get(ticket.id);
-      const wins = isListed(ticket) && fitsInDraw(book, entry);
-      if (winners?.has(ticket.number) && !wins)
-        return listRejection(
-          '当選者が定員または募集人数を超えています',
-          'The list has more winners than there are places',
-        );
-      (wins ? win : lose)(book, entry);
-      won += Number(wins);
-    }
-    await write();
-    book.forgetEntries();
-  }
 
   const drawnOrder = order.map(({ number }) => number);
   await tx

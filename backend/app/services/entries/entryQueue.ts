@@ -10,6 +10,7 @@ import type { Language } from '@domain/vocabulary';
 import { batchedByKey } from '../../core/batching';
 import { notFound, Refusal, signInNeeded } from '../../core/refusal';
 import { isAmong } from '../../db/database';
+import { limitLockWaits, type TakeLock } from '../../db/lockWaits';
 import { pipelinedTransaction } from '../../db/pipelined';
 import { entries } from '../../db/tables/entries';
 import { termsOf, termsWrites, type Terms } from './agreedTerms';
@@ -72,10 +73,10 @@ function judge(batch: Application[], { book, memberIds, earlier, operatorTerms }
   });
 }
 
-async function enterTogether(storage: Storage, bookId: string, batch: Application[]) {
+async function enterTogether(storage: Storage, bookId: string, batch: Application[], takeLock: TakeLock) {
   const now = storage.clock.now();
   const { book, verdicts } = await pipelinedTransaction(storage.db, async (tx) => {
-    const state = await lockBatchState(tx, bookId, batch, now);
+    const state = await lockBatchState(tx, bookId, batch, now, takeLock);
     const locked = state.book && lockedBook(tx, state.book);
     await locked?.include(state.earlier.filter((entry) => entry.bookId === bookId));
     const result = { book: state.book, verdicts: judge(batch, state) };
@@ -108,8 +109,14 @@ async function enterTogether(storage: Storage, bookId: string, batch: Applicatio
   });
 }
 
+/** Of the four reserved connections, which token checks need too. */
+const MOST_WAITING = 2;
+
 export function createEntryQueue(storage: Storage): EntryQueue {
-  const enqueue = batchedByKey<Application, Entry>((bookId, batch) => enterTogether(storage, bookId, batch));
+  const limited = limitLockWaits(MOST_WAITING);
+  const enqueue = batchedByKey<Application, Entry>((bookId, batch) =>
+    limited((takeLock) => enterTogether(storage, bookId, batch, takeLock)),
+  );
   return {
     async enter(application) {
       const { raceId, distanceId, eventId } = application.request;

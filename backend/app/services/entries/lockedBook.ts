@@ -1,12 +1,13 @@
 // A locked book with its transaction: brings entries to hand, and keeps the book up with the clock.
-import { and, eq, isNotNull, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { EntryBook } from '@domain/entries/book';
 import { linkedIds, type EntryRecord } from '@domain/entries/entryRecord';
 import { endWaiting, expire, hopelessQueues } from '@domain/entries/expire';
 import { offerPlaces, queuesToServe } from '@domain/entries/waiting';
 import { isAmong, type Database } from '../../db/database';
-import { sendInOrder } from '../../db/pipelined';
+import { rowReader, type JsonRow } from '../../db/jsonRows';
+import { sendTogether } from '../../db/pipelined';
 import { entries } from '../../db/tables/entries';
 import { writesOf } from './writer';
 
@@ -23,33 +24,46 @@ export interface LockedBook {
   tx: Database;
   /** Reads entries of this book, and those that are linked to them. What was recorded so far is written first. */
   load(which: SQL | undefined, slice?: Slice): Promise<EntryRecord[]>;
+  /** As `load`, for all of one member's. */
+  loadMember(userId: string): Promise<EntryRecord[]>;
+  /** As they are stored, without bringing them to hand. */
+  readByIds(ids: readonly string[]): Promise<EntryRecord[]>;
   /** For entries that were read elsewhere, under the lock. */
   include(stored: EntryRecord[]): Promise<EntryRecord[]>;
   write(): Promise<void>;
 }
 
+export const readEntryRecord = rowReader(entries);
+
 export function lockedBook(tx: Database, book: EntryBook): LockedBook {
-  const write = () => sendInOrder(tx, writesOf(book));
+  const isInBook = eq(entries.bookId, book.guidelines.bookId);
+  const write = () => sendTogether(tx, writesOf(book));
+
+  // Rows are mapped here because Drizzle's own mapping costs more than all the rest of a draw.
+  const read = async (which: SQL | undefined) =>
+    (await tx.execute<JsonRow>(sql`select * from entries where ${which}`)).rows.map(readEntryRecord);
+
+  // `is true` keeps the planner from going through the whole book, as it may where its statistics are stale.
+  const readFew = (which: SQL) => read(sql`${which} and (${isInBook}) is true`);
+  const readByIds = async (ids: readonly string[]) =>
+    ids.length > 0 ? readFew(isAmong(entries.id, ids)) : [];
 
   async function include(stored: EntryRecord[]): Promise<EntryRecord[]> {
     const included = stored.map((entry) => book.include(entry));
     const missing = included.flatMap(linkedIds).filter((id) => !book.has(id));
-    if (missing.length > 0) await load(isAmong(entries.id, missing));
+    if (missing.length > 0) await include(await readByIds(missing));
     return included;
   }
 
   async function load(which: SQL | undefined, { orderBy, limit }: Slice = {}) {
     await write();
-    const query = tx
-      .select()
-      .from(entries)
-      .where(and(eq(entries.bookId, book.guidelines.bookId), which))
-      .$dynamic();
-    if (orderBy) query.orderBy(orderBy);
-    return include(await (limit ? query.limit(limit) : query));
+    const slice = sql`${orderBy && sql`order by ${orderBy}`} ${limit && sql`limit ${limit}`}`;
+    return include(await read(sql`${and(isInBook, which)} ${slice}`));
   }
 
-  return { book, tx, load, include, write };
+  const loadMember = async (userId: string) => include(await readFew(eq(entries.userId, userId)));
+
+  return { book, tx, load, loadMember, readByIds, include, write };
 }
 
 /** `decide` must leave each entry outside `which`. Afterwards none is at hand. */
