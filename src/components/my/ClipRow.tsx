@@ -10,6 +10,7 @@ import { unclipRace } from '@/stores/clips';
 import { CORNER, SPACE, themedStyles } from '@/theme';
 import {
   AppText,
+  Column,
   DateBlock,
   Icon,
   IconButton,
@@ -25,7 +26,7 @@ import { MarkButton, MarkTag } from '../season/MarkControls';
 const SWIPE_WIDTH = 120;
 
 export function ClipRow({ clip }: { clip: ShownClip }) {
-  const { race, isPending, isFromPortal, hasDraft, mark, note } = clip;
+  const { race } = clip;
   const { t } = useTexts();
   const format = useFormats();
   const styles = useStyles();
@@ -80,7 +81,7 @@ export function ClipRow({ clip }: { clip: ShownClip }) {
             onPress={() => isSwiping.current || toasts.fail(t('my.clips.withdrawnHint'))}
           >
             <IconLine icon="location-outline">{format.place(race)}</IconLine>
-            {!!note && <IconLine icon="document-text-outline">{note}</IconLine>}
+            <ClipNotes clip={clip} />
           </ListingRow>
         ) : (
           <RaceRow
@@ -88,15 +89,7 @@ export function ClipRow({ clip }: { clip: ShownClip }) {
             onPress={() => isSwiping.current || openScreen('Race', { id: race.id })}
             trailing={bin}
           >
-            {(mark || isPending || hasDraft || isFromPortal) && (
-              <Inline wrap gap="xs">
-                {mark && <MarkTag mark={mark} />}
-                {isPending && <StatusTag tone="warning" icon="sync" label={t('my.clips.pending')} />}
-                {hasDraft && <StatusTag tone="info" icon="create" label={t('my.clips.draft')} />}
-                {isFromPortal && <StatusTag label={t('my.clips.fromPortal')} />}
-              </Inline>
-            )}
-            {!!note && <IconLine icon="document-text-outline">{note}</IconLine>}
+            <ClipNotes clip={clip} />
           </RaceRow>
         )}
       </Swipeable>
@@ -109,9 +102,27 @@ export function ClipRow({ clip }: { clip: ShownClip }) {
   );
 }
 
+function ClipNotes({ clip: { mark, note, isPending, hasDraft, isFromPortal } }: { clip: ShownClip }) {
+  const { t } = useTexts();
+  const styles = useStyles();
+  if (!(mark || note || isPending || hasDraft || isFromPortal)) return null;
+  return (
+    <Column gap="xs" style={styles.clearOfBin}>
+      <Inline wrap gap="xs">
+        {mark && <MarkTag mark={mark} />}
+        {isPending && <StatusTag tone="warning" icon="sync" label={t('my.clips.pending')} />}
+        {hasDraft && <StatusTag tone="info" icon="create" label={t('my.clips.draft')} />}
+        {isFromPortal && <StatusTag label={t('my.clips.fromPortal')} />}
+      </Inline>
+      {!!note && <IconLine icon="document-text-outline">{note}</IconLine>}
+    </Column>
+  );
+}
+
 const useStyles = themedStyles(({ tones }) => ({
+  clearOfBin: { paddingRight: SPACE.xxl },
   root: { flexGrow: 0 },
-  below: { alignItems: 'flex-end', marginBottom: -SPACE.sm },
+  below: { alignItems: 'flex-end', marginTop: -SPACE.xs, marginBottom: -SPACE.md },
   behind: {
     width: SWIPE_WIDTH,
     marginLeft: SPACE.sm,

@@ -34,7 +34,9 @@ function RequestCard({ request }: { request: TeamRequest }) {
         </Panel>
       )}
       <Inline wrap spread>
-        <StatusTag tone={STATUS_TAGS[status].tone} label={t(STATUS_TAGS[status].text)} />
+        <Column>
+          <StatusTag tone={STATUS_TAGS[status].tone} label={t(STATUS_TAGS[status].text)} />
+        </Column>
         <LeaveTeam request={request} />
       </Inline>
     </Column>
