@@ -63,7 +63,7 @@ export const batchOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item).max(MAX_REPORTED_ITEMS) });
 
 export const paymentReceiptSchema = z.object({
-  outcome: z.enum(['paid', 'refund_due']),
+  outcome: z.enum(['paid', 'short', 'refund_due']),
   isRepeat: z.boolean(),
   entryId: z.string(),
 });

@@ -1,12 +1,13 @@
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { Argument, Command, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { LANGUAGES, type Language } from '@domain/vocabulary';
 import { OperatorError } from '../core/settings';
 import { tooLarge } from '../imports/faults';
 import { IMPORT_KINDS, importFile, type ImportKind } from '../imports/importFile';
 import { MAX_FILE_BYTES } from '../imports/limits';
-import type { Progress } from '../services/listings/options';
+import { readColumnLetters } from '../imports/statements/columns';
+import type { PointedColumns, Progress } from '../services/listings/options';
 import type { ImportError, ImportReport } from '../services/listings/report';
 import { withSite } from './withSite';
 
@@ -17,6 +18,7 @@ interface Flags {
   json?: boolean;
   course?: string;
   race?: string;
+  columns?: PointedColumns;
   round?: string;
   lang: Language;
 }
@@ -59,8 +61,16 @@ function printReport(report: ImportReport, flags: Flags) {
   console.log(flags.dryRun ? `Dry run, nothing written: ${counts}${skipped}.` : `${counts}${skipped}.`);
 }
 
+function pointedColumns(letters: string): PointedColumns {
+  const columns = readColumnLetters(letters);
+  if (!columns) throw new InvalidArgumentError('Give three or more column letters, parted by commas.');
+  return columns;
+}
+
 export const importCommand = new Command('import')
-  .description('import a sheet (CSV, TSV or xlsx), a GPX file or a feed of articles: all of it, or none')
+  .description(
+    'import a sheet (CSV, TSV or xlsx), a bank statement, a GPX file or a feed of articles: all of it, or none',
+  )
   .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
   .argument('<file>')
   .option('--dry-run', 'check the file and report, but write nothing')
@@ -69,6 +79,11 @@ export const importCommand = new Command('import')
   .option('--course <id>', 'the course that a GPX file belongs to')
   .option('--race <id>', "the race that a timing company's results or bibs belong to")
   .option('--round <id>', 'the lottery that a list of winners belongs to')
+  .option(
+    '--columns <letters>',
+    "a bank statement's date, amount received and payer's text, as in A,E,B,C",
+    pointedColumns,
+  )
   .option('--json', 'print the report as JSON')
   .addOption(new Option('--lang <language>', 'of the error messages').choices(LANGUAGES).default('en'))
   .action(async (kind: ImportKind, file: string, flags: Flags) => {
@@ -86,6 +101,7 @@ export const importCommand = new Command('import')
           isConfirmed: flags.confirm,
           courseId: flags.course,
           raceId: flags.race,
+          statementColumns: flags.columns,
           roundId: flags.round,
           language: flags.lang,
           onProgress: showProgress,

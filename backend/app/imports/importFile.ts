@@ -11,9 +11,10 @@ import type { ImportOptions } from '../services/listings/options';
 import { headersOf, refusedReport, reportOf, type ImportReport } from '../services/listings/report';
 import { sheetOfRace } from './raceFiles';
 import { readSheet } from './spreadsheets/readSheet';
+import { importStatement } from './statements/importStatement';
 import { looksLikeXml } from './xmlGuard';
 
-export const IMPORT_KINDS = [...SHEET_NAMES, 'gpx', 'bibs', 'winners'] as const;
+export const IMPORT_KINDS = [...SHEET_NAMES, 'gpx', 'bibs', 'winners', 'payments'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
 
 export interface ImportedFile {
@@ -48,6 +49,7 @@ export async function importFile(
     if (bytes.length > MAX_FILE_BYTES) throw tooLarge(MAX_FILE_BYTES);
     if (ARCHIVE.test(name)) throw stillPacked();
     if (kind === 'gpx') return await importGpx(site, bytes, options);
+    if (kind === 'payments') return (await importStatement(site, bytes, options)).report;
     if (kind === 'articles' && looksLikeXml(bytes)) return await importFeed(site, bytes, options);
     const isOfOneRace =
       kind === 'bibs' || kind === 'winners' || (kind === 'results' && options.raceId !== undefined);

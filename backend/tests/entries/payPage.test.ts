@@ -52,7 +52,7 @@ describe('the real service', () => {
     context.clock.freeze(own.link.expiresAt);
     expect((await own.open()).statusCode).toBe(200);
     context.clock.freeze(Date.parse(own.link.expiresAt) + 1);
-    expect((await own.open()).body).toContain('Open it again from the app');
+    expect((await own.open()).body).toContain('open it again from the app');
   });
 
   test('shows a refund that is due, and no longer how to pay', async () => {

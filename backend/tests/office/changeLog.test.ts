@@ -21,7 +21,7 @@ test('a change whose log row cannot be written is not made', async () => {
     ).map(String),
     await reread(),
     (await context.api('GET /me/team-requests', { as })).body,
-    fieldsOn(await editor.get('/office/texts')),
+    fieldsOn(await editor.get('/office/texts')).termsEn,
   ];
   const before = await everything();
 
@@ -31,7 +31,7 @@ test('a change whose log row cannot be written is not made', async () => {
     await editor.post(`/office/races/withdraw?id=${race.id}`),
     await editor.post(`/office/featured?id=${course.id}`, { move: 'add' }),
     await editor.post(`/office/courses/delete?id=${course.id}`, { sure: '○' }),
-    await editor.edit(`/office/payments?reference=${entry.paymentReference}`),
+    await editor.edit(`/office/payments?reference=${entry.paymentReference}`, { paidOn: '2026-05-01' }),
     await editor.post(`/office/team-requests?id=${request.id}`, { status: 'accepted' }),
     await editor.edit('/office/texts', { termsEn: 'Run safely.' }),
     await editor.post(upload.url),

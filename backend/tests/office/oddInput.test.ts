@@ -57,7 +57,9 @@ test.each([...LISTING_SHEET_NAMES.map((kind) => `${kind}/new`), 'races/edit?id=r
 
 test('the payment form survives odd values', async () => {
   const page = `/office/payments?reference=${reference}`;
-  await expectNoFault(fieldsOn(await editor.get(page)), (fields) => editor.post(page, fields));
+  await expectNoFault({ ...fieldsOn(await editor.get(page)), paidOn: '2026-05-01' }, (fields) =>
+    editor.post(page, fields),
+  );
 });
 
 test.each([
@@ -66,7 +68,9 @@ test.each([
   ['races/entrants', { id: 'race', cursor: 'a' }],
   ['picks/new', { title: 'a', targetId: 'race' }],
   ['payments', { reference: 'a' }],
-  ['refunds', { cursor: 'a' }],
+  ['refunds', { book: 'race:race', page: '1' }],
+  ['payment', { id: 'a' }],
+  ['races/takings', { id: 'race' }],
   ['team-requests', { page: '1' }],
   ['log', { before: '1' }],
 ])('the address of %s survives odd values', (path, sound) =>

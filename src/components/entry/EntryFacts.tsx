@@ -67,7 +67,7 @@ export function EntryFacts({ entry, questions = [] }: { entry: Entry; questions?
               t('entry.payBy'),
               entry.status !== 'paid' && paymentDeadline && format.dateTime(paymentDeadline),
             ],
-            [t('entry.reference'), paymentDeadline && entry.paymentReference],
+            [t('entry.reference'), entry.dueYen === 0 && paymentDeadline && entry.paymentReference],
             [t('entry.enteredAt'), format.dateTime(entry.createdAt)],
           ]}
         />

@@ -9,6 +9,7 @@ import { useEntryMoney, useReceiptSaving } from '@/hooks/useEntryMoney';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { useFormats } from '@/i18n/formats';
+import { openScreen } from '@/services/navigation';
 import { dueNow } from '@/utils/entryMoney';
 import { FactRow, LinkRow, NoticeBanner, RowGroup, TitledSection, useToasts } from '../common';
 import { CopyRow } from './CopyRow';
@@ -35,7 +36,8 @@ function Sums({ entry }: { entry: Entry }) {
   const daysOf = (movements: { at: string }[] = []) => movements.map(({ at }) => format.day(tokyoDate(at)));
   const sums = [
     [t('money.paid'), paidYen, daysOf(money?.payments)],
-    [t('money.due'), dueYen, []],
+    // Until something is paid, the card that leads the entry says what is due.
+    [t('money.due'), paidYen > 0 ? dueYen : 0, []],
     [t('money.owedBack'), refundDueYen, []],
     [t('money.repaid'), repaidYen, daysOf(money?.refunds)],
   ] as const;
@@ -60,6 +62,13 @@ function Sums({ entry }: { entry: Entry }) {
         {dueYen > 0 && <CopyRow label={t('entry.reference')} value={entry.paymentReference} />}
         {!!accountNumber && <CopyRow label={t('money.account.number')} value={accountNumber} />}
         {!!instructions && <CopyRow isLong label={t('money.howToPay')} value={instructions} />}
+        {dueYen > 0 && entry.status === 'paid' && (
+          <LinkRow
+            icon="card"
+            label={t('entry.pay')}
+            onPress={() => openScreen('Pay', { entryId: entry.id })}
+          />
+        )}
         {paidYen > repaidYen + refundDueYen && (
           <LinkRow icon="receipt" label={t('money.saveReceipt')} onPress={saveReceipt} />
         )}

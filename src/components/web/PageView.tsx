@@ -8,6 +8,9 @@ import type { PageViewProps } from './pageViewProps';
 // The library hands whatever its list rejects to other apps, so the list lets everything through to our own check.
 const EVERY_ORIGIN = ['*'];
 
+/** A page that comes with this status, such as that of an expired pay link, says best what to do. */
+const GONE = 410;
+
 /** Pages build their embedded frames from these. */
 const isEmptyFrame = (url: string) => url === 'about:blank' || url === 'about:srcdoc';
 
@@ -41,9 +44,9 @@ export function PageView({ url, title, onProgress, onShown, onFailure }: PageVie
       onError={({ nativeEvent }) =>
         onFailure(isInsecure(nativeEvent) ? 'insecure' : new CallError('offline'))
       }
-      onHttpError={({ nativeEvent }) =>
-        onFailure(new CallError('refusal', { status: nativeEvent.statusCode }))
-      }
+      onHttpError={({ nativeEvent: { statusCode: status } }) => {
+        if (status !== GONE) onFailure(new CallError('refusal', { status }));
+      }}
       onContentProcessDidTerminate={onCrash}
       onRenderProcessGone={onCrash}
       allowsBackForwardNavigationGestures

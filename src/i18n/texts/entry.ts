@@ -135,10 +135,6 @@ export const entryTexts = defineTexts({
     en: 'Your first submission had gone through, without your later changes. Please check it',
   },
   refundDue: { ja: '返金予定 {{amount}}', en: 'Refund due: {{amount}}' },
-  refundLead: {
-    ja: '参加料は運営者から返金されます。',
-    en: 'The operator will return what you paid.',
-  },
   showPass: { ja: '受付パスを表示', en: 'Show check-in pass' },
   bib: { ja: 'ゼッケン番号', en: 'Bib number' },
   reference: { ja: '支払番号', en: 'Payment reference' },

@@ -3,7 +3,6 @@ import {
   AwaitedData,
   EmptyNote,
   LinkRow,
-  NoticeBanner,
   PillButton,
   RowGroup,
   ScreenFrame,
@@ -19,11 +18,12 @@ import { ListingHead } from '@/components/entry/ListingHead';
 import { LotteryFacts } from '@/components/entry/LotteryFacts';
 import { SentEntry } from '@/components/entry/SentEntry';
 import { WaysOut } from '@/components/entry/WaysOut';
+import { MoneyCard } from '@/components/money/MoneyCard';
+import { RefundNotice } from '@/components/money/RefundNotice';
 import { useEntries } from '@/hooks/useEntries';
 import { useEntryAction } from '@/hooks/useEntryAction';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
-import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
 import type { ScreenProps } from '@/types/navigation';
 import { detailOf, targetOf } from '@/utils/entryTarget';
@@ -59,7 +59,6 @@ interface FoundEntryProps {
 
 function FoundEntry({ entry, query, justEntered }: FoundEntryProps) {
   const { t } = useTexts();
-  const format = useFormats();
   const toasts = useToasts();
   const action = useEntryAction(entry, (error) => toasts.fail(failureLine(error)));
   const { listing, refundDueYen } = entry;
@@ -69,14 +68,9 @@ function FoundEntry({ entry, query, justEntered }: FoundEntryProps) {
       <DisruptionNotice listing={listing} />
       <EntryStatusCard entry={entry} justEntered={justEntered} />
       <EntryWarnings planAt={(now) => planOf(entry, now)} />
-      {refundDueYen > 0 && (
-        <NoticeBanner
-          icon="cash"
-          title={t('entry.refundDue', { amount: format.yen(refundDueYen) })}
-          message={t('entry.refundLead')}
-        />
-      )}
+      {refundDueYen > 0 && <RefundNotice entry={entry} />}
       <ListingHead listing={listing} />
+      <MoneyCard entry={entry} />
       <LotteryFacts entry={entry} />
       <SentEntry entry={entry} />
       <RowGroup>

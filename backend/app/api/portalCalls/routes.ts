@@ -36,7 +36,7 @@ export const portalCallRoutes: Routes = async (server, { site }) => {
     signedCall('Report a payment', paymentReportSchema, paymentReceiptSchema),
     async ({ body: { paymentId, ...payment } }) => {
       const { outcome, isRepeat, entry } = await recordPayment(site, { ...payment, externalId: paymentId });
-      return { outcome: outcome === 'short' ? 'refund_due' : outcome, isRepeat, entryId: entry.id };
+      return { outcome, isRepeat, entryId: entry.id };
     },
   );
 

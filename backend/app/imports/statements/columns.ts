@@ -1,5 +1,6 @@
 // Every bank names its columns in its own way, so they are known by the words in them.
 import { withoutSpaces } from '../../services/listings/cells/cellType';
+import type { PointedColumns } from '../../services/listings/options';
 import { HEADER_SEARCH_ROWS } from '../spreadsheets/headers';
 
 /** Positions, from 0. */
@@ -67,4 +68,56 @@ export function findColumns(rows: readonly string[][]): StatementColumns | undef
     .slice(0, HEADER_SEARCH_ROWS)
     .map(columnsIn)
     .find((columns) => columns !== undefined);
+}
+
+/** They help to tell which delimiter a text file has. */
+export const USUAL_HEADERS = [
+  '日付',
+  '取引日',
+  '年月日',
+  '摘要',
+  '内容',
+  '入金額',
+  '金額',
+  '残高',
+  'date',
+  'description',
+  'amount',
+];
+
+const LOOKS_LIKE_DATE = /\d{1,4}\D{1,2}\d{1,2}\D{1,2}\d{1,2}|^\d{5}$|^\d{8}/;
+
+/** Where the rules fail, an editor names the three columns. The header is then the row above the first deposit or withdrawal. */
+export function pointedColumns(
+  rows: readonly string[][],
+  { date, amount, payer }: PointedColumns,
+): StatementColumns | undefined {
+  const isLine = (cells: string[]) =>
+    cells.length > Math.max(amount, ...payer) && LOOKS_LIKE_DATE.test(withoutSpaces(cells[date] ?? ''));
+  const firstLine = rows.findIndex(isLine);
+  if (firstLine < 0) return undefined;
+  const roles = rows[firstLine - 1]?.map(roleOf) ?? [];
+  const playing = (role: Role) => (roles.includes(role) ? roles.indexOf(role) : undefined);
+  const direction = roles[amount] === 'deposit' ? undefined : playing('direction');
+  return { headerRow: firstLine - 1, date: [date], amount, payer, direction, balance: playing('balance') };
+}
+
+const MAX_LETTERS = 2;
+
+/** As a spreadsheet names a column: A is 0, and AA is 26. */
+export const columnLetter = (position: number): string =>
+  (position >= 26 ? columnLetter(Math.floor(position / 26) - 1) : '') +
+  String.fromCharCode(65 + (position % 26));
+
+const positionOf = (letters: string) =>
+  [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+
+/** Reads `A,E,B,C`: the date, the amount received, then one or more columns with the payer's text. */
+export function readColumnLetters(typed: string): PointedColumns | undefined {
+  const letters = withoutSpaces(typed).toUpperCase().split(',').filter(Boolean);
+  if (letters.some((name) => name.length > MAX_LETTERS || /[^A-Z]/.test(name))) return undefined;
+  const [date, amount, ...payer] = letters.map(positionOf);
+  return date === undefined || amount === undefined || payer.length === 0
+    ? undefined
+    : { date, amount, payer };
 }

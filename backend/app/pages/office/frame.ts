@@ -66,6 +66,7 @@ export const help = (say: Say, ...points: Bilingual[]) =>
 /** A redirect after a change adds `done`, and the page that it leads to says so. */
 const DONE = new Map([
   ['saved', { ja: '保存しました。', en: 'Saved.' }],
+  ['sent', { ja: '送信しました。', en: 'Sent.' }],
   ['deleted', { ja: '削除しました。', en: 'Deleted.' }],
   [
     'copied',

@@ -21,6 +21,8 @@ const PARTS = {
   rounds: { ja: '受付期間', en: 'Rounds', isForRaces: true },
   questions: { ja: '質問', en: 'Questions', isForRaces: true },
   entrants: { ja: '申込者', en: 'Entrants' },
+  takings: { ja: 'お金', en: 'Money' },
+  message: { ja: 'メッセージ', en: 'Message' },
   bibs: { ja: 'ゼッケン', en: 'Bibs', isForRaces: true },
   results: { ja: '結果', en: 'Results', isForRaces: true },
 } satisfies Record<string, Bilingual & { isForRaces?: true }>;

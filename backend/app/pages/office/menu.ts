@@ -27,7 +27,10 @@ export const MENU = [
     name: { ja: 'お金', en: 'Money' },
     sections: {
       payments: { ja: '入金確認', en: 'Payments' },
+      statements: { ja: '明細の取り込み', en: 'Import a statement' },
+      unmatched: { ja: '未照合の入金', en: 'Unmatched' },
       refunds: { ja: '返金', en: 'Refunds' },
+      takings: { ja: '収支', en: 'Takings' },
     },
   },
   {
@@ -41,6 +44,7 @@ export const MENU = [
     name: { ja: '会員', en: 'Members' },
     sections: {
       'team-requests': { ja: '入会申請', en: 'Team requests' },
+      mail: { ja: '未送信のメール', en: 'Unsent mail' },
       activity: { ja: '会員のアクティビティ', en: "Members' activity" },
       badges: { ja: 'バッジ', en: 'Badges' },
     },

@@ -7,7 +7,9 @@ import { featuredPages } from './featured';
 import { listingActionPages } from './listingActions';
 import { listPages } from './lists';
 import { logPages } from './log';
-import { paymentPages } from './payments';
+import { mailPages } from './mail';
+import { messagePages } from './message';
+import { MONEY_PAGES } from './money/routes';
 import { distancePages } from './race/distances';
 import { drawPages } from './race/draws';
 import { questionPages } from './race/questions';
@@ -15,7 +17,6 @@ import { roundPages } from './race/rounds';
 import { bibPages } from './raceDay/bibs';
 import { deskPages } from './raceDay/desk';
 import { resultPages } from './raceDay/results';
-import { refundPages } from './refunds';
 import { sheetPages } from './sheets';
 import { teamRequestPages } from './teamRequests';
 import { textPages } from './texts';
@@ -36,8 +37,9 @@ const PAGES = [
   uploadPages,
   entrantPages,
   entryPages,
-  paymentPages,
-  refundPages,
+  ...MONEY_PAGES,
+  messagePages,
+  mailPages,
   deskPages,
   bibPages,
   resultPages,

@@ -1,5 +1,5 @@
 import multipart from '@fastify/multipart';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { idSchema } from '@domain/schemas/common';
 import type { Bilingual } from '@domain/vocabulary';
@@ -98,8 +98,11 @@ export async function postedFile(request: FastifyRequest) {
   };
 }
 
+export const acceptFiles = (server: FastifyInstance) =>
+  server.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } });
+
 export const sheetPages: Routes = async (server, { site }) => {
-  await server.register(multipart, { limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } });
+  await acceptFiles(server);
 
   async function receive(reply: FastifyReply, kind: ImportKind, subjectId: string | null) {
     const file = await postedFile(reply.request);

@@ -1,6 +1,10 @@
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
 import type { Site } from '../../services/site';
+import { booksAwaitingCallOff } from '../../services/entries/listingChanges';
+import { countUnmatched } from '../../services/money/queue';
+import { listRefundsDue } from '../../services/money/refunds';
+import { countUnsentMail } from '../../services/notices/outbox';
 import { drawsDue } from '../../services/office/lotteries';
 import { countWaitingTeamRequests } from '../../services/office/waiting';
 import { grouped } from '../kit/format';
@@ -19,6 +23,26 @@ interface Chore {
 
 /** The most pressing first. One whose count is 0 is not shown. */
 const CHORES: Chore[] = [
+  {
+    label: { ja: '未照合の入金', en: 'Unmatched payments' },
+    path: 'unmatched',
+    count: ({ db }) => countUnmatched(db),
+  },
+  {
+    label: { ja: '返金方法が未定の中止', en: 'Call-offs with no refund chosen' },
+    path: 'takings',
+    count: async ({ db }) => (await booksAwaitingCallOff(db)).length,
+  },
+  {
+    label: { ja: '未処理の返金', en: 'Refunds due' },
+    path: 'refunds',
+    count: async ({ db }) => (await listRefundsDue(db)).length,
+  },
+  {
+    label: { ja: '送れていないメール', en: 'Mail that has failed' },
+    path: 'mail',
+    count: ({ db }) => countUnsentMail(db),
+  },
   {
     label: { ja: '抽選を待つ受付', en: 'Draws due' },
     path: 'draws',

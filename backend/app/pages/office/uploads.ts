@@ -47,7 +47,7 @@ const WORDS = {
 
 const PREVIEW = { dryRun: true, skipInvalid: true };
 
-const kindOf = ({ kind }: Upload) => z.enum(IMPORT_KINDS).parse(kind);
+const kindOf = ({ kind }: Upload) => z.enum(IMPORT_KINDS).exclude(['payments']).parse(kind);
 
 /** Where the upload was made: its section, its page and what its file belongs to. */
 async function originOf(site: Site, upload: Upload) {

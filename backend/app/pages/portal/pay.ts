@@ -129,7 +129,8 @@ export const payPages: Routes = async (server, { site }) => {
   if (!site.settings.isDemo) return;
   server.post('/pay/:token', options, async ({ params, language }, reply) => {
     const page = await pageOf(params.token, language);
-    if (page && !endingOf(page.entry)) await recordPayment(site, { entryId: page.entry.id });
+    if (page && !endingOf(page.entry))
+      await recordPayment(site, { entryId: page.entry.id, amountYen: page.dueInAllYen, source: 'test' });
     return reply.redirect(`${params.token}?lang=${language}`, 303);
   });
 };

@@ -22,6 +22,8 @@ export type PaymentReport = ({ entryId: string } | { reference: string }) & {
   paidAt?: string;
   /** A portal's own id for it, under which it counts once however often it is reported. */
   externalId?: string;
+  /** Where that is not what the rest implies. */
+  source?: PaymentSource;
 };
 
 export interface RecordedPayment {
@@ -50,7 +52,7 @@ export async function recordPayment(storage: Storage, report: PaymentReport): Pr
   const [found] = await storage.db.select({ id: entries.id }).from(entries).where(which);
   const entryId = orNotFound(found).id;
   const { externalId = null } = report;
-  const source = sourceOf(report);
+  const source = report.source ?? sourceOf(report);
 
   let recorded: Omit<RecordedPayment, 'entry'> | undefined;
   const entry = await changeEntry(storage, entryId, async (book, before, locked) => {

@@ -8,6 +8,13 @@ export interface Progress {
   total: number;
 }
 
+/** The positions of a bank statement's columns, from 0. */
+export interface PointedColumns {
+  date: number;
+  amount: number;
+  payer: number[];
+}
+
 export interface ImportOptions {
   dryRun?: boolean;
   /** Imports the sound listings of a file that has errors. */
@@ -22,6 +29,8 @@ export interface ImportOptions {
   raceId?: string;
   /** The lottery that a list of winners belongs to. */
   roundId?: string;
+  /** For a bank statement whose columns are not found by their names. */
+  statementColumns?: PointedColumns;
   /** Of the report's messages. English unless told. */
   language?: Language;
   onProgress?(progress: Progress): void;

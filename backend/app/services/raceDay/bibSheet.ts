@@ -1,4 +1,5 @@
 // The timing company's own numbers, usually sent back in the entrants' export.
+import { readReference } from '@domain/money/references';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { folded } from '@domain/form/typing';
 import { bibKey } from '@domain/raceDay/bibNumbers';
@@ -6,7 +7,6 @@ import { startBlockOf } from '@domain/raceDay/startBlocks';
 import type { Clock } from '../../core/clock';
 import type { StoredRace } from '../../db/raceParts';
 import { lockBooks } from '../entries/readBooks';
-import { readReference } from '../entries/references';
 import { line } from '../listings/cells/text';
 import { column, listColumns } from '../listings/column';
 import { sameAsRow } from '../listings/planning/draft';

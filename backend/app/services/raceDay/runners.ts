@@ -1,6 +1,7 @@
 // A race's or an event's participants one by one, as an editor looks for them.
 import { and, count, eq, or, sql, type SQL } from 'drizzle-orm';
 import { toHiragana, toKatakana } from 'wanakana';
+import { readReference } from '@domain/money/references';
 import { entryIdOf, type EntryRecord, type Participant } from '@domain/entries/entryRecord';
 import { entryAt } from '@domain/entries/expire';
 import { bibKey } from '@domain/raceDay/bibNumbers';
@@ -9,7 +10,6 @@ import { isAmong, type Database } from '../../db/database';
 import { users } from '../../db/tables/accounts';
 import { entries } from '../../db/tables/entries';
 import type { Storage } from '../entries/readEntries';
-import { readReference } from '../entries/references';
 
 export interface Runner {
   entry: EntryRecord;

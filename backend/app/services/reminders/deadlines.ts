@@ -1,5 +1,5 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { entryStatusAt, holdsPlace } from '@domain/entryRules';
+import { and, eq, isNull } from 'drizzle-orm';
+import { entryStatusAt, isLive } from '@domain/entryRules';
 import type { Database } from '../../db/database';
 import { events, races } from '../../db/tables/catalogue';
 import { entries } from '../../db/tables/entries';
@@ -19,13 +19,11 @@ const liveEntriesOf = (db: Database, userId: string) =>
     .from(entries)
     .leftJoin(races, eq(races.id, entries.raceId))
     .leftJoin(events, eq(events.id, entries.eventId))
-    .where(and(eq(entries.userId, userId), inArray(entries.status, ['pending_payment', 'paid'])));
+    .where(and(eq(entries.userId, userId), isNull(entries.endReason)));
 
 /** Every deadline that a member can be reminded of, whatever the topics. */
 export async function deadlinesOf(site: Site, userId: string, now: number): Promise<MemberDeadline[]> {
-  const held = (await liveEntriesOf(site.db, userId)).filter((entry) =>
-    holdsPlace(entryStatusAt(entry, now)),
-  );
+  const held = (await liveEntriesOf(site.db, userId)).filter((entry) => isLive(entryStatusAt(entry, now)));
   const deadlines = await clipDeadlines(site, userId, new Set(held.map(({ raceId }) => raceId)));
 
   for (const entry of held) {
