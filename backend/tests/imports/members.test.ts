@@ -9,7 +9,9 @@ const { load, get } = importing(context);
 const results = (...rows: string[]) =>
   sheet('会員メール,大会ID,距離km,完走,ネットタイム,グロスタイム,スプリット', ...rows);
 
-beforeAll(() => publish(context, { races: [aRace({ id: 'spring', raceDate: '2026-03-01' })] }));
+beforeAll(() =>
+  publish(context, { races: [aRace({ id: 'spring', raceDate: '2026-03-01', distances: [] })] }),
+);
 
 test('a result becomes a record and earns badges, a new definition included', async () => {
   const member = await context.member();

@@ -28,6 +28,15 @@ export function fieldsOn({ html }): Record<string, string> {
 export const errorAt = ({ html }, name: string) =>
   documentOf(html).getElementById(`${name}-error`)?.textContent;
 
+/** What a box sends once it is ticked. */
+export const tickOn = ({ html }, name: string) =>
+  documentOf(html).getElementById(name)!.getAttribute('value')!;
+
+export const linkOn = ({ html }, label: string): string =>
+  [...documentOf(html).getElementsByTagName('a')]
+    .find((link) => link.textContent!.trim() === label)!
+    .getAttribute('href')!;
+
 export const postTargets = ({ html }): string[] =>
   [...documentOf(html).getElementsByTagName('form')].flatMap((form) => form.getAttribute('action') ?? []);
 

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { entering } from '../entries/support';
 import { aCourse, aDistance, anArticle, anEvent, aRace, aTeam, publish } from '../listings';
 import { siteUnderTest } from '../testSite';
-import { editorAt, errorAt, fieldsOn } from './editor';
+import { editorAt, errorAt, fieldsOn, tickOn } from './editor';
 
 const context = siteUnderTest();
 const editor = editorAt(context);
@@ -14,9 +14,9 @@ const NEW_RACE = {
   prefectureCode: '富山県',
   entryOpensAt: '2026-04-01 10:00',
   entryClosesAt: '2026-06-30',
-  '0.distanceKm': 'フル',
-  '0.feeYen': '１２，０００円',
-  '0.timeLimitMin': '6時間30分',
+  distanceKm: 'フル',
+  feeYen: '１２，０００円',
+  timeLimitMin: '6時間30分',
 };
 
 async function aPublishedRace(overrides = {}) {
@@ -28,86 +28,97 @@ async function aPublishedRace(overrides = {}) {
 const raceInApp = async (id: string) => (await context.api(`GET /races/${id}`)).body;
 
 describe("a race's form", () => {
-  test('creates a race with several distances, read as a sheet would be', async () => {
-    const longer = await editor.edit('/office/races/new', { ...NEW_RACE, id: 'wakaba', addPart: '○' });
-    expect((await context.api('GET /races/wakaba')).status).toBe(404);
-
-    const saved = await editor.post('/office/races/new', {
-      ...fieldsOn(longer),
-      '1.distanceKm': '10',
-      '1.feeYen': '無料',
-    });
+  test('makes a plain race in one save, read as a sheet would be', async () => {
+    const saved = await editor.edit('/office/races/new', { ...NEW_RACE, id: 'wakaba' });
     expect(saved.text).toContain('Saved.');
     expect(saved.html).not.toContain('<b>');
     expect(await raceInApp('wakaba')).toMatchObject({
       name: '若葉<b>マラソン',
       prefectureCode: 16,
-      distances: [
-        { distanceKm: 42.195, feeYen: 12_000, timeLimitMin: 390 },
-        { distanceKm: 10, feeYen: 0 },
-      ],
+      givesShirt: true,
+      hasWaitingList: true,
+      distances: [{ distanceKm: 42.195, feeYen: 12_000, timeLimitMin: 390 }],
     });
   });
 
   test('keeps its input and shows each error by its field', async () => {
-    const typed = {
-      ...NEW_RACE,
-      name: '',
-      '1.distanceId': '',
-      '1.distanceKm': '5',
-      '1.feeYen': '例年13,000円前後',
-    };
+    const typed = { ...NEW_RACE, name: '', feeYen: '例年13,000円前後' };
     const refused = await editor.edit('/office/races/new', typed);
     expect(refused.status).toBe(400);
     expect(fieldsOn(refused)).toMatchObject(typed);
     expect(errorAt(refused, 'name')).toBeTruthy();
-    expect(errorAt(refused, '1.feeYen')).toContain('例年13,000円前後');
-    expect(errorAt(refused, '0.feeYen')).toBeUndefined();
+    expect(errorAt(refused, 'feeYen')).toContain('例年13,000円前後');
+    expect(errorAt(refused, 'distanceKm')).toBeUndefined();
   });
 
   test('does not overwrite a race whose id is typed for a new one', async () => {
     const { race } = await aPublishedRace();
-    expect(errorAt(await editor.edit('/office/races/new', { ...NEW_RACE, id: race.id }), 'id')).toContain(
-      'in use',
-    );
+    const refused = await editor.edit('/office/races/new', { ...NEW_RACE, id: race.id });
+    expect(errorAt(refused, 'id')).toContain('in use');
     expect((await raceInApp(race.id)).name).toBe(race.name);
   });
 
-  test('removes a distance and unticks a box', async () => {
+  test('unticks a box, and leaves several distances alone', async () => {
     const distances = [aDistance(), aDistance({ label: '10km', distanceKm: 10 })];
     const { race, form } = await aPublishedRace({ distances, isCastleMarathon: true });
     const { isCastleMarathon, ...fields } = fieldsOn(await editor.get(form));
-    await editor.post(form, { ...fields, '0.remove': '○' });
+    await editor.post(form, fields);
     expect(isCastleMarathon).toBe('○');
     expect(await raceInApp(race.id)).toMatchObject({
       isCastleMarathon: false,
-      distances: [{ id: distances[1].id }],
+      distances: distances.map(({ id }) => ({ id })),
     });
   });
 
-  test("warns before it overwrites another editor's change", async () => {
+  test("keeps another editor's change and cancellation, also after a clash", async () => {
     const { race, form } = await aPublishedRace();
-    const stale = fieldsOn(await editor.get(form));
-    await editor.edit(form, { venue: '市役所前' });
+    const openedEarlier = fieldsOn(await editor.get(form));
+    await editor.edit(form, { venue: '市役所前', town: '品川区', capacity: '150' });
+    await editor.edit(`/office/races/notice?id=${race.id}`, { disruption: '中止' });
 
-    const warned = await editor.post(form, { ...stale, town: '港区' });
-    expect(warned.status).toBe(409);
-    expect((await raceInApp(race.id)).venue).toBe('市役所前');
-    await editor.post(form, fieldsOn(warned));
-    expect((await raceInApp(race.id)).town).toBe('港区');
+    const clash = await editor.post(form, { ...openedEarlier, town: '港区', feeYen: '9000' });
+    expect(clash.status).toBe(409);
+    expect(errorAt(clash, 'town')).toContain('品川区');
+    expect((await raceInApp(race.id)).town).toBe('品川区');
+
+    await editor.post(form, fieldsOn(clash));
+    expect(await raceInApp(race.id)).toMatchObject({
+      town: '港区',
+      venue: '市役所前',
+      disruption: 'cancelled',
+      distances: [{ feeYen: 9000, capacity: 150 }],
+    });
   });
 
   test('cannot delete what has entries, nor cut its capacity below them', async () => {
     const { race, form } = await aPublishedRace();
     await entered(race);
     await entered(race);
-    expect(errorAt(await editor.edit(form, { '0.capacity': '1' }), '0.capacity')).toContain('2');
-    expect((await editor.edit(form, { '0.remove': '○' })).status).toBe(400);
-    expect((await editor.post(`/office/races/delete?id=${race.id}`, { sure: '○' })).text).toContain(
-      'Withdraw it',
-    );
+    expect(errorAt(await editor.edit(form, { capacity: '1' }), 'capacity')).toContain('2');
+    const deleting = await editor.post(`/office/races/delete?id=${race.id}`, { sure: '○' });
+    expect(deleting.text).toContain('Withdraw it');
     expect((await raceInApp(race.id)).distances).toMatchObject([{ capacity: 100 }]);
   });
+
+  test('asks before a length changes under entries, and the tick holds for that change alone', async () => {
+    const { race, form } = await aPublishedRace();
+    await entered(race);
+    const asked = await editor.edit(form, { distanceKm: '10', label: '10km' });
+    expect(asked.text).toMatch(/What would be lost.*42\.195.*10.*Touches 1 entrant/);
+    const confirmed = { ...fieldsOn(asked), confirmed: tickOn(asked, 'confirmed') };
+
+    expect((await editor.post(form, { ...confirmed, distanceKm: '5' })).status).toBe(409);
+    expect((await raceInApp(race.id)).distances).toMatchObject([{ distanceKm: 42.195 }]);
+    await editor.post(form, confirmed);
+    expect((await raceInApp(race.id)).distances).toMatchObject([{ distanceKm: 10 }]);
+  });
+});
+
+test('coming races are listed first, then past ones from the latest', async () => {
+  const dates = ['2025-01-01', '2026-09-01', '2026-04-30', '2026-05-01'];
+  await publish(context, { races: dates.map((raceDate) => aRace({ raceDate, name: '順序の会' })) });
+  const { text } = await editor.get(encodeURI('/office/races?q=順序の会'));
+  expect(text.match(/(?<=順序の会 )\S+/g)).toEqual(['2026-05-01', '2026-09-01', '2026-04-30', '2025-01-01']);
 });
 
 test('a race is withdrawn, still found in the office, published again and deleted', async () => {
@@ -167,14 +178,22 @@ test.each([
   expect(fieldsOn(saved)).toEqual({ ...before, _once: expect.any(String) });
 });
 
-test('a pick that points to a race reaches the feed', async () => {
-  const { race } = await aPublishedRace();
-  await editor.edit(encodeURI(`/office/picks/new?title=秋の一本&targetKind=大会&targetId=${race.id}`), {
-    comment: '平坦です',
-  });
+test('a race is picked once, and its pick says so when the race is gone', async () => {
+  const { race, form } = await aPublishedRace();
+  const pick = () =>
+    editor.edit(encodeURI(`/office/picks/new?title=秋の一本&targetKind=大会&targetId=${race.id}`), {
+      comment: '平坦です',
+    });
+  const { url } = await pick();
+  expect(errorAt(await pick(), 'targetId')).toContain('already points to this');
+  expect((await editor.get(form)).text).toContain('Edit its pick');
   expect((await context.api('GET /feed')).body.picks).toMatchObject([
     { title: '秋の一本', comment: '平坦です' },
   ]);
+  expect((await editor.get('/office/picks')).text).not.toContain('Not shown');
+
+  await editor.post(`/office/races/delete?id=${race.id}`, { sure: '○' });
+  for (const page of ['/office/picks', url]) expect((await editor.get(page)).text).toContain('Not shown');
 });
 
 test('a new badge definition reaches members, and one without its rule is refused', async () => {

@@ -4,7 +4,7 @@ import { MAX_FILE_BYTES } from '@backend/imports/limits';
 import { discardOldUploads } from '@backend/services/office/uploads';
 import { aCourse, aRace, publish } from '../listings';
 import { siteUnderTest, TEST_NOW } from '../testSite';
-import { editorAt } from './editor';
+import { editorAt, tickOn } from './editor';
 
 const context = siteUnderTest();
 const editor = editorAt(context);
@@ -27,21 +27,42 @@ test('a preview changes nothing; applying it shows progress, imports once and is
   expect((await editor.get('/office/log')).text.match(/Imported 大会.csv 1 new, 0 changed/g)).toHaveLength(1);
 
   const again = await uploadRaces('first,一番マラソン,2026-11-01,東京,10,4000,');
-  expect(again.text).toContain('2 Changed 一番マラソン 参加料');
+  expect(again.text).toContain('2 Changed 一番マラソン 10km · 参加料: 3000 → 4000');
 });
 
 test('errors are named by row and column, and stop the file unless the editor skips them', async () => {
   const rows = [
     'sound,二番マラソン,2026-11-01,東京,10,3000,',
-    'faulty,三番マラソン,2026-11-01,東京,10,例年3000円前後,',
+    'faulty,三番マラソン,2026-11-01,東京,10,三千円か四千円,',
   ];
   const preview = await uploadRaces(...rows);
-  expect(preview.text).toContain('3 参加料 "例年3000円前後"');
+  expect(preview.text).toContain('3 参加料 "三千円か四千円"');
   expect((await editor.post(preview.url)).text).toContain('Nothing was imported');
   expect(await exists('sound')).toBe(false);
 
   await editor.post((await uploadRaces(...rows)).url, { skipInvalid: 'true' });
   expect([await exists('sound'), await exists('faulty')]).toEqual([true, false]);
+});
+
+test('what a sheet would remove is shown first, and goes only with a tick for just that', async () => {
+  const rows = ['5', '10', 'ハーフ'].map((km) => `three,四番マラソン,2026-11-01,東京,${km},3000,`);
+  await editor.post((await uploadRaces(...rows.slice(0, 2))).url);
+  const lengths = async () =>
+    (await context.api('GET /races/three')).body.distances.map(({ distanceKm }) => distanceKm);
+
+  const preview = await uploadRaces(rows[0]);
+  expect(preview.text).toMatch(
+    /What would be lost 四番マラソン : "10km" will be removed Touches 0 entrants.* New 0/,
+  );
+  await editor.post((await uploadRaces(rows[0])).url);
+  expect(await lengths()).toEqual([5, 10]);
+
+  await editor.post((await uploadRaces(...rows)).url);
+  const shownAgain = await editor.post(preview.url, { confirmed: tickOn(preview, 'confirmed') });
+  expect(shownAgain.text).toContain('"ハーフマラソン" will be removed');
+  expect(await lengths()).toHaveLength(3);
+  await editor.post(preview.url, { confirmed: tickOn(shownAgain, 'confirmed') });
+  expect(await lengths()).toEqual([5]);
 });
 
 test.each(['xlsx', 'csv'])('an export as %s uploads unchanged', async (format) => {
