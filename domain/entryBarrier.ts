@@ -58,10 +58,11 @@ export const raceBarrier = (
 ): EntryBarrier | null => barrierOf(race, round, race.distances, now);
 
 export function eventBarrier(
-  event: EventTiming & { feeYen: number | null; disruption: Disruption | null },
+  event: EventTiming & { feeYen: number | null; disruption: Disruption | null; enteredElsewhere: boolean },
   now: number,
 ): EntryBarrier | null {
   if (event.disruption) return event.disruption;
   if (eventStatus(event, now) === 'closed') return 'closed';
+  if (event.enteredElsewhere) return 'entered_elsewhere';
   return event.feeYen === null ? 'no_fee' : null;
 }

@@ -8,13 +8,15 @@ import type { EntryStatus } from './vocabulary';
 
 export const DAYS_TO_PAY = 7;
 
-export type ListingStart = Pick<EntryListing, 'kind' | 'date' | 'startTime'>;
+export type ListingStart = Pick<EntryListing, 'kind' | 'date' | 'startTime' | 'lateEntryUntil'>;
 type ListingDays = Pick<EntryListing, 'date' | 'endDate'>;
 type StoredState = Pick<Entry, 'status' | 'paymentDeadline'> & Partial<Pick<Entry, 'offerExpiresAt'>>;
 
-/** Paying and cancelling end as race day begins, or at an event's start. */
-export const changesEndAt = ({ kind, date, startTime }: ListingStart): number =>
-  kind === 'race' ? startOfTokyoDay(date) : eventStart({ startDate: date, startTime });
+/** Paying and cancelling end as race day begins, or at an event's start, unless it can still be joined then. */
+export const changesEndAt = ({ kind, date, startTime, lateEntryUntil }: ListingStart): number =>
+  kind === 'race'
+    ? startOfTokyoDay(date)
+    : epochMs(lateEntryUntil ?? eventStart({ startDate: date, startTime }));
 
 /** The deadline of an entry that is made at `now`. */
 export const paymentDeadlineFor = (listing: ListingStart, now: number, daysToPay = DAYS_TO_PAY): number =>

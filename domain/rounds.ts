@@ -1,5 +1,5 @@
 // A race takes its entries in rounds. These rules read a stored race and one from the API alike.
-import { applicationsCloseAt, eventStart, type EventTiming } from './entryWindow';
+import { applicationsCloseAt, lastMomentToJoin, type EventTiming } from './entryWindow';
 import type { Round } from './schemas/round';
 import { DAY_MS, epochMs, isoInstant, startOfTokyoDay, type Instant } from './time';
 import type { WindowStatus } from './vocabulary';
@@ -153,4 +153,4 @@ export function changeDeadlineOf(
 }
 
 export const eventChangeDeadline = (event: EventTiming): number =>
-  Math.min(applicationsCloseAt(event) + DAYS_TO_CHANGE * DAY_MS, eventStart(event));
+  Math.min(applicationsCloseAt(event) + DAYS_TO_CHANGE * DAY_MS, lastMomentToJoin(event));

@@ -1,4 +1,5 @@
 // A race and an event are entered by the same rules. This is where their differences end.
+import { lateEntryUntil } from '../entryWindow';
 import { eventBarrier, roundBarrier, type EntryBarrier } from '../entryBarrier';
 import { DAYS_TO_PAY } from '../entryRules';
 import { formRulesFor, type FormRules } from '../form/rules';
@@ -119,6 +120,7 @@ export function eventGuidelines(event: ListedEvent): Guidelines {
       date: event.startDate,
       endDate: event.endDate,
       startTime: event.startTime,
+      lateEntryUntil: lateEntryUntil(event),
       venue: event.meetingPoint ?? event.venue,
       distanceLabel: null,
       distanceKm: event.distanceKm,

@@ -41,6 +41,7 @@ export interface ListedEvent extends Listed, EventTiming {
   titleEn: string | null;
   endDate: string | null;
   applicationDeadline: string | null;
+  enteredElsewhere: boolean;
   meetingPoint: string | null;
   distanceKm: number | null;
   feeYen: number | null;

@@ -70,6 +70,9 @@ const entryListingSchema = z.object({
   date: dateSchema,
   endDate: dateSchema.nullable().describe('The last day of an event that spans several'),
   startTime: timeOfDaySchema.nullable(),
+  lateEntryUntil: instantSchema
+    .optional()
+    .describe('Only for an event of several days that takes applications after its start'),
   prefectureCode: prefectureCodeSchema,
   town: z.string().nullable(),
   venue: z.string().nullable(),

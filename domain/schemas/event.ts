@@ -43,6 +43,9 @@ export const eventSchema = z
     meetingPoint: z.string().nullable(),
     nearestStation: z.string().nullable(),
     organiser: z.string().nullable(),
+    contact: z.string().nullable().describe('How to reach the organiser'),
+    enteredElsewhere: z.boolean().describe('Somebody else runs it, and it cannot be applied for here'),
+    howToApply: z.string().nullable(),
     description: z.string().nullable(),
     level: z.enum(EVENT_LEVELS).nullable(),
     fastestPaceSec: z.int().nullable(),
@@ -55,7 +58,10 @@ export const eventSchema = z
     feeYen: z.int().nullable(),
     payment: z.enum(EVENT_PAYMENTS).nullable(),
     capacity: z.int().nullable(),
-    placesLeft: z.int().nullable().describe('Null where the capacity is unknown'),
+    placesLeft: z
+      .int()
+      .nullable()
+      .describe('Null where the capacity is unknown, or others take the applications'),
     hasWaitingList: z.boolean(),
     raceId: z.string().nullable().describe('The race that it prepares for'),
     courseId: z.string().nullable(),

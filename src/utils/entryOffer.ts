@@ -1,5 +1,5 @@
 import { eventBarrier, raceBarrier, type EntryBarrier } from '@domain/entryBarrier';
-import { applicationsCloseAt } from '@domain/entryWindow';
+import { applicationsCloseAt, lateEntryUntil } from '@domain/entryWindow';
 import { roundNameIn } from '@domain/rounds';
 import type { EventInDetail, RaceInDetail } from '@domain/schemas/details';
 import type { EntryListing } from '@domain/schemas/entry';
@@ -54,6 +54,7 @@ export const eventOffer = (event: EventInDetail): EntryOffer => ({
     name: event.title,
     nameEn: event.titleEn,
     date: event.startDate,
+    lateEntryUntil: lateEntryUntil(event),
     venue: event.meetingPoint ?? event.venue,
   },
   race: null,

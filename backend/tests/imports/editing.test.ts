@@ -66,11 +66,15 @@ test('featured courses are listed in their order', async () => {
 });
 
 test('only what has no entries or records is deleted', async () => {
-  const [unused, withEntry, withRecord] = [await openRace(), await openRace(), await openRace()];
+  const [unused, withEntry, withRecord] = [
+    await openRace(),
+    await openRace(),
+    await openRace({ raceDate: '2026-03-01' }),
+  ];
   const event = await openEvent();
   await (await entered(withEntry)).cancel();
   await entered(event);
-  await load('results', sheet('会員メール,大会ID,距離km,完走', `a@example.com,${withRecord.id},10,○`));
+  await load('results', sheet('会員メール,大会ID,距離km,完走', `a@example.com,${withRecord.id},フル,○`));
 
   await deleteListing(context.site, 'races', unused.id);
   expect((await context.api(`GET /races/${unused.id}`)).status).toBe(404);

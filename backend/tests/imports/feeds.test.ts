@@ -103,6 +103,32 @@ test('an item that cannot be shown is named', async () => {
   expect(await stored()).toEqual([]);
 });
 
+test('an RSS 1.0 item is read whatever its channel lists', async () => {
+  const listed = `<items><rdf:Seq><rdf:li rdf:resource="${LINK}"/><rdf:li rdf:resource="${LINK}//2"/></rdf:Seq></items></channel>`;
+  const second = `<item rdf:about="${LINK}/2">${item('二つ目', `${LINK}/2`)}</item></rdf:RDF>`;
+  expect(
+    await load('articles', FORMATS['RSS 1.0'].replace('</channel>', listed).replace('</rdf:RDF>', second)),
+  ).toMatchObject({ created: 2 });
+});
+
+test.each([
+  ['Sat, Apr 18 2026 08:15:00 PM', '2026-04-18 20:15', 0],
+  ['土, 18 4月 2026 08:15:00 +0000', '2026-04-18 17:15', 0],
+  ['2026年4月18日', '2026-04-18', 0],
+  ['先週の土曜', '2026-05-01 10:00', 1],
+])('an item dated %s goes in', async (date, publishedAt, warningCount) => {
+  const { warnings } = await load(
+    'articles',
+    rss(item('速報 &lt;Day1&gt; 結果', LINK, `<pubDate>${date}</pubDate>`)),
+  );
+  expect(await stored()).toMatchObject([{ title: '速報 <Day1> 結果', publishedAt }]);
+  expect(warnings).toHaveLength(warningCount);
+});
+
+test('a control character that would garble every title is named', async () => {
+  expect((await load('articles', rss(item('案\x1b内')))).errors[0].message).toContain('U+001B');
+});
+
 describe('polling', () => {
   let answer;
   const magazine = createServer((_request, response) => answer(response));

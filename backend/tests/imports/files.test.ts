@@ -158,12 +158,61 @@ test("a formula's error in a workbook is refused, not read as blank", async () =
   expect(places(await load('races', file))).toEqual(['4 参加料']);
 });
 
+test('every worksheet of races is read, and the others are named', async () => {
+  const header = ['大会名', '開催日', '都道府県'];
+  const file = (day: string) =>
+    writeXlsxFile([
+      { sheet: '記入例', data: [header, ['例の大会', '2027/4/4', '東京']] },
+      { sheet: '春', data: [header, ['桜ラン', '2027/4/4', '東京']] },
+      { sheet: '秋', data: [['下期'], header.toReversed(), ['京都', day, '紅葉ラン']] },
+      {
+        sheet: '受付',
+        data: [
+          ['大会ID', '受付名', '受付開始'],
+          ['takasaki', '一般', '2026/11/1'],
+        ],
+      },
+    ]).toBuffer();
+  expect((await load('races', await file('11/14'))).errors).toMatchObject([
+    { row: 3, message: expect.stringMatching(/^\[秋\]/) },
+  ]);
+  const { changes, warnings } = await load('races', await file('2027/11/14'));
+  expect(changes.map(({ name }) => name)).toEqual(['桜ラン', '紅葉ラン']);
+  expect(warnings.map(({ message }) => message)).toEqual([
+    expect.stringContaining('"記入例"'),
+    expect.stringContaining('"受付"'),
+  ]);
+});
+
+test('rows of units, totals and notes are named and skipped, unless a unit would change the figures', async () => {
+  const file = (unit: string) =>
+    sheet(
+      '大会名,開催日,都道府県,距離km,参加料',
+      `,yyyy/mm/dd,,(km),${unit}`,
+      '計量マラソン,2027/3/7,東京,10,4000',
+      '合計,,,10,"4,000"',
+      '※税込',
+    );
+  expect(await load('races', file('円'))).toMatchObject({
+    created: 1,
+    warnings: ['units', 'totals', 'note'].map((word) => ({ message: expect.stringContaining(word) })),
+  });
+  expect((await load('races', file('千円'))).errors).toMatchObject([
+    { row: 2, message: expect.stringContaining('row of units') },
+  ]);
+});
+
 describe('a file that cannot be imported', () => {
   test.each([
     ['empty', () => '', 'lacks these columns: 大会名'],
     ['of another kind', () => sheet('コース名,都道府県', 'a,東京'), '大会名 (Name), 開催日 (Date)'],
     ['with a column twice', () => sheet('大会名,開催日,都道府県,定員,定員'), '"定員" appears twice'],
     ['with an open quotation', () => `${CLEAN}x,"never closed\n`, 'never closed'],
+    [
+      'with a stray control character',
+      () => CLEAN.replace('群馬', '群\x1b馬'),
+      'Line 2 holds a control character (U+001B)',
+    ],
     ['not text', () => `${CLEAN}\0`, 'NUL'],
     ['too large', () => Buffer.alloc(MAX_FILE_BYTES + 1), '32 MB'],
     ['too long', () => `大会名,開催日,都道府県\n${'a,,\n'.repeat(MAX_ROWS + 1)}`, '100,000 rows'],

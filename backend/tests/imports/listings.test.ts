@@ -52,7 +52,7 @@ describe('events', () => {
     );
     expect(first).toMatchObject({
       created: 1,
-      unusedColumns: ['NO', '都道府県コード又は市区町村コード', 'イベント種類'],
+      unusedColumns: ['NO', 'イベント種類'],
     });
     expect(await get(`/events/${first.changes[0].id}`)).toMatchObject({
       description: '一周します',

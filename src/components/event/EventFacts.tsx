@@ -1,7 +1,7 @@
 import type { RunEvent } from '@domain/schemas/event';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { AppText, TitledSection } from '../common';
+import { AppText, Panel, TitledSection } from '../common';
 import { FactTable, type LabelledFact } from '../detail/FactTable';
 import { OfficialSiteRow } from '../detail/OfficialSiteRow';
 
@@ -9,7 +9,7 @@ export function EventFacts({ event }: { event: RunEvent }) {
   const { t } = useTexts();
   const format = useFormats();
   const { startDate, startTime, endDate, endTime, rainPolicy, level, capacity, officialUrl } = event;
-  const { payment, feeYen, applicationDeadline } = event;
+  const { payment, feeYen, applicationDeadline, enteredElsewhere, contact } = event;
   const presence = (isThere: boolean | null) =>
     isThere === null ? null : t(`common.presence.${isThere ? 'yes' : 'no'}`);
 
@@ -31,13 +31,15 @@ export function EventFacts({ event }: { event: RunEvent }) {
     feeYen !== null && format.yen(feeYen),
     feeYen !== 0 && payment && t(`common.eventPayment.${payment}`),
   );
-  const usualDeadline = feeYen === null ? null : t('event.untilStart');
+  const usualDeadline = feeYen === null || enteredElsewhere ? null : t('event.untilStart');
   const applying: LabelledFact[] = [
     [t('common.fact.fee'), fee || null],
     [t('common.fact.capacity'), capacity === null ? null : t('common.people', { count: capacity })],
     [t('event.deadline'), applicationDeadline ? format.dateTime(applicationDeadline) : usualDeadline],
     [t('event.organiser'), event.organiser],
   ];
+  if (contact) applying.push([t('event.contact'), contact]);
+  const howToApply = event.howToApply ?? (enteredElsewhere && t('event.askOrganiser'));
 
   return (
     <>
@@ -48,7 +50,15 @@ export function EventFacts({ event }: { event: RunEvent }) {
         <FactTable missing="unknown" facts={onTheDay} />
       </TitledSection>
       <TitledSection title={t('event.applying')} icon="create">
-        <FactTable missing="undecided" facts={applying}>
+        {!!howToApply && (
+          <Panel gap="xs">
+            <AppText variant="smallBold" color="textSecond">
+              {t('event.howToApply')}
+            </AppText>
+            <AppText selectable>{howToApply}</AppText>
+          </Panel>
+        )}
+        <FactTable missing={enteredElsewhere ? 'unknown' : 'undecided'} facts={applying}>
           {!!officialUrl && <OfficialSiteRow url={officialUrl} />}
         </FactTable>
         <AppText variant="caption" color="textSecond">

@@ -16,6 +16,7 @@ export function EventTags({ event }: { event: RunEvent }) {
     <>
       {event.disruption && <StatusTag tone="error" label={t(`common.disruption.${event.disruption}`)} />}
       {!event.disruption && isClosed && <StatusTag label={t('common.windowStatus.closed')} />}
+      {!event.disruption && !isClosed && event.enteredElsewhere && <StatusTag label={t('event.elsewhere')} />}
       {event.placesLeft === 0 && <StatusTag tone="error" label={t('common.full')} />}
       <StatusTag tone="info" label={t(`common.eventType.${event.type}`)} />
       {event.level && <StatusTag label={t(`common.eventLevel.${event.level}`)} />}

@@ -15,6 +15,13 @@ export const eventTexts = defineTexts({
   untilStart: { ja: '開始時刻まで', en: 'The start' },
   deadline: { ja: '申込締切', en: 'Apply by' },
   organiser: { ja: '主催', en: 'Organiser' },
+  contact: { ja: '連絡先', en: 'Contact' },
+  howToApply: { ja: '申込方法', en: 'How to apply' },
+  askOrganiser: {
+    ja: 'このイベントはアプリからは申し込めません。主催者にお問い合わせください。',
+    en: 'This event is not applied for in the app. Ask its organiser.',
+  },
+  elsewhere: { ja: '主催者へ申込', en: 'Apply to the organiser' },
   otherDates: { ja: 'ほかの日程', en: 'Other dates' },
   race: { ja: '目標の大会', en: 'The race it prepares for' },
   course: { ja: '走るコース', en: 'The course' },

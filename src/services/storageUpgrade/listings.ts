@@ -35,6 +35,13 @@ export const LISTING_STEPS = [
     certifications: [],
     gifts: [],
   })),
-  every('event', (event) => ({ ...event, hasWaitingList: true, townEn: null })),
+  every('event', (event) => ({
+    ...event,
+    hasWaitingList: true,
+    enteredElsewhere: false,
+    howToApply: null,
+    contact: null,
+    townEn: null,
+  })),
   every('course', (course) => ({ ...course, townEn: null })),
 ];

@@ -4,8 +4,8 @@ import { calendarSchema } from '@domain/schemas/calendar';
 import { idParams } from '@domain/schemas/common';
 import { LANGUAGES } from '@domain/vocabulary';
 import { forGuests, type Routes } from '../../http/routes';
+import { courseRoute } from '../../imports/gpx/routeFile';
 import { eventCalendar, raceCalendar } from '../../services/catalogue/calendars';
-import { courseTrack } from '../../services/catalogue/details';
 import { icalendarOf } from '../../services/catalogue/icalendar';
 import { itemRoute } from './guestRoute';
 
@@ -52,7 +52,7 @@ export const downloadRoutes: Routes = async (server, { site }) => {
     '/courses/:id/track.gpx',
     { config: forGuests, schema: { summary: "A course's track, for a watch", params: idParams } },
     async ({ params }, reply) => {
-      const { name, gpx } = await courseTrack(site, params.id);
+      const { name, gpx } = await courseRoute(site, params.id);
       return sendFile(reply, name, 'gpx', gpx);
     },
   );

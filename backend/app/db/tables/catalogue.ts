@@ -144,6 +144,10 @@ export const events = pgTable('events', {
   feeYen: integer(),
   payment: text({ enum: EVENT_PAYMENTS }),
   capacity: integer(),
+  /** Somebody else runs it, so it takes no application or money here. */
+  enteredElsewhere: boolean().notNull().default(false),
+  howToApply: text(),
+  contact: text(),
   raceId: text(),
   courseId: text(),
   ...enterableColumns(),

@@ -141,6 +141,7 @@ export const courseDetail = ({ catalogue }: Site, id: string): Promise<CourseInD
     const course = orNotFound(view.courses.listedRow(id));
     return {
       ...showCourse(course),
+      profile: course.profile,
       events: linkedEvents(view, 'course', id, RELATED_COUNT).map((event) => show.event(event)),
       nearby: coursesNear(view, course).map(showCourse),
     };

@@ -1,4 +1,5 @@
 // Turns rows into the API's items. Places left are never kept in memory: they are filled in afterwards.
+import { outlineOf } from '@domain/elevation';
 import { eventStatus } from '@domain/entryWindow';
 import { leadingRound, roundsOf, roundsServing, roundStatus } from '@domain/rounds';
 import type { Course } from '@domain/schemas/course';
@@ -21,6 +22,7 @@ const articlePagePath = (id: string): string => `/portal/articles/${encodeURICom
 
 export const showCourse = ({ reading, aliases, withdrawn, ...course }: CourseRow): Course => ({
   ...course,
+  profile: course.profile && outlineOf(course.profile),
   townEn: townInEnglish(course),
   terrain: terrainOf(course),
 });
@@ -138,7 +140,7 @@ export class Presenter {
       townEn: townInEnglish(event),
       date: isoInstant(tokyoInstant(event.startDate, event.startTime ?? '00:00')),
       status: eventStatus(event, this.view.now),
-      placesLeft: event.capacity,
+      placesLeft: event.enteredElsewhere ? null : event.capacity,
     });
   }
 

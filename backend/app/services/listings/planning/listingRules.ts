@@ -21,8 +21,8 @@ export interface ListingRules<Row> extends Pick<
   nameKey: keyof Row & string;
   /** What matches a row that has no id to a stored listing. */
   identity: (keyof Row & string)[];
-  /** Tells apart listings of one identity. */
-  tieBreak?: keyof Row & string;
+  /** Tell apart listings of one identity. With `town` among them, one in another town is never the same. */
+  tieBreaks?: (keyof Row & string)[];
   /** Reads rows in the light of each other and of the database, before they are matched. */
   prepare?(groups: Draft<Row>['rows'][], context: PlanContext): Promise<void> | void;
   /** Fills in what follows from other fields, and takes in a race's distances. */

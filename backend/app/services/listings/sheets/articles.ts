@@ -7,6 +7,7 @@ import { choice } from '../cells/choices';
 import { closingMoment, openingMoment } from '../cells/moments';
 import { wholeNumber } from '../cells/numbers';
 import { identifier, line, listOf, paragraphs, webAddress } from '../cells/text';
+import { MAX_TAG_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import { refuseSecondPicks, TARGET_TABLES } from '../picks';
 import { refuse, type Draft } from '../planning/draft';
 import type { ListingRules } from '../planning/listingRules';
@@ -19,9 +20,6 @@ import type { PlanContext } from '../sheet';
 
 type ArticleRow = typeof articles.$inferSelect;
 type PickFields = Pick<ArticleRow, 'comment' | 'position' | 'targetKind' | 'targetId'>;
-
-export const MAX_TITLE_LENGTH = 300;
-export const MAX_TAG_LENGTH = 100;
 
 const title = column('タイトル', 'Title', line(MAX_TITLE_LENGTH), {
   required: true,

@@ -48,6 +48,7 @@ const theme = choice({
 const signalCount = wholeNumber(1000, /[かヶ箇]所$|[基個]$/);
 const signals: CellType<number> = {
   ...signalCount,
+  blankSpellings: undefined,
   parse: (text) => (/^(なし|無し?)$/.test(text) ? 0 : signalCount.parse(text)),
 };
 

@@ -8,6 +8,7 @@ import { calendarDate } from '../cells/dates';
 import { closingMoment } from '../cells/moments';
 import { kilometres } from '../cells/distances';
 import { people, yen } from '../cells/numbers';
+import { splitRange } from '../cells/periods';
 import { identifier, line, paragraphs } from '../cells/text';
 import { endingTime, pace, timeOfDay } from '../cells/times';
 import { cutsBelowHeld, entriesUnder } from '../planning/capacity';
@@ -16,8 +17,8 @@ import type { ListingStore } from '../planning/listingRules';
 import { listingSheet } from '../planning/listingSheet';
 import { checkReferences } from '../planning/references';
 import { tableStore } from '../planning/tableStore';
-import { column, listColumns } from '../column';
-import { municipalEvents } from './municipalEvents';
+import { column, listColumns, type Cells } from '../column';
+import { municipalEvents, PUBLISHED_BY_OTHERS } from './municipalEvents';
 import { englishName, enterableColumns, housekeepingColumns, idColumn, placeColumns } from './sharedColumns';
 import type { PlanContext } from '../sheet';
 
@@ -49,6 +50,12 @@ const rainPolicy = choice({
   indoors: ['屋内', 'Indoors', '屋内開催', '室内'],
 });
 
+/** `10:00~12:00` gives an end too. */
+function rangeOver(text: string, startKey: string, endKey: string): Cells | undefined {
+  const [start, end = ''] = splitRange(text) ?? [];
+  return start ? { [startKey]: start, [endKey]: end } : undefined;
+}
+
 const columns = listColumns<EventRow>({
   id: idColumn('イベントID', 'Event ID'),
   title: column('イベント名', 'Title', line(), {
@@ -59,8 +66,12 @@ const columns = listColumns<EventRow>({
   startDate: column('開始日', 'Start date', calendarDate, {
     required: true,
     aliases: ['開催日', '日付', 'date'],
+    spread: (text) => rangeOver(text, 'startDate', 'endDate'),
   }),
-  startTime: column('開始時刻', 'Start time', timeOfDay, { aliases: ['開始時間'] }),
+  startTime: column('開始時刻', 'Start time', timeOfDay, {
+    aliases: ['開始時間'],
+    spread: (text) => rangeOver(text, 'startTime', 'endTime'),
+  }),
   endDate: column('終了日', 'Last day', calendarDate),
   endTime: column('終了時刻', 'End time', endingTime, { aliases: ['終了時間'] }),
   ...placeColumns,
@@ -71,8 +82,18 @@ const columns = listColumns<EventRow>({
   applicationDeadline: column('申込締切', 'Application deadline', closingMoment, {
     aliases: ['申込期限日', '参加申込終了日', '申込期限', '受付終了', '締切', 'deadline'],
   }),
+  enteredElsewhere: column('外部申込', 'Entered elsewhere', yesOrNo, {
+    hint: {
+      ja: '「あり」なら申込方法を案内するだけで、申込も支払いも受け付けません。空欄の新規登録は、申込方法があれば「あり」です',
+      en: 'With yes, it only says how to apply, and takes no application or money. Left blank, a new event is yes if it has that text',
+    },
+  }),
+  howToApply: column('申込方法', 'How to apply', paragraphs, {
+    aliases: ['申し込み方法', '参加申込方法', '申込み方法'],
+  }),
   meetingPoint: column('集合場所', 'Meeting point', line(500)),
   organiser: column('主催', 'Organiser', line(500), { aliases: ['主催団体', '主催者', 'organizer'] }),
+  contact: column('連絡先', 'Contact', line(500), { aliases: ['問い合わせ先', 'お問い合わせ', '問合せ先'] }),
   level: column('レベル', 'Level', level),
   fastestPaceSec: column('最速ペース', 'Fastest pace', pace),
   slowestPaceSec: column('最遅ペース', 'Slowest pace', pace),
@@ -89,6 +110,13 @@ const columns = listColumns<EventRow>({
   ...enterableColumns,
   ...housekeepingColumns,
 });
+
+function complete({ record, stored, rows: [{ cells }] }: Draft<EventRow>) {
+  if (record.payment === 'free') record.feeYen ??= 0;
+  // Only an editor's word opens somebody else's event to applications, and only that closes one again.
+  record.enteredElsewhere ??=
+    stored?.enteredElsewhere ?? Boolean(cells[PUBLISHED_BY_OTHERS] ?? record.howToApply);
+}
 
 function check(draft: Draft<EventRow>) {
   const { startDate, startTime, endDate, endTime, applicationDeadline, fastestPaceSec, slowestPaceSec } =
@@ -122,7 +150,7 @@ function check(draft: Draft<EventRow>) {
 
 const reachesEntries = ({ stored, record }: Draft<EventRow>) =>
   stored !== undefined &&
-  (['startDate', 'startTime', 'disruption', 'callOffRefundYen'] as const).some(
+  (['startDate', 'startTime', 'disruption', 'callOffRefundYen', 'capacity'] as const).some(
     (key) => stored[key] !== record[key],
   );
 
@@ -136,7 +164,7 @@ const store: ListingStore<EventRow> = {
   },
 };
 
-const BINDING_KEYS = ['capacity', 'startDate', 'startTime'];
+const BINDING_KEYS = ['capacity', 'enteredElsewhere', 'startDate', 'startTime'];
 
 async function checkApplications(drafts: Draft<EventRow>[], context: PlanContext) {
   const entered = await entriesUnder(drafts, context, {
@@ -160,10 +188,8 @@ export const eventSheet = listingSheet<EventRow>({
   store,
   nameKey: 'title',
   identity: ['title', 'startDate', 'prefectureCode'],
-  tieBreak: 'startTime',
-  complete({ record }) {
-    if (record.payment === 'free') record.feeYen ??= 0;
-  },
+  tieBreaks: ['startTime', 'town', 'venue', 'meetingPoint'],
+  complete,
   check,
   async checkAll(drafts, context) {
     await checkReferences(context.tx, drafts, 'raceId', races);
