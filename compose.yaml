@@ -24,6 +24,8 @@ services:
       MAIL_FROM: ${MAIL_FROM:-}
       PORTAL_SECRET: ${PORTAL_SECRET:-}
       ARTICLE_FEED_URL: ${ARTICLE_FEED_URL:-}
+      APPLE_TEAM_ID: ${APPLE_TEAM_ID:-}
+      ANDROID_FINGERPRINTS: ${ANDROID_FINGERPRINTS:-}
       TRUST_PROXY: 'true'
     depends_on:
       postgres: { condition: service_healthy }
