@@ -7,7 +7,8 @@ import { serverNow } from '@/services/serverClock';
 import { draftOf, storeDraft, useEntryDraft } from '@/stores/entryDrafts';
 import { usePreferences } from '@/stores/preferences';
 import type { EntryOffer } from '@/utils/entryOffer';
-import { entriesFor, lapsedEntry } from '@/utils/form/ownEntries';
+import { stageOf } from '@/utils/entryStage';
+import { isFor } from '@/utils/entryTarget';
 import type { Edit } from '@/utils/form/edits';
 import { draftFrom } from '@/utils/form/prefill';
 import { formProblems } from '@/utils/form/problems';
@@ -43,8 +44,8 @@ export function useEntryForm(offer: EntryOffer, { changed, ...purpose }: FormPur
   const [roundId, setRoundId] = useState(purpose.roundId);
   const [firstKey] = useState(randomUUID);
 
-  const own = entriesFor(entries, offer.target);
-  const lapsed = useClock((now) => lapsedEntry(own, now));
+  const own = entries.filter((entry) => isFor(entry, offer.target));
+  const lapsed = useClock((now) => own.find((entry) => stageOf(entry, now) === 'expired'));
   const rounds = race ? roundsOf(race) : [];
   // The form is drawn again as a round opens or closes.
   useClock(
@@ -52,7 +53,9 @@ export function useEntryForm(offer: EntryOffer, { changed, ...purpose }: FormPur
     rounds.flatMap(({ opensAt, closesAt }) => [opensAt, closesAt]),
   );
 
-  const source = changed ?? lapsed;
+  // Entering again, or in a later round after losing a draw, starts from what was sent before.
+  const source =
+    changed ?? lapsed ?? (own.every(({ status }) => status === 'not_selected') ? own[0] : undefined);
   const blank = source ? draftFrom(source, firstKey) : { entries: [{ idempotencyKey: firstKey }] };
   const setting: FormSetting = { race, terms, known, own, changed, roundId, now: serverNow() };
   const stored = useEntryDraft(target);

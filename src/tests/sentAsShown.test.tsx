@@ -102,9 +102,11 @@ test("a lottery's form promises no place, and asks for the round, who may enter 
     { ...draw, id: 'locals', label: 'Locals', eligibility: 'Those who work in Otsu', feeYen: 1200 },
   ];
   await standin.addListings({ races: [plainRace({ rounds })] });
+  await enterBoth(standin, await standin.newMember());
   const member = await launchAsMember('/races/family/enter');
   await press(/^Fun run/, 'radio');
   expect(screen.getByRole('radio', { name: /^General/ })).toBeChecked();
+  await seeText('Applicants a place so far');
   await press(/^Locals/, 'radio');
   await fillEntryForm();
   await typeFinishTime('0', '20');

@@ -10,14 +10,7 @@ import {
   returnToForeground,
   standin,
 } from './support/app';
-import {
-  agreeToTerms,
-  entriesOf,
-  launchAsMember,
-  seeText,
-  submittedKeys,
-  typeInto,
-} from './support/entering';
+import { entriesOf, launchAsMember, seeText, submittedKeys, typeInto } from './support/entering';
 import { CHILD, enterBoth, familyRace, newParent } from './support/familyRace';
 
 const FORM = '/races/family/enter';
@@ -27,8 +20,10 @@ const OPENS_AT = '2026-05-04T11:00:00.000Z';
 /** Each runner has the same fields, so these go by the runner's place in the form. */
 const typeAt = async (index: number, label: string, text: string) =>
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(index)!, text);
-const pressAt = async (index: number, name: string | RegExp, role = 'radio') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(index)!);
+const tapAt = async (index: number, text: string | RegExp) =>
+  fireEvent.press((await screen.findAllByText(text)).at(index)!);
+/** By its text: looking a long form over by role takes seconds. */
+const tap = (text: string | RegExp) => tapAt(0, text);
 
 async function launchAsParent(race = familyRace(), link = FORM) {
   await standin.addListings({ races: [race] });
@@ -39,33 +34,33 @@ async function launchAsParent(race = familyRace(), link = FORM) {
 
 /** The parent in the half and the child in the fun run. */
 async function fillForTwoDistances() {
-  await press(/^Half/, 'radio');
+  await tap('Half');
   await typeInto('Estimated finish time (h)', '2');
-  await press('Add another distance');
-  await pressAt(1, /^Fun run/);
-  await pressAt(1, '山田 陸', 'checkbox');
+  await tap('Add another distance');
+  await tapAt(1, 'Fun run');
+  await tapAt(1, '山田 陸');
   await typeAt(1, 'Estimated finish time (min)', '15');
-  await press(GUARDIAN, 'checkbox');
-  await agreeToTerms();
+  await tap(GUARDIAN);
+  await tap('I agree to the entry terms');
 }
 
 test('a parent enters themselves and a child with parking, pays once, and has both passes offline', async () => {
   await standin.addListings({ races: [familyRace()] });
   const member = await launchAsMember(FORM);
-  await press(/^Fun run/, 'radio');
-  await press('Enter family or friends too');
+  await tap('Fun run');
+  await tap('Enter family or friends too');
   await typeAt(0, 'Full name', '山田 花子');
   await typeAt(1, 'Full name', '山田 陸');
   await typeInto('Birth date', '2026/4/24');
   for (const [index, size] of ['M', 'XS'].entries()) {
-    await pressAt(index, size);
+    await tapAt(index, size);
     await typeAt(index, 'Estimated finish time (min)', '15');
-    await pressAt(index, /^Lakeside lot/);
+    await tapAt(index, 'Lakeside lot');
   }
   await typeInto('Postal code', '１００−０００１');
   await screen.findByDisplayValue('千代田区千代田');
   await typeInto('Number and building', '1-1');
-  await agreeToTerms();
+  await tap('I agree to the entry terms');
   await press('Submit entry');
   for (const text of [
     /^That makes the runner under 2/,
@@ -76,8 +71,8 @@ test('a parent enters themselves and a child with parking, pays once, and has bo
   expect(submittedKeys()).toEqual([]);
 
   await typeInto('Birth date', '2018年6月1日');
-  await pressAt(1, 'None');
-  await press(GUARDIAN, 'checkbox');
+  await tapAt(1, 'None');
+  await tap(GUARDIAN);
   await seeText('Parking: Lakeside lot');
   await seeText('¥4,000');
   await press('Submit entry');
@@ -113,7 +108,7 @@ test('entries prepared for a parent and a child go with one tap, each once thoug
   await fillForTwoDistances();
   expect(screen.getByRole('radio', { name: /^Women 40 and over/ })).toBeChecked();
   await seeText('¥7,500');
-  await press('Check and save');
+  await tap('Check and save');
   await seeText('Draft saved. You have not entered yet');
   await standin.api('PUT', '/me/companions', { as: member, body: { ...CHILD, tshirtSize: 'L' } });
 
@@ -137,7 +132,7 @@ test("where the child's distance is full, the parent's entry stands and the chil
   await press('Submit entry');
   await seeText('Full');
   await seeText('Entry 1 has gone through');
-  await press('Join the waiting list');
+  await tap('Join the waiting list');
   await seeText('Also entered: Fun run');
   expect((await entriesOf(member)).map(({ status }) => status).sort()).toEqual([
     'pending_payment',
@@ -147,23 +142,23 @@ test("where the child's distance is full, the parent's entry stands and the chil
 
 test('a relay needs its number and a team name, keeps its order, and is charged once; no division takes a child', async () => {
   const member = await launchAsParent(familyRace({ givesShirt: false }));
-  await press(/^Half/, 'radio');
-  await press('山田 陸', 'checkbox');
+  await tap('Half');
+  await tap('山田 陸');
   await seeText('This distance is for ages 15 and over. The runner is 8 on race day');
 
-  await press(/^Relay/, 'radio');
+  await tap('Relay');
   expect(screen.queryByText(/T-shirt size|Estimated finish time/)).not.toBeOnTheScreen();
   await press('Submit entry');
   await seeText('This distance takes 3 to 6 runners on an entry');
-  await press('Add somebody');
+  await tap('Add somebody');
   await typeAt(-1, 'Full name', 'Ana Silva');
   await typeAt(-1, 'Birth date', '19900401');
   await press('Move Ana Silva earlier');
   await typeInto('Team name', '山田家');
-  await press('Abroad', 'radio');
+  await tap('Abroad');
   await typeInto('Country', 'Portugal');
-  await press(GUARDIAN, 'checkbox');
-  await agreeToTerms();
+  await tap(GUARDIAN);
+  await tap('I agree to the entry terms');
   await press('Submit entry');
   await seeText('2. Ana Silva');
   expect(await entriesOf(member)).toMatchObject([
@@ -177,11 +172,12 @@ test('a misspelt name is mended from Entry detail with its bib kept, and a refus
   const { id } = await enterBoth(standin, member);
   await standin.pay(id);
   const [before] = await entriesOf(member);
+  await standin.api('PUT', '/me/companions', { as: member, body: { ...CHILD, tshirtSize: 'S' } });
   await launchApp({ link: `/my/entries/${id}`, signedInAs: member });
-  await press(/Change this entry/);
-  await press(/^Edit the details of 山田 陸/);
+  await tap(/Change this entry/);
+  await tap(/^Edit the details of 山田 陸/);
   await typeAt(1, 'Full name', '山田 陸人');
-  await pressAt(0, 'None');
+  await tapAt(0, 'None');
   await seeText('¥1,000 less than before (¥4,000)');
   await standin.fault({ route: 'PATCH /entries/{id}', status: 409, code: 'full', message: 'Full' });
   await press('Save changes');
@@ -192,6 +188,11 @@ test('a misspelt name is mended from Entry detail with its bib kept, and a refus
   await press('Save changes');
   await expectPath(`/my/entries/${id}`);
   await seeText('2. 山田 陸人');
+  await waitFor(async () =>
+    expect((await standin.api('GET', '/me/companions', { as: member })).items).toEqual([
+      { ...CHILD, runner: { ...CHILD.runner, name: '山田 陸人' }, tshirtSize: 'S' },
+    ]),
+  );
   const [after] = await entriesOf(member);
   expect(after.refundDueYen).toBe(1000);
   expect(after.participants.map(({ bibNumber }) => bibNumber)).toEqual(
@@ -214,7 +215,8 @@ test('companions are added, kept while half typed, changed and removed under My'
   await screen.findByDisplayValue('山田 陸');
   await typeInto('Birth date', '20180601');
   await press('Save');
-  await press(/山田 陸.*Age 7/);
+  await expectPath('/my/companions');
+  await tap('Age 7');
   await press('S', 'radio');
   await press('Save');
   await expectPath('/my/companions');

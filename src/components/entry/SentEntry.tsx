@@ -60,7 +60,7 @@ function SentRaceEntry({ entry, raceId }: { entry: Entry; raceId: string }) {
           {mayEnterMore && (
             <LinkRow
               icon="person-add"
-              label={t('form.enterMore')}
+              label={t('entry.enterAnother')}
               onPress={() => openScreen('EntryForm', { raceId })}
             />
           )}

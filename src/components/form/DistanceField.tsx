@@ -43,7 +43,12 @@ function DistanceOption({
     (division) => (unitFee(distance, round, division) ?? 0) > (fee ?? Infinity),
   );
   const price = hasDearer ? t('form.feeFrom', { fee: format.fee(fee) }) : format.fee(fee);
-  const countsPlaces = round?.method !== 'lottery' && placesLeft !== null && !barrier;
+  const countsPlaces =
+    round?.method !== 'lottery' && placesLeft !== null && !barrier && distance.id !== changed?.distanceId;
+  const placesText = (count: number) =>
+    takesParty(distance)
+      ? t('form.partiesLeft', { left: format.number(count) })
+      : t('common.placesLeft', { count });
 
   return (
     <RadioOption
@@ -56,7 +61,7 @@ function DistanceOption({
         takesParty(distance) &&
           t(`form.party.${distance.feeUnit}`, { heads: format.range(String(partyMin), String(partyMax)) }),
         round?.method === 'lottery' && t('form.method.lottery'),
-        countsPlaces && (placesLeft ? t('common.placesLeft', { count: placesLeft }) : t('entry.fullNow')),
+        countsPlaces && (placesLeft ? placesText(placesLeft) : t('entry.fullNow')),
         (barrier === 'closed' || barrier === 'entered_elsewhere' || barrier === 'unannounced') &&
           t(`entry.barrier.${barrier}`),
       )}

@@ -5,6 +5,7 @@ import { useClock } from '@/hooks/useClock';
 import type { EntryForm } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { applicantsPerPlace } from '@/utils/entryStage';
 import { setEntry } from '@/utils/form/edits';
 import { chargesOf, isLottery, listingOf } from '@/utils/form/requests';
 import type { ShownEntry } from '@/utils/form/shownForm';
@@ -67,9 +68,9 @@ export function FeeSection({ form }: { form: EntryForm }) {
   const totalYen = totalYenOf(form);
   const lotteries = unmade.filter(isLottery);
   const firstCome = unmade.find((entry) => !isLottery(entry));
-  const isFull = unmade.some(
-    (entry) => !isLottery(entry) && (entry.distance ? entry.distance.placesLeft === 0 : offer.isFull),
-  );
+  const lacksRoom = ({ distance, filled }: ShownEntry) =>
+    distance ? (distance.placesLeft ?? Infinity) < (filled?.places || 1) : offer.isFull;
+  const isFull = unmade.some((entry) => !isLottery(entry) && lacksRoom(entry));
   const paysInAdvance = totalYen !== 0 && !paysAtVenue;
   // Before the opening, it is the deadline of an entry made as entry opens.
   const deadline = useClock(
@@ -81,7 +82,17 @@ export function FeeSection({ form }: { form: EntryForm }) {
         race?.daysToPay,
       ),
   );
-  const resultAt = lotteries[0]?.round?.resultAt;
+
+  function drawFacts({ round, distance }: ShownEntry): [label: string, value: string][] {
+    const labelOf = (label: string) => format.joined(unmade.length > 1 && distance?.label, label);
+    const odds = round?.odds?.find(({ distanceId }) => distanceId === distance?.id);
+    const ratio = odds && odds.applied > 0 && applicantsPerPlace(odds);
+    const result = round?.resultAt ? format.dateTime(round.resultAt) : t('common.undecided');
+    return [
+      [labelOf(t('form.lottery.result')), result],
+      ...(ratio ? [[labelOf(t('entry.lottery.odds')), ratio] satisfies [string, string]] : []),
+    ];
+  }
 
   return (
     <TitledSection title={t(firstCome ? 'entry.form.payment' : 'form.lottery.fee')}>
@@ -90,12 +101,9 @@ export function FeeSection({ form }: { form: EntryForm }) {
         {deadline && paysInAdvance && !isFull && (
           <FactRow label={t('entry.payBy')} value={format.dateTime(deadline)} />
         )}
-        {lotteries.length > 0 && (
-          <FactRow
-            label={t('form.lottery.result')}
-            value={resultAt ? format.dateTime(resultAt) : t('common.undecided')}
-          />
-        )}
+        {lotteries.flatMap(drawFacts).map(([label, value], index) => (
+          <FactRow key={index} label={label} value={value} />
+        ))}
       </RowGroup>
       <Note>
         {[

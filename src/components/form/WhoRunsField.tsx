@@ -67,9 +67,7 @@ export function WhoRunsField({ form, entry, errors }: EntrySectionProps) {
   const personIds = choosablePeople(form, setting.known);
   const toggle = (personId: string) =>
     form.edit(togglePerson(entry, personId, !!setting.race?.allowsSeveralDistances));
-  // A second tap must not add a second blank runner.
-  const addPerson = () =>
-    runners.every(({ isMember, runner }) => isMember || runner.name) && toggle(randomUUID());
+  const addPerson = () => toggle(randomUUID());
 
   if (personIds.length === 1 && runners.length === 1 && !isParty && !error)
     return (

@@ -24,7 +24,7 @@ import { detailQuery } from '@/hooks/useListingDetail';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { goBack } from '@/services/navigation';
-import { keepCompanions } from '@/services/savedRunners';
+import { keepCompanions, keepOwnDetails } from '@/services/savedRunners';
 import { dropDraft } from '@/stores/entryDrafts';
 import { isDefiniteRefusal } from '@/types/callError';
 import type { ScreenProps } from '@/types/navigation';
@@ -48,6 +48,7 @@ function ChangeForm({ entry, race }: { entry: Entry; race: RaceInDetail }) {
 
   function leave() {
     keepCompanions(form, form.setting.known);
+    keepOwnDetails(form, form.setting.known, entry);
     toasts.confirm(t('form.change.saved'));
     goBack();
     dropDraft(form.target);

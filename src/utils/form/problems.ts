@@ -52,11 +52,18 @@ export const stockFor = (
   (option.stockLeft ?? Infinity) +
   (changed?.participants.filter(({ answers }) => chosenOption(question, answers) === option).length ?? 0);
 
-function stockProblems(entry: ShownEntry, setting: FormSetting): FormProblem[] {
+function stockProblems(form: ShownForm, entry: ShownEntry, setting: FormSetting): FormProblem[] {
+  const earlier = form.unmade.filter(({ position }) => position < entry.position);
   return (entry.rules?.questions ?? []).flatMap((question) => {
-    const chosen = entry.runners.map(({ answers }) => chosenOption(question, answers));
+    const choicesOf = ({ runners, rules }: ShownEntry) =>
+      rules?.questions.includes(question)
+        ? runners.map(({ answers }) => chosenOption(question, answers))
+        : [];
+    const chosen = choicesOf(entry);
     return chosen.flatMap((option, position) => {
-      const wanted = chosen.slice(0, position + 1).filter((each) => each === option).length;
+      const wanted = [...earlier.flatMap(choicesOf), ...chosen.slice(0, position + 1)].filter(
+        (each) => each === option,
+      ).length;
       if (!option || wanted <= stockFor(question, option, setting)) return [];
       const field = `participants.${position}.answers.questions.${question.id}`;
       return problem(field, `「${option.label}」は残りがありません`, `"${option.label}" has sold out`);
@@ -77,7 +84,7 @@ function entryProblems(form: ShownForm, entry: ShownEntry, setting: FormSetting)
     ...(runners.length === 0 ? [NOBODY] : []),
     ...runners.filter((runner) => isEnteredElsewhere(form, entry, runner, setting)).map(alreadyEntered),
     ...shared,
-    ...stockProblems(entry, setting),
+    ...stockProblems(form, entry, setting),
   ];
 }
 
