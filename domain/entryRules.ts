@@ -55,11 +55,11 @@ export const lastDayOf = ({ date, endDate }: ListingDays): string => endDate ?? 
 export const isUpcomingEntry = ({ listing }: Pick<Entry, 'listing'>, now: number): boolean =>
   lastDayOf(listing) >= tokyoDate(now);
 
-/** The entries that hold a place on the given days, or on the day before or after. */
+/** The entries that hold a place or hope for one on the given days, or on the day before or after. */
 export const clashingEntries = (entries: readonly Entry[], days: ListingDays, now: number): Entry[] =>
   entries.filter(
     (entry) =>
-      holdsPlace(entryStatusAt(entry, now)) &&
+      isLive(entryStatusAt(entry, now)) &&
       entry.listing.disruption !== 'cancelled' &&
       clash(entry.listing, days),
   );

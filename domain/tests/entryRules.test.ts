@@ -26,11 +26,12 @@ test('an entry is upcoming through the end of its last day in Tokyo', () => {
   expect(isUpcomingEntry(camp, Date.parse('2026-06-04T00:00:00+09:00'))).toBe(false);
 });
 
-test('entries clash when they hold a place on the same day or the one next to it', () => {
+test('entries clash when they hold a place, or hope for one, on the same day or the one next to it', () => {
   const clashing = [
     anEntry('2026-10-31'),
     anEntry('2026-11-01'),
     anEntry('2026-11-02'),
+    anEntry('2026-11-02', { status: 'applied' }),
     anEntry('2026-10-28', { listing: { endDate: '2026-10-31' } }),
   ];
   const clear = [

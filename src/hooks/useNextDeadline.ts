@@ -3,14 +3,13 @@ import { isStillToEnter } from '@domain/clipMarks';
 import { useDraftedRaceIds } from '@/stores/entryDrafts';
 import { isDefiniteRefusal } from '@/types/callError';
 import { nextDeadline, type MemberDeadline, type WatchedRace } from '@/utils/nextDeadline';
-import { useClips } from './useClips';
+import { useClips, type ShownClip } from './useClips';
 import { useClock } from './useClock';
 import { useKnownEntries } from './useEntries';
 import { detailQuery } from './useListingDetail';
 
 /** The clips still to be entered, and the races with a draft. A race that has been withdrawn is neither. */
-function useWatchedRaces(): WatchedRace[] {
-  const { clips } = useClips({ quiet: true });
+function useWatchedRaces(clips: readonly ShownClip[]): WatchedRace[] {
   const draftedIds = useDraftedRaceIds();
   const unclipped = useQueries({
     queries: draftedIds
@@ -27,6 +26,7 @@ function useWatchedRaces(): WatchedRace[] {
 /** Undefined for a guest, and for a member with nothing ahead. */
 export function useNextDeadline(): MemberDeadline | undefined {
   const entries = useKnownEntries();
-  const watched = useWatchedRaces();
-  return useClock((now) => nextDeadline(entries, watched, now));
+  const { clips } = useClips({ quiet: true });
+  const watched = useWatchedRaces(clips);
+  return useClock((now) => nextDeadline(entries, watched, clips, now));
 }

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { currentPath, expectPath, launchApp, openLink, press, standin } from './support/app';
 import { launchAsMember, seeText } from './support/entering';
-import { memberWithPass, plansOf } from './support/memberData';
+import { enterMarathon, memberWithPass, plansOf } from './support/memberData';
 import { storedText, synced } from './support/myPages';
 
 test('a clip, a topic and the fetch of a pass are tried again while the app stays open', async () => {
@@ -18,6 +18,16 @@ test('a clip, a topic and the fetch of a pass are tried again while the app stay
     expect(await standin.api('GET', '/me/topics', { as: member })).toMatchObject({ payment_deadline: false });
     expect(storedText()).toContain(pass.codePayload);
   });
+});
+
+test('a cancel whose reply is lost shows as done', async () => {
+  const member = await standin.newMember();
+  await launchApp({ link: `/my/entries/${await enterMarathon(standin, member)}`, signedInAs: member });
+  await standin.fault({ route: 'POST /entries/{id}/cancel', drop: 'reply' });
+  await press('Cancel entry');
+  await press('Yes, cancel it');
+  await seeText('This entry was cancelled.');
+  expect(screen.queryByText(/No connection/)).not.toBeOnTheScreen();
 });
 
 describe('a deletion of the account whose reply is lost', () => {

@@ -1,9 +1,11 @@
+import { clash } from '@domain/clashes';
 import { clashingEntries, entryStatusAt, isLive, paymentDeadlineFor } from '@domain/entryRules';
 import type { Entry, EntryListing } from '@domain/schemas/entry';
 import type { Round } from '@domain/schemas/round';
 import { epochMs, type Instant } from '@domain/time';
 import type { EntryOffer } from './entryOffer';
 import { awaitsPayment, isFor, targetOf, type EntryTarget } from './entryTarget';
+import { isEnteredByMark, markedDay, type MarkedClip } from './markedClips';
 
 /** An entry that has been made, or is about to be. */
 export interface Plan {
@@ -53,5 +55,14 @@ export function warningsFor(plan: Plan, entries: readonly Entry[], now: number) 
     drawnAfterPayment: others.filter((other) => isBefore(plan.paymentDeadline, awaitedResult(other))),
   };
 }
+
+/** The races entered somewhere else that clash with a plan. */
+export const clashingClips = (plan: Plan, clips: readonly MarkedClip[]): MarkedClip[] =>
+  clips.filter(
+    (clip) =>
+      clip.race.id !== plan.target.raceId &&
+      isEnteredByMark(clip) &&
+      clash({ date: markedDay(clip) }, plan.listing),
+  );
 
 export type WarningKind = keyof ReturnType<typeof warningsFor>;

@@ -1,11 +1,13 @@
+import { hasPlaceBy } from '@domain/clipMarks';
 import { isUpcomingEntry, lastDayOf } from '@domain/entryRules';
 import { eventStart } from '@domain/entryWindow';
-import type { Entry } from '@domain/schemas/entry';
+import type { Entry, EntryListing } from '@domain/schemas/entry';
 import type { Race } from '@domain/schemas/race';
 import type { Round } from '@domain/schemas/round';
 import { endOfTokyoDay, epochMs, type Instant } from '@domain/time';
 import { stageOf } from './entryStage';
 import { hasPlaceIn } from './entryTarget';
+import { awaitedResultOf, isEnteredByMark, markedDay, markedDistance, type MarkedClip } from './markedClips';
 import { nextEndOf, type RoundEnd } from './raceRounds';
 
 export interface WatchedRace {
@@ -19,7 +21,26 @@ export type EntryDeadline = {
   entry: Entry;
 };
 export type WindowDeadline = { kind: RoundEnd; at: number; round: Round } & WatchedRace;
-export type MemberDeadline = EntryDeadline | WindowDeadline;
+/** Of an entry that was made somewhere else. */
+export type MarkDeadline = { kind: 'result' | 'start'; at: number; clip: MarkedClip };
+export type MemberDeadline = EntryDeadline | WindowDeadline | MarkDeadline;
+
+/** Once it has started it stays for the day, behind anything else that is due that day. */
+function startOf(listing: Pick<EntryListing, 'date' | 'endDate' | 'startTime'>, now: number): number {
+  const start = eventStart({ startDate: listing.date, startTime: listing.startTime });
+  return now <= start ? start : endOfTokyoDay(lastDayOf(listing));
+}
+
+function markDeadline(clip: MarkedClip, now: number): MarkDeadline | [] {
+  if (!isEnteredByMark(clip)) return [];
+  const start = startOf(
+    { date: markedDay(clip), endDate: null, startTime: markedDistance(clip)?.startTime ?? null },
+    now,
+  );
+  if (hasPlaceBy(clip.mark)) return start >= now ? { kind: 'start', at: start, clip } : [];
+  const at = awaitedResultOf(clip, now);
+  return at === undefined ? [] : { kind: 'result', at, clip };
+}
 
 function entryDeadline(entry: Entry, now: number): EntryDeadline | [] {
   const { listing } = entry;
@@ -40,11 +61,8 @@ function entryDeadline(entry: Entry, now: number): EntryDeadline | [] {
     case 'waitlisted':
       return due('waiting', entry.changeDeadline);
     case 'paid':
-    case 'released': {
-      // Once it has started it stays for the day, behind anything else that is due that day.
-      const start = eventStart({ startDate: listing.date, startTime: listing.startTime });
-      return due('start', now <= start ? start : endOfTokyoDay(lastDayOf(listing)));
-    }
+    case 'released':
+      return due('start', startOf(listing, now));
     default:
       return [];
   }
@@ -59,14 +77,19 @@ function windowDeadlines(watched: WatchedRace, now: number): WindowDeadline[] {
   });
 }
 
-/** The nearest of each entry's next date, and the opening or closing of a clipped or drafted race not yet entered. An offer, which is soon gone, comes first. */
+/**
+ * The nearest of each entry's next date, here or elsewhere, and the opening or closing of a clipped or drafted race not
+ * yet entered. An offer, which is soon gone, comes first.
+ */
 export function nextDeadline(
   entries: readonly Entry[],
   watched: readonly WatchedRace[],
+  clips: readonly MarkedClip[],
   now: number,
 ): MemberDeadline | undefined {
   return [
     ...entries.flatMap((entry) => entryDeadline(entry, now)),
+    ...clips.flatMap((clip) => (hasPlaceIn(entries, clip.race.id, now) ? [] : markDeadline(clip, now))),
     ...watched.flatMap((each) => (hasPlaceIn(entries, each.race.id, now) ? [] : windowDeadlines(each, now))),
   ].sort((a, b) => Number(b.kind === 'offer') - Number(a.kind === 'offer') || a.at - b.at)[0];
 }

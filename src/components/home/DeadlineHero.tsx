@@ -6,6 +6,7 @@ import { useFormats } from '@/i18n/formats';
 import { hasWonDraw } from '@/utils/entryStage';
 import type { EntryDeadline, MemberDeadline, WindowDeadline } from '@/utils/nextDeadline';
 import { HeroCard } from './HeroCard';
+import { MarkHero } from './MarkHero';
 
 const ENTRY_HEROES = {
   payment: PaymentHero,
@@ -17,6 +18,7 @@ const ENTRY_HEROES = {
 
 export function DeadlineHero({ deadline }: { deadline: MemberDeadline }) {
   if ('race' in deadline) return <WindowHero {...deadline} />;
+  if ('clip' in deadline) return <MarkHero {...deadline} />;
   const Hero = ENTRY_HEROES[deadline.kind];
   return <Hero {...deadline} />;
 }

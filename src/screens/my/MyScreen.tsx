@@ -1,4 +1,3 @@
-import { isUpcomingEntry, entryStatusAt, holdsPlace } from '@domain/entryRules';
 import {
   AppText,
   Column,
@@ -23,6 +22,7 @@ import { openScreen } from '@/services/navigation';
 import { syncMember } from '@/stores/memberSync';
 import { useSession } from '@/stores/session';
 import { HERO_HEIGHT } from '@/theme';
+import { comingEntries } from '@/utils/entryTarget';
 
 const refresh = () => Promise.all([refreshRoutes('/me/summary', '/me/notices/unread'), syncMember()]);
 
@@ -45,10 +45,7 @@ function MemberLinks() {
   const { t } = useTexts();
   const entries = useKnownEntries();
   const { clips } = useClips({ quiet: true });
-  const upcomingCount = useClock(
-    (now) =>
-      entries.filter((entry) => isUpcomingEntry(entry, now) && holdsPlace(entryStatusAt(entry, now))).length,
-  );
+  const upcomingCount = useClock((now) => comingEntries(entries, now).length);
   const unreadCount = useUnreadCount();
   const links = [
     { screen: 'Upcoming', icon: 'ticket', count: upcomingCount },
