@@ -10,3 +10,15 @@ export function seriesOfName(name: string): string {
     .trim();
   return series || name;
 }
+
+export interface OfSeries {
+  name: string;
+  series: string | null;
+  prefectureCode: number;
+}
+
+/** The same for the editions of one race. Two prefectures may each have a さくらマラソン. */
+export const seriesKeyOf = ({ name, series, prefectureCode }: OfSeries): string =>
+  `${prefectureCode} ${seriesOfName(series ?? name)
+    .replace(/\s|大会\s*$/g, '')
+    .toLowerCase()}`;

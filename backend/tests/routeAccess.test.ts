@@ -45,7 +45,7 @@ test('only the catalogue is open to guests in the API, and nothing in the back o
   // A wildcard only answers "not found".
   const open = routesFor('guest').filter(({ url }) => /^\/(api|office)[^*]*$/.test(url));
   const publicPath =
-    /^\/api\/v1\/(openapi\.json|deleted-accounts|rounds|races|events|courses|teams|articles|picks|feed)\b/;
+    /^\/api\/v1\/(openapi\.json|deleted-accounts|rounds|races|race-tags|places|events|courses|teams|articles|picks|feed)\b/;
   expect(open.filter(({ method, url }) => method !== 'GET' || !publicPath.test(url))).toEqual([]);
   expect(routesFor('member', 'visitor', 'signed').filter(({ url }) => url.startsWith('/office'))).toEqual([]);
 });
@@ -73,7 +73,8 @@ test("a member gets into no editor's route, by cookie or by token", async () => 
 });
 
 test("another member's things are not found, and private replies are never cached", async () => {
-  for (const route of routesFor('member').filter(({ url }) => url.includes(':'))) {
+  // A route by :raceId names a race, and only ever reaches the caller's own review of it.
+  for (const route of routesFor('member').filter(({ url }) => /:(?!raceId)/.test(url))) {
     const id = Object.entries(ownedIds).find(([prefix]) => route.url.startsWith(prefix))?.[1];
     expect(id, `this test needs something of the owner's for ${route.url}`).toBeDefined();
     const refused = await call(route, bearer(stranger), id);

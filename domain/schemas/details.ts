@@ -1,5 +1,6 @@
 // A detail is its list item plus what is related to it, so a screen can paint from the item while the rest loads.
 import { z } from 'zod';
+import { GUIDE_SECTIONS } from '../raceGuide';
 import { instantSchema } from './common';
 import { courseSchema } from './course';
 import { eventSchema } from './event';
@@ -24,6 +25,11 @@ export const raceDetailSchema = raceSchema.extend({
   changeDeadline: instantSchema.describe('Waiting, offers, releases and changes end here'),
   certifications: z.array(z.string()),
   gifts: z.array(z.string()),
+  guidelines: z.array(z.object({ section: z.enum(GUIDE_SECTIONS), text: z.string() })),
+  profiles: z
+    .array(z.object({ distanceId: z.string(), heights: z.array(z.number()) }))
+    .describe('Of the distances that have a track: metres at even steps from start to finish'),
+  editions: z.array(raceSchema).describe("Its series' other editions, the latest first"),
   alternatives: z.array(raceSchema).describe('Open races like it, when it is full, closed or cancelled'),
   events: z.array(eventSchema).describe('Coming events that prepare for it'),
   articles: z.array(articleSchema),

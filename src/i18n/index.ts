@@ -16,6 +16,7 @@ import { myTexts } from './texts/my';
 import { moneyTexts } from './texts/money';
 import { noticeTexts } from './texts/notices';
 import { raceTexts } from './texts/race';
+import { raceGuideTexts } from './texts/raceGuide';
 import { screenTexts } from './texts/screens';
 import { searchTexts } from './texts/search';
 import { seasonTexts } from './texts/season';
@@ -29,6 +30,7 @@ const TEXTS = {
   home: homeTexts,
   search: searchTexts,
   race: raceTexts,
+  raceGuide: raceGuideTexts,
   entry: entryTexts,
   form: formTexts,
   event: eventTexts,

@@ -3,6 +3,7 @@ import type { Language } from '@domain/vocabulary';
 import { Refusal } from '../core/refusal';
 import { releaseMember } from './entries/cancelling';
 import { forgetNotices } from './notices/read';
+import { deleteReviews } from './reviews/writing';
 import type { Site } from './site';
 
 export async function describeAccount({ portal }: Site, id: string): Promise<Account> {
@@ -23,6 +24,7 @@ export const closeAccount = ({ db, clock, portal }: Site, id: string): Promise<v
   db.transaction(async (tx) => {
     await releaseMember(tx, id, clock.now());
     await forgetNotices(tx, id);
+    await deleteReviews(tx, id);
     await portal.accounts.deleteAccount(tx, id);
   });
 

@@ -9,7 +9,7 @@ import { AXIS_WIDTH, ProfilePlot } from './ProfilePlot';
 import { useScrubbing } from './useScrubbing';
 
 /** To a screen reader it is a slider, named by a summary of the course and valued by the point that it is at. */
-export function ProfileChart(profile: HeightProfile) {
+export function ProfileChart({ gatesKm = [], ...profile }: HeightProfile & { gatesKm?: number[] }) {
   const { t } = useTexts();
   const format = useFormats();
   const { heights, distanceKm } = profile;
@@ -38,7 +38,11 @@ export function ProfileChart(profile: HeightProfile) {
     <Panel gap="xs" style={styles.panel}>
       <Readout {...point} />
       <View aria-label={summary} aria-valuetext={reading} style={styles.plot} {...sliderProps}>
-        <ProfilePlot heights={heights} markedIndex={index} />
+        <ProfilePlot
+          heights={heights}
+          markedIndex={index}
+          gateShares={gatesKm.map((gateKm) => gateKm / distanceKm)}
+        />
       </View>
       <Inline aria-hidden spread style={styles.distances}>
         {[0, distanceKm / 2, distanceKm].map((mark) => (

@@ -14,8 +14,15 @@ const VIEW_WIDTH = 1000;
 const DOT = 12;
 const GRID_SHARES = [0, 0.5, 1];
 
+interface ProfilePlotProps {
+  heights: readonly number[];
+  markedIndex: number;
+  /** How far along each gate stands, from 0 to 1. */
+  gateShares: number[];
+}
+
 /** The drawing alone. It takes no touches, so that their positions are measured from the chart's own edge. */
-export function ProfilePlot({ heights, markedIndex }: { heights: readonly number[]; markedIndex: number }) {
+export function ProfilePlot({ heights, markedIndex, gateShares }: ProfilePlotProps) {
   const { colors } = useAppTheme();
   const format = useFormats();
   const styles = useStyles();
@@ -46,6 +53,16 @@ export function ProfilePlot({ heights, markedIndex }: { heights: readonly number
           strokeLinejoin="round"
           vectorEffect="non-scaling-stroke"
         />
+        {gateShares.map((share) => (
+          <Path
+            key={share}
+            testID="gate-mark"
+            d={`M${share * VIEW_WIDTH} 0V${PLOT_HEIGHT + FOOT}`}
+            stroke={colors.text}
+            strokeDasharray="3 3"
+            vectorEffect="non-scaling-stroke"
+          />
+        ))}
       </Svg>
       <View style={[styles.marker, { left: `${(markedIndex / (heights.length - 1)) * 100}%` }]}>
         <View style={[styles.dot, { bottom: FOOT + markedShare * PLOT_HEIGHT - DOT / 2 }]} />

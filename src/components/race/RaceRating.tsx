@@ -1,10 +1,16 @@
-import type { Race } from '@domain/schemas/race';
+import type { Rating } from '@domain/reviews';
 import { useTexts } from '@/i18n';
 import { groupedDigits } from '@/utils/figures';
 import { AppText, Icon, Inline } from '../common';
 
 /** `compact` leaves the number of reviews to the screen reader. */
-export function RaceRating({ race: { ratingAvg, ratingCount }, compact }: { race: Race; compact?: boolean }) {
+export function RaceRating({
+  race: { ratingAvg, ratingCount },
+  compact,
+}: {
+  race: Rating;
+  compact?: boolean;
+}) {
   const { t } = useTexts();
   if (ratingAvg === null) return null;
   const average = ratingAvg.toFixed(1);

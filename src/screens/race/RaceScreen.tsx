@@ -9,11 +9,16 @@ import { ClipButton } from '@/components/my/ClipButton';
 import { ClippableRaceCard } from '@/components/race/ClippableRaces';
 import { DistanceCard } from '@/components/race/DistanceCard';
 import { FinishCheck } from '@/components/race/FinishCheck';
+import { LastOpeningNote, RaceEditions } from '@/components/race/RaceEditions';
 import { RaceFacts } from '@/components/race/RaceFacts';
+import { RaceGuidelines } from '@/components/race/RaceGuidelines';
 import { RaceFigures, RaceHero } from '@/components/race/RaceHero';
+import { RaceHighlights } from '@/components/race/RaceHighlights';
+import { RaceProfiles } from '@/components/race/RaceProfiles';
 import { RoundTimeline } from '@/components/race/RoundTimeline';
 import { useShownRound } from '@/components/race/useRaceStatus';
 import { MarkRow } from '@/components/season/MarkControls';
+import { RaceReviews } from '@/components/review/RaceReviews';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
 import { useSavedRunners } from '@/hooks/useEntryForm';
 import { useListingDetail } from '@/hooks/useListingDetail';
@@ -23,7 +28,15 @@ import type { ScreenProps } from '@/types/navigation';
 import { raceOffer } from '@/utils/entryOffer';
 import { hasPlainEntry } from '@/utils/raceRounds';
 
-const NOT_IN_A_ROW = { terms: '', alternatives: [], events: [], articles: [] };
+const NOT_IN_A_ROW = {
+  terms: '',
+  guidelines: [],
+  profiles: [],
+  editions: [],
+  alternatives: [],
+  events: [],
+  articles: [],
+};
 
 export function RaceScreen({ route }: ScreenProps<'Race'>) {
   const query = useListingDetail('races', route.params.id, NOT_IN_A_ROW);
@@ -52,6 +65,8 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
       <RaceHero race={race} />
       <DisruptionNotice listing={race} />
       <RaceFigures race={race} />
+      <LastOpeningNote race={race} />
+      <RaceHighlights race={race} />
       <MarkRow race={race} />
       {race.alternatives.length > 0 && (
         <TitledSection title={t('race.alternatives')} icon="swap-horizontal" tone="success">
@@ -70,9 +85,13 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
         ))}
         {race.distances.length === 0 && <AppText color="textSecond">{t('race.noDistances')}</AppText>}
       </TitledSection>
+      <RaceProfiles race={race} distanceId={distanceId} />
       <FinishCheck race={race} distanceId={distanceId} />
       <RaceFacts race={race} />
+      <RaceGuidelines race={race} />
+      <RaceReviews race={race} />
       <CalendarAndShare screen="Race" id={race.id} title={format.name(race)} />
+      <RaceEditions race={race} />
       <RelatedEvents title={t('race.events')} events={race.events} />
       {race.articles.length > 0 && (
         <TitledSection title={t('race.articles')} icon="newspaper" tone="neutral">

@@ -34,6 +34,9 @@ export const LISTING_STEPS = [
     changeDeadline: isoInstant(changeDeadlineOf({ ...(race as RaceWithRounds), changeDeadline: null })),
     certifications: [],
     gifts: [],
+    guidelines: [],
+    profiles: [],
+    editions: [],
   })),
   every('event', (event) => ({
     ...event,
@@ -44,4 +47,5 @@ export const LISTING_STEPS = [
     townEn: null,
   })),
   every('course', (course) => ({ ...course, townEn: null })),
+  replyTo('/teams/{id}', (team) => ({ ...team, townEn: null })),
 ];

@@ -4,6 +4,7 @@ import { clipRoutes } from './clips';
 import { noticeRoutes } from './notices';
 import { companionRoutes } from './companions';
 import { reminderRoutes } from './reminders';
+import { reviewRoutes } from './reviews';
 import { teamRequestRoutes } from './teamRequests';
 
 export const memberRoutes: Routes = async (server, { site }) => {
@@ -13,6 +14,7 @@ export const memberRoutes: Routes = async (server, { site }) => {
     noticeRoutes,
     reminderRoutes,
     achievementRoutes,
+    reviewRoutes,
     teamRequestRoutes,
   ]) {
     await server.register(routes, { site });

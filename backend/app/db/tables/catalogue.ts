@@ -80,6 +80,11 @@ export const races = pgTable(
     tags: textList(),
     certifications: textList(),
     gifts: textList(),
+    eligibility: text(),
+    reception: text(),
+    baggage: text(),
+    aid: text(),
+    access: text(),
     ...enterableColumns(),
   },
   (table) => [

@@ -10,6 +10,7 @@ import { courseSheet } from '../../services/listings/sheets/courses';
 import type { ImportPlan, PlanContext } from '../../services/listings/sheet';
 import type { ImportOptions } from '../../services/listings/options';
 import { headersOf, reportOf, type ImportReport } from '../../services/listings/report';
+import { importRaceGpx } from './importRaceGpx';
 import { readTrack } from './readTrack';
 import { routeFile } from './routeFile';
 
@@ -18,8 +19,8 @@ const noCourse = (id = '') =>
     id
       ? { ja: `コースID「${id}」は登録されていません`, en: `No course has the id "${id}"` }
       : {
-          ja: '取り込み先のコースIDを指定してください',
-          en: 'Name the course that the file belongs to (--course ID)',
+          ja: '取り込み先のコースIDか大会IDを指定してください',
+          en: 'Name the course or the race that the file belongs to (--course ID or --race ID)',
         },
   );
 
@@ -29,6 +30,7 @@ export async function importGpx(
   bytes: Uint8Array,
   options: ImportOptions,
 ): Promise<ImportReport> {
+  if (options.raceId) return importRaceGpx(site, options.raceId, bytes, options);
   const id = options.courseId;
   if (!id) throw noCourse();
   const track = await readTrack(bytes);

@@ -45,6 +45,7 @@ export const MENU = [
     sections: {
       'team-requests': { ja: '入会申請', en: 'Team requests' },
       mail: { ja: '未送信のメール', en: 'Unsent mail' },
+      reviews: { ja: 'レビュー', en: 'Reviews' },
       activity: { ja: '会員のアクティビティ', en: "Members' activity" },
       badges: { ja: 'バッジ', en: 'Badges' },
     },

@@ -17,6 +17,7 @@ import { roundPages } from './race/rounds';
 import { bibPages } from './raceDay/bibs';
 import { deskPages } from './raceDay/desk';
 import { resultPages } from './raceDay/results';
+import { reviewPages } from './reviews';
 import { sheetPages } from './sheets';
 import { teamRequestPages } from './teamRequests';
 import { textPages } from './texts';
@@ -44,6 +45,7 @@ const PAGES = [
   bibPages,
   resultPages,
   teamRequestPages,
+  reviewPages,
   textPages,
   logPages,
 ];

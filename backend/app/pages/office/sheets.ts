@@ -23,6 +23,9 @@ import { nameOf, storedRows } from './storedListing';
 
 export const IMPORT_AND_EXPORT = { ja: '取り込み・書き出し', en: 'Import and export' };
 
+/** What a GPX file for a race is kept as, since a course's is kept as `gpx`. */
+export const RACE_GPX = 'race-gpx';
+
 const WORDS = {
   file: { ja: 'ファイル', en: 'File' },
   preview: { ja: '内容を確認', en: 'Preview' },
@@ -104,7 +107,7 @@ export const acceptFiles = (server: FastifyInstance) =>
 export const sheetPages: Routes = async (server, { site }) => {
   await acceptFiles(server);
 
-  async function receive(reply: FastifyReply, kind: ImportKind, subjectId: string | null) {
+  async function receive(reply: FastifyReply, kind: ImportKind | typeof RACE_GPX, subjectId: string | null) {
     const file = await postedFile(reply.request);
     const id = await keepUpload(site, { ...file, kind, subjectId, editorId: reply.request.userId });
     return reply.redirect(officePath(`uploads/${id}`), 303);
@@ -139,7 +142,7 @@ export const sheetPages: Routes = async (server, { site }) => {
   }
 
   const forRace = {
-    params: z.object({ file: z.enum(RACE_FILE_KINDS) }),
+    params: z.object({ file: z.enum([...RACE_FILE_KINDS, RACE_GPX]) }),
     querystring: z.object({ subject: idSchema }),
   };
   server.post('/races/upload/:file', { config: forEditors, schema: forRace }, ({ params, query }, reply) =>

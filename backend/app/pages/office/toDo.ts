@@ -1,5 +1,6 @@
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
+import { countWaitingComments } from '../../services/reviews/comments';
 import type { Site } from '../../services/site';
 import { booksAwaitingCallOff } from '../../services/entries/listingChanges';
 import { countUnmatched } from '../../services/money/queue';
@@ -52,6 +53,11 @@ const CHORES: Chore[] = [
     label: { ja: '回答待ちの入会申請', en: 'Team requests to answer' },
     path: 'team-requests',
     count: countWaitingTeamRequests,
+  },
+  {
+    label: { ja: '確認待ちのレビュー', en: 'Review comments to read' },
+    path: 'reviews',
+    count: countWaitingComments,
   },
 ];
 

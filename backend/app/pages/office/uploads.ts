@@ -24,6 +24,7 @@ import { typedValues } from '../kit/submission';
 import { frameOf, officePath, sectionName, sendOfficePage } from './frame';
 import { progressReporter, reportView } from './importReport';
 import { lossList, lossTick } from './losses';
+import { RACE_GPX } from './sheets';
 import { storedRows } from './storedListing';
 
 const WORDS = {
@@ -47,11 +48,14 @@ const WORDS = {
 
 const PREVIEW = { dryRun: true, skipInvalid: true };
 
-const kindOf = ({ kind }: Upload) => z.enum(IMPORT_KINDS).exclude(['payments']).parse(kind);
+const kindOf = ({ kind }: Upload) =>
+  kind === RACE_GPX ? 'gpx' : z.enum(IMPORT_KINDS).exclude(['payments']).parse(kind);
 
 /** Where the upload was made: its section, its page and what its file belongs to. */
 async function originOf(site: Site, upload: Upload) {
   const [kind, id] = [kindOf(upload), upload.subjectId ?? undefined];
+  if (upload.kind === RACE_GPX)
+    return { section: 'races', path: officePath('races/distances', { id }), target: { raceId: id } } as const;
   if (kind === 'gpx')
     return {
       section: 'courses',

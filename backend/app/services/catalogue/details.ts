@@ -20,6 +20,7 @@ import { dayNumber } from './indexes/listing';
 import { withLiveEntryFigures } from './liveEntryFigures';
 import { distanceTests, isNotFull, raceFilters } from './plans/races';
 import { showCourse, showTeam } from './presenting';
+import { guidelinesOf, otherEditions, profilesOf } from './raceGuide';
 import type { ArticleRow, CourseRow, RaceRow } from './rows';
 import type { CatalogueView } from './view';
 
@@ -92,17 +93,20 @@ export async function raceDetail(site: Site, id: string, language: Language): Pr
       race: show.race(row),
       ownTerms: row.terms,
       ...entrySettingsOf(row),
+      guidelines: guidelinesOf(row),
+      editions: otherEditions(view, row).map((edition) => show.race(edition)),
       events: linkedEvents(view, 'race', id, RELATED_COUNT).map((event) => show.event(event)),
       articles: articles.map((article) => show.article(article)),
     };
   });
   const isShut =
     race.disruption !== null || race.status === 'closed' || race.raceDate < tokyoDate(site.clock.now());
-  const [terms, alternatives] = await Promise.all([
+  const [profiles, terms, alternatives] = await Promise.all([
+    profilesOf(site.db, id),
     termsOf(site, ownTerms, language),
     isShut || race.isFull ? alternativesTo(site, race) : [],
   ]);
-  return withLiveEntryFigures(site, { ...race, ...related, terms, alternatives });
+  return withLiveEntryFigures(site, { ...race, ...related, profiles, terms, alternatives });
 }
 
 export async function eventDetail(site: Site, id: string, language: Language): Promise<EventInDetail> {

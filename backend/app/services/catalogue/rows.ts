@@ -10,6 +10,7 @@ import {
   teams,
   type CatalogueKind,
 } from '../../db/tables/catalogue';
+import { withMembersStars } from '../reviews/stars';
 
 export type DistanceRow = StoredDistance;
 export type RaceRow = StoredRace;
@@ -48,7 +49,7 @@ async function withTrackFlags(tx: Database, rows: { id: string }[]) {
 const COMPLETIONS: Partial<
   Record<CatalogueKind, (tx: Database, rows: { id: string }[]) => Promise<object[]>>
 > = {
-  races: withRaceParts,
+  races: async (tx, rows) => withMembersStars(tx, await withRaceParts(tx, rows as RaceRow[])),
   courses: withTrackFlags,
 };
 

@@ -1,10 +1,13 @@
 // Which of a listing's fields are in view, and which wait in folds. A column that is not named here is under "More".
+import { PREFECTURES } from '@domain/prefectures';
+import { GUIDE_SECTIONS } from '@domain/raceGuide';
 import type { Bilingual } from '@domain/vocabulary';
 import { listingOf, type ListingSheetName } from '../../../services/listings/allSheets';
 import type { Cells, Column } from '../../../services/listings/column';
+import { placingWarning } from '../../../services/places/placing';
 import { html } from '../../kit/html';
 import type { Say } from '../../kit/language';
-import { grid } from '../../kit/parts';
+import { grid, notice } from '../../kit/parts';
 import { cellsIn, foldedFields, rowFields, valuesOf, withKeys, withoutKeys } from './cellFields';
 import type { Layout } from './sheetForm';
 
@@ -44,6 +47,10 @@ const FOLDS: Partial<Record<ListingSheetName, Fold[]>> = {
       { ja: 'お支払い・返金', en: 'Paying and refunds' },
       words('daysToPay refundDeadline paymentInstructions'),
     ],
+    [
+      { ja: 'タグ・大会要項', en: 'Tags and guidelines' },
+      [...words('tags certifications gifts'), ...GUIDE_SECTIONS],
+    ],
   ],
 };
 
@@ -61,6 +68,18 @@ function plainLayout(kind: ListingSheetName, columns: Column[], cells: Cells | u
     inView: rowOf(inView),
     folds: folds.toSpliced(-1, 0, more).map(([title, keys]) => [title, rowOf(keys)] as const),
   };
+}
+
+function unplacedNotice(say: Say, { prefectureCode: name, town, nearestStation, venue }: Cells) {
+  const prefecture = PREFECTURES.find(({ ja }) => ja === name);
+  if (!prefecture || nearestStation === undefined) return null;
+  const warning = placingWarning({
+    prefectureCode: prefecture.code,
+    town: town ?? null,
+    nearestStation,
+    venue,
+  });
+  return warning && notice(say(warning));
 }
 
 /** A race with at most one distance, and no divisions, has that distance's main fields here too. */
@@ -83,6 +102,7 @@ export function detailLayout(
   return {
     values: { ...values, ...valuesOf(distance, cells) },
     fields: (form) => [
+      cells && unplacedNotice(say, cells),
       grid(rowFields(say, form, inView)),
       hasDistance &&
         html`<fieldset class="card">

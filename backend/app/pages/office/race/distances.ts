@@ -21,6 +21,7 @@ import { listRows } from '../forms/listRows';
 import { serveSheetForm, type Layout, type SentRow } from '../forms/sheetForm';
 import { help, LONG_FORM, officePath } from '../frame';
 import { partName, sendListingPart } from '../listingPage';
+import { fileForm, RACE_GPX } from '../sheets';
 import { DISTANCE_HELP } from './help';
 
 const WORDS = {
@@ -33,6 +34,11 @@ const WORDS = {
   divisionHint: {
     ja: '性別と大会当日の年齢で分けます。空欄は制限なし、参加料の空欄は種目と同額です。行が足りなければ、保存すると増えます。',
     en: "By sex, and age on race day. A blank sets no bound, and a blank fee is the distance's. Saving gives more spare lines.",
+  },
+  profile: { ja: '高低図（GPX）', en: 'Course profile (GPX)' },
+  profileHint: {
+    ja: '標高つきのGPXファイル。距離がいちばん近い種目に、高低図と累積標高が入ります。',
+    en: 'A GPX file with heights. It gives its profile and gain to the distance nearest to it in length.',
   },
   remove: { ja: 'この種目を削除', en: 'Remove this distance' },
 };
@@ -126,6 +132,11 @@ export const distancePages: Routes = async (server, { site }) => {
       return sendListingPart(site, reply, { kind: 'races', id, part: 'distances' }, [
         distances.length > 0 ? distanceTable(say, id, distances) : notice(say(WORDS.none)),
         row(linkButton(officePath('races/distance', { id }), say(WORDS.add))),
+        distances.length > 0 &&
+          fold(
+            say(WORDS.profile),
+            fileForm(say, officePath(`races/upload/${RACE_GPX}`, { subject: id }), say(WORDS.profileHint)),
+          ),
         help(say, ...DISTANCE_HELP),
       ]);
     },

@@ -2,6 +2,7 @@ import { certifierOf } from '@domain/certifications';
 import { DAYS_OF_WEEK, dayOfWeekOn } from '@domain/daysOfWeek';
 import { distanceBand } from '@domain/distance';
 import { areCutoffsKnown, cutoffsOf, paceToReach } from '@domain/finishing';
+import { seriesKeyOf } from '@domain/series';
 import { minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
@@ -15,6 +16,7 @@ export const slowestPace = (distance: DistanceRow, startDelayMin: number): numbe
     ? Math.min(...cutoffsOf(distance).map((cutoff) => paceToReach(cutoff, startDelayMin)))
     : NaN;
 
+export const SERIES_LINK = 'series:';
 export const TAG_LINK = 'tag:';
 export const NO_DISTANCES_LINK = 'no distances';
 /** A timed distance has no length, which is not the same as an unknown one. */
@@ -57,9 +59,10 @@ export const createRaceIndex = () =>
       goesAhead: Number(race.disruption === null),
       hasNoDayBeforePickup: race.bibPickup === null ? null : Number(race.bibPickup !== 'day_before'),
     }),
-    links: ({ tags, distances }) => [
-      ...tags.map((tag) => TAG_LINK + tag),
-      ...(distances.length === 0 ? [NO_DISTANCES_LINK] : []),
+    links: (race) => [
+      SERIES_LINK + seriesKeyOf(race),
+      ...race.tags.map((tag) => TAG_LINK + tag),
+      ...(race.distances.length === 0 ? [NO_DISTANCES_LINK] : []),
     ],
     parts: (race) =>
       race.distances.map((distance) => ({

@@ -6,6 +6,7 @@ import { groupRows, type RowGroup } from './groupRows';
 import type { ListingRules } from './listingRules';
 import { matchStored, type Match } from './matchStored';
 import { freshId, overlay, requireValues } from './overlay';
+import { warnIfUnplaced } from './placeWarning';
 
 const AMBIGUOUS = {
   ja: '同じ名前の登録が複数あります。IDで指定してください',
@@ -38,6 +39,7 @@ function draftOf<Row extends Listing>(
   requireValues(columns, record, rows[0], faults);
   if (match.isAmbiguous) refuse(draft, rules.nameKey, AMBIGUOUS);
   if (isSound(draft)) rules.check?.(draft);
+  if (isSound(draft)) warnIfUnplaced(draft);
   if (stored) noteChanges(draft, columns, [stored, record]);
   return draft;
 }

@@ -21,6 +21,7 @@ import { checkDistances, mergeDistances } from './mergeDistances';
 import { DISTANCE_COLUMNS } from './raceDistances';
 import { DIVISION_COLUMNS, divisionRow } from './raceDivisions';
 import { checkDistanceIds, checkEntries, checkRoundsAndQuestions } from './raceGuards';
+import { guideColumns } from './raceGuide';
 import { settingColumns } from './raceSettings';
 import { raceStore, type RaceRow } from './raceStore';
 import { englishName, enterableColumns, housekeepingColumns, idColumn, placeColumns } from './sharedColumns';
@@ -63,6 +64,7 @@ const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances'>>({
   ratingCount: column('評価件数', 'Review count', orElse(0, wholeNumber(10_000_000, /件$/)), {
     aliases: ['レビュー数', 'レビュー件数', '評価数'],
   }),
+  ...guideColumns,
   ...enterableColumns,
   ...housekeepingColumns,
 });
