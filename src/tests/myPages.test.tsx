@@ -56,9 +56,11 @@ test('a new member has empty lists that lead to Search, and only locked badges',
   await expectPath('/search?kind=races');
 });
 
-test('a record shows its times and splits, offline too, and earns its castle stamp', async () => {
+test('a record shows its times, rank and splits, offline too, and earns its castle stamp', async () => {
   const member = await standin.newMember();
   await importResults(standin, member, ['race-past,42.195,yes,3:28:05,3:30:41,10km 0:50:00; 20km 1:38:20']);
+  const ranked = `Member email,Race ID,Distance km,Finished,Rank\n${member.email},race-past,42.195,yes,128`;
+  await standin.importSheet('results', 'ranks.csv', ranked);
   await launchApp({ link: '/my/badges', signedInAs: member });
   await press('Castles', 'radio');
   await findTile('Matsue Moatside Marathon, earned');
@@ -68,7 +70,7 @@ test('a record shows its times and splits, offline too, and earns its castle sta
   await screen.findByText('3:30:41');
   await goOffline();
   await press(/Matsue Moatside Marathon/);
-  for (const text of ['Net time', '3:28:05', '3:30:41', '4:56/km', '1:38:20', '4:50/km'])
+  for (const text of ['Net time', '3:28:05', '3:30:41', '#128', '4:56/km', '1:38:20', '4:50/km'])
     expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 

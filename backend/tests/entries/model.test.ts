@@ -5,7 +5,6 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { entries, entryBooks, placeCounts } from '@backend/db/tables/entries';
-import { listEntrants } from '@backend/services/entries/entrants';
 import { postgresUrl } from '../databases';
 import { aDistance, aQuestion, aRound } from '../listings';
 import { siteUnderTest } from '../testSite';
@@ -13,6 +12,7 @@ import { serveOrders } from './model/orders';
 import { CAPACITIES, reference, ROUNDS, START } from './model/reference';
 import { companion, HOUR, theMember } from './runners';
 import { entering, formFor } from './support';
+import { entrantsOf } from './asEditor';
 
 const context = siteUnderTest();
 const RUNS = Number(process.env.MODEL_RUNS ?? (postgresUrl ? 12 : 4));
@@ -197,7 +197,7 @@ test('one command after another agrees with the reference, so nobody is passed o
       model.settle();
       await send(step.via + 1, { sweep: true });
 
-      const { items } = await listEntrants(context.site, { raceId: staged.race.id }, { limit: 100 });
+      const items = await entrantsOf(context.site, staged.race.id);
       expect(items.map(({ id, status, waitingPosition }) => [id, status, waitingPosition])).toEqual(
         model.entries.map((each) => [each.id, each.status, model.positionOf(each)]),
       );
@@ -219,7 +219,7 @@ test('commands that arrive together, with groups, stock and changes, leave the b
       const staged = await stage();
       for (const burst of bursts) {
         context.clock.freeze(context.clock.now() + (burst[0].hours + burst[1].hours) * HOUR);
-        const { items } = await listEntrants(context.site, { raceId: staged.race.id }, { limit: 100 });
+        const items = await entrantsOf(context.site, staged.race.id);
         const known = items.map((item) => ({
           ...item,
           who: staged.members.findIndex(({ id }) => id === item.userId),

@@ -3,11 +3,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { users } from '@backend/db/tables/accounts';
 import { races } from '@backend/db/tables/catalogue';
 import { findByReference } from '@backend/services/entries/entrants';
-import { checkPass } from '@backend/services/entries/passes';
 import { recordPayment } from '@backend/services/entries/payments';
 import { aDistance } from '../listings';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { entering, RUNNER } from './support';
+import { scanPass } from './asEditor';
 
 const context = siteUnderTest();
 const { api, clock } = context;
@@ -113,7 +113,7 @@ describe('a payment', () => {
 
 describe('a pass', () => {
   const passOf = ({ as, entry }) => api(`GET /entries/${entry.id}/pass`, { as });
-  const verdictOf = async (code) => (await checkPass(context.site, code)).verdict;
+  const verdictOf = async (code) => await scanPass(context.site, code);
 
   test('gives a name in kanji the initials that a Japanese desk expects', async () => {
     const own = await entered(await openRace({}, { feeYen: 0 }));

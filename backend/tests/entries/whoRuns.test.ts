@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { checkPass } from '@backend/services/entries/passes';
 import { aDistance, aDivision, aQuestion } from '../listings';
 import { siteUnderTest } from '../testSite';
 import { companion, runners, theMember } from './runners';
 import { ANSWERS, entering, tally, withKey } from './support';
+import { scanPass } from './asEditor';
 
 const context = siteUnderTest();
 const { attempt, enter, openRace } = entering(context);
@@ -30,7 +30,7 @@ describe('participants', () => {
     const verdicts = [];
     const { passes } = await family.pass();
     for (const { codePayload } of [passes[1], ...passes])
-      verdicts.push((await checkPass(context.site, codePayload)).verdict);
+      verdicts.push(await scanPass(context.site, codePayload));
     expect(verdicts).toEqual(['valid', 'valid', 'already_used']);
   });
 
@@ -113,7 +113,7 @@ describe('a change', () => {
     const [kept, replaced] = (await pair.pass()).passes;
     await pair.change({ participants: [companion('見本 三郎'), theMember()] });
     expect((await pair.pass()).passes).toMatchObject([{ bibNumber: '3' }, kept]);
-    expect((await checkPass(context.site, replaced.codePayload)).verdict).toBe('cancelled');
+    expect(await scanPass(context.site, replaced.codePayload)).toBe('cancelled');
   });
 
   test('of distance owes the difference either way, and hands the old place to the queue', async () => {

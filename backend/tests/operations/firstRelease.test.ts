@@ -10,12 +10,12 @@ import { restoreBackup } from '@backend/db/backup/restore';
 import { connect } from '@backend/db/connect';
 import { readSiteValue } from '@backend/db/siteValues';
 import { buildServer } from '@backend/server';
-import { checkPass } from '@backend/services/entries/passes';
 import { recordPayment } from '@backend/services/entries/payments';
 import { findEntry } from '@backend/services/entries/readEntries';
 import { openSite } from '@backend/services/site';
 import { signedInBrowser } from '../portal/browser';
 import { scratchEnvironment } from './scratch';
+import { scanPass } from '../entries/asEditor';
 
 const stored = (name: string) => readFileSync(new URL(`stored/${name}`, import.meta.url));
 
@@ -54,7 +54,7 @@ test('its entries in every state read the same, and their passes, references and
     expect(await call('/entries', token, retry), name).toMatchObject(entry);
     if (!pass) continue;
     expect(await call(`/entries/${entry.id}/pass`, token), name).toMatchObject(pass);
-    const { verdict } = await checkPass(site, pass.codePayload);
+    const verdict = await scanPass(site, pass.codePayload);
     expect(verdict, name).toBe(name === 'checkedIn' ? 'already_used' : 'valid');
   }
   expect(await findEntry(site, deletedMembersEntryId)).toMatchObject({

@@ -3,6 +3,7 @@ import { DRAFT_STEPS } from './drafts';
 import { ENTRY_STEPS } from './entries';
 import { LISTING_STEPS } from './listings';
 import { PERSONAL_ROW_STEPS } from './personalRows';
+import { RECORD_STEPS } from './records';
 import type { StoredRow, UpgradeStep } from './steps';
 
 /** From format 1 to format 2, in order. */
@@ -11,6 +12,7 @@ const STEPS: UpgradeStep[] = [
   ...CLIP_STEPS,
   ...LISTING_STEPS,
   ...ENTRY_STEPS,
+  ...RECORD_STEPS,
   ...DRAFT_STEPS,
 ];
 

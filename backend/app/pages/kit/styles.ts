@@ -137,7 +137,13 @@ td { border-top: 1px solid var(--border); }
 td.short, td .button { white-space: nowrap; }
 td:not(.short) { min-width: 6rem; }
 td .row { margin: 0; }
-@media (max-width: 44rem) { .table { ${ROWS_AS_CARDS} } .column.wide { padding-inline: 16px; } }
+@media (max-width: 44rem) { .table { ${ROWS_AS_CARDS} } }
+@media (max-width: 44rem) {
+  .column.wide { padding-inline: 16px; }
+  .wide h1 { font-size: 1.375rem; }
+  .menu a, .tabs a { padding-inline: 8px; }
+  .row > .field:has(select) { flex: 1 1 8rem; }
+}
 @media (max-width: 70rem) { .table.many { ${ROWS_AS_CARDS} } }
 
 /* A page can arrive between the two clicks of a double click, with the next row's button under the pointer. */

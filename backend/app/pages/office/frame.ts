@@ -22,7 +22,7 @@ export function officePath(path: string, query: Query = {}) {
 }
 
 /** The title and the menu of a page of a section. The menu names the groups, then the sections of this one. */
-export function frameOf(say: Say, section: Section, title?: string) {
+export function frameOf(say: Say, section: Section, title?: string, hasOwnTabs = false) {
   const current = MENU.find(({ sections }) => section in sections);
   const groups = MENU.map((group) => ({
     href: officePath(Object.keys(group.sections)[0] ?? ''),
@@ -43,7 +43,7 @@ export function frameOf(say: Say, section: Section, title?: string) {
     title: title ?? sectionName(say, section),
     menu: [
       tabs(say({ ja: 'メニュー', en: 'Menu' }), 'menu', [...groups, account]),
-      current && neighbours.length > 1 && tabs(say(current.name), 'tabs', neighbours),
+      current && neighbours.length > 1 && !hasOwnTabs && tabs(say(current.name), 'tabs', neighbours),
     ],
   };
 }
@@ -77,7 +77,7 @@ const DONE = new Map([
   ],
 ]);
 
-/** `head` stands above the word on what was done. */
+/** `head` holds the page's own tabs, which take the place of its group's. */
 export function sendOfficePage(
   reply: FastifyReply,
   section: Section,
@@ -89,7 +89,7 @@ export function sendOfficePage(
   const say = sayIn(language);
   const done = method === 'GET' && DONE.get(sentQuery(reply.request).get('done') ?? '');
   return sendPage(reply, {
-    ...frameOf(say, section, title),
+    ...frameOf(say, section, title, Boolean(head)),
     body: [head, done && notice(say(done), 'success'), body],
   });
 }

@@ -1,16 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { toRomaji } from 'wanakana';
-import { checkIn, type CheckInVerdict } from '@domain/entries/checkIn';
-import { entryIdOf } from '@domain/entries/entryRecord';
 import { poolOf } from '@domain/entries/guidelines';
 import { startBlockOf } from '@domain/raceDay/startBlocks';
 import type { CheckInPass } from '@domain/schemas/entry';
 import { orNotFound } from '../../core/refusal';
 import { seal, unseal } from '../../core/seals';
 import type { Runtime } from '../../db/runtime';
-import { entries } from '../../db/tables/entries';
-import { changeBook } from './changeBook';
-import { toEntrant, type Entrant } from './entrants';
 import { findEntryRow, ownEntry } from './readEntries';
 import { noPass } from './refusals';
 
@@ -59,23 +53,3 @@ export const participantOfPass = ({ secret }: Runtime, code: string): string | u
 
 /** Tells a pass of some other site, or a garbled one, from a name that is looked for. */
 export const looksLikePass = (code: string): boolean => /^[!-?A-~]{30,}$/.test(asPrinted(code));
-
-export interface PassCheck {
-  verdict: CheckInVerdict | 'unknown';
-  /** Given unless the code is unknown. */
-  entrant?: Entrant;
-}
-
-/** A valid pass is marked as used, so of two desks that scan it at once only one is told that it is valid. */
-export async function checkPass(runtime: Runtime, code: string): Promise<PassCheck> {
-  const participantId = participantOfPass(runtime, code);
-  if (participantId === undefined) return { verdict: 'unknown' };
-  const isItsEntry = eq(entries.id, entryIdOf(participantId));
-  const [found] = await runtime.db.select({ bookId: entries.bookId }).from(entries).where(isItsEntry);
-  if (!found) return { verdict: 'unknown' };
-
-  const verdict = await changeBook(runtime, found.bookId, async (book, { load }) =>
-    checkIn(book, orNotFound((await load(isItsEntry))[0]), participantId),
-  );
-  return { verdict, entrant: toEntrant(orNotFound(await findEntryRow(runtime, isItsEntry)), participantId) };
-}

@@ -18,6 +18,7 @@ import { field, postForm, SEARCH, searchForm } from '../../kit/forms';
 import { html, type Content } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
 import { button, facts, fold, link, muted, notice, row, table, tag } from '../../kit/parts';
+import { sendPage } from '../../kit/page';
 import { script } from '../../kit/scripts';
 import { forEditors } from '../../kit/servePages';
 import { help, officePath, sendOfficePage } from '../frame';
@@ -153,10 +154,11 @@ export const deskPages: Routes = async (server, { site }) => {
           ? await outcomeView(site, say, guidelines, outcome, runner)
           : q && (await matchesView(site, say, guidelines, q)),
         await arrivals(site, say, guidelines),
-        row(link(officePath('passes'), say(WORDS.otherRace))),
         help(say, ...DESK_HELP),
       ];
-      return sendOfficePage(reply, 'passes', body, orNotFound(guidelines.race).name);
+      // On a phone the whole menu would push the verdict out of view.
+      const menu = link(officePath('passes'), say(WORDS.otherRace));
+      return sendPage(reply, { title: orNotFound(guidelines.race).name, menu, body });
     },
   );
 

@@ -45,7 +45,8 @@ function parseSplit(text: string): TimeAtMat[] {
   const [, place = '', time = ''] =
     /^([\d.]+ ?(?:km?|キロ|m)?(?:地点)?|[^\s=@\d]+)[ =@:]*(.*)$/.exec(plainSpelling(text)) ?? [];
   const km = matNamed(place.replace(/\d(?= ?(地点)?$)/, '$&km'));
-  if (km === null) unreadable(`「${EXAMPLE}」のように書いてください`, `Write these as in "${EXAMPLE}"`);
+  if (km === null || !(time || /\D$/.test(place)))
+    unreadable(`「${EXAMPLE}」のように書いてください`, `Write these as in "${EXAMPLE}"`);
   const isMissed = NO_TIME.test(withoutSpaces(withoutLap(time)));
   return isMissed ? [] : [{ km, timeSec: timedAt.parse(time) }];
 }
@@ -56,6 +57,7 @@ export const splitsCell: CellType<TimeAtMat[]> = {
     ja: `距離とスタートからの時間（例: ${EXAMPLE}）。「5km」「中間点」のように、地点ごとの列にもできます`,
     en: `Distance and time from the start, as in ${EXAMPLE}. Or a column for each, such as 5km and Half`,
   },
+  blank: [],
   parse: (text) => splitList(text, /[;；、,，/／|\n]/, parseSplit).flat(),
   format: (list) => list.map(({ km, timeSec }) => `${km}km ${finishTime.format(timeSec)}`).join('; '),
 };
