@@ -115,7 +115,10 @@ describe('the catalogue', () => {
     const featured = await everything('/courses?featured=true');
     expect(distinct(featured, 'prefectureCode').size).toBe(47);
     expect(distinct(featured, 'themes')).toEqual(new Set(vocabulary.COURSE_THEMES));
-    expect(featured[0]).toMatchObject({ id: 'imperial-palace', elevationGainM: null, showers: null });
+    expect(featured[0]).toMatchObject({ id: 'imperial-palace', elevationGainM: null, parking: null });
+    expect(featured.filter(({ nearestStation }) => nearestStation).length).toBeGreaterThanOrEqual(50);
+    const atNight = await everything('/courses?featured=true&lit=true&facility=showers');
+    expect(distinct(atNight, 'prefectureCode').size).toBeGreaterThanOrEqual(6);
     for (const { isSample, sources, nameEn, featuredReason, featuredReasonEn } of featured) {
       expect(isSample).toBe(false);
       expect(sources[0]).toMatch(/^https?:/);

@@ -4,7 +4,7 @@ import type { EntryBook } from '@domain/entries/book';
 import { callOff, move, reinstate } from '@domain/entries/callOff';
 import type { EntryRecord } from '@domain/entries/entryRecord';
 import { findPool, type Guidelines } from '@domain/entries/guidelines';
-import { changesEndAt } from '@domain/entryRules';
+import { changesEndAt, type ListingStart } from '@domain/entryRules';
 import { isAmong, type Database } from '../../db/database';
 import { entries, placeCounts } from '../../db/tables/entries';
 import { changeBook } from './changeBook';
@@ -35,11 +35,13 @@ export const callOffEntries = (storage: Storage, bookId: string): Promise<void> 
     if (guidelines.disruption === 'cancelled') await forEveryEntry(locked, callOff);
   });
 
+const startOf = ({ kind, date, startTime }: ListingStart) => changesEndAt({ kind, date, startTime });
+
 function movedPools(before: Guidelines, after: Guidelines): string[] {
   const isDeclared = after.disruption === 'moved' && before.disruption !== 'moved';
   return after.pools.flatMap(({ id, listing }) => {
     const former = findPool(before, id)?.listing;
-    return former && (isDeclared || changesEndAt(former) !== changesEndAt(listing)) ? id : [];
+    return former && (isDeclared || startOf(former) !== startOf(listing)) ? id : [];
   });
 }
 
@@ -51,7 +53,7 @@ async function follow(storage: Storage, before: Guidelines, after: Guidelines): 
     return;
   }
   const moved = movedPools(before, after);
-  if (!wasCalledOff && moved.length === 0) return;
+  // With nothing else to do, this still offers the places that the edit added to those who wait.
   await changeBook<void>(storage, after.bookId, async (book, locked) => {
     if (wasCalledOff) reinstate(book, await locked.load(eq(entries.endReason, 'called_off')));
     if (moved.length > 0)

@@ -19,12 +19,9 @@ export const counterpart = ({ distanceId }: DistanceRow, race?: RaceRow) =>
 export const droppedDistances = ({ stored, record }: Draft<RaceRow>) =>
   stored?.distances.filter((distance) => !counterpart(distance, record)) ?? [];
 
-const reachesEntries = ({ stored, record }: Draft<RaceRow>) =>
-  stored !== undefined &&
-  ((['raceDate', 'disruption', 'callOffRefundYen'] as const).some((key) => stored[key] !== record[key]) ||
-    stored.distances.some(
-      (distance) => distance.distanceDate !== counterpart(distance, record)?.distanceDate,
-    ));
+const KEYS_THAT_REACH_ENTRIES = ['raceDate', 'distanceDate', 'capacity', 'disruption', 'callOffRefundYen'];
+
+const reachesEntries = ({ changedValues }: Draft<RaceRow>) => changedValues.some(({ key }) => KEYS_THAT_REACH_ENTRIES.includes(key));
 
 const racesAlone = tableStore('races', races, { order: [races.raceDate] });
 

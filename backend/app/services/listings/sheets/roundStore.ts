@@ -1,6 +1,8 @@
+import { bookIdOf } from '@domain/entries/entryRecord';
 import { isAmong } from '../../../db/database';
 import type { StoredRound } from '../../../db/raceParts';
 import { raceRounds } from '../../../db/tables/rounds';
+import { withEntriesFollowing } from '../../entries/listingChanges';
 import type { ListingStore } from '../planning/listingRules';
 import { upsert } from '../planning/tableStore';
 import { closingCell, closingFields } from './entryWindow';
@@ -38,11 +40,10 @@ export const roundStore: ListingStore<RoundRow> = {
     );
     return [...races.values()].flatMap(roundRows).filter(({ id }) => ids.includes(id));
   },
-  save: (tx, drafts) =>
-    upsert(
-      tx,
-      raceRounds,
-      drafts.map(({ record }) => ({ ...record, ...closingFields(record.closesAt) })),
-    ),
+  save(tx, drafts, now) {
+    const rounds = drafts.map(({ record }) => ({ ...record, ...closingFields(record.closesAt) }));
+    const edited = drafts.flatMap(({ stored }) => (stored ? bookIdOf({ raceId: stored.raceId }) : []));
+    return withEntriesFollowing(tx, [...new Set(edited)], now, () => upsert(tx, raceRounds, rounds));
+  },
   announce: announceRaces,
 };
