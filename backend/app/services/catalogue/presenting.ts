@@ -134,7 +134,7 @@ export class Presenter {
     return race;
   }
 
-  event({ reading, aliases, withdrawn, terms, ...event }: EventRow): RunEvent {
+  event({ reading, aliases, withdrawn, terms, callOffRefundYen, ...event }: EventRow): RunEvent {
     return this.counted(eventPool(event.id), {
       ...event,
       townEn: townInEnglish(event),

@@ -21,7 +21,8 @@ export const droppedDistances = ({ stored, record }: Draft<RaceRow>) =>
 
 const KEYS_THAT_REACH_ENTRIES = ['raceDate', 'distanceDate', 'capacity', 'disruption', 'callOffRefundYen'];
 
-const reachesEntries = ({ changedValues }: Draft<RaceRow>) => changedValues.some(({ key }) => KEYS_THAT_REACH_ENTRIES.includes(key));
+const reachesEntries = ({ changedValues }: Draft<RaceRow>) =>
+  changedValues.some(({ key }) => KEYS_THAT_REACH_ENTRIES.includes(key));
 
 const racesAlone = tableStore('races', races, { order: [races.raceDate] });
 
