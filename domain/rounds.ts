@@ -67,6 +67,12 @@ export const roundsServing = <Each extends Pick<Round, 'distanceIds'>>(
 ): Each[] =>
   rounds.filter((round) => distances.length === 0 || distances.some(({ id }) => servesDistance(round, id)));
 
+/** A round has figures of its own only where quotas make them differ from the distance's. */
+export const placesLeftIn = (
+  round: Pick<Round, 'placesLeft'> | null | undefined,
+  distance: { id: string; placesLeft: number | null },
+): number | null => (round?.placesLeft ? (round.placesLeft[distance.id] ?? null) : distance.placesLeft);
+
 export const isOpenToAll = ({ eligibility, prefectureCodes }: Audience): boolean =>
   eligibility === null && prefectureCodes.length === 0;
 

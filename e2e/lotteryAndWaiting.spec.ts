@@ -26,7 +26,7 @@ async function payAndShowPass(page: Page) {
   await button(page, 'Done').click();
   await button(page, 'Show check-in pass').click();
   await expect(page).toHaveURL(/\/pass$/);
-  await expect(shown(page, 'Bib number')).toBeVisible();
+  await expect(shown(page, 'Show this screen at the check-in desk')).toBeVisible();
 }
 
 test('a lottery, from applying to the pass', async ({ page, standin }) => {

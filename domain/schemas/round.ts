@@ -28,6 +28,12 @@ export const raceRoundSchema = z
       .describe(
         "In a race's detail, until a lottery is drawn: the places asked for so far, and those to be drawn",
       ),
+    placesLeft: z
+      .record(z.string(), z.int().nullable())
+      .optional()
+      .describe(
+        'In the detail of a race with quotas, until a first-come round closes: by distance, what a newcomer can take in it',
+      ),
     url: z.string().nullable().describe('Where a round that is entered elsewhere takes its entries'),
   })
   .meta({ id: 'Round' });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { expectPath, launchApp, openLink, press, standin } from './support/app';
 import { enterBehindTheApp, entriesOf, fillEntryForm, launchAsMember, seeText } from './support/entering';
 import { HOUR } from './support/memberData';
@@ -15,7 +15,7 @@ async function payAndShowPass(entryId: string) {
   await launchApp({ link: `/my/entries/${entryId}` });
   await press('Show check-in pass');
   await expectPath(`/my/entries/${entryId}/pass`);
-  await seeText('Bib number');
+  await seeText('Show this screen at the check-in desk');
 }
 
 /** Somebody who has paid for the only place. */
@@ -87,7 +87,8 @@ test('a wait, from "Full" to the pass, on both platforms', async () => {
 
   await standin.api('POST', `/entries/${holder.entry.id}/release`, { as: holder.member });
   await launchApp({ link: '/' });
-  await press(/A place has come free.*View the offer/);
+  await seeText('A place has come free');
+  fireEvent.press(screen.getByTestId('hero'));
   await standin.fault({ route: 'POST /entries/{id}/accept', drop: 'reply' });
   await press('Accept the place');
   const [{ id }] = await entriesOf(member);

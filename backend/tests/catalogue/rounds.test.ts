@@ -163,6 +163,7 @@ test('places left are never given for a lottery, and follow a quota and a stock'
   expect((await context.api('POST /entries', { as: await context.member(), body })).status).toBe(201);
   expect(await get('/races/quota')).toMatchObject({
     distances: [{ placesLeft: 1 }],
+    rounds: [{ placesLeft: { [distance.id]: 1 } }, { placesLeft: { [distance.id]: 8 } }],
     questions: [{ options: [{ stockLeft: 9 }] }],
   });
 });

@@ -1,6 +1,7 @@
 import { roundBarrier } from '@domain/entryBarrier';
 import { adultFee, unitFee } from '@domain/fees';
 import { takesParty } from '@domain/form/rules';
+import { placesLeftIn } from '@domain/rounds';
 import type { RaceDistance } from '@domain/schemas/race';
 import type { FormSectionProps } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
@@ -37,7 +38,8 @@ function DistanceOption({
     comingRounds(race, distance, now).length === 0 &&
     round &&
     roundBarrier(race, round, distance, now);
-  const { distanceKm, placesLeft, partyMin, partyMax, date, divisions } = distance;
+  const { distanceKm, partyMin, partyMax, date, divisions } = distance;
+  const placesLeft = placesLeftIn(round, distance);
   const fee = adultFee(distance, round);
   const hasDearer = divisions.some(
     (division) => (unitFee(distance, round, division) ?? 0) > (fee ?? Infinity),

@@ -1,5 +1,6 @@
 import { paymentDeadlineFor } from '@domain/entryRules';
 import { totalOf } from '@domain/form/charges';
+import { placesLeftIn } from '@domain/rounds';
 import { epochMs } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
 import type { EntryForm } from '@/hooks/useEntryForm';
@@ -68,8 +69,8 @@ export function FeeSection({ form }: { form: EntryForm }) {
   const totalYen = totalYenOf(form);
   const lotteries = unmade.filter(isLottery);
   const firstCome = unmade.find((entry) => !isLottery(entry));
-  const lacksRoom = ({ distance, filled }: ShownEntry) =>
-    distance ? (distance.placesLeft ?? Infinity) < (filled?.places || 1) : offer.isFull;
+  const lacksRoom = ({ distance, round, filled }: ShownEntry) =>
+    distance ? (placesLeftIn(round, distance) ?? Infinity) < (filled?.places || 1) : offer.isFull;
   const isFull = unmade.some((entry) => !isLottery(entry) && lacksRoom(entry));
   const paysInAdvance = totalYen !== 0 && !paysAtVenue;
   // Before the opening, it is the deadline of an entry made as entry opens.

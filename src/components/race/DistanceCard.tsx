@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { distanceBarrier } from '@domain/entryBarrier';
 import { currentFee, pricingRound } from '@domain/fees';
+import { leadingRound, roundsFor } from '@domain/rounds';
 import type { Race, RaceDistance } from '@domain/schemas/race';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
@@ -26,15 +27,21 @@ function Figure({ label, value }: { label: string; value: string | null }) {
   );
 }
 
-function PlacesTag({ distance }: { distance: RaceDistance }) {
+function PlacesTag({ race, distance }: { race: Race; distance: RaceDistance }) {
   const { t } = useTexts();
+  const format = useFormats();
+  const quota = useClock((now) => leadingRound(roundsFor(race, distance.id), now)?.quota);
   const { placesLeft: count } = distance;
   if (count === null) return null;
   if (count === 0) return <StatusTag tone="error" label={t('common.full')} />;
   return (
     <StatusTag
-      tone={hasFewPlaces([distance]) ? 'warning' : 'success'}
-      label={t('common.placesLeft', { count })}
+      tone={hasFewPlaces([distance], quota) ? 'warning' : 'success'}
+      label={
+        distance.partyMax > 1
+          ? t('form.partiesLeft', { left: format.number(count) })
+          : t('common.placesLeft', { count })
+      }
     />
   );
 }
@@ -76,7 +83,7 @@ export function DistanceCard({ race, distance }: { race: Race; distance: RaceDis
         </View>
         {(countsPlaces || distance.placesLeft === 0) && (
           <View>
-            <PlacesTag distance={distance} />
+            <PlacesTag race={race} distance={distance} />
           </View>
         )}
       </Inline>

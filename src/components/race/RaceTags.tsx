@@ -16,8 +16,10 @@ export const STATUS_TONES: Record<WindowStatus, Tone> = {
 export function RaceTags({ race, section }: ShownRace) {
   const { t } = useTexts();
   const status = useRaceStatus(race, section);
-  const isLottery = useShownRound(race, section)?.method === 'lottery';
-  const isScarce = status === 'open' && !race.disruption && !isLottery && hasFewPlaces(race.distances);
+  const round = useShownRound(race, section);
+  const isLottery = round?.method === 'lottery';
+  const isScarce =
+    status === 'open' && !race.disruption && !isLottery && hasFewPlaces(race.distances, round?.quota);
   return (
     <>
       {race.disruption ? (

@@ -87,7 +87,7 @@ export const entryStageTexts = defineTexts({
       en: 'You were not drawn, and wait in the drawn order.',
     },
     ifNotDrawn: { ja: '落選した場合', en: 'If not drawn' },
-    willWait: { ja: 'キャンセル待ちをする', en: 'Join the waiting list' },
+    willWait: { ja: 'キャンセル待ちをする', en: 'You wait for a place' },
   },
   draw: {
     title: { ja: '抽選のしくみと検証', en: 'Check the draw' },
@@ -190,11 +190,11 @@ export const entryStageTexts = defineTexts({
       en: 'You have another entry on or next to this day',
     },
     dueBeforeResult: {
-      ja: '抽選結果より先に、ほかの支払期限が来ます',
+      ja: '結果より先に別の支払期限があります',
       en: "Another payment falls due before this draw's result",
     },
     drawnAfterPayment: {
-      ja: '支払期限は、申込中の抽選の結果より先です',
+      ja: '抽選結果より先に支払期限が来ます',
       en: "This payment falls due before a draw's result",
     },
   },

@@ -1,9 +1,8 @@
 import { freePlaces, placesForNewcomers } from '@domain/entries/capacity';
 import { bookIdOf, distancePool } from '@domain/entries/entryRecord';
 import { findPool } from '@domain/entries/guidelines';
-import { leadingRound, servesDistance } from '@domain/rounds';
+import { leadingRound, placesLeftIn, roundsServing, servesDistance } from '@domain/rounds';
 import type { RaceInDetail } from '@domain/schemas/details';
-import type { RaceDistance } from '@domain/schemas/race';
 import type { RaceRound } from '@domain/schemas/round';
 import { isoInstant } from '@domain/time';
 import { readBooks } from '../entries/readBooks';
@@ -24,27 +23,36 @@ export async function withLiveEntryFigures({ db, clock }: Site, race: RaceInDeta
   const book = needsItsBook(race) && (await readBooks(db, [bookId], clock.now())).get(bookId);
   if (!book) return race;
 
-  const afterQuotas = (distance: RaceDistance): RaceDistance => {
-    const pool = findPool(book.guidelines, distancePool(distance.id));
-    const round = pool && leadingRound(pool.rounds, book.now);
-    if (!pool || round?.method !== 'first_come') return distance;
-    return { ...distance, placesLeft: ifCapped(placesForNewcomers(book, pool, round.id)) };
-  };
-  const withOdds = (round: RaceRound): RaceRound => {
-    if (round.method !== 'lottery' || book.guidelines.drawnAt[round.id]) return round;
-    const odds = race.distances.flatMap(({ id }) => {
+  const withFigures = (round: RaceRound): RaceRound => {
+    const pools = race.distances.flatMap(({ id }) => {
       const pool = servesDistance(round, id) && findPool(book.guidelines, distancePool(id));
-      if (!pool) return [];
-      const { applied } = book.counts.of(pool.id, round.id);
-      return { distanceId: id, applied, places: ifCapped(freePlaces(book, pool, round.id)) };
+      return pool ? { distanceId: id, pool } : [];
     });
-    return { ...round, odds };
+    if (round.method === 'lottery' && !book.guidelines.drawnAt[round.id]) {
+      const odds = pools.map(({ distanceId, pool }) => ({
+        distanceId,
+        applied: book.counts.of(pool.id, round.id).applied,
+        places: ifCapped(freePlaces(book, pool, round.id)),
+      }));
+      return { ...round, odds };
+    }
+    if (round.method !== 'first_come' || round.status === 'closed' || !hasQuotas(race)) return round;
+    const left = pools.map(({ distanceId, pool }) => [
+      distanceId,
+      ifCapped(placesForNewcomers(book, pool, round.id)),
+    ]);
+    return { ...round, placesLeft: Object.fromEntries(left) };
   };
-  const distances = hasQuotas(race) ? race.distances.map(afterQuotas) : race.distances;
+
+  const rounds = race.rounds.map(withFigures);
+  const distances = race.distances.map((distance) => ({
+    ...distance,
+    placesLeft: placesLeftIn(leadingRound(roundsServing(rounds, [distance]), book.now), distance),
+  }));
   return {
     ...race,
     distances,
-    rounds: race.rounds.map(withOdds),
+    rounds,
     isFull: distances.length > 0 && distances.every(({ placesLeft }) => placesLeft === 0),
     changeDeadline: isoInstant(book.guidelines.changeDeadline),
     questions: race.questions.map((question) => ({
