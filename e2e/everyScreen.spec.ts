@@ -80,6 +80,7 @@ const VISITS: Record<ScreenName, Visit> = {
   My: { arrange: finished, action: /Upcoming entries|参加予定/ },
   Records: { arrange: finished, action: CASTLE_RACE },
   Record: { arrange: finished, action: /View the race|大会の情報を見る/ },
+  Notices: { arrange: paid, action: /Payment received|入金確認/ },
   Clips: { arrange: clipped, action: MARATHON },
   Badges: { arrange: finished, role: 'radio', action: /Prefectures|47都道府県/ },
   Season: { arrange: clipped, action: /^Status and note|の申込状況とメモ$/ },
