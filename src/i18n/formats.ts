@@ -46,7 +46,8 @@ function buildFormats(language: Language) {
       const prefecture = prefectureOf(prefectureCode);
       const rest = town?.startsWith(prefecture.ja) ? town.slice(prefecture.ja.length).trim() : town;
       if (!rest) return prefecture[language];
-      return isJapanese ? `${prefecture.ja} ${rest}` : `${townEn ?? rest}, ${prefecture.en}`;
+      if (isJapanese) return `${prefecture.ja} ${rest}`;
+      return townEn === prefecture.en ? `${townEn} City` : `${townEn ?? rest}, ${prefecture.en}`;
     },
 
     /** 約12km; null outside a search near a place */

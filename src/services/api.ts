@@ -22,7 +22,7 @@ interface CallOptions {
 type ApiCall = ApiAddress & CallOptions & { body?: unknown };
 
 // Anything not listed counts as a member's own, so a new route cannot outlive a sign-out by mistake.
-const PUBLIC_ROUTES = /^\/(races|events|courses|teams|feed|articles|picks|site)(\/|$)/;
+const PUBLIC_ROUTES = /^\/(races|race-tags|places|events|courses|teams|feed|articles|picks|site)(\/|$)/;
 
 export const isMemberRoute = (route: ApiRoute): boolean => !PUBLIC_ROUTES.test(route);
 
