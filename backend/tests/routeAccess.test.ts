@@ -4,6 +4,7 @@ import { saveResults } from '@backend/portal/results';
 import { recordPayment } from '@backend/services/entries/payments';
 import { aRace, publish } from './listings';
 import { signedInBrowser } from './portal/browser';
+import { ACCOUNT } from './money/support';
 import { siteUnderTest } from './testSite';
 
 const context = siteUnderTest({ portalSecret: 'a-secret-for-this-test' });
@@ -21,7 +22,7 @@ const call = ({ method, url }, headers = {}, id?) =>
     method,
     url: fillIn(url, id),
     headers: { origin: context.site.settings.publicUrl, ...headers },
-    payload: method === 'GET' ? undefined : {},
+    payload: method === 'GET' ? undefined : url.endsWith('/refund-account') ? ACCOUNT : {},
   });
 
 const bearer = ({ token }) => ({ authorization: `Bearer ${token}` });

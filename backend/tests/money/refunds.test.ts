@@ -79,6 +79,20 @@ describe('a refund', () => {
     expect(await own.reread()).toMatchObject({ refundDueYen: 12_000, repaidYen: 0 });
   });
 
+  test('that is no longer owed once it is in a file is pointed out, and is not settled', async () => {
+    const race = await openRace();
+    const own = await paidUp(race);
+    await editRace(race, { '中止・変更': '中止' });
+    await giveAccount(own);
+    const made = await press(await refundsOf(race), 'file/make');
+    await editRace(race, { '中止・変更': '' });
+    await runEveryTask(context.site);
+
+    expect((await refundsOf(race)).text).toContain(`make another: ${own.entry.paymentReference}`);
+    expect((await press(made, 'file/settle')).status).toBe(409);
+    expect((await press(made, 'file/withdraw')).text).toContain('No refund is due.');
+  });
+
   test('of a deleted account keeps whom to pay, until it is paid', async () => {
     const race = await openRace();
     const own = await paidUp(race);

@@ -53,6 +53,7 @@ export async function receiptOf(
         <head>
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
+          <meta name="color-scheme" content="light dark" />
           <title>${title} ${entry.paymentReference}</title>
           <style>
             body {

@@ -12,7 +12,7 @@ const fact = (ja: string, en: string, read: Reader) => ({
 });
 
 /** What the pages about money say of an entry. */
-export const ENTRANT_FACTS = {
+const ENTRANT_FACTS = {
   reference: fact('支払番号', 'Payment reference', (entrant) => entrant.paymentReference),
   listing: fact('大会・イベント', 'Race or event', ({ listing }) => listing.name),
   distance: fact('種目', 'Distance', ({ listing }) => listing.distanceLabel),
@@ -28,6 +28,10 @@ export const ENTRANT_FACTS = {
     say(status === 'paid' && paysAtVenue ? AT_VENUE : STATUSES[status]),
   ),
   fee: fact('参加料', 'Fee', ({ feeYen }) => yen(feeYen)),
+  paid: fact('入金額', 'Received', ({ paidYen }) => (paidYen > 0 ? yen(paidYen) : null)),
+  due: fact('未払い額', 'Still due', ({ paidYen, dueYen }) =>
+    paidYen > 0 && dueYen > 0 ? yen(dueYen) : null,
+  ),
   deadline: fact(
     '支払期限',
     'Pay by',
@@ -36,21 +40,12 @@ export const ENTRANT_FACTS = {
   refund: fact('返金予定額', 'Refund due', ({ refundDueYen }) =>
     refundDueYen > 0 ? yen(refundDueYen) : null,
   ),
-  entered: fact('申込日時', 'Entered', ({ createdAt }) => timestampText(createdAt)),
 };
 
-export type EntrantFact = keyof typeof ENTRANT_FACTS;
-
-export const factLabels = (say: Say, keys: readonly EntrantFact[]) =>
-  keys.map((key) => say(ENTRANT_FACTS[key].label));
-
-export const factValues = (say: Say, keys: readonly EntrantFact[], entrant: Entrant) =>
-  keys.map((key) => ENTRANT_FACTS[key].of(entrant, say));
-
 /** Leaves out what the entrant does not have. */
-export const entrantFacts = (say: Say, keys: readonly EntrantFact[], entrant: Entrant) =>
+export const entrantFacts = (say: Say, entrant: Entrant) =>
   facts(
-    keys
-      .map((key) => [say(ENTRANT_FACTS[key].label), ENTRANT_FACTS[key].of(entrant, say)] as const)
+    Object.values(ENTRANT_FACTS)
+      .map(({ label, of }) => [say(label), of(entrant, say)] as const)
       .filter(([, value]) => value),
   );

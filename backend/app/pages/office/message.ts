@@ -18,7 +18,7 @@ import { grouped, timestampText } from '../kit/format';
 import { checkbox, field, hidden, postForm } from '../kit/forms';
 import { html, textLines, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
-import { button, card, fold, heading, notice, row } from '../kit/parts';
+import { button, card, fold, grid, heading, notice, row } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
 import {
   refusalNotice,
@@ -78,9 +78,9 @@ const tickedIn = (values: FormValues, group: string) =>
   );
 
 const choices = (legend: string, group: string, options: [string, string][], form: FormState) =>
-  html`<fieldset>
+  html`<fieldset class="card">
     <legend>${legend}</legend>
-    ${row(options.map(([value, label]) => checkbox({ ...stateOf(form, `${group}.${value}`), label }, TICK)))}
+    ${grid(options.map(([value, label]) => checkbox({ ...stateOf(form, `${group}.${value}`), label }, TICK)))}
   </fieldset>`;
 
 const wordFields = (say: Say, form: FormState, suffix: '' | 'En') => [
@@ -216,7 +216,7 @@ export const messagePages: Routes = async (server, { site }) => {
             // Enter in a field presses a form's first button, which must not be Send.
             html`<button hidden></button>`,
             count > 0 &&
-              button(say({ ja: '送信する', en: 'Send' }), 'primary', { name: 'send', value: 'yes' }),
+              row(button(say({ ja: '送信する', en: 'Send' }), 'primary', { name: 'send', value: 'yes' })),
           ]);
         },
       });

@@ -1,10 +1,10 @@
 // Entries as an editor sees them.
 import { eq } from 'drizzle-orm';
+import { readReference } from '@domain/money/references';
 import type { RunnerDetails } from '@domain/runnerDetails';
 import type { Entry } from '@domain/schemas/entry';
 import { entries } from '../../db/tables/entries';
 import { findEntryRow, type EntryRow, type Storage } from './readEntries';
-import { readReference } from './references';
 
 export interface Entrant extends Entry, Pick<EntryRow, 'memberName' | 'memberEmail'> {
   /** The first participant's. */

@@ -86,7 +86,7 @@ export async function forgetPaidPayees({ db, clock }: Storage): Promise<void> {
     .select({ ...ENTRY_SUMS, id: entries.id })
     .from(payees)
     .innerJoin(entries, eq(entries.id, payees.entryId))
-    .where(or(isNull(payees.formerMember), sql`not exists (${lately})`));
+    .where(and(isNull(payees.exportedYen), or(isNull(payees.formerMember), sql`not exists (${lately})`)));
   const paidUp = kept.filter((entry) => refundDueYen(entry) === 0).map(({ id }) => id);
   await db.delete(payees).where(isAmong(payees.entryId, paidUp));
 }

@@ -1,6 +1,6 @@
 // What is owed back is derived from the entries. A refund is a row only once it has been paid.
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { refundDueYen } from '@domain/entries/balance';
 import { Rejection } from '@domain/entries/rejection';
 import { repay, undoRepayment } from '@domain/entries/takeBack';
@@ -25,9 +25,9 @@ const ABOUT_ENTRY = {
 };
 
 /** Only narrows what is read: `refundDueYen` decides. */
-const MAY_BE_OWED = sql`paid_yen > repaid_yen and (status <> 'paid' or pays_at_venue or paid_yen - repaid_yen > fee_yen)`;
+const MAY_BE_OWED = sql`(paid_yen > repaid_yen and (status <> 'paid' or pays_at_venue or paid_yen - repaid_yen > fee_yen))`;
 
-/** In the order of entering. With a book, only that race's or event's. */
+/** In the order of entering. One that is in a file for the bank stays listed even if it is owed no longer. */
 export async function listRefundsDue(db: Database, bookId?: string, also?: SQL) {
   const rows = await db
     .select({
@@ -42,11 +42,17 @@ export async function listRefundsDue(db: Database, bookId?: string, also?: SQL) 
     .from(entries)
     .leftJoin(users, eq(users.id, entries.userId))
     .leftJoin(payees, eq(payees.entryId, entries.id))
-    .where(and(MAY_BE_OWED, bookId ? eq(entries.bookId, bookId) : undefined, also))
+    .where(
+      and(
+        or(MAY_BE_OWED, isNotNull(payees.exportedYen)),
+        bookId ? eq(entries.bookId, bookId) : undefined,
+        also,
+      ),
+    )
     .orderBy(entries.createdAt, entries.id);
   return rows
     .map((row) => ({ ...row, amountYen: refundDueYen(row) }))
-    .filter(({ amountYen }) => amountYen > 0);
+    .filter(({ amountYen, exportedYen }) => amountYen > 0 || exportedYen !== null);
 }
 
 export type RefundDue = Awaited<ReturnType<typeof listRefundsDue>>[number];

@@ -95,3 +95,8 @@ export async function retryFailedMail({ db, clock }: Runtime): Promise<void> {
     .set({ mailDueAt: isoInstant(clock.now()), mailAttempts: 0 })
     .where(isNotNull(notices.mailFault));
 }
+
+/** For sample data, whose notices tell of nothing that has just happened. */
+export async function dropOwedMail(db: Database): Promise<void> {
+  await db.update(notices).set({ mailDueAt: null }).where(isNotNull(notices.mailDueAt));
+}

@@ -20,7 +20,7 @@ import { grouped, yen } from '../../kit/format';
 import { postForm } from '../../kit/forms';
 import { html, type Content } from '../../kit/html';
 import { type Say } from '../../kit/language';
-import { button, card, row } from '../../kit/parts';
+import { button, card, notice, row } from '../../kit/parts';
 import { forEditors } from '../../kit/servePages';
 import { formatQuery, officePath, sendSheet, sheetLinks } from '../frame';
 import { bookQuery } from './moneyParts';
@@ -66,6 +66,11 @@ const bankSpelling = (holder: string) => Encoding.toHankanaCase(holder.replaceAl
 const inFile = (due: readonly RefundDue[]) => due.filter(({ exportedYen }) => exportedYen !== null);
 const totalOf = (exported: readonly RefundDue[]) => sumOf(exported, ({ exportedYen }) => exportedYen ?? 0);
 
+const OVERTAKEN = {
+  ja: 'ファイルを作った後に返金額が減ったものがあります。振り込む前に取り下げて、作り直してください:',
+  en: 'Less is owed for these than when the file was made. Withdraw it before the bank pays, and make another:',
+};
+
 export function bankActions(say: Say, book: string | undefined, due: readonly RefundDue[]): Content {
   const exported = inFile(due);
   const readyCount = due.filter(({ account }) => account).length;
@@ -74,14 +79,17 @@ export function bankActions(say: Say, book: string | undefined, due: readonly Re
       ja: `振込用ファイルを作る（${grouped(readyCount)}件）`,
       en: `Make a file for the bank (${grouped(readyCount)})`,
     };
-    return readyCount > 0 && postForm(officePath('refunds/file/make', { book }), button(say(label)));
+    return readyCount > 0 && row(postForm(officePath('refunds/file/make', { book }), button(say(label))));
   }
   const [count, total] = [grouped(exported.length), yen(totalOf(exported))];
+  const overtaken = exported.filter(({ amountYen, exportedYen }) => amountYen < (exportedYen ?? 0));
   const step = (name: string) => officePath(`refunds/file/${name}`, { book, total: totalOf(exported) });
   return card(
     html`<p>
       ${say({ ja: `振込用ファイル: ${count}件、合計${total}`, en: `The file for the bank: ${count} transfers, ${total} in all` })}
     </p>`,
+    overtaken.length > 0 &&
+      notice(`${say(OVERTAKEN)} ${overtaken.map(({ reference }) => reference).join(', ')}`, 'error'),
     row(sheetLinks(say({ ja: 'ダウンロード', en: 'Download' }), 'refunds/file', { book })),
     row(
       postForm(

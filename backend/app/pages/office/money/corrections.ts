@@ -132,7 +132,7 @@ export const correctionPages: Routes = async (server, { site }) => {
           openedField(form),
           moneyFields(say, form),
           field({ ...stateOf(form, 'reference'), label: say(MONEY.reference), hint }),
-          button(say(SAVE)),
+          row(button(say(SAVE))),
         ),
       row(
         isSetAside ? markForm(say, id, 'restore') : markForm(say, id, 'void'),

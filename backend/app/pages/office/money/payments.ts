@@ -13,7 +13,7 @@ import { actAsEditor } from '../../../services/office/changeLog';
 import { yen } from '../../kit/format';
 import { postForm, searchForm } from '../../kit/forms';
 import { sayIn, type Say } from '../../kit/language';
-import { button, card, facts, heading, notice } from '../../kit/parts';
+import { button, card, heading, notice } from '../../kit/parts';
 import { forEditors } from '../../kit/servePages';
 import { actOrShow, refusalNotice, type FormState } from '../../kit/submission';
 import { entrantFacts } from '../entrantFacts';
@@ -57,28 +57,7 @@ const stillNeeded = (entrant: Entrant) =>
 
 const entrantCard = (say: Say, entrant: Entrant, form: FormState) =>
   card(
-    entrantFacts(
-      say,
-      [
-        'reference',
-        'listing',
-        'distance',
-        'name',
-        'kana',
-        'email',
-        'status',
-        'bib',
-        'fee',
-        'deadline',
-        'refund',
-      ],
-      entrant,
-    ),
-    entrant.paidYen > 0 &&
-      facts([
-        [say({ ja: '入金額', en: 'Received' }), yen(entrant.paidYen)],
-        [say({ ja: '未払い額', en: 'Still due' }), yen(entrant.dueYen)],
-      ]),
+    entrantFacts(say, entrant),
     postForm(
       '',
       refusalNotice(form),

@@ -63,10 +63,11 @@ const dueCells = (say: Say, book: string | undefined, due: RefundDue) => [
   yen(due.amountYen),
   say((due.endReason && REASONS[due.endReason]) ?? PAID_TOO_MUCH),
   accountCell(say, due),
-  postForm(
-    officePath('refunds', { id: due.entryId, yen: due.amountYen, reference: due.reference, book }),
-    button(say({ ja: '返金済みにする', en: 'Mark as settled' }), 'quiet'),
-  ),
+  due.amountYen > 0 &&
+    postForm(
+      officePath('refunds', { id: due.entryId, yen: due.amountYen, reference: due.reference, book }),
+      button(say({ ja: '返金済みにする', en: 'Mark as settled' }), 'quiet'),
+    ),
 ];
 
 const DUE_HEADINGS = [

@@ -104,7 +104,7 @@ export const statementPages: Routes = async (server, { site }) => {
             en: 'This is a preview. Nothing has changed yet.',
           }),
         ),
-        statementView(say, summary, summary.changesAnything && postForm('', apply)),
+        statementView(say, summary, summary.changesAnything && row(postForm('', apply))),
         fold(say({ ja: '列を指定する', en: 'Point out the columns' }), pointing),
       ];
     } catch (error) {
