@@ -17,8 +17,10 @@ export function rowReader<Table extends PgTable>(table: Table): (json: JsonRow) 
     ...column,
     isInstant: column.type.startsWith('timestamp'),
   }));
+  // An object that gains its fields one by one becomes a hash table, which is slow to copy.
+  const blank = Object.fromEntries(columns.map(({ field }) => [field, null]));
   return (json) => {
-    const row: JsonRow = {};
+    const row: JsonRow = { ...blank };
     for (const { field, name, isInstant } of columns) {
       const value = json[name];
       row[field] = isInstant && typeof value === 'string' ? isoInstant(value) : value;
