@@ -108,7 +108,8 @@ export const typedFields = (typed: Partial<RunnerDetails> | null | undefined): R
 
 /** As YYYY-MM-DD; null where what was typed is not a date. */
 export function birthDateOf(typed: Partial<RunnerDetails> | null | undefined): string | null {
-  const date = cleanDate(typed?.birthDate ?? '');
+  if (!typed?.birthDate) return null;
+  const date = cleanDate(typed.birthDate);
   return isDate(date) ? date : null;
 }
 
@@ -119,6 +120,7 @@ export function runnerProblems(
   now: number,
   fields: readonly RunnerField[] = RUNNER_FIELDS,
 ): FormProblem[] {
+  if (fields.length === 0) return [];
   const runner = cleanRunnerDetails(typed);
   const today = tokyoDate(now);
   // A child may have no phone, or give a parent's.

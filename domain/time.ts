@@ -17,12 +17,24 @@ export type Instant = number | string | Date;
 export const epochMs = (instant: Instant): number =>
   typeof instant === 'number' ? instant : new Date(instant).getTime();
 
-export const isoInstant = (instant: Instant): string => new Date(instant).toISOString();
+// Spelling an instant is slow, and a batch of entries or a page of results spells the same few over and over.
+const spelt = new Map<number, string>();
+
+export function isoInstant(instant: Instant): string {
+  const ms = epochMs(instant);
+  const known = spelt.get(ms);
+  if (known) return known;
+  if (spelt.size >= 1000) spelt.clear();
+  const text = new Date(ms).toISOString();
+  spelt.set(ms, text);
+  return text;
+}
 
 /** An instant as Tokyo's wall clock reads it, for display. */
 export const tokyoWallClock = (instant: Instant): Dayjs => dayjs.utc(epochMs(instant) + TOKYO_OFFSET_MS);
 
-export const tokyoDate = (instant: Instant): string => tokyoWallClock(instant).toISOString().slice(0, 10);
+export const tokyoDate = (instant: Instant): string =>
+  isoInstant(epochMs(instant) + TOKYO_OFFSET_MS).slice(0, 10);
 export const tokyoTime = (instant: Instant): string => tokyoWallClock(instant).toISOString().slice(11, 16);
 export const tokyoMonth = (instant: Instant): string => tokyoDate(instant).slice(0, 7);
 
@@ -39,6 +51,6 @@ export const minutesOfDay = (time: string): number => Number(time.slice(0, -3)) 
 export const calendarDay = (date: string): Dayjs => dayjs.utc(date);
 
 export const addDays = (date: string, days: number): string =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+  isoInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
 
 export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;

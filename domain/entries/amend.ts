@@ -6,6 +6,7 @@ import { isSamePerson, type TypedParticipant } from '../form/participants';
 import { isOpenToAll, leadingRound } from '../rounds';
 import type { EntryPatch } from '../schemas/entry';
 import type { Round } from '../schemas/round';
+import { isSameValue } from '../sameValue';
 import { isoInstant } from '../time';
 import { dueYen, refundDueYen } from './balance';
 import type { EntryBook } from './book';
@@ -153,12 +154,6 @@ export function amend(
     (holdsPlace(entry) ? stockRejection(book, after, [entry], values) : null);
   if (rejection) return rejection;
   if ((patch.shownFeeYen ?? after.feeYen) !== after.feeYen) return rejected('fee_changed');
+  // So that a retry of a change tells nobody a second time.
   return isSameValue(after, entry) ? entry : settle(book, entry, after);
-}
-
-/** So that a retry of a change tells nobody a second time. The database does not keep the order of keys. */
-function isSameValue(a: unknown, b: unknown): boolean {
-  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return a === b;
-  const [left, right] = [a, b] as Record<string, unknown>[];
-  return Object.keys({ ...a, ...b }).every((key) => isSameValue(left?.[key], right?.[key]));
 }

@@ -1,7 +1,8 @@
 // Rows as one JSON value, for statements in which a parameter or a round trip for each would cost more than the work.
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import { isSameValue } from '@domain/sameValue';
 import { isoInstant } from '@domain/time';
 
 export type JsonRow = Record<string, unknown>;
@@ -9,14 +10,15 @@ export type JsonRow = Record<string, unknown>;
 const columnsOf = (table: PgTable, fields?: readonly string[]) =>
   Object.entries(getTableColumns(table))
     .filter(([field]) => fields?.includes(field) ?? true)
-    .map(([field, column]) => ({ field, name: toSnakeCase(field), type: column.getSQLType() }));
+    .map(([field, column]) => ({
+      field,
+      name: toSnakeCase(field),
+      isInstant: column.getSQLType().startsWith('timestamp'),
+    }));
 
 /** Reads what `to_json` makes of a table's row into what a select would give. */
 export function rowReader<Table extends PgTable>(table: Table): (json: JsonRow) => Table['$inferSelect'] {
-  const columns = columnsOf(table).map((column) => ({
-    ...column,
-    isInstant: column.type.startsWith('timestamp'),
-  }));
+  const columns = columnsOf(table);
   // An object that gains its fields one by one becomes a hash table, which is slow to copy.
   const blank = Object.fromEntries(columns.map(({ field }) => [field, null]));
   return (json) => {
@@ -29,20 +31,36 @@ export function rowReader<Table extends PgTable>(table: Table): (json: JsonRow) 
   };
 }
 
-const givenRows = (columns: ReturnType<typeof columnsOf>, json: unknown) =>
-  sql`json_to_recordset(${json}::text::json) as given (${sql.raw(columns.map(({ field, type }) => `"${field}" ${type}`).join())})`;
+/**
+ * Rows for a statement, under the placeholder `name`. What they share with the first is sent and parsed only once,
+ * and in a rush or a draw that is most of each row.
+ */
+export function givenRows<Table extends PgTable>(table: Table, name: string, fields?: readonly string[]) {
+  const columns = columnsOf(table, fields);
+  const names = sql.raw(columns.map((column) => column.name).join());
+  const json = (placeholder: string) => sql`${sql.placeholder(placeholder)}::text::json`;
+  const first = sql`json_populate_record(null::${table}, ${json(`${name}First`)})`;
+  const source = sql`json_populate_recordset(${first}, ${json(name)}) as given`;
+  const assignments = columns.flatMap((column) =>
+    column.name === 'id' ? [] : `${column.name} = given.${column.name}`,
+  );
 
-/** `json` is a list of whole rows, as the code names their fields. */
-export function rowInsertion(table: PgTable, json: unknown): SQL {
-  const columns = columnsOf(table);
-  const names = sql.raw(columns.map(({ name }) => name).join());
-  return sql`insert into ${table} (${names}) select * from ${givenRows(columns, json)}`;
-}
+  function without(base: JsonRow | undefined, row: JsonRow): JsonRow {
+    const rest: JsonRow = {};
+    for (const column of columns) {
+      const value = row[column.field];
+      if (!base || !isSameValue(value, base[column.field])) rest[column.name] = value ?? null;
+    }
+    return rest;
+  }
 
-/** `json` is a list of rows that have an id and the fields to set. */
-export function rowUpdate(table: PgTable, fields: readonly string[], json: unknown): SQL {
-  const assignments = columnsOf(table, fields).map(({ field, name }) => `${name} = given."${field}"`);
-  return sql`
-    update ${table} set ${sql.raw(assignments.join())}
-    from ${givenRows(columnsOf(table, ['id', ...fields]), json)} where ${table}.id = given.id`;
+  return {
+    insertion: sql`insert into ${table} (${names}) select ${names} from ${source}`,
+    /** By `id`, which must be among the fields. */
+    update: sql`update ${table} set ${sql.raw(assignments.join())} from ${source} where ${table}.id = given.id`,
+    values: (rows: readonly Partial<Table['$inferSelect']>[]) => ({
+      [`${name}First`]: JSON.stringify(without(undefined, rows[0] ?? {})),
+      [name]: JSON.stringify(rows.map((row) => without(rows[0], row))),
+    }),
+  };
 }

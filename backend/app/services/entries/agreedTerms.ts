@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { checksumOf } from '@domain/form/shown';
-import { rowInsertion } from '../../db/jsonRows';
+import { givenRows } from '../../db/jsonRows';
 import { prepared, type Write } from '../../db/pipelined';
 import { agreedTerms } from '../../db/tables/entries';
 
@@ -17,10 +17,8 @@ export const termsOf = (wording: string): Terms => ({
   checksum: checksumOf(wording),
 });
 
-const KEEP_TERMS = prepared(
-  'keep_terms',
-  sql`${rowInsertion(agreedTerms, sql.placeholder('terms'))} order by id on conflict do nothing`,
-);
+const AGREED = givenRows(agreedTerms, 'terms');
+const KEEP_TERMS = prepared('keep_terms', sql`${AGREED.insertion} order by id on conflict do nothing`);
 
 export const termsWrites = (agreed: readonly Terms[]): Write[] =>
-  agreed.length > 0 ? [[KEEP_TERMS, { terms: JSON.stringify([...new Set(agreed)]) }]] : [];
+  agreed.length > 0 ? [[KEEP_TERMS, AGREED.values([...new Set(agreed)])]] : [];

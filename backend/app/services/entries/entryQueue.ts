@@ -65,8 +65,8 @@ function judge(batch: Application[], { book, memberIds, earlier, operatorTerms }
     if (!book) return notFound();
 
     const terms = (termsIn[language] ??= termsOf(book.guidelines.terms ?? operatorTerms[language]));
-    const ids = { id: randomUUID(), paymentReference: newReference() };
-    const entry = enter(book, { ...ids, userId, request, terms, idempotencyKey, requestHash });
+    const [id, paymentReference] = [randomUUID(), newReference()];
+    const entry = enter(book, { id, paymentReference, userId, request, terms, idempotencyKey, requestHash });
     if (entry instanceof Rejection) return refusalOf(entry);
     if (idempotencyKey) byKey.set(keyOf(userId, idempotencyKey), entry);
     return { entry, terms };

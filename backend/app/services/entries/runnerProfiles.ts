@@ -4,7 +4,7 @@ import { addressProblems, cleanAddress } from '@domain/form/address';
 import { cleanRunnerFields, runnerProblems, typedFields } from '@domain/runnerDetails';
 import type { RunnerProfile } from '@domain/schemas/entry';
 import { invalidInput } from '../../core/refusal';
-import { rowInsertion } from '../../db/jsonRows';
+import { givenRows } from '../../db/jsonRows';
 import { prepared, type Write } from '../../db/pipelined';
 import { runnerProfiles } from '../../db/tables/entries';
 import type { Storage } from './readEntries';
@@ -39,10 +39,11 @@ export async function saveRunnerProfile(storage: Storage, userId: string, typed:
   return readRunnerProfile(storage, userId);
 }
 
+const PROFILES = givenRows(runnerProfiles, 'profiles');
 const MERGE_PROFILES = prepared(
   'merge_profiles',
   sql`
-    ${rowInsertion(runnerProfiles, sql.placeholder('profiles'))}
+    ${PROFILES.insertion}
     on conflict (user_id) do update set
       tshirt_size = coalesce(excluded.tshirt_size, runner_profiles.tshirt_size),
       runner = coalesce(runner_profiles.runner || excluded.runner, excluded.runner, runner_profiles.runner),
@@ -51,10 +52,10 @@ const MERGE_PROFILES = prepared(
 
 /** Saves what members told of themselves on entering. Entering somebody else changes nothing of theirs. */
 export function profileWrites(entered: readonly EntryRecord[]): Write[] {
-  const profiles = new Map<string | null, object>();
+  const profiles = new Map<string, Partial<typeof runnerProfiles.$inferSelect>>();
   for (const { userId, participants, address } of entered) {
     const { runner, answers: { tshirtSize } = {} } = participants.find(({ isMember }) => isMember) ?? {};
-    if (runner || tshirtSize) profiles.set(userId, { userId, tshirtSize, runner, address });
+    if (userId && (runner || tshirtSize)) profiles.set(userId, { userId, tshirtSize, runner, address });
   }
-  return profiles.size > 0 ? [[MERGE_PROFILES, { profiles: JSON.stringify([...profiles.values()]) }]] : [];
+  return profiles.size > 0 ? [[MERGE_PROFILES, PROFILES.values([...profiles.values()])]] : [];
 }

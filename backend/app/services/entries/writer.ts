@@ -1,25 +1,28 @@
 // The one place where entries, their counts and the notices that they owe are written. It decides nothing.
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { BookChanges, EntryBook } from '@domain/entries/book';
 import type { EntryRecord } from '@domain/entries/entryRecord';
-import { rowInsertion, rowUpdate } from '../../db/jsonRows';
+import { givenRows } from '../../db/jsonRows';
 import { prepared, type Write } from '../../db/pipelined';
 import { entries, entryBooks, placeCounts } from '../../db/tables/entries';
-import { noticeInsertion, type OwedNotice } from '../notices/write';
+import { NOTICE_INSERTION, noticeValues, type OwedNotice } from '../notices/write';
 
-const BOOK_FIELDS = ['usedBibs', 'lastApplicationNumber', 'lastQueueNumber', 'stockHeld'];
+const FIELDS = Object.keys(getTableColumns(entries)) as (keyof EntryRecord)[];
+const ADDED = givenRows(entries, 'added');
+const COUNTS = givenRows(placeCounts, 'counts');
+const BOOK = givenRows(entryBooks, 'book');
 
 const STORE = prepared(
   'store_book',
   sql`
-    with added as (${rowInsertion(entries, sql.placeholder('added'))}),
+    with added as (${ADDED.insertion}),
     counted as (
-      ${rowInsertion(placeCounts, sql.placeholder('counts'))}
+      ${COUNTS.insertion}
       on conflict (pool_id, round_id) do update
       set held = excluded.held, waiting = excluded.waiting, applied = excluded.applied, released = excluded.released
     ),
-    numbered as (${rowUpdate(entryBooks, BOOK_FIELDS, sql.placeholder('book'))})
-    ${noticeInsertion(sql.placeholder('notices'), sql.placeholder('now'))}`,
+    numbered as (${BOOK.update})
+    ${NOTICE_INSERTION}`,
 );
 
 /** Only the fields that some entry has changed are sent, which is what keeps a large draw quick. */
@@ -27,17 +30,12 @@ function updateOf(changes: BookChanges['entries']): Write[] {
   const changed = new Set<keyof EntryRecord>();
   const updated = changes.flatMap(({ before, after }) => {
     if (!before) return [];
-    for (const field of Object.keys(before) as (keyof EntryRecord)[])
-      if (before[field] !== after[field]) changed.add(field);
+    for (const field of FIELDS) if (before[field] !== after[field]) changed.add(field);
     return after;
   });
   if (changed.size === 0) return [];
-  const rows = updated.map((entry) => {
-    const row: Record<string, unknown> = { id: entry.id };
-    for (const field of changed) row[field] = entry[field];
-    return row;
-  });
-  return [[prepared('', rowUpdate(entries, [...changed], JSON.stringify(rows)))]];
+  const { update, values } = givenRows(entries, 'updated', ['id', ...changed]);
+  return [[prepared('', update), values(updated)]];
 }
 
 function touchedCounts({ counts }: EntryBook, changes: BookChanges['entries']) {
@@ -65,11 +63,10 @@ export function writesOf(book: EntryBook): Write[] {
     notice,
   }));
   const values = {
-    added: JSON.stringify(changes.entries.filter(({ before }) => !before).map(({ after }) => after)),
-    counts: JSON.stringify(touchedCounts(book, changes.entries)),
-    book: JSON.stringify([{ id: book.guidelines.bookId, ...book.numbers, stockHeld: book.counts.stock }]),
-    notices: JSON.stringify(notices),
-    now: book.instant,
+    ...ADDED.values(changes.entries.filter(({ before }) => !before).map(({ after }) => after)),
+    ...COUNTS.values(touchedCounts(book, changes.entries)),
+    ...BOOK.values([{ id: book.guidelines.bookId, ...book.numbers, stockHeld: book.counts.stock }]),
+    ...noticeValues(notices, book.instant),
   };
   return [...updateOf(changes.entries), [STORE, values]];
 }
