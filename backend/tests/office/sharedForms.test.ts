@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { aTeam, publish } from '../listings';
+import { aRace, aTeam, publish } from '../listings';
+import { newBrowser } from '../portal/browser';
 import { siteUnderTest } from '../testSite';
-import { editorAt, errorAt, fieldsOn } from './editor';
+import { editorAt, errorAt, fieldsOn, linkOn } from './editor';
 
 const context = siteUnderTest();
 const editor = editorAt(context);
@@ -66,10 +67,20 @@ describe('two editors on Terms and payment', () => {
   });
 });
 
+test('the way back to a form, after the session has ended or in the other language, does not say Saved', async () => {
+  const page = '/office/teams/edit?id=a&done=saved';
+  const ended = await newBrowser(context).post(page, { name: 'b' }, { referer: `http://localhost${page}` });
+  expect(ended.text).toContain('Your session has ended');
+  expect(linkOn(ended, 'Sign in')).toBe(`/portal/sign-in?${new URLSearchParams({ next: '/office/teams/edit?id=a' })}`);
+  expect(linkOn(await editor.get('/office/texts?done=saved'), '日本語')).toBe('?lang=ja');
+});
+
 test('the office opens on what needs doing', async () => {
   expect((await editor.get('/office')).text).toContain('Nothing needs doing.');
   const team = aTeam();
-  await publish(context, { teams: [team] });
+  await publish(context, { teams: [team], races: [aRace({ name: '去年の会', raceDate: '2025-11-01' }), aRace()] });
   await context.api('POST /team-requests', { as: await context.member(), body: { teamId: team.id } });
-  expect((await editor.get('/office')).text).toContain('Team requests to answer 1');
+  const { text } = await editor.get('/office');
+  expect(text).toMatch(/Team requests to answer 1 Coming races.*みなと潮風マラソン/);
+  expect(text).not.toContain('去年の会');
 });

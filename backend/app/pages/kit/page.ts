@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { sentQuery } from './address';
+import { queryToReturn } from './address';
 import { html, type Content } from './html';
 import { notice } from './parts';
 import { script } from './scripts';
@@ -28,7 +28,7 @@ const RESTORED = {
 
 function masthead(request: FastifyRequest) {
   const [other, name] = request.language === 'ja' ? ['en', 'English'] : ['ja', '日本語'];
-  const query = sentQuery(request);
+  const query = queryToReturn(request.url);
   query.set('lang', other);
   return html`<header class="masthead">
     <span class="wordmark" lang="en">RACE <span>ENTRY</span></span>

@@ -5,6 +5,7 @@ import { refuse } from '../../http/refusals';
 import { forGuests } from '../../http/routes';
 import type { Site } from '../../services/site';
 import { actOnce } from './actOnce';
+import { queryToReturn } from './address';
 import { refuseForgedPosts } from './forgery';
 import { html } from './html';
 import { followLanguageChoice, sayIn } from './language';
@@ -27,13 +28,18 @@ const SESSION_ENDED = {
 
 const signInThen = (next: string) => `${SIGN_IN_PAGE}?${new URLSearchParams({ next })}`;
 
+function pageBefore({ headers: { referer = '' } }: FastifyRequest): string | undefined {
+  const path = /^https?:\/\/[^/]+(\/(?:portal|office)\/[^?]*)/.exec(referer)?.[1];
+  return path && [path, String(queryToReturn(referer))].filter(Boolean).join('?');
+}
+
 function showRefusal(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, messages } = refuse(error, request, reply);
   const isPost = request.method === 'POST';
   if (status === 401 && !isPost) return reply.redirect(signInThen(request.url), 303);
 
   const say = sayIn(request.language);
-  const cameFrom = request.headers.referer?.match(/^https?:\/\/[^/]+(\/(?:portal|office)\/.*)/)?.[1];
+  const cameFrom = pageBefore(request);
   const wayOut = SIGNING_IN_HELPS.includes(status)
     ? linkButton(signInThen(cameFrom ?? ''), say(SIGN_IN_LABEL))
     : cameFrom && linkButton(cameFrom, say({ ja: '戻る', en: 'Back' }));

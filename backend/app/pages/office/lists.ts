@@ -49,7 +49,7 @@ function cellText(say: Say, { key, cell }: Column, cells: Cells) {
 
 type Found = Awaited<ReturnType<typeof findListings>>;
 
-function listingTable(say: Say, kind: ListingSheetName, { items }: Found, deadIds: Set<string>) {
+export function listingTable(say: Say, kind: ListingSheetName, items: Found['items'], deadIds = new Set<string>()) {
   const { columns, nameKey } = listingOf(kind);
   const [nameColumn, ...others] = [nameKey, ...LISTED_KEYS].flatMap((listed) =>
     columns.filter(({ key }) => key === listed),
@@ -93,7 +93,7 @@ export const listPages: Routes = async (server, { site }) => {
           ),
           searchForm({ name: 'q', label: say(WORDS.keyword), value: q }, say(SEARCH)),
           found.items.length > 0
-            ? [html`<p class="muted">${count}</p>`, listingTable(say, kind, found, deadIds)]
+            ? [html`<p class="muted">${count}</p>`, listingTable(say, kind, found.items, deadIds)]
             : notice(say(q || page > 1 ? WORDS.noMatch : WORDS.nothingYet)),
           page < found.pageCount && nextPageLink(say, officePath(kind, { q, page: page + 1 })),
           help(say, ...LIST_HELP),

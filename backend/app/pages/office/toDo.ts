@@ -1,3 +1,4 @@
+import { tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
 import { countWaitingComments } from '../../services/reviews/comments';
@@ -6,14 +7,17 @@ import { booksAwaitingCallOff } from '../../services/entries/listingChanges';
 import { countUnmatched } from '../../services/money/queue';
 import { listRefundsDue } from '../../services/money/refunds';
 import { countUnsentMail } from '../../services/notices/outbox';
+import { findListings } from '../../services/listings/editing';
+import { INITIAL_TEXTS, readOperatorTexts } from '../../services/operatorTexts';
 import { drawsDue } from '../../services/office/lotteries';
 import { countWaitingTeamRequests } from '../../services/office/waiting';
 import { grouped } from '../kit/format';
 import { html } from '../kit/html';
 import { sayIn } from '../kit/language';
-import { notice } from '../kit/parts';
+import { heading, link, linkButton, notice, row } from '../kit/parts';
 import { forEditors } from '../kit/servePages';
 import { help, officePath, sendOfficePage } from './frame';
+import { listingTable } from './lists';
 
 interface Chore {
   label: Bilingual;
@@ -61,6 +65,13 @@ const CHORES: Chore[] = [
   },
 ];
 
+const NEXT_RACES = 5;
+
+const NO_WAY_TO_PAY = {
+  ja: 'お支払い方法がまだ書かれていません。振込先を登録してください。',
+  en: 'Runners are not yet told how to pay. Write the payment instructions.',
+};
+
 const HELP = [
   {
     ja: 'はじめに「設定」で申込規約とお支払い方法を書き、「大会」で大会を登録します。種目、受付、申込者、結果は、大会ごとのページにあります。',
@@ -84,10 +95,20 @@ export const toDoPages: Routes = async (server, { site }) => {
             <p class="figure">${grouped(due)}</p></a
           >`,
       );
+    const today = tokyoDate(site.clock.now());
+    const nextRaces = (await findListings(site, 'races', {})).items
+      .filter(({ cells: { raceDate = '' } }) => raceDate >= today)
+      .slice(0, NEXT_RACES);
+    const { paymentInstructions } = await readOperatorTexts(site.db);
     return sendOfficePage(reply, '', [
+      paymentInstructions.ja === INITIAL_TEXTS.paymentInstructions.ja &&
+        notice(link(officePath('texts'), say(NO_WAY_TO_PAY))),
       cards.length > 0
         ? html`<div class="tallies">${cards}</div>`
         : notice(say({ ja: '対応が必要なものはありません。', en: 'Nothing needs doing.' })),
+      heading(say({ ja: 'これからの大会', en: 'Coming races' })),
+      nextRaces.length > 0 && listingTable(say, 'races', nextRaces),
+      row(linkButton(officePath('races/new'), say({ ja: '大会を登録する', en: 'List a race' }), 'quiet')),
       help(say, ...HELP),
     ]);
   });

@@ -25,7 +25,8 @@ const HOUSEKEEPING: Fold = [
   { ja: '検索・管理', en: 'Search and housekeeping' },
   words('id series reading aliases ratingAvg ratingCount withdrawn isSample'),
 ];
-const MORE = { ja: 'その他の項目', en: 'More' };
+const HOW_TO_ENTER = { ja: '申込の設定', en: 'How runners enter' };
+const MORE = { ja: '説明・その他の項目', en: 'Description and more' };
 
 const IN_VIEW: Partial<Record<ListingSheetName, string[]>> = {
   races: words('name raceDate prefectureCode town entryOpensAt entryClosesAt'),
@@ -36,9 +37,10 @@ const IN_VIEW: Partial<Record<ListingSheetName, string[]>> = {
 };
 
 const FOLDS: Partial<Record<ListingSheetName, Fold[]>> = {
+  events: [[HOW_TO_ENTER, words('enteredElsewhere howToApply organiser contact hasWaitingList terms')]],
   races: [
     [
-      { ja: '申込の設定', en: 'How runners enter' },
+      HOW_TO_ENTER,
       words(
         'enteredElsewhere asksRunnerDetails asksAddress givesShirt allowsSeveralDistances hasWaitingList changeDeadline terms',
       ),
