@@ -117,6 +117,7 @@ test('an editor runs a race on an empty server, from its listing to a badge', as
     await office.getByLabel('Payment reference').fill(paymentReference);
     await button(office, 'Find').click();
     await expectAccessible(office);
+    await office.locator('#paidOn').fill(inDays(0));
     await button(office, 'Confirm payment').click();
     await expect(office.getByText('The payment is confirmed.')).toBeVisible();
   });

@@ -71,14 +71,19 @@ test('the way back to a form, after the session has ended or in the other langua
   const page = '/office/teams/edit?id=a&done=saved';
   const ended = await newBrowser(context).post(page, { name: 'b' }, { referer: `http://localhost${page}` });
   expect(ended.text).toContain('Your session has ended');
-  expect(linkOn(ended, 'Sign in')).toBe(`/portal/sign-in?${new URLSearchParams({ next: '/office/teams/edit?id=a' })}`);
+  expect(linkOn(ended, 'Sign in')).toBe(
+    `/portal/sign-in?${new URLSearchParams({ next: '/office/teams/edit?id=a' })}`,
+  );
   expect(linkOn(await editor.get('/office/texts?done=saved'), '日本語')).toBe('?lang=ja');
 });
 
 test('the office opens on what needs doing', async () => {
   expect((await editor.get('/office')).text).toContain('Nothing needs doing.');
   const team = aTeam();
-  await publish(context, { teams: [team], races: [aRace({ name: '去年の会', raceDate: '2025-11-01' }), aRace()] });
+  await publish(context, {
+    teams: [team],
+    races: [aRace({ name: '去年の会', raceDate: '2025-11-01' }), aRace()],
+  });
   await context.api('POST /team-requests', { as: await context.member(), body: { teamId: team.id } });
   const { text } = await editor.get('/office');
   expect(text).toMatch(/Team requests to answer 1 Coming races.*みなと潮風マラソン/);

@@ -49,7 +49,12 @@ function cellText(say: Say, { key, cell }: Column, cells: Cells) {
 
 type Found = Awaited<ReturnType<typeof findListings>>;
 
-export function listingTable(say: Say, kind: ListingSheetName, items: Found['items'], deadIds = new Set<string>()) {
+export function listingTable(
+  say: Say,
+  kind: ListingSheetName,
+  items: Found['items'],
+  deadIds = new Set<string>(),
+) {
   const { columns, nameKey } = listingOf(kind);
   const [nameColumn, ...others] = [nameKey, ...LISTED_KEYS].flatMap((listed) =>
     columns.filter(({ key }) => key === listed),

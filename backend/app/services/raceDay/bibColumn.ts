@@ -3,8 +3,8 @@ import { line } from '../listings/cells/text';
 import { column } from '../listings/column';
 
 export const NOT_A_BIB = {
-  ja: 'ゼッケンは12文字までの英数字で書いてください',
-  en: 'A bib is up to 12 letters and digits',
+  ja: 'ゼッケンは、数字を含む12文字までの英数字で書いてください',
+  en: 'A bib is a number, perhaps with letters, of up to 12 characters',
 };
 
 export const blockCell = line(20);
@@ -18,7 +18,7 @@ export const bibCell: CellType<string> = {
       .toUpperCase()
       .replace(/^('|NO\.|#)|\s|\.0+$|(?<=\d),(?=\d{3})/g, '')
       .replace(/[‐-―−ー]/g, '-');
-    if (/^[A-Z\d][A-Z\d-]{0,11}$/.test(bib)) return bib;
+    if (/^(?=.*\d)[A-Z\d][A-Z\d-]{0,11}$/.test(bib)) return bib;
     throw new CellFault(NOT_A_BIB);
   },
   format: (bib) => bib,
