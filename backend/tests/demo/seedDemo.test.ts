@@ -89,7 +89,7 @@ describe('the catalogue', () => {
         .filter((race) => race.isFull)
         .map(({ id }) => id)
         .sort(),
-    ).toEqual(['sample-full', 'sample-offered', 'sample-released']);
+    ).toEqual(['sample-full', 'sample-handed-on', 'sample-offered', 'sample-released']);
     expect((await get('/races/sample-few-left')).distances[0].placesLeft).toBe(3);
     const { entryOpensAt } = await get('/races/sample-opening-minutes');
     expect(Date.parse(entryOpensAt) - context.clock.now()).toBe(10 * MINUTE_MS);
@@ -168,13 +168,17 @@ describe('the accounts', () => {
 
   test('the applicant has an entry in each state of a lottery and of a waiting list, and one with a child', async () => {
     const { items } = await get('/me/entries', await signedIn('applicant'));
-    expect(Object.fromEntries(items.map((entry) => [entry.raceId ?? entry.eventId, entry]))).toMatchObject({
+    const isLapsed = ({ endReason }) => endReason === 'offer_lapsed';
+    const keyOf = (entry) => (isLapsed(entry) ? 'lapsed' : (entry.raceId ?? entry.eventId));
+    expect(Object.fromEntries(items.map((entry) => [keyOf(entry), entry]))).toMatchObject({
       'sample-draw-open': { status: 'applied', odds: { applied: 35, places: 15 } },
       'sample-draw-won': { status: 'pending_payment' },
       'sample-draw-lost': { status: 'not_selected' },
       'sample-full': { status: 'waitlisted', waitingPosition: 3 },
       'sample-shoe-trial': { status: 'waitlisted', waitingPosition: 1 },
       'sample-offered': { status: 'offered' },
+      lapsed: { status: 'expired' },
+      'sample-handed-on': { endReason: 'handed_on', refundDueYen: 4000 },
       'sample-released': { status: 'paid', releasedAt: expect.any(String) },
       'sample-family': {
         status: 'paid',
