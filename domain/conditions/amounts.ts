@@ -20,6 +20,12 @@ interface Amount {
 const AT_MOST = '(?: ?(?:以下|以内|まで|or (?:less|under)))';
 const AT_LEAST = '(?: ?(?:以上|から|[~〜+]|or (?:more|over|longer)))';
 
+/** 1〜2万円 begins at 1万. */
+function withSharedUnit([first = '', second = '']: string[]): string[] {
+  const [unit = ''] = /^\d\d?(\.\d)?$/.test(first) ? (/[千万]/.exec(second) ?? []) : [];
+  return [first + unit, second];
+}
+
 /** An amount with a bound or two: 5000円以下, 10〜20km, over 6 hours. */
 function boundedRules(
   { source, value = numberIn, step, limits }: Amount,
@@ -28,7 +34,7 @@ function boundedRules(
   const amount = `(${source})`;
   const rule = (pattern: string, boundsOf: (first: number, second: number) => Bounds) =>
     phrase(pattern, (match) => {
-      const [first = 0, second = 0] = match.slice(1).filter(Boolean).map(value);
+      const [first = 0, second = 0] = withSharedUnit(match.slice(1).filter(Boolean)).map(value);
       const { min = limits[0], max = limits[1] } = boundsOf(first, second);
       const isSound = min <= max && isWithin(min, limits) && isWithin(max, limits);
       return isSound ? read(boundsOf(first, second)) : undefined;
@@ -111,6 +117,7 @@ const timeLimit: Rule['read'] = ([text]) =>
     : undefined;
 
 export const TIME_LIMIT_RULES: Rule[] = [
+  word(`${NUMBER}時間半?(?!以[下内]|リレー|耐久|走)`, timeLimit),
   phrase(`${LIMIT}(?:[がは:]| of)? ?(?:at least |over )?${HOURS}${AT_LEAST}?(?!以下|以内)`, timeLimit),
   phrase(`(?:at least |over )?${HOURS}${AT_LEAST}?の? ?${LIMIT}|${HOURS}${AT_LEAST}`, timeLimit),
 ];

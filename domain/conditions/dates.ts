@@ -1,7 +1,7 @@
 // Days, months and spans of them. Without a year, each is the next such one.
 import { DATE_PRESETS, monthSpan, type DateSpan } from '../datePresets';
 import { addDays, calendarDay } from '../time';
-import { given, numberIn, phrase, RANGE_MARK, word, type Conditions, type Rule } from './rule';
+import { given, nameWord, numberIn, phrase, RANGE_MARK, word, type Conditions, type Rule } from './rule';
 
 const days = (dateFrom: string, dateTo = dateFrom): DateSpan => ({ dateFrom, dateTo });
 const monthsOn = (date: string, months: number) =>
@@ -152,6 +152,12 @@ const SEASONS = [
   ['冬|winter', 12, 2],
 ] as const;
 
+const HOLIDAYS = [
+  ['ゴールデンウ[ィイ]ーク|gw|golden week', '4/29', '5/6'],
+  ['お盆|obon', '8/11', '8/16'],
+  ['年末年始|お?正月|new year(?:.s)?', '12/28', '1/5'],
+] as const;
+
 const PERIOD_UNITS = { day: /日|day/i, week: /週|week/i, month: /月|month/i };
 
 function within([text]: RegExpExecArray, today: string): Conditions {
@@ -178,6 +184,8 @@ export const DATE_RULES: Rule[] = [
     '\\d{1,2}(?:日|週間|[かカヶケヵ]月)以内|(?:within|(?:in )?the next|next) \\d{1,2} (?:day|week|month)s?',
     within,
   ),
+  nameWord('(20\\d\\d)年?', ([, year], today) => conditionsOf(wholeYear(Number(year)), today)),
+  ...HOLIDAYS.map(([name, first, last]) => word(name, (_, today) => rangeOf(first, last, today))),
   ...SEASONS.map(([name, first, last]) =>
     word(`(?:今年の|[今来]|この|this |next )?(?:${name})`, (_, today) =>
       rangeOf(`${first}月`, `${last}月`, today),

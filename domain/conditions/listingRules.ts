@@ -101,7 +101,7 @@ const COURSE_RULES: Rule[] = [
   ...nearnessRules(USUAL_RADIUS_KM.courses),
   ...distanceRules(aboutKm),
   word(
-    '照明|街灯|ナイター|ナイトラン|夜(?:間|ラン|でも)?|(?:well[ -])?lit|light(?:s|ed|ing)|night(?: run(?:ning)?)?',
+    '照明|街灯|明るい|ナイター|ナイトラン|夜(?:間|ラン|でも)?|(?:well[ -])?lit|light(?:s|ed|ing)|night(?: run(?:ning)?)?',
     { lit: 'true' },
   ),
   ...lists.COURSE_FACILITIES.map((facility) => word(FACILITIES[facility], { facility })),

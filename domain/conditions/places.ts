@@ -1,7 +1,7 @@
 import { PREFECTURES, SPOKEN_REGIONS } from '../prefectures';
 import { isWithin, SEARCH_LIMITS } from '../searchLimits';
 import { KM_SOURCE } from './amounts';
-import { given, numberIn, phrase, word, type Rule } from './rule';
+import { given, nameWord, numberIn, phrase, type Rule } from './rule';
 
 const AREAS = new Map<string, readonly number[]>([
   ...SPOKEN_REGIONS.flatMap(({ ja, en, prefectureCodes }) =>
@@ -16,7 +16,7 @@ const AREAS = new Map<string, readonly number[]>([
 
 const longestFirst = [...AREAS.keys()].sort((a, b) => b.length - a.length);
 
-export const AREA_RULE = word(
+export const AREA_RULE = nameWord(
   `(${longestFirst.join('|')})(?:地方|エリア|[内圏]| prefecture| region| area)?`,
   ([, name = '']) => given({ prefecture: AREAS.get(name.toLowerCase())?.join() }),
 );

@@ -2,7 +2,6 @@
 import type { SearchKind } from '../vocabulary';
 import { joinedDates } from './dates';
 import { RULES } from './listingRules';
-import { AREA_RULE } from './places';
 import { NEGATION, type Conditions, type Rule } from './rule';
 import { remainingKeyword } from './remainder';
 
@@ -77,24 +76,32 @@ function matchesIn(text: string, rules: Rule[], today: string): Found[] {
   return found;
 }
 
+function isEdge(text: string, inside: number, outside: number, { needsCompany }: Rule): boolean {
+  const beyond = scriptOf(text[outside]);
+  if (needsCompany) return beyond === undefined || /[かとやは]/.test(text.charAt(outside));
+  return beyond === undefined || beyond !== scriptOf(text[inside]);
+}
+
 /** フル is no condition in フルーツ, nor 大阪 in 大阪城, but both are in 大阪フル and 来月大阪. */
 function standingApart(text: string, found: Found[]): Found[] {
-  const isEdge = (at: number) =>
-    scriptOf(text[at]) === undefined || scriptOf(text[at - 1]) !== scriptOf(text[at]);
   const kept = found.filter(({ rule, start, end }, index) => {
     // A month in kanji numerals is found in names: 五月山.
     if (!rule.isFoundInNames && !/^[一二三四五六七八九十]+月$/.test(text.slice(start, end))) return true;
     return (
-      (isEdge(start) || found[index - 1]?.end === start || JOINED_BEFORE.test(text.slice(0, start))) &&
-      (isEdge(end) || found[index + 1]?.start === end || JOINED_AFTER.test(text.slice(end)))
+      (isEdge(text, start, start - 1, rule) ||
+        found[index - 1]?.end === start ||
+        JOINED_BEFORE.test(text.slice(0, start))) &&
+      (isEdge(text, end - 1, end, rule) ||
+        found[index + 1]?.start === end ||
+        JOINED_AFTER.test(text.slice(end)))
     );
   });
   return kept.length === found.length ? kept : standingApart(text, kept);
 }
 
-/** An area on its own is as good as a keyword, which also finds the names that hold it. Beside 周辺 it is the place. */
-function withoutLoneAreas(text: string, found: Found[]): Found[] {
-  const others = found.filter(({ rule }) => rule !== AREA_RULE);
+/** An area or a year on its own is as good as a keyword, which also finds the names that hold it. Beside 周辺 an area is the place. */
+function withoutLoneWords(text: string, found: Found[]): Found[] {
+  const others = found.filter(({ rule }) => !rule.needsCompany);
   const isRegion =
     found.length === 1 &&
     found[0]?.conditions.prefecture?.includes(',') &&
@@ -119,7 +126,7 @@ function joined(all: Conditions[], today: string): Conditions {
 export function readConditions(typed: string, kind: SearchKind, today: string): Reading | undefined {
   const text = typed.normalize('NFKC').replace(/\s+/g, ' ').trim();
   const unquoted = text.replace(QUOTED, (quote) => '"'.repeat(quote.length));
-  const found = withoutLoneAreas(text, standingApart(text, matchesIn(unquoted, RULES[kind], today)));
+  const found = withoutLoneWords(text, standingApart(text, matchesIn(unquoted, RULES[kind], today)));
   if (found.length === 0) return undefined;
   return {
     conditions: joined(

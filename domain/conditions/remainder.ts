@@ -3,12 +3,12 @@
 const PARTICLE = '(?:また|でも|から|[のでにがはをとやかなへも])';
 /** Words that only tie conditions together or say what is being searched. */
 const FILLER = `(?:${[
-  '開催(?:され[るた]|予定|する)?|行われる|(?:参加|出場|エントリー|完走)(?:できる|可能?|したい)|走れる|走りたい|出られる|使える|探す',
+  '開催(?:され[るた]|予定|する)?|行われる|(?:参加|出場|エントリー|完走)(?:できる|可能?|したい)|走れる|走りたい|出られる|使える|探(?:す|して(?:い?ます|い?る))|人気|おすすめ',
   'あり|有り?|ある|付き?|つき|向け|歓迎|対象|完備|できる|ok|参加[料費]|料金|予算|距離|スタート',
   '(?:マラソン)?大会|レース|イベント|(?:ランニング|ジョギング)?コース',
 ].join('|')})`;
 const ENGLISH_FILLER =
-  /^(?:an?|the|in|on|at|of|for|with|and|or|during|that|is|are|has|fees?|entry|friendly|races?|events?|sessions?|courses?|routes?|runs|running)$/i;
+  /^(?:an?|the|in|on|at|of|for|with|and|or|during|that|is|are|has|fees?|entry|friendly|races?|events?|sessions?|courses?|routes?|runs?|running)$/i;
 
 const ALL_FILLER = new RegExp(`^(?:${FILLER}|${PARTICLE})*$`, 'i');
 // Before or after other kana, only の and で are taken for particles: にいがた begins with に.

@@ -8,6 +8,8 @@ export interface Rule {
   read(match: RegExpExecArray, today: string): Conditions | undefined;
   /** Names hold such words too: ハーフ, but not 5000円以下. They count only where they stand apart from other words. */
   isFoundInNames: boolean;
+  /** Names begin or end with such words, as 長野マラソン2026 does. They count only beside another condition. */
+  needsCompany?: boolean;
 }
 
 type Meaning = Conditions | Rule['read'];
@@ -24,6 +26,11 @@ const ruleOf =
 export const phrase = ruleOf(false);
 /** For words that may also be part of a name. */
 export const word = ruleOf(true);
+
+export const nameWord = (source: string, meaning: Meaning): Rule => ({
+  ...word(source, meaning),
+  needsCompany: true,
+});
 
 export const NEGATION = {
   before: '(?:no|not|non|without|except)[ -]',

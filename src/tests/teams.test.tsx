@@ -8,7 +8,7 @@ const expectPending = async () =>
 test('a guest asks to join, signs in, and the request stands for that team alone', async () => {
   const member = await standin.newMember();
   await launchApp({ link: '/teams/team-tokyo' });
-  for (const fact of ['江東区, Tokyo', '42 members', '水曜夜・土曜朝', '初心者を歓迎しています。'])
+  for (const fact of ['Koto, Tokyo', '42 members', '水曜夜・土曜朝', '初心者を歓迎しています。'])
     await seeText(fact);
   await press('Ask to join');
   await signIn(member);

@@ -57,6 +57,13 @@ beforeAll(() =>
         raceDate: '2027-05-16',
         distances: [half({ feeYen: 13_000 })],
       }),
+      aRace({
+        id: 'run-open',
+        name: 'Valley Open',
+        prefectureCode: 2,
+        entryOpensAt: null,
+        distances: [aDistance({ distanceKm: 5 })],
+      }),
       aRace({ id: 'run', name: '桜川マラソン', raceDate: '2026-03-01' }),
     ],
     events: [
@@ -82,6 +89,7 @@ test.each([
   ['races', '30km以上 温泉', ['march', 'nagano']],
   ['races', 'flat half in Tokyo', ['march']],
   ['races', '陸連公認', ['march']],
+  ['races', 'Valley Open', ['run-open']],
   ['races', 'タオル', ['nagano']],
   ['events', '平日夜 初心者 10km 空きあり', ['thursday']],
   ['events', '今週末 無料', ['saturday']],

@@ -65,7 +65,6 @@ export function searchUnderstood<Row, Query extends SearchQuery>(
   if (!typed.success) return asName();
   const read: Query = { ...query, ...typed.data, q: understood.q, limit: query.limit };
   const asConditions = (leading?: Leading) => ({ query: read, understood, found: run(read, leading) });
-  if (!reading.mayBeName) return asConditions();
 
   // フル alone is nobody's name, however many names hold it.
   const isParticular = reading.keyword !== '' || 'prefecture' in reading.conditions;
@@ -73,12 +72,10 @@ export function searchUnderstood<Row, Query extends SearchQuery>(
   const { named, slots = new Int32Array(), isSpeltOut } = isParticular ? byName() : {};
   const countNamed = (filters: Query) => countMeeting(slots, plan.filters(filters));
   const readsAsOneName = reading.keyword !== '' || !/\s/.test(query.q.trim());
-  if (
-    readsAsOneName &&
-    slots.length > 0 &&
-    (isSpeltOut ? countNamed(query) > 0 : countNamed(read) < countNamed(query))
-  )
-    return asName();
+  const nameWins = () =>
+    isSpeltOut ? countNamed(query) > 0 : reading.mayBeName && countNamed(read) < countNamed(query);
+  if (readsAsOneName && slots.length > 0 && nameWins()) return asName();
+  if (!reading.mayBeName) return asConditions();
 
   const first = asConditions(named);
   if (first.found.count > 0 && !first.found.approximate) return first;
