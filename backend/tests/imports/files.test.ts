@@ -214,6 +214,7 @@ describe('a file that cannot be imported', () => {
       'Line 2 holds a control character (U+001B)',
     ],
     ['not text', () => `${CLEAN}\0`, 'NUL'],
+    ['with a NUL inside a cell', () => CLEAN.replace('takasaki', 'taka\0saki'), 'NUL'],
     ['too large', () => Buffer.alloc(MAX_FILE_BYTES + 1), '32 MB'],
     ['too long', () => `大会名,開催日,都道府県\n${'a,,\n'.repeat(MAX_ROWS + 1)}`, '100,000 rows'],
     ['too wide', () => `${CLEAN}${','.repeat(100_000)}\n`, '256 columns'],

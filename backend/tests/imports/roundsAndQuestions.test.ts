@@ -136,6 +136,7 @@ describe('questions', () => {
     const without = sheet('大会ID,大会名,開催日,都道府県,距離km', 'tied,tied,2026-11-01,奈良,フル');
     expect((await load('races', without, { isConfirmed: true })).errors[0].message).toContain('"バス"');
     expect(places(await edit(['bus,バス,,500,,,']))).toEqual(['2 選択肢']);
+    expect(places(await edit(['bus,バス,往復,未定,,,']))).toEqual(['2 料金']);
   });
 });
 

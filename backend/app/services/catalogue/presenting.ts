@@ -135,13 +135,14 @@ export class Presenter {
   }
 
   event({ reading, aliases, withdrawn, terms, callOffRefundYen, ...event }: EventRow): RunEvent {
-    return this.counted(eventPool(event.id), {
+    const shown = {
       ...event,
       townEn: townInEnglish(event),
       date: isoInstant(tokyoInstant(event.startDate, event.startTime ?? '00:00')),
       status: eventStatus(event, this.view.now),
       placesLeft: event.enteredElsewhere ? null : event.capacity,
-    });
+    };
+    return event.enteredElsewhere ? shown : this.counted(eventPool(event.id), shown);
   }
 
   article({

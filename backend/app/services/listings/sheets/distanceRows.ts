@@ -25,7 +25,9 @@ const NAMING_KEYS = ['distanceId', 'label', 'distanceKm'];
 
 function isSameDistance(row: Values, { first: { values } }: DistanceRows): boolean {
   if (row.distanceId && values.distanceId) return row.distanceId === values.distanceId;
-  return NAMING_KEYS.every((key) => !row[key] || row[key] === values[key]);
+  const given = NAMING_KEYS.filter((key) => row[key]);
+  const shared = given.filter((key) => values[key]);
+  return (given.length === 0 || shared.length > 0) && shared.every((key) => row[key] === values[key]);
 }
 
 export function rowsByDistance(rows: ParsedRow[]): DistanceRows[] {

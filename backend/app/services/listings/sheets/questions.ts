@@ -1,5 +1,5 @@
 import { groupedBy } from '../../slices';
-import { orElse, unreadable, withoutSpaces, type CellType } from '../cells/cellType';
+import { meansUnknown, orElse, unreadable, withoutSpaces, type CellType } from '../cells/cellType';
 import { tick } from '../cells/choices';
 import { people, yen } from '../cells/numbers';
 import { identifier, line } from '../cells/text';
@@ -85,7 +85,8 @@ function mergeOptions(draft: Draft<QuestionRow>): void {
       record.options.push({ ...option, optionLabel: old?.optionLabel ?? optionLabel, row: row.number });
     }
     // Unknown would mean free here, and a runner would be charged too little.
-    if (!old && row.hintedKeys.includes('feeYen')) {
+    const price = row.cells.feeYen ?? '';
+    if ((!old && row.hintedKeys.includes('feeYen')) || (price.length > 1 && meansUnknown(price))) {
       refuse(draft, 'feeYen', { ja: '確定した料金を書いてください', en: 'Give the exact price' }, row.number);
     }
   }
