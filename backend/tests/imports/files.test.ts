@@ -163,8 +163,8 @@ test('every worksheet of races is read, and the others are named', async () => {
   const file = (day: string) =>
     writeXlsxFile([
       { sheet: '記入例', data: [header, ['例の大会', '2027/4/4', '東京']] },
-      { sheet: '春', data: [header, ['桜ラン', '2027/4/4', '東京']] },
-      { sheet: '秋', data: [['下期'], header.toReversed(), ['京都', day, '紅葉ラン']] },
+      { sheet: '春', data: [header, ['桜ラン', '2027/4/4', '東京都港区']] },
+      { sheet: '秋', data: [['下期'], header.toReversed(), ['京都府宇治市', day, '紅葉ラン']] },
       {
         sheet: '受付',
         data: [
@@ -189,7 +189,7 @@ test('rows of units, totals and notes are named and skipped, unless a unit would
     sheet(
       '大会名,開催日,都道府県,距離km,参加料',
       `,yyyy/mm/dd,,(km),${unit}`,
-      '計量マラソン,2027/3/7,東京,10,4000',
+      '計量マラソン,2027/3/7,東京都港区,10,4000',
       '合計,,,10,"4,000"',
       '※税込',
     );

@@ -42,7 +42,8 @@ export function readDelimited(bytes: Uint8Array, headerNames: readonly string[])
   const text = Buffer.from(decodeText(bytes));
   // One NUL byte can make a whole file pass for UTF-16, which then reads as a line or two of nonsense.
   const isOneLine = text.indexOf('\n') === text.lastIndexOf('\n');
-  const isNonsense = () => findHeader([text.toString('utf8', 0, SAMPLE_BYTES).split(/[,\t;|\n]/)], headerNames).score === 0;
+  const isNonsense = () =>
+    findHeader([text.toString('utf8', 0, SAMPLE_BYTES).split(/[,\t;|\n]/)], headerNames).score === 0;
   if (text.includes(0) || (bytes.includes(0) && isOneLine && isNonsense())) throw notText();
   let count = 0;
   function checked(record: string[]) {

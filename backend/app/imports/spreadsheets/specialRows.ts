@@ -35,8 +35,7 @@ export function specialRow(texts: string[], cells: Cells): SpecialRow | null {
   const words = filled.map(bare).filter((text) => !FIGURE.test(text));
   if (words.length > 0 && words.every((word) => TOTAL.test(word))) return skipped('合計の行', 'a totals row');
   if (filled.length === 1 && NOTE.test(first)) return skipped('注記の行', 'a note');
-  if (!filled.map(bare).every((text) => UNIT.test(text) || SCALING_UNIT.test(text)))
-    return null;
+  if (!filled.map(bare).every((text) => UNIT.test(text) || SCALING_UNIT.test(text))) return null;
 
   // A key that ends in M is that of a height in metres.
   const [, unit] =

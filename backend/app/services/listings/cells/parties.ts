@@ -20,7 +20,8 @@ export const partySize = withRemarks<PartySize>({
   parse(text) {
     const spelling = withoutSpaces(text)
       .replace(/^(ペア|pair)$/, '2')
-      .replace(/^個人$/, '1').replace(/\.0+$/, '')
+      .replace(/^個人$/, '1')
+      .replace(/\.0+$/, '')
       .replace(/^1(組|チーム)|1(組|チーム)$/, '');
     // Excel makes a date of 4-10, and keeps both figures.
     const [, least, most = least] =
