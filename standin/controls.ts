@@ -83,10 +83,7 @@ export const controlRoutes: FastifyPluginAsyncZod<ControlOptions> = async (serve
     recordPayment(site, report),
   );
 
-  control('sweep', z.object({}), async () => {
-    await runEveryTask(site);
-    await sendOwedMail(site);
-  });
+  control('sweep', z.object({}), () => runEveryTask(site));
 
   control('mail', z.object({}), async () => {
     await sendOwedMail(site);

@@ -10,9 +10,11 @@ export interface SeenLine {
 
 export type Novelty = 'new' | 'repeat' | 'maybe_repeat';
 
-/** Equal for one transfer in any download, and also for two equal transfers on one day. */
+/** Equal for one transfer in any download, whatever the order of its columns, and also for two equal transfers on one day. */
 export const statementKeyOf = ({ paidAt, amountYen, payerText }: Transfer): string =>
-  [tokyoDate(paidAt), amountYen, payerText.normalize('NFKC').replace(/[\s/]/g, '')].join(' ');
+  [tokyoDate(paidAt), amountYen, ...payerText.normalize('NFKC').replace(/\s/g, '').split('/').sort()].join(
+    ' ',
+  );
 
 /**
  * Each stored line stands for one line of the statement, so two equal lines are two payments and an overlap is none.

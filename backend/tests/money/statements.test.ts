@@ -36,7 +36,7 @@ describe("a bank's columns are found by their words", () => {
       '20260502,12000,99000,振込 ｻﾄｳ',
       '20260503,-440,98560,手数料',
     ],
-    ['お取引日,金額,お取引内容', '2026年5月2日,￥１２，０００,振込 ｻﾄｳ', '2026年5月3日,△440,手数料'],
+    ['お取引日,金額,お取引内容,メモ', '2026年5月2日,￥１２，０００,振込 ｻﾄｳ', '2026年5月3日,△440,手数料'],
     ['勘定日,入払区分,取引金額,振込依頼人名', '2026/5/2,入金,12000,振込 ｻﾄｳ', '2026/5/3,出金,440,手数料'],
     [
       '操作日(年),操作日(月),操作日(日),操作時刻(時),摘要,お支払金額,お預り金額',
@@ -51,7 +51,7 @@ describe("a bank's columns are found by their words", () => {
   ])('%s', (...lines) => {
     const cellsOf = (line: string) =>
       line.split(/,(?=(?:[^"]*"[^"]*")*[^"]*$)/).map((cell) => cell.replaceAll('"', ''));
-    const rows = ['入出金明細', '', ...lines, '合計,,,,,,'].map(cellsOf);
+    const rows = ['照会日,口座名義,入金合計', '2026/5/9,ｶ)ﾚ-ｽ,12000', ...lines, '合計,,,,,,'].map(cellsOf);
     const { deposits, withdrawalCount, faults } = readLines(rows, findColumns(rows));
     expect({ withdrawalCount, faults }).toEqual({ withdrawalCount: 1, faults: [] });
     expect(deposits).toMatchObject([{ row: 4, amountYen: 12_000, payerText: '振込 ｻﾄｳ' }]);

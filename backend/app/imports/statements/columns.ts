@@ -39,8 +39,9 @@ type Role = (typeof ROLES)[number][0];
 
 const MAX_HEADER_LENGTH = 40;
 
+/** A cell that holds a date or a sum is no header. */
 function roleOf(header: string): Role | undefined {
-  if (header.length > MAX_HEADER_LENGTH) return undefined;
+  if (header.length > MAX_HEADER_LENGTH || /\d{4}/.test(header)) return undefined;
   const spelling = withoutSpaces(header);
   return ROLES.find(([, words]) => words.test(spelling))?.[0];
 }
@@ -62,12 +63,13 @@ function columnsIn(header: readonly string[], headerRow: number): StatementColum
   return { headerRow, date, amount, payer, direction, balance: all('balance')[0] };
 }
 
-/** The first row that names a date, an amount and a payer. A heading may stand above it. */
+/** The row that names a date, an amount and a payer. A heading above it may too, but names fewer other things. */
 export function findColumns(rows: readonly string[][]): StatementColumns | undefined {
+  const namesIn = ({ headerRow }: StatementColumns) => rows[headerRow]?.filter(roleOf).length ?? 0;
   return rows
     .slice(0, HEADER_SEARCH_ROWS)
-    .map(columnsIn)
-    .find((columns) => columns !== undefined);
+    .flatMap((header, index) => columnsIn(header, index) ?? [])
+    .sort((a, b) => namesIn(b) - namesIn(a))[0];
 }
 
 /** They help to tell which delimiter a text file has. */

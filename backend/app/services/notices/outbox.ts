@@ -16,13 +16,13 @@ const MAILS_AT_ONCE = 16;
 const LEASE_MS = MINUTE_MS;
 
 /** No transaction stays open while the mail server is talked to. */
-async function takeDueMail(db: Database, now: number): Promise<NoticeRow[]> {
+async function takeDueMail(db: Database, now: number, count: number): Promise<NoticeRow[]> {
   const due = db
     .select({ id: notices.id })
     .from(notices)
     .where(lte(notices.mailDueAt, isoInstant(now)))
     .orderBy(notices.mailDueAt, notices.id)
-    .limit(MAILS_AT_ONCE)
+    .limit(count)
     .for('update', { skipLocked: true });
   const taken = await db
     .update(notices)
@@ -42,11 +42,11 @@ function noteFailure({ db, clock }: Runtime, { stored }: NoticeRow, { fault, rep
     .where(eq(notices.id, stored.id));
 }
 
-/** Sends up to about `limit` of the mails that are due. It stops early where the server takes none. */
+/** Sends up to `limit` of the mails that are due. It stops early where the server takes none. */
 export async function sendOwedMail(runtime: Runtime, limit = Infinity): Promise<void> {
   const { db, clock, mailer, settings } = runtime;
   for (let tried = 0; tried < limit; tried += MAILS_AT_ONCE) {
-    const rows = await takeDueMail(db, clock.now());
+    const rows = await takeDueMail(db, clock.now(), Math.min(MAILS_AT_ONCE, limit - tried));
     const outcomes = await Promise.all(
       rows.map(async (row) => {
         const letter = letterOf(row, settings.publicUrl);
