@@ -66,10 +66,13 @@ export function dropDraft(target: DraftTarget): void {
   useEntryDrafts.setState(({ drafts: { [slotOf(target)]: _dropped, ...drafts } }) => ({ drafts }));
 }
 
-/** For an entry that has ended: the changes to it, and the draft that its lost reply left behind. */
+/** For an entry that has ended: the changes to it, and its part of a draft that is still open. */
 export function dropDraftsOf(entry: Entry): void {
   const target = targetOf(entry);
   dropDraft({ entryId: entry.id });
-  if (draftOf(target)?.entries.every(({ idempotencyKey }) => idempotencyKey === entry.idempotencyKey))
-    dropDraft(target);
+  const draft = draftOf(target);
+  const entries =
+    draft?.entries.filter(({ idempotencyKey }) => idempotencyKey !== entry.idempotencyKey) ?? [];
+  if (entries.length > 0) storeDraft(target, { ...draft, entries });
+  else dropDraft(target);
 }

@@ -55,6 +55,10 @@ test('the time is filled in from the last entry at that length, or else the pace
   await act(async () => setPreferences({ paceSecPerKm: 360 }));
   await press(/10km/, 'radio');
   await waitFor(() => expect(minutes()).toHaveDisplayValue('45'));
+  await agreeToTerms();
+  await standin.fault({ route: 'POST /entries', status: 409, code: 'full', message: 'Full' });
+  await press('Submit entry');
+  await seeText('Full');
   await press(/フルマラソン/, 'radio');
   expect(minutes()).toHaveDisplayValue('13');
 
@@ -92,6 +96,16 @@ test('a full distance promises nothing, and "Full" goes once another is chosen',
   await seeText('Full');
   await press(/^Half/, 'radio');
   expect(screen.queryByText('Full')).not.toBeOnTheScreen();
+});
+
+test("a full session's form promises no place, and leads to its waiting list", async () => {
+  const member = await launchAsMember('/events/event-full/apply');
+  await seeText(/^It is full\./);
+  expect(screen.queryByText(/confirmed/)).not.toBeOnTheScreen();
+  await agreeToTerms();
+  await press('Submit application');
+  await press('Join the waiting list');
+  await waitFor(async () => expect(await entriesOf(member)).toMatchObject([{ status: 'waitlisted' }]));
 });
 
 test("a lottery's form promises no place, and asks for the round, who may enter and whether to wait", async () => {

@@ -44,7 +44,7 @@ async function fillForTwoDistances() {
   await tap('I agree to the entry terms');
 }
 
-test('a parent enters themselves and a child with parking, pays once, and has both passes offline', async () => {
+test('a parent enters themselves and a child with parking, pays once, and has both passes offline, on both platforms', async () => {
   await standin.addListings({ races: [familyRace()] });
   const member = await launchAsMember(FORM);
   await tap('Fun run');

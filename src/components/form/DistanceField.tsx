@@ -8,7 +8,7 @@ import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { isJustKm } from '@/utils/entryOffer';
 import { comingRounds, distanceRound } from '@/utils/form/choices';
-import { setEntry } from '@/utils/form/edits';
+import { setDistance } from '@/utils/form/edits';
 import { entryPrefix } from '@/utils/form/problems';
 import type { ShownEntry } from '@/utils/form/shownForm';
 import { AppText, Column, FieldFrame, RadioOption } from '../common';
@@ -70,7 +70,7 @@ function DistanceOption({
       trailing={<AppText variant="bodyBold">{price}</AppText>}
       checked={distance.id === entry.distance?.id}
       disabled={(!!barrier || fee === null) && distance.id !== entry.distance?.id}
-      onPress={() => form.edit(setEntry(entry, { distanceId: distance.id }))}
+      onPress={() => form.edit(setDistance(entry, distance.id, form.setting.known))}
     />
   );
 }

@@ -15,9 +15,10 @@ import { RefundTerms } from '../money/RefundTerms';
 import { AmountRow, ChargeRow } from './ChargeRows';
 
 /** What the total still waits for, if anything. */
-function unpricedBy({ rules, distance, filled }: ShownEntry): 'distance' | 'division' | null {
+function unpricedBy({ rules, distance, filled }: ShownEntry): 'distance' | 'runners' | 'division' | null {
   if (!rules) return null;
   if (!distance) return 'distance';
+  if (filled?.charges.length === 0) return 'runners';
   const hasFeesOfTheirOwn = rules.divisions.some(({ feeYen }) => feeYen !== null && feeYen !== rules.feeYen);
   return hasFeesOfTheirOwn && filled?.participants.some(({ divisionId }) => divisionId === null)
     ? 'division'

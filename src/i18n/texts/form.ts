@@ -128,6 +128,7 @@ export const formTexts = defineTexts({
   feeFrom: { ja: '{{fee}}〜', en: 'from {{fee}}' },
   feeBy: {
     distance: { ja: '種目によって異なります', en: 'Depends on the distance' },
+    runners: { ja: '参加する人によって異なります', en: 'Depends on who runs' },
     division: { ja: '部門によって異なります', en: 'Depends on the division' },
   },
   total: { ja: '合計', en: 'Total' },

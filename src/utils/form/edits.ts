@@ -2,7 +2,8 @@
 import type { Address } from '@domain/form/address';
 import type { Answers } from '@domain/form/answers';
 import type { RunnerDetails } from '@domain/runnerDetails';
-import type { DraftedEntry, EntryDraft } from '@/types/draft';
+import { MEMBER, type DraftedEntry, type EntryDraft } from '@/types/draft';
+import { suggestedFinishMin, type Known } from './prefill';
 import type { ShownEntry, ShownForm } from './shownForm';
 
 export type Edit = (form: ShownForm) => EntryDraft;
@@ -36,6 +37,18 @@ export const setEntry =
   ({ position }: ShownEntry, changes: Partial<DraftedEntry>): Edit =>
   (form) =>
     withEntries(form, (entry) => entry.position === position && changes);
+
+/** A finish time that was only suggested gives way to the new distance's. One that was typed stays. */
+export const setDistance =
+  ({ position }: ShownEntry, distanceId: string, known: Known): Edit =>
+  (form) =>
+    withEntries(form, ({ position: each, distance, drafted: { answers } }) => {
+      const { estimatedFinishMin, ...rest } = answers?.[MEMBER] ?? {};
+      const isSuggested = estimatedFinishMin === suggestedFinishMin(known, distance);
+      return (
+        each === position && { distanceId, answers: isSuggested ? { ...answers, [MEMBER]: rest } : answers }
+      );
+    });
 
 export const setAnswers =
   ({ position }: ShownEntry, personId: string, typed: Answers): Edit =>
