@@ -84,6 +84,11 @@ const VISITS: Record<ScreenName, Visit> = {
   Clips: { arrange: clipped, action: MARATHON },
   Badges: { arrange: finished, role: 'radio', action: /Prefectures|47都道府県/ },
   Season: { arrange: clipped, action: /^Status and note|の申込状況とメモ$/ },
+  Following: {
+    arrange: ({ standin, member }) =>
+      standin.api('PUT', '/me/follows', { as: member, body: { organiser: 'あさひ走友会' } }),
+    action: /First Night Run|はじめてのナイトラン/,
+  },
   MyTeams: {
     arrange: ({ standin, member }) =>
       standin.api('POST', '/team-requests', { as: member, body: { teamId: 'team-tokyo' } }),

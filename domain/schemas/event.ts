@@ -33,6 +33,10 @@ export const eventSchema = z
     startDate: dateSchema,
     startTime: timeOfDaySchema.nullable(),
     endDate: dateSchema.nullable().describe('The last day, where it spans several'),
+    days: z
+      .array(dateSchema)
+      .optional()
+      .describe('In a search, where it spans several: those that meet the filters'),
     endTime: timeOfDaySchema.nullable(),
     applicationDeadline: instantSchema.nullable(),
     status: z.enum(['open', 'closed']),

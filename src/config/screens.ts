@@ -40,6 +40,7 @@ export const SCREENS: Record<ScreenName, ScreenFacts> = {
   Badges: { path: 'my/badges', tab: 'MyTab', forMembers: true },
   Companions: { path: 'my/companions', tab: 'MyTab', forMembers: true },
   Companion: { path: 'my/companions/:id', tab: 'MyTab', forMembers: true },
+  Following: { path: 'my/following', tab: 'MyTab', forMembers: true },
   MyTeams: { path: 'my/teams', tab: 'MyTab', forMembers: true },
   Settings: { path: 'my/settings', tab: 'MyTab' },
   SignIn: { path: 'sign-in', tab: 'MyTab', covers: true },

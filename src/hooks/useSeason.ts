@@ -4,13 +4,18 @@ import { seasonOf } from '@/utils/season';
 import { useClips } from './useClips';
 import { useClock } from './useClock';
 import { useEntries } from './useEntries';
+import { useEventClips } from './useFollowing';
 
 /** The season, with its two queries as one. It waits for both, since half of it would give wrong totals. */
 export function useSeason() {
   const entries = useEntries();
   const { query: clipsQuery, clips } = useClips();
+  const eventClips = useEventClips().data;
   const minute = useClock((now) => now - (now % MINUTE_MS));
-  const season = useMemo(() => seasonOf(entries.data ?? [], clips, minute), [entries.data, clips, minute]);
+  const season = useMemo(
+    () => seasonOf(entries.data ?? [], clips, eventClips?.map(({ event }) => event) ?? [], minute),
+    [entries.data, clips, eventClips, minute],
+  );
   const query = {
     data: entries.data && clipsQuery.data && season,
     error: entries.error ?? clipsQuery.error,

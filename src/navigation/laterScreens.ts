@@ -18,6 +18,7 @@ export { BadgesScreen as Badges } from '@/screens/my/BadgesScreen';
 export { ClipsScreen as Clips } from '@/screens/my/ClipsScreen';
 export { CompanionScreen as Companion } from '@/screens/my/CompanionScreen';
 export { CompanionsScreen as Companions } from '@/screens/my/CompanionsScreen';
+export { FollowingScreen as Following } from '@/screens/my/FollowingScreen';
 export { MyScreen as My } from '@/screens/my/MyScreen';
 export { MyTeamsScreen as MyTeams } from '@/screens/my/MyTeamsScreen';
 export { NoticesScreen as Notices } from '@/screens/my/NoticesScreen';

@@ -100,12 +100,8 @@ test('the week strip counts each day, marks a holiday Monday and picks a day', a
   ]);
   await launchApp({ link: '/search?kind=events' });
   await expectListed(
-    'Fri, Jul 17',
-    'Summer camp',
-    'Mon, Jul 20',
-    'Marine Day run',
-    'Tue, Jul 21',
-    'Tuesday run',
+    ...['Fri, Jul 17', 'Summer camp', 'Sat, Jul 18', 'Summer camp', 'Sun, Jul 19', 'Summer camp'],
+    ...['Mon, Jul 20', 'Summer camp', 'Marine Day run', 'Tue, Jul 21', 'Tuesday run'],
   );
 
   await press('Tue, Jul 21 · 1 event', 'checkbox');
@@ -116,7 +112,8 @@ test('the week strip counts each day, marks a holiday Monday and picks a day', a
   await expectCount('3 events');
 
   await press('Weekdays');
-  await screen.findByRole('checkbox', { name: 'Mon, Jul 20 · Public holiday · 1 event' });
+  await screen.findByRole('checkbox', { name: 'Mon, Jul 20 · Public holiday · 0 events' });
+  expect(screen.getAllByText('Summer camp')).toHaveLength(1);
   expect(screen.queryByText('Marine Day run')).not.toBeOnTheScreen();
 });
 

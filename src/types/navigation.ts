@@ -32,6 +32,7 @@ export type ScreenParams = {
   Season: undefined;
   Clips: undefined;
   Badges: undefined;
+  Following: undefined;
   MyTeams: undefined;
   Companions: undefined;
   Companion: { id: string };

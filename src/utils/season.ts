@@ -2,9 +2,13 @@
 import { crowd } from '@domain/clashes';
 import { hasPlaceBy, isStillToEnter } from '@domain/clipMarks';
 import { entryStatusAt, holdsPlace, isLive, isUpcomingEntry } from '@domain/entryRules';
+import { applicationsCloseAt } from '@domain/entryWindow';
+import { eventEnd } from '@domain/eventDays';
 import { currentFee } from '@domain/fees';
 import type { Entry, EntryListing } from '@domain/schemas/entry';
+import type { RunEvent } from '@domain/schemas/event';
 import { epochMs, tokyoDate, type Instant } from '@domain/time';
+import { targetOf, type EntryTarget } from './entryTarget';
 import { awaitedResultOf, isEnteredByMark, markedDay, markedDistance, type MarkedClip } from './markedClips';
 import { nextEndOf } from './raceRounds';
 
@@ -18,7 +22,12 @@ type Listing = Pick<
   'kind' | 'name' | 'nameEn' | 'date' | 'endDate' | 'distanceKm' | 'distanceLabel' | 'prefectureCode'
 >;
 
-export type SeasonItem = ({ entry: Entry; clip?: undefined } | { clip: MarkedClip; entry?: undefined }) & {
+/** It has one of `entry`, `clip` and `event`, which is a clipped event. */
+export interface SeasonItem {
+  entry?: Entry;
+  clip?: MarkedClip;
+  event?: RunEvent;
+  target: EntryTarget;
   id: string;
   listing: Listing;
   /** `hoped` is an application or a wait; `off` is a lost draw, or a race that is not held on this day. */
@@ -26,7 +35,7 @@ export type SeasonItem = ({ entry: Entry; clip?: undefined } | { clip: MarkedCli
   next: NextDate | null;
   /** Null where it is not known. */
   feeYen: number | null;
-};
+}
 
 const dateAhead = (kind: NextDate['kind'], instant: Instant | null | undefined, now: number) =>
   instant && epochMs(instant) >= now ? { kind, at: epochMs(instant) } : null;
@@ -42,6 +51,7 @@ function entryItem(entry: Entry, now: number): SeasonItem {
   return {
     id: entry.id,
     entry,
+    target: targetOf(entry),
     listing: entry.listing,
     certainty: isOff ? 'off' : holdsPlace(entry.status) ? 'entered' : 'hoped',
     next: isOff ? null : nextDateOfEntry(entry, now),
@@ -65,6 +75,7 @@ function clipItem(clip: MarkedClip, now: number): SeasonItem {
   return {
     id: `clip/${race.id}`,
     clip,
+    target: { raceId: race.id },
     listing: {
       ...race,
       kind: 'race',
@@ -79,28 +90,50 @@ function clipItem(clip: MarkedClip, now: number): SeasonItem {
   };
 }
 
-/** What is still to come, by date. An entry speaks for its race, so a clip of the same race is left out. */
-export function seasonOf(entries: readonly Entry[], clips: readonly MarkedClip[], now: number): SeasonItem[] {
-  const live = entries.filter((entry) => isUpcomingEntry(entry, now) && isLive(entryStatusAt(entry, now)));
-  const watched = clips.filter(
-    (clip) =>
-      !clip.isWithdrawn &&
-      markedDay(clip) >= tokyoDate(now) &&
-      !live.some(({ raceId }) => raceId === clip.race.id),
-  );
-  return [...live.map((entry) => entryItem(entry, now)), ...watched.map((clip) => clipItem(clip, now))].sort(
-    (a, b) => epochMs(a.listing.date) - epochMs(b.listing.date),
-  );
-}
+const eventItem = (event: RunEvent, now: number): SeasonItem => ({
+  id: `event/${event.id}`,
+  event,
+  target: { eventId: event.id },
+  listing: {
+    ...event,
+    kind: 'event',
+    name: event.title,
+    nameEn: event.titleEn,
+    date: event.startDate,
+    distanceLabel: null,
+  },
+  certainty: event.disruption ? 'off' : 'clipped',
+  next: event.disruption ? null : dateAhead('closing', applicationsCloseAt(event), now),
+  feeYen: event.feeYen,
+});
 
-const subjectOf = ({ entry, clip }: SeasonItem) =>
-  entry ? `${entry.raceId}/${entry.eventId}` : `${clip.race.id}/null`;
+const isSameTarget = ({ target: a }: SeasonItem, { target: b }: SeasonItem) =>
+  a.raceId === b.raceId && a.eventId === b.eventId;
+
+/** What is still to come, by date. An entry speaks for its race or event, so a clip of that is left out. */
+export function seasonOf(
+  entries: readonly Entry[],
+  clips: readonly MarkedClip[],
+  events: readonly RunEvent[],
+  now: number,
+): SeasonItem[] {
+  const entered = entries
+    .filter((entry) => isUpcomingEntry(entry, now) && isLive(entryStatusAt(entry, now)))
+    .map((entry) => entryItem(entry, now));
+  const clipped = [
+    ...clips
+      .filter((clip) => !clip.isWithdrawn && markedDay(clip) >= tokyoDate(now))
+      .map((clip) => clipItem(clip, now)),
+    ...events.filter((event) => eventEnd(event) >= now).map((event) => eventItem(event, now)),
+  ].filter((item) => !entered.some((other) => isSameTarget(item, other)));
+  return [...entered, ...clipped].sort((a, b) => epochMs(a.listing.date) - epochMs(b.listing.date));
+}
 
 /** The others that are too near to it. A race that is only clipped is no worry to one that has been entered. */
 export const crowdingOf = (item: SeasonItem, season: readonly SeasonItem[]): SeasonItem[] =>
   season.filter(
     (other) =>
-      subjectOf(other) !== subjectOf(item) &&
+      !isSameTarget(other, item) &&
       item.certainty !== 'off' &&
       other.certainty !== 'off' &&
       (other.certainty !== 'clipped' || item.certainty === 'clipped') &&

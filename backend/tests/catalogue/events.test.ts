@@ -113,3 +113,55 @@ test('the calendar follows an event past midnight, and takes whole days where it
   expect(await calendarOf('overnight')).toContain('DTSTART:20260521T143000Z\r\nDTEND:20260521T160000Z');
   expect(await calendarOf('untimed')).toContain('DTSTART;VALUE=DATE:20260521\r\nDTEND;VALUE=DATE:20260523');
 });
+
+test('a pace with one end is open at the other', async () => {
+  await listEvents({ from: { fastestPaceSec: 420 }, upTo: { slowestPaceSec: 480 }, unknown: {} });
+  expect(await found('/events?pace=450')).toEqual(['from', 'upTo']);
+  expect(await found('/events?pace=400')).toEqual(['upTo']);
+  expect(await found('/events?pace=500')).toEqual(['from']);
+});
+
+test('in the evening, the sessions that are over have left the list and its counts', async () => {
+  const today = (startTime, endTime = null) => ({ startDate: '2026-05-01', startTime, endTime });
+  await listEvents({
+    ended: today('17:00', '18:30'),
+    dawn: today('06:00'),
+    running: today('18:00'),
+    'all-day': today(null),
+  });
+  context.clock.freeze('2026-05-01T19:00:00+09:00');
+  expect(await found('/events')).toEqual(['all-day', 'running']);
+  expect((await get('/events')).dayCounts).toEqual({ '2026-05-01': 2 });
+  expect(await found('/events?dateFrom=2026-04-30')).toHaveLength(4);
+});
+
+test('an event of several days meets the dates and the kind of day on one and the same day', async () => {
+  await listEvents({ weekend: { startDate: '2026-05-08', endDate: '2026-05-10' } });
+  expect(await found('/events?days=weekday&dateFrom=2026-05-09')).toEqual([]);
+  expect(await get('/events?days=holiday')).toEqual(
+    expect.objectContaining({
+      items: [expect.objectContaining({ days: ['2026-05-09', '2026-05-10'] })],
+      dayCounts: { '2026-05-09': 1, '2026-05-10': 1 },
+    }),
+  );
+  context.clock.freeze('2026-05-09T08:00:00+09:00');
+  expect(await found('/events?days=weekday')).toEqual([]);
+  expect(await found('/events?dayOfWeek=fri')).toEqual([]);
+});
+
+test("other dates are this date's neighbours, by the same organiser", async () => {
+  const morning = (day: number, organiser = 'あさひ') => ({
+    series: '朝ラン',
+    organiser,
+    startDate: `2026-06-${day}`,
+  });
+  const days = Array.from({ length: 20 }, (_, index) => 10 + index);
+  await listEvents({
+    ...Object.fromEntries(days.map((day) => [`d${day}`, morning(day)])),
+    rival: morning(21, 'ゆうひ'),
+  });
+  const others = async (id) => (await get(`/events/${id}`)).otherDates.map(({ id }) => Number(id.slice(1)));
+  expect(await others('d22')).toEqual([17, 18, 19, 20, 21, 23, 24, 25, 26, 27]);
+  expect(await others('d29')).toEqual([19, 20, 21, 22, 23, 24, 25, 26, 27, 28]);
+  expect(await others('rival')).toEqual([]);
+});

@@ -29,6 +29,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** The heading that an item stands under; a new one is drawn wherever it changes. */
   groupOf?: (item: Item) => string;
+  /** Where one item may stand in several rows. By default its id. */
+  keyOf?: (item: Item) => string;
   /** Scrolls with the list, and stays while it loads or is empty. */
   header?: ReactNode;
   empty: ReactNode;
@@ -36,15 +38,21 @@ interface PagedListProps<Item> {
   listRef?: Ref<ListHandle>;
 }
 
-function linesOf<Item extends { id: string }>(items: readonly Item[], groupOf?: (item: Item) => string) {
+const idOf = ({ id }: { id: string }) => id;
+
+function linesOf<Item>(
+  items: readonly Item[],
+  keyOf: (item: Item) => string,
+  groupOf?: (item: Item) => string,
+) {
   const lines: ListLine<Item>[] = [];
   let group: string | undefined;
   // An item can come on two pages when the listings change between them.
-  for (const item of new Map(items.map((each) => [each.id, each])).values()) {
+  for (const [key, item] of new Map(items.map((each) => [keyOf(each), each]))) {
     const heading = groupOf?.(item);
-    if (heading && heading !== group) lines.push({ key: `heading:${item.id}`, heading });
+    if (heading && heading !== group) lines.push({ key: `heading:${key}`, heading });
     group = heading;
-    lines.push({ key: `item:${item.id}`, item });
+    lines.push({ key: `item:${key}`, item });
   }
   return lines;
 }
@@ -57,9 +65,19 @@ function ItemRow<Item>({ item, renderItem }: { item: Item; renderItem: (item: It
 const Row = memo(ItemRow) as typeof ItemRow;
 
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { query, items, renderItem, groupOf, header, empty, skeleton = <RowsSkeleton />, listRef } = props;
+  const {
+    query,
+    items,
+    renderItem,
+    keyOf = idOf,
+    groupOf,
+    header,
+    empty,
+    skeleton = <RowsSkeleton />,
+    listRef,
+  } = props;
   const refreshControl = usePullToRefresh(query.refetch);
-  const lines = useMemo(() => linesOf(items, groupOf), [items, groupOf]);
+  const lines = useMemo(() => linesOf(items, keyOf, groupOf), [items, keyOf, groupOf]);
 
   function loadMore() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage?.();

@@ -1,14 +1,13 @@
 import type { RunEvent } from '@domain/schemas/event';
-import { openScreen } from '@/services/navigation';
 import { TitledSection } from '../common';
-import { EventRow } from '../event/EventRow';
+import { ClippableEventRow } from '../event/ClippableEventRow';
 
 export function RelatedEvents({ title, events }: { title: string; events: readonly RunEvent[] }) {
   if (events.length === 0) return null;
   return (
     <TitledSection title={title} icon="people" tone="info">
       {events.map((event) => (
-        <EventRow key={event.id} dated event={event} onPress={() => openScreen('Event', { id: event.id })} />
+        <ClippableEventRow key={event.id} event={event} />
       ))}
     </TitledSection>
   );

@@ -9,7 +9,7 @@ export function EventFacts({ event }: { event: RunEvent }) {
   const { t } = useTexts();
   const format = useFormats();
   const { startDate, startTime, endDate, endTime, rainPolicy, level, capacity, officialUrl } = event;
-  const { payment, feeYen, applicationDeadline, enteredElsewhere, contact } = event;
+  const { payment, feeYen, applicationDeadline, enteredElsewhere } = event;
   const presence = (isThere: boolean | null) =>
     isThere === null ? null : t(`common.presence.${isThere ? 'yes' : 'no'}`);
 
@@ -36,9 +36,7 @@ export function EventFacts({ event }: { event: RunEvent }) {
     [t('common.fact.fee'), fee || null],
     [t('common.fact.capacity'), capacity === null ? null : t('common.people', { count: capacity })],
     [t('event.deadline'), applicationDeadline ? format.dateTime(applicationDeadline) : usualDeadline],
-    [t('event.organiser'), event.organiser],
   ];
-  if (contact) applying.push([t('event.contact'), contact]);
   const howToApply = event.howToApply ?? (enteredElsewhere && t('event.askOrganiser'));
 
   return (

@@ -14,6 +14,7 @@ import { ArticleRailCard } from '../article/ArticleRailCard';
 import { Column, IconLine } from '../common';
 import { ClippableRaceCard } from '../race/ClippableRaces';
 import { FeedRail } from './FeedRail';
+import { FollowedRail } from './FollowedRail';
 import { HomeHero } from './HomeHero';
 import { HomeRegions } from './HomeRegions';
 import { PickRailCard } from './PickCards';
@@ -44,6 +45,7 @@ export const FeedView = memo(function FeedView({ feed }: { feed: Feed }) {
       </Column>
       <RaceRail feed={feed} section="opening" />
       <RaceRail feed={feed} section="closing" />
+      <FollowedRail />
       <FeedRail section="picks" items={picks} renderCard={(pick) => <PickRailCard pick={pick} />} />
       <FeedRail
         section="articles"

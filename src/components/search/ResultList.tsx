@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useWording } from '@/hooks/useSearch';
 import type { Listing, SearchResults } from '@/hooks/useSearchResults';
 import { openScreen } from '@/services/navigation';
@@ -30,6 +30,12 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
   const { query, items, firstPage, answered, problem } = results;
   const view = RESULT_VIEWS[search.kind];
 
+  const { hasNextPage } = query;
+  const rows = useMemo(
+    () => view.arrange?.(items, answered, hasNextPage) ?? items,
+    [view, items, answered, hasNextPage],
+  );
+
   const list = useRef<ListHandle>(null);
   const searchKey = JSON.stringify(asTyped.search);
   useEffect(() => list.current?.scrollToTop(), [searchKey]);
@@ -58,7 +64,8 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
       key={search.kind}
       listRef={list}
       query={problem ? { ...query, hasNextPage: false, refetch: () => undefined } : query}
-      items={problem ? [] : items}
+      items={problem ? [] : rows}
+      keyOf={view.keyOf}
       renderItem={renderItem}
       groupOf={(item) => view.headingOf?.(item, answered, wording) ?? ''}
       header={

@@ -1,5 +1,4 @@
 import type { Course } from '@domain/schemas/course';
-import type { RunEvent } from '@domain/schemas/event';
 import type { Race } from '@domain/schemas/race';
 import type { Team } from '@domain/schemas/team';
 import { startOfTokyoDay } from '@domain/time';
@@ -7,11 +6,13 @@ import type { SearchKind } from '@domain/vocabulary';
 import type { ReactElement, ReactNode } from 'react';
 import type { Listing, ResultsPage } from '@/hooks/useSearchResults';
 import type { Destination } from '@/types/navigation';
+import { eventsByDay, type EventOnDay } from '@/utils/eventsByDay';
 import type { Wording } from '@/utils/search/filter';
-import { apiQueryOf, isNarrowed, sortOf, type Search } from '@/utils/search/search';
+import { isNarrowed, sortOf, type Search } from '@/utils/search/search';
 import type { IconName } from '../common';
 import { CourseRow } from '../course/CourseRow';
 import { FeaturedStrip } from '../course/FeaturedStrip';
+import { EventClipButton } from '../event/EventClipButton';
 import { EventRow } from '../event/EventRow';
 import { ClipButton } from '../my/ClipButton';
 import { RaceRow } from '../race/RaceRow';
@@ -22,6 +23,9 @@ import { WeekStrip } from './WeekStrip';
 interface ResultView<Item> {
   icon: IconName;
   detailOf(item: Item): Destination;
+  /** The rows, where they are not simply the results. */
+  arrange?(items: Item[], search: Search, hasMore: boolean): Item[];
+  keyOf?(item: Item): string;
   row(item: Item, onPress: () => void, search: Search): ReactElement;
   /** Stands above the count. */
   lead?(props: SearchControl & { page: ResultsPage | undefined }): ReactNode;
@@ -39,18 +43,23 @@ const RACES: ResultView<Race> = {
 
 const isByDay = (search: Search) => sortOf(search) === 'date';
 
-const EVENTS: ResultView<RunEvent> = {
+const EVENTS: ResultView<EventOnDay> = {
   icon: 'calendar',
   detailOf: ({ id }) => ['Event', { id }],
-  row: (event, onPress, search) => <EventRow event={event} onPress={onPress} dated={!isByDay(search)} />,
+  arrange: (events, search, hasMore) => (isByDay(search) ? eventsByDay(events, hasMore) : events),
+  keyOf: ({ id, day }) => `${id}/${day}`,
+  row: (event, onPress, search) => (
+    <EventRow
+      event={event}
+      day={event.day}
+      onPress={onPress}
+      dated={!isByDay(search)}
+      trailing={<EventClipButton key={event.id} event={event} />}
+    />
+  ),
   lead: (props) => <WeekStrip {...props} />,
-  headingOf({ startDate, endDate }, search, { format, today }) {
-    if (!isByDay(search)) return '';
-    // An event of several days that has already begun stands under the first day asked for.
-    const { dateFrom: firstDay = today } = apiQueryOf(search, today);
-    const isUnderWay = startDate < firstDay && firstDay <= (endDate ?? startDate);
-    return format.nearDate(isUnderWay ? firstDay : startDate, startOfTokyoDay(today));
-  },
+  headingOf: ({ startDate, day }, search, { format, today }) =>
+    isByDay(search) ? format.nearDate(day ?? startDate, startOfTokyoDay(today)) : '',
 };
 
 const COURSES: ResultView<Course> = {

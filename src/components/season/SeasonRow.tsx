@@ -5,7 +5,7 @@ import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { openScreen } from '@/services/navigation';
-import type { MarkedClip } from '@/utils/markedClips';
+import { detailOf } from '@/utils/entryTarget';
 import type { NextDate, SeasonItem } from '@/utils/season';
 import {
   AppText,
@@ -62,13 +62,16 @@ function CrowdingLines({ item, others }: { item: SeasonItem; others: SeasonItem[
   );
 }
 
-function ClipTags({ clip: { mark, race } }: { clip: MarkedClip }) {
+function ClipTags({ item: { clip, event } }: { item: SeasonItem }) {
   const { t } = useTexts();
+  const { mark } = clip ?? {};
+  const { disruption, isSample } = clip?.race ?? event ?? {};
   return (
     <>
       {mark ? <MarkTag mark={mark} /> : <StatusTag icon="bookmark" label={t('season.clipped')} />}
-      {race.disruption && <StatusTag tone="error" label={t(`common.disruption.${race.disruption}`)} />}
-      {race.isSample && <SampleTag />}
+      {disruption && <StatusTag tone="error" label={t(`common.disruption.${disruption}`)} />}
+      {event && <StatusTag tone="info" label={t('common.pickTarget.event')} />}
+      {isSample && <SampleTag />}
     </>
   );
 }
@@ -80,12 +83,10 @@ export function SeasonRow({ item, crowding }: { item: SeasonItem; crowding: Seas
   return (
     <ListingRow
       leading={<DateBlock date={listing.date} />}
-      tags={entry ? <EntryTags entry={entry} /> : <ClipTags clip={clip} />}
+      tags={entry ? <EntryTags entry={entry} /> : <ClipTags item={item} />}
       title={format.name(listing)}
       trailing={clip && <MarkButton compact race={clip.race} />}
-      onPress={() =>
-        entry ? openScreen('Entry', { id: entry.id }) : openScreen('Race', { id: clip.race.id })
-      }
+      onPress={() => (entry ? openScreen('Entry', { id: entry.id }) : openScreen(...detailOf(item.target)))}
     >
       <IconLine icon="location-outline">
         {format.joined(

@@ -22,6 +22,33 @@ export const eventTexts = defineTexts({
     en: 'This event is not applied for in the app. Ask its organiser.',
   },
   elsewhere: { ja: '主催者へ申込', en: 'Apply to the organiser' },
+  reach: {
+    web: { ja: '問い合わせページを開く', en: 'Open the contact page' },
+    mail: { ja: 'メールを送る', en: 'Send an email' },
+    phone: { ja: '電話をかける', en: 'Call' },
+  },
+  noAppFor: {
+    ja: 'この端末では開けません。連絡先をコピーしてご利用ください。',
+    en: "This device can't open that. Copy the contact instead.",
+  },
+  dayNumber: { ja: '{{count}}日目', en: 'Day {{count}}' },
+  follow: {
+    toggle: { ja: '{{name}}をフォロー', en: 'Follow {{name}}' },
+    series: { ja: 'このシリーズの新しい日程をホームに表示', en: "This series' new dates show on Home" },
+    organiser: {
+      ja: 'この主催者のすべての日程をホームに表示',
+      en: "All this organiser's dates show on Home",
+    },
+    stopped: { ja: '{{name}}のフォローを解除しました', en: 'You no longer follow {{name}}' },
+    dates: { ja: 'フォロー中の日程', en: 'From those you follow' },
+    isNew: { ja: '新しい日程', en: 'New date' },
+    none: { ja: 'フォローはまだありません', en: 'You follow nobody yet' },
+    noneHint: {
+      ja: 'イベントのページでシリーズや主催者をフォローすると、新しい日程がホームに届きます。',
+      en: "Follow a series or an organiser on an event's page, and its new dates come to Home.",
+    },
+    search: { ja: 'イベントをさがす', en: 'Search events' },
+  },
   otherDates: { ja: 'ほかの日程', en: 'Other dates' },
   race: { ja: '目標の大会', en: 'The race it prepares for' },
   course: { ja: '走るコース', en: 'The course' },

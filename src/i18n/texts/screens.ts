@@ -29,6 +29,7 @@ export const screenTexts = defineTexts({
   Badges: { ja: 'バッジ', en: 'Badges' },
   Companions: { ja: '家族・仲間', en: 'Companions' },
   Companion: { ja: '家族・仲間の情報', en: 'Companion' },
+  Following: { ja: 'フォロー', en: 'Following' },
   MyTeams: { ja: 'マイチーム', en: 'My teams' },
   Settings: { ja: '設定', en: 'Settings' },
   SignIn: { ja: 'ログイン', en: 'Sign in' },

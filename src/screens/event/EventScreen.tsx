@@ -7,6 +7,7 @@ import { ApplyBar } from '@/components/entry/ApplyBar';
 import { DisruptionNotice } from '@/components/entry/DisruptionNotice';
 import { EventFacts } from '@/components/event/EventFacts';
 import { EventFigures, EventHero } from '@/components/event/EventHero';
+import { OrganiserSection } from '@/components/event/OrganiserSection';
 import { ClippableRaceRow } from '@/components/race/ClippableRaces';
 import { DetailSkeleton } from '@/components/skeleton/Skeletons';
 import { useListingDetail } from '@/hooks/useListingDetail';
@@ -39,6 +40,7 @@ function EventSections({ event }: { event: EventInDetail }) {
       <EventFigures event={event} />
       {!!event.description && <AppText selectable>{event.description}</AppText>}
       <EventFacts event={event} />
+      <OrganiserSection event={event} />
       <CalendarAndShare screen="Event" id={event.id} title={format.title(event)} />
       {course && (
         <TitledSection title={t('event.course')} icon="trail-sign" tone="success">

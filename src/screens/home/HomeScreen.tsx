@@ -7,7 +7,8 @@ import { useFeed } from '@/hooks/useFeed';
 import { refreshRoutes } from '@/services/apiQueries';
 
 /** The hero card is drawn from the member's entries and clips. */
-const refreshHome = () => refreshRoutes('/feed', '/me/entries', '/me/clips', '/me/notices/unread');
+const refreshHome = () =>
+  refreshRoutes('/feed', '/me/entries', '/me/clips', '/me/followed-events', '/me/notices/unread');
 
 export function HomeScreen() {
   const query = useFeed();

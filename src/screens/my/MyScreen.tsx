@@ -13,6 +13,7 @@ import { Bone, Pulse } from '@/components/skeleton/Bones';
 import { useClips } from '@/hooks/useClips';
 import { useClock } from '@/hooks/useClock';
 import { useKnownEntries } from '@/hooks/useEntries';
+import { useEventClips } from '@/hooks/useFollowing';
 import { useSummary } from '@/hooks/useMyPages';
 import { useUnreadCount } from '@/hooks/useNotices';
 import { useTexts } from '@/i18n';
@@ -45,12 +46,14 @@ function MemberLinks() {
   const { t } = useTexts();
   const entries = useKnownEntries();
   const { clips } = useClips({ quiet: true });
+  const eventClips = useEventClips().data ?? [];
   const upcomingCount = useClock((now) => comingEntries(entries, now).length);
   const unreadCount = useUnreadCount();
   const links = [
     { screen: 'Upcoming', icon: 'ticket', count: upcomingCount },
     { screen: 'Season', icon: 'calendar', count: 0 },
-    { screen: 'Clips', icon: 'bookmark', count: clips.length },
+    { screen: 'Clips', icon: 'bookmark', count: clips.length + eventClips.length },
+    { screen: 'Following', icon: 'megaphone', count: 0 },
     { screen: 'Records', icon: 'stopwatch', count: 0 },
     { screen: 'Badges', icon: 'medal', count: 0 },
     { screen: 'MyTeams', icon: 'shirt', count: 0 },

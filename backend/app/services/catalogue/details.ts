@@ -15,7 +15,7 @@ import { testsAmong } from '../search/narrowing';
 import { firstRows } from '../search/search';
 import type { Site } from '../site';
 import { articleFilters, newestFirst, publishedArticle } from './plans/articles';
-import { linkedEvents } from './plans/events';
+import { linkedEvents, neighbouringDates } from './plans/events';
 import { dayNumber } from './indexes/listing';
 import { withLiveEntryFigures } from './liveEntryFigures';
 import { distanceTests, isNotFull, raceFilters } from './plans/races';
@@ -113,12 +113,10 @@ export async function eventDetail(site: Site, id: string, language: Language): P
   const { event, ownTerms, ...related } = await site.catalogue.read((view, show) => {
     const row = orNotFound(view.events.listedRow(id));
     const [race, course] = [view.races.listedRow(row.raceId), view.courses.listedRow(row.courseId)];
-    const series = row.series === null ? [] : linkedEvents(view, 'series', row.series, RELATED_COUNT + 1);
-    const otherDates = series.filter((session) => session !== row).slice(0, RELATED_COUNT);
     return {
       event: show.event(row),
       ownTerms: row.terms,
-      otherDates: otherDates.map((session) => show.event(session)),
+      otherDates: neighbouringDates(view, row, RELATED_COUNT).map((session) => show.event(session)),
       race: race ? show.race(race) : null,
       course: course ? showCourse(course) : null,
     };

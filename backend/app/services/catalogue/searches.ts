@@ -1,3 +1,4 @@
+import { lastsSeveralDays } from '@domain/eventDays';
 import type { PageOf } from '@domain/schemas/common';
 import { courseQuerySchema, type Course, type CourseQuery } from '@domain/schemas/course';
 import { eventQuerySchema, type EventPage, type EventQuery } from '@domain/schemas/event';
@@ -12,7 +13,8 @@ import { TAG_LINK } from './indexes/races';
 import { hitsElsewhere, listingSearch } from './listingSearch';
 import { articlePlan, mostUsedTags, pickPlan } from './plans/articles';
 import { coursePlan } from './plans/courses';
-import { comingHolidays, countByDay, eventPlan } from './plans/events';
+import { comingHolidays, countByDay, listedDays } from './plans/eventDays';
+import { eventPlan } from './plans/events';
 import { matchingDistances, raceFilters, racePlan } from './plans/races';
 import { teamPlan } from './plans/teams';
 import { showCourse, showTeam } from './presenting';
@@ -51,10 +53,12 @@ export const listRaceTags = ({ catalogue }: Site): Promise<{ tag: string; total:
 export function searchEvents(site: Site, asked: EventQuery): Promise<EventPage> {
   const { pageIn, needs } = listingSearch(site, 'events', eventQuerySchema, asked);
   return site.catalogue.read((view, show) => {
-    const { found, page } = pageIn(view, eventPlan(view));
-    const events = page((event) => show.event(event));
+    const { query, found, page } = pageIn(view, eventPlan(view));
+    const events = page((event) =>
+      Object.assign(show.event(event), lastsSeveralDays(event) && { days: listedDays(view, query, event) }),
+    );
     return found.sideSlots
-      ? { ...events, dayCounts: countByDay(view, found.sideSlots), holidays: comingHolidays(view) }
+      ? { ...events, dayCounts: countByDay(view, query, found.sideSlots), holidays: comingHolidays(view) }
       : events;
   }, needs);
 }

@@ -1,11 +1,13 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { isStillToEnter } from '@domain/clipMarks';
+import { applicationsCloseAt } from '@domain/entryWindow';
 import type { Deadline } from '@domain/reminders';
 import { roundNameIn, roundsOf } from '@domain/rounds';
 import type { Bilingual } from '@domain/vocabulary';
 import { isAmong } from '../../db/database';
 import { withRaceParts, type StoredRace } from '../../db/raceParts';
 import { races } from '../../db/tables/catalogue';
+import { eventClipsOf } from '../eventClips';
 import type { Site } from '../site';
 import { groupedBy } from '../slices';
 
@@ -15,6 +17,8 @@ export interface MemberDeadline extends Deadline {
   roundNames?: string[];
   raceId: string | null;
   entryId: string | null;
+  /** Of a clipped event, whose applications close. */
+  eventId?: string;
 }
 
 export const bothNames = (name: string, nameEn: string | null): Bilingual => ({
@@ -61,4 +65,23 @@ export async function clipDeadlines(
       ...deadlinesAt(race, 'clip_entry_open', planOf.get(race.id)?.hasDraft),
       ...deadlinesAt(race, 'clip_entry_close'),
     ]);
+}
+
+/** The close of applications for each event that a member has clipped and not applied for. */
+export async function eventClipDeadlines(
+  site: Site,
+  userId: string,
+  appliedEventIds: ReadonlySet<string | null>,
+): Promise<MemberDeadline[]> {
+  return (await eventClipsOf(site, userId))
+    .filter(({ event }) => !event.disruption && !appliedEventIds.has(event.id))
+    .map(({ event }) => ({
+      type: 'clip_entry_close',
+      subjectId: `event:${event.id}`,
+      at: applicationsCloseAt(event),
+      name: bothNames(event.title, event.titleEn),
+      raceId: null,
+      entryId: null,
+      eventId: event.id,
+    }));
 }

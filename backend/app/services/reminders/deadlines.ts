@@ -4,13 +4,14 @@ import type { Database } from '../../db/database';
 import { events, races } from '../../db/tables/catalogue';
 import { entries } from '../../db/tables/entries';
 import type { Site } from '../site';
-import { bothNames, clipDeadlines, type MemberDeadline } from './clipDeadlines';
+import { bothNames, clipDeadlines, eventClipDeadlines, type MemberDeadline } from './clipDeadlines';
 
 const liveEntriesOf = (db: Database, userId: string) =>
   db
     .select({
       id: entries.id,
       raceId: entries.raceId,
+      eventId: entries.eventId,
       status: entries.status,
       paymentDeadline: entries.paymentDeadline,
       race: { name: races.name, nameEn: races.nameEn, disruption: races.disruption },
@@ -24,7 +25,10 @@ const liveEntriesOf = (db: Database, userId: string) =>
 /** Every deadline that a member can be reminded of, whatever the topics. */
 export async function deadlinesOf(site: Site, userId: string, now: number): Promise<MemberDeadline[]> {
   const held = (await liveEntriesOf(site.db, userId)).filter((entry) => isLive(entryStatusAt(entry, now)));
-  const deadlines = await clipDeadlines(site, userId, new Set(held.map(({ raceId }) => raceId)));
+  const deadlines = [
+    ...(await clipDeadlines(site, userId, new Set(held.map(({ raceId }) => raceId)))),
+    ...(await eventClipDeadlines(site, userId, new Set(held.map(({ eventId }) => eventId)))),
+  ];
 
   for (const entry of held) {
     const listing = entry.race ?? entry.event;

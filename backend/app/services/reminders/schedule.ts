@@ -13,6 +13,11 @@ import { wordReminder } from './wording';
 /** So that a feed's import of fifty articles is not fifty notifications. */
 const MAX_NEWS_AT_ONCE = 3;
 
+function targetOf({ entryId, eventId, raceId }: MemberDeadline): Reminder['opens'] {
+  if (entryId) return { kind: 'entry', id: entryId };
+  return eventId ? { kind: 'event', id: eventId } : { kind: 'race', id: raceId ?? '' };
+}
+
 const toReminder = (
   deadline: MemberDeadline,
   moment: ReminderMoment,
@@ -26,7 +31,7 @@ const toReminder = (
   offsetMin: moment.offsetMin,
   deadline: isoInstant(deadline.at),
   ...wordReminder(deadline, moment.offsetMin, language),
-  opens: { kind: deadline.entryId ? 'entry' : 'race', id: deadline.entryId ?? deadline.raceId ?? '' },
+  opens: targetOf(deadline),
   raceId: deadline.raceId,
   entryId: deadline.entryId,
 });

@@ -1,6 +1,8 @@
 import holidayJp from '@holiday-jp/holiday_jp';
 import { DAYS_OF_WEEK, dayOfWeekOn } from '@domain/daysOfWeek';
 import { applicationsCloseAt, eventStart } from '@domain/entryWindow';
+import { eventEnd } from '@domain/eventDays';
+import { SEARCH_LIMITS } from '@domain/searchLimits';
 import { timeOfDayAt } from '@domain/timeOfDay';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
@@ -10,7 +12,7 @@ import { dateOfDay, dayNumber, ifGiven, placeMeasures, placeTexts } from './list
 
 export const isPublicHoliday = (date: string): boolean => date in holidayJp.holidays;
 
-function kindOfDay(day: number): (typeof DAY_KINDS)[number] {
+export function kindOfDay(day: number): (typeof DAY_KINDS)[number] {
   const isWeekend = ['sat', 'sun'].includes(dayOfWeekOn(day));
   return isWeekend || isPublicHoliday(dateOfDay(day)) ? 'holiday' : 'weekday';
 }
@@ -21,6 +23,13 @@ export const lastDayOf = ({ startDate, endDate }: EventRow): number => dayNumber
 function daysOf(event: EventRow): number[] {
   const first = dayNumber(event.startDate);
   return Array.from({ length: Math.min(lastDayOf(event) - first + 1, 14) }, (_, index) => first + index);
+}
+
+/** One end alone leaves the other open, as in "7:00〜/km". */
+function paceRangeOf({ fastestPaceSec, slowestPaceSec }: EventRow) {
+  const [fastest, slowest] =
+    (fastestPaceSec ?? slowestPaceSec) === null ? [null, null] : SEARCH_LIMITS.paceSec;
+  return { fastestPace: fastestPaceSec ?? fastest, slowestPace: slowestPaceSec ?? slowest };
 }
 
 export const createEventIndex = () =>
@@ -37,6 +46,7 @@ export const createEventIndex = () =>
       firstDay: dayNumber(event.startDate),
       lastDay: lastDayOf(event),
       startsAt: eventStart(event),
+      endsAt: eventEnd(event),
       closesAt: applicationsCloseAt(event),
       ...placeMeasures(event),
       km: event.distanceKm,
@@ -45,13 +55,12 @@ export const createEventIndex = () =>
       dayOfWeek: bitsOf(DAYS_OF_WEEK, ...daysOf(event).map(dayOfWeekOn)),
       timeOfDay: bitsOf(TIMES_OF_DAY, ifGiven(event.startTime, timeOfDayAt) ?? null),
       levels: bitsOf(EVENT_LEVELS, ...(event.level === 'all' ? EVENT_LEVELS : [event.level])),
-      fastestPace: event.fastestPaceSec ?? event.slowestPaceSec,
-      slowestPace: event.slowestPaceSec ?? event.fastestPaceSec,
+      ...paceRangeOf(event),
       fee: event.feeYen,
       capacity: event.disruption ? 0 : event.capacity,
     }),
-    links: ({ series, raceId, courseId }) =>
-      Object.entries({ series, race: raceId, course: courseId }).flatMap(([label, value]) =>
+    links: ({ series, organiser, raceId, courseId }) =>
+      Object.entries({ series, organiser, race: raceId, course: courseId }).flatMap(([label, value]) =>
         value === null ? [] : `${label}:${value}`,
       ),
   });

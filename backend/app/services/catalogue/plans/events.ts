@@ -1,22 +1,24 @@
 import { DAYS_OF_WEEK } from '@domain/daysOfWeek';
+import { eventStart } from '@domain/entryWindow';
 import type { EventQuery } from '@domain/schemas/event';
+import type { Follow } from '@domain/schemas/following';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { eventPool } from '../../entries/places';
 import type { Filters } from '../../search/narrowing';
 import type { Order } from '../../search/ranking';
 import { firstRows, type SearchPlan } from '../../search/search';
-import { isPublicHoliday } from '../indexes/events';
-import { dateOfDay } from '../indexes/listing';
 import type { EventRow } from '../rows';
 import type { CatalogueView } from '../view';
+import { asksForThePast, onWantedDay } from './eventDays';
 import { DATE_PARAMS, dateFilters, NEAR_PARAMS, nearestFirst, nearFilter } from './sharedFilters';
 
 type EventCriteria = Omit<EventQuery, 'limit'>;
 
-const DAYS_COUNTED = 8 * 7;
-
-const eventDates = ({ events, today }: CatalogueView, query: EventCriteria): Filters =>
-  dateFilters(events.columns, ['firstDay', 'lastDay'], query, today);
+/** A session that is over has left the list, unless the dates ask for the past. */
+const eventDates = (view: CatalogueView, query: EventCriteria): Filters => [
+  ...dateFilters(view.events.columns, ['firstDay', 'lastDay'], query, view.today),
+  !asksForThePast(view, query) && view.events.columns.between('endsAt', view.now),
+];
 
 export function eventFilters(view: CatalogueView, query: EventCriteria): Filters {
   const { events, fullPools, now } = view;
@@ -35,6 +37,7 @@ export function eventFilters(view: CatalogueView, query: EventCriteria): Filters
     columns.between('fastestPace', undefined, query.pace),
     columns.between('slowestPace', query.pace),
     columns.between('fee', undefined, query.feeMax),
+    onWantedDay(view, query),
     hasPlaces && columns.between('capacity', 1),
     hasPlaces && columns.between('closesAt', now),
     hasPlaces && fullPools.size > 0 && ((slot) => !fullPools.has(eventPool(events.rowAt(slot).id))),
@@ -58,33 +61,10 @@ function eventOrder(
   }
 }
 
-/** How many of these events are on each day of the coming eight weeks. A day without any is left out. */
-export function countByDay(
-  { events: { columns }, today }: CatalogueView,
-  slots: Int32Array,
-): Record<string, number> {
-  const [firstDay, lastDay] = [columns.values('firstDay'), columns.values('lastDay')];
-  const counts = new Int32Array(DAYS_COUNTED);
-  for (let index = 0; index < slots.length; index += 1) {
-    const slot = slots[index] ?? 0;
-    // As integers, these index the counts several times faster.
-    const last = Math.min(((lastDay[slot] ?? 0) - today) | 0, DAYS_COUNTED - 1);
-    for (let day = Math.max(((firstDay[slot] ?? 0) - today) | 0, 0); day <= last; day += 1) {
-      counts[day] = (counts[day] ?? 0) + 1;
-    }
-  }
-  return Object.fromEntries(
-    [...counts].flatMap((count, index) => (count ? [[dateOfDay(today + index), count]] : [])),
-  );
-}
-
-export const comingHolidays = ({ today }: CatalogueView): string[] =>
-  Array.from({ length: DAYS_COUNTED }, (_, index) => dateOfDay(today + index)).filter(isPublicHoliday);
-
-/** The coming events of a series, for a race or on a course. */
+/** The coming events of a series or an organiser, for a race or on a course. */
 export const linkedEvents = (
   view: CatalogueView,
-  label: 'series' | 'race' | 'course',
+  label: 'series' | 'organiser' | 'race' | 'course',
   value: string,
   count: number,
 ) =>
@@ -94,6 +74,25 @@ export const linkedEvents = (
     order: eventOrder(view, {}),
     count,
   });
+
+const MOST_DATES = 500;
+
+/** The coming dates of an organiser, or of one of its series. Two organisers' series of one name are two series. */
+export const eventsOf = (
+  view: CatalogueView,
+  { organiser, series }: Pick<Follow, 'organiser' | 'series'>,
+): EventRow[] =>
+  series === null
+    ? linkedEvents(view, 'organiser', organiser ?? '', MOST_DATES)
+    : linkedEvents(view, 'series', series, MOST_DATES).filter((event) => event.organiser === organiser);
+
+/** The coming dates of its series that lie around it, with as many before as after where there are enough. */
+export function neighbouringDates(view: CatalogueView, event: EventRow, count: number): EventRow[] {
+  const others = event.series === null ? [] : eventsOf(view, event).filter((other) => other !== event);
+  const earlier = others.filter((other) => eventStart(other) < eventStart(event)).length;
+  const first = Math.max(Math.min(earlier - Math.floor(count / 2), others.length - count), 0);
+  return others.slice(first, first + count);
+}
 
 export const eventPlan = (view: CatalogueView): SearchPlan<EventRow, EventQuery> => ({
   name: 'events',
