@@ -6,7 +6,7 @@ import { entriesQuery } from '@/services/entries';
 import { installToken, pushGateway } from '@/services/pushGateway';
 import { queryClient } from '@/services/queryCache';
 import { serverNow, toServerTime } from '@/services/serverClock';
-import { hasPlaceIn } from '@/utils/entryTarget';
+import { hasLiveEntryIn } from '@/utils/entryTarget';
 import { isDated, isText, withFields } from '@/utils/shapes';
 import { clipStateOf, isWatchingEntry } from './clips';
 import { defineStore, onMemberCleared } from './defineStore';
@@ -61,7 +61,7 @@ function isWanted({ type, raceId, entryId, offsetMin, deadline }: Reminder): boo
 
   if (!isWatchingEntry(raceId)) return false;
   if (offsetMin === DRAFT_OFFSET_MIN && clipStateOf(raceId)?.hasDraft === false) return false;
-  return type !== 'clip_entry_close' || !hasPlaceIn(cachedEntries(), raceId, now);
+  return !hasLiveEntryIn(cachedEntries(), raceId, now);
 }
 
 const hasPassed = ({ fireAt }: Reminder) => epochMs(fireAt) <= serverNow();

@@ -20,7 +20,7 @@ export function currentEntry(entries: readonly Entry[], target: EntryTarget, now
   return entry && { ...entry, status: entryStatusAt(entry, now) };
 }
 
-export const hasPlaceIn = (entries: readonly Entry[], raceId: string, now: number): boolean =>
+export const hasLiveEntryIn = (entries: readonly Entry[], raceId: string, now: number): boolean =>
   entries.some((entry) => entry.raceId === raceId && isLive(entryStatusAt(entry, now)));
 
 /** Nobody is asked to pay for what the organiser has called off. */

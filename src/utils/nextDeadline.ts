@@ -6,7 +6,7 @@ import type { Race } from '@domain/schemas/race';
 import type { Round } from '@domain/schemas/round';
 import { endOfTokyoDay, epochMs, type Instant } from '@domain/time';
 import { stageOf } from './entryStage';
-import { hasPlaceIn } from './entryTarget';
+import { hasLiveEntryIn } from './entryTarget';
 import { awaitedResultOf, isEnteredByMark, markedDay, markedDistance, type MarkedClip } from './markedClips';
 import { nextEndOf, type RoundEnd } from './raceRounds';
 
@@ -89,7 +89,9 @@ export function nextDeadline(
 ): MemberDeadline | undefined {
   return [
     ...entries.flatMap((entry) => entryDeadline(entry, now)),
-    ...clips.flatMap((clip) => (hasPlaceIn(entries, clip.race.id, now) ? [] : markDeadline(clip, now))),
-    ...watched.flatMap((each) => (hasPlaceIn(entries, each.race.id, now) ? [] : windowDeadlines(each, now))),
+    ...clips.flatMap((clip) => (hasLiveEntryIn(entries, clip.race.id, now) ? [] : markDeadline(clip, now))),
+    ...watched.flatMap((each) =>
+      hasLiveEntryIn(entries, each.race.id, now) ? [] : windowDeadlines(each, now),
+    ),
   ].sort((a, b) => Number(b.kind === 'offer') - Number(a.kind === 'offer') || a.at - b.at)[0];
 }

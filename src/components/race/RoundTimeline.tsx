@@ -143,14 +143,14 @@ function DrawLink({ round }: { round: Round }) {
   );
 }
 
-const DOT_SIZE = 14;
+const STOP_MARK_WIDTH = 14;
 
 const useStyles = themedStyles(({ colors }) => ({
   panel: { gap: 0 },
   stop: { alignItems: 'stretch' },
   spaced: { paddingBottom: SPACE.xl },
   track: { alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.xs },
-  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: CORNER.pill, borderWidth: 2 },
+  dot: { width: STOP_MARK_WIDTH, height: STOP_MARK_WIDTH, borderRadius: CORNER.pill, borderWidth: 2 },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   action: { alignSelf: 'flex-start' },
 }));

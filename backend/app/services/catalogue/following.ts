@@ -3,11 +3,12 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { gt } from 'drizzle-orm';
 import { batched } from '../../core/batching';
 import { catalogueRevision } from '../../db/catalogueChanges';
-import { inChunks, type Database } from '../../db/database';
+import { inChunks } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
 import { CATALOGUE_KINDS, catalogueChanges, type CatalogueKind } from '../../db/tables/catalogue';
 import { loadDictionary } from '../search/keywords/dictionary';
 import { readerOf } from './lentConnection';
+import { raceWindows } from './plans/raceWindows';
 import { readRows, ROWS_AT_A_TIME, type RowOfKind } from './rows';
 import { emptyIndexes, type Indexes } from './view';
 
@@ -23,18 +24,22 @@ type IndexOfKind = { [Kind in CatalogueKind]: { put(row: RowOfKind[Kind]): void;
 
 /** Replaces listings in one go, so that no request finds one missing in between. */
 async function putRows<Kind extends CatalogueKind>(
-  indexes: IndexOfKind,
+  { clock }: Runtime,
+  indexes: IndexOfKind & Pick<Indexes, 'races'>,
   kind: Kind,
   rows: RowOfKind[Kind][],
   replacedIds: string[] = [],
 ): Promise<void> {
   if (rows.length > 0) await loadDictionary();
-  for (const id of replacedIds) indexes[kind].remove(id);
-  for (const row of rows) indexes[kind].put(row);
+  const index = (indexes as IndexOfKind)[kind];
+  for (const id of replacedIds) index.remove(id);
+  for (const row of rows) index.put(row);
+  raceWindows({ races: indexes.races, now: clock.now() });
   await letOthersRun();
 }
 
-async function readCopy(db: Database): Promise<Copy> {
+async function readCopy(runtime: Runtime): Promise<Copy> {
+  const { db } = runtime;
   // Read first: whatever is committed while the rows are read has a later revision, and is read again.
   const revision = await catalogueRevision(db);
   const indexes = emptyIndexes();
@@ -42,7 +47,7 @@ async function readCopy(db: Database): Promise<Copy> {
     let afterId: string | undefined = '';
     while (afterId !== undefined) {
       const rows: RowOfKind[CatalogueKind][] = await readRows(db, kind, { afterId });
-      await putRows(indexes, kind, rows);
+      await putRows(runtime, indexes, kind, rows);
       afterId = rows[ROWS_AT_A_TIME - 1]?.id;
     }
     indexes[kind].settle();
@@ -51,7 +56,7 @@ async function readCopy(db: Database): Promise<Copy> {
 }
 
 async function applyChanges(
-  db: Database,
+  runtime: Runtime,
   copy: Copy,
   changes: { kind: CatalogueKind; id: string }[],
   revision: number,
@@ -59,7 +64,7 @@ async function applyChanges(
   for (const kind of CATALOGUE_KINDS) {
     const changedIds = changes.filter((change) => change.kind === kind).map(({ id }) => id);
     for (const ids of inChunks(changedIds, ROWS_AT_A_TIME)) {
-      await putRows(copy.indexes, kind, await readRows(db, kind, { ids }), ids);
+      await putRows(runtime, copy.indexes, kind, await readRows(runtime.db, kind, { ids }), ids);
     }
   }
   copy.revision = revision;
@@ -71,7 +76,8 @@ const isMostlyEmptySlots = (indexes: Indexes): boolean =>
       indexes[kind].emptySlotCount > Math.max(MAX_CHANGES_AWAITED, indexes[kind].listedSlots().length),
   );
 
-export function followCatalogue({ db, log }: Runtime) {
+export function followCatalogue(runtime: Runtime) {
+  const { db, log } = runtime;
   let copy: Copy | undefined;
   let nextCopy: Copy | undefined;
   let building: Promise<void> | undefined;
@@ -83,7 +89,7 @@ export function followCatalogue({ db, log }: Runtime) {
 
   function buildNextCopy(): void {
     if (building) return;
-    building = readCopy(db)
+    building = readCopy(runtime)
       .then((built) => void (nextCopy = built))
       .finally(() => {
         building = undefined;
@@ -94,7 +100,7 @@ export function followCatalogue({ db, log }: Runtime) {
 
   async function catchUp(): Promise<Copy> {
     if (ownImport && copy) return copy;
-    copy = nextCopy ?? copy ?? (await readCopy(db));
+    copy = nextCopy ?? copy ?? (await readCopy(runtime));
     nextCopy = undefined;
     if (isFarBehind) return copy;
     const revision = await catalogueRevision(readerOf(db));
@@ -106,10 +112,10 @@ export function followCatalogue({ db, log }: Runtime) {
       .where(gt(catalogueChanges.revision, copy.revision))
       .limit(MAX_CHANGES_AWAITED + 1);
     // A revision that went back means that the database was restored.
-    if (revision < copy.revision) copy = await readCopy(db);
+    if (revision < copy.revision) copy = await readCopy(runtime);
     else if (changes.length > MAX_CHANGES_AWAITED) isFarBehind = true;
     else {
-      const applying = applyChanges(db, copy, changes, revision);
+      const applying = applyChanges(runtime, copy, changes, revision);
       // Nobody has been told yet that this process's own import is done, so requests need not wait for it.
       if (refreshes > 0 && changes.length > ROWS_AT_A_TIME) {
         ownImport = applying.finally(() => (ownImport = undefined));

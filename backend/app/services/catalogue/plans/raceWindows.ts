@@ -61,7 +61,7 @@ function measuresOf(race: RaceRow, rounds: Round[], now: number) {
 export type WindowMeasure = keyof ReturnType<typeof measuresOf>;
 
 interface RaceWindows {
-  races: Columns<WindowMeasure | 'differsByDistance' | 'until'>;
+  races: Columns<WindowMeasure | 'differsByDistance' | 'from' | 'until'>;
   distances: Columns<WindowMeasure | 'fee'>;
   anyDiffersByDistance: boolean;
   /** They hold from this instant through `until`. */
@@ -69,15 +69,19 @@ interface RaceWindows {
   until: number;
 }
 
-function workOut(windows: RaceWindows, { races, now }: CatalogueView, slot: number): void {
+type RacesAt = Pick<CatalogueView, 'races' | 'now'>;
+
+function workOut(windows: RaceWindows, { races, now }: RacesAt, slot: number): void {
   const race = races.rowOrNoneAt(slot);
-  if (!race) return windows.races.put(slot, { until: Infinity });
+  if (!race) return windows.races.put(slot, { from: -Infinity, until: Infinity });
 
   const rounds = roundsOf(race);
   const measures = measuresOf(race, rounds, now);
   const differsByDistance = rounds.some(({ distanceIds }) => distanceIds.length > 0);
-  const until = Math.min(...rounds.flatMap(lastInstantsBeforeChanges).filter((instant) => instant >= now));
-  windows.races.put(slot, { ...measures, differsByDistance: Number(differsByDistance), until });
+  const changes = rounds.flatMap(lastInstantsBeforeChanges);
+  const from = Math.max(...changes.filter((instant) => instant < now)) + 1;
+  const until = Math.min(...changes.filter((instant) => instant >= now));
+  windows.races.put(slot, { ...measures, differsByDistance: Number(differsByDistance), from, until });
   windows.anyDiffersByDistance ||= differsByDistance;
   race.distances.forEach((distance, index) => {
     const own = differsByDistance ? measuresOf(race, roundsServing(rounds, [distance]), now) : measures;
@@ -87,27 +91,27 @@ function workOut(windows: RaceWindows, { races, now }: CatalogueView, slot: numb
 
 const kept = new WeakMap<CatalogueView['races'], RaceWindows>();
 
-export function raceWindows(view: CatalogueView): RaceWindows {
+/** Also called as races are loaded, a few at a time, so that no request has to work out a whole catalogue. */
+export function raceWindows(view: RacesAt): RaceWindows {
   const { races, now } = view;
-  let windows = kept.get(races);
-  if (!windows || now < windows.from) {
-    windows = {
-      races: new Columns(),
-      distances: new Columns(),
-      anyDiffersByDistance: false,
-      from: now,
-      until: -Infinity,
-    };
-    kept.set(races, windows);
-  }
-  if (now <= windows.until && windows.races.size === races.columns.size) return windows;
+  const windows = kept.get(races) ?? {
+    races: new Columns(),
+    distances: new Columns(),
+    anyDiffersByDistance: false,
+    from: -Infinity,
+    until: Infinity,
+  };
+  kept.set(races, windows);
 
-  windows.from = now;
-  windows.until = Infinity;
-  for (let slot = 0; slot < races.columns.size; slot += 1) {
-    const holdsUntil = () => windows.races.values('until')[slot] ?? -Infinity;
-    if (slot >= windows.races.size || now > holdsUntil()) workOut(windows, view, slot);
-    windows.until = Math.min(windows.until, holdsUntil());
+  const known = windows.races.size;
+  const allHold = windows.from <= now && now <= windows.until;
+  if (!allHold) Object.assign(windows, { from: -Infinity, until: Infinity });
+  const bound = (name: 'from' | 'until', slot: number) => windows.races.values(name)[slot] ?? NaN;
+  for (let slot = allHold ? known : 0; slot < races.columns.size; slot += 1) {
+    if (slot >= known || now < bound('from', slot) || now > bound('until', slot))
+      workOut(windows, view, slot);
+    windows.from = Math.max(windows.from, bound('from', slot));
+    windows.until = Math.min(windows.until, bound('until', slot));
   }
   return windows;
 }
