@@ -22,7 +22,7 @@ import {
 import { alreadyEntered, entriesFor, fillForm, lacksFee, newParticipant, stockRejection } from './filling';
 import { findPool, findRound, type Pool } from './guidelines';
 import { invalid, notOpen, pastChangeDeadline, rejected, Rejection } from './rejection';
-import { confirm, deadlineFor, joinQueue } from './steps';
+import { awaitPayment, confirm, deadlineFor, joinQueue } from './steps';
 
 type Typed = TypedParticipant & { id?: string };
 
@@ -110,6 +110,9 @@ function settle(book: EntryBook, before: EntryRecord, after: EntryRecord): Entry
   if (after.status === 'waitlisted' && (after.poolId !== before.poolId || after.places > before.places))
     return joinQueue(book, after, notice);
   const owesMore = after.status === 'paid' && notice.dueYen > dueYen(before);
+  // A free place must not become a dear one that is confirmed with nothing paid.
+  if (owesMore && after.paidYen === 0 && after.releasedAt === null)
+    return awaitPayment(book, after, deadlineFor(book, after), notice);
   const paymentDeadline = owesMore ? isoInstant(deadlineFor(book, after)) : after.paymentDeadline;
   return book.record({ ...after, paymentDeadline }, notice);
 }
@@ -150,6 +153,7 @@ export function amend(
   const others = entriesFor(book, entry.userId, pool.id, typed).filter(({ id }) => id !== entry.id);
   const rejection =
     alreadyEntered(others, typed) ??
+    (others.some(({ endReason }) => endReason === 'unpaid') ? rejected('entry_expired') : null) ??
     lackOfRoom(book, entry, after) ??
     (holdsPlace(entry) ? stockRejection(book, after, [entry], values) : null);
   if (rejection) return rejection;

@@ -21,7 +21,8 @@ export function whyNotDraw(guidelines: Guidelines, round: Round, now: number): R
   const hasBegun = guidelines.pools.every(({ listing }) => now > changesEndAt(listing));
   if (guidelines.disruption === 'cancelled' || hasBegun) return rejected('cannot_draw');
   const takesMore = ['open', 'opening_soon'].includes(roundStatus(round, now));
-  return takesMore && !isResultTime(round, now) ? rejected('still_open') : null;
+  // So that a mistyped result time cannot end a round. One that has no closing of its own ends with its draw.
+  return takesMore && !(round.closesWhenFull && isResultTime(round, now)) ? rejected('still_open') : null;
 }
 
 /** The lottery to draw now by the clock. One whose time has also come, and that passes its losers to it, goes first. */
@@ -36,8 +37,10 @@ export function nextToDraw(guidelines: Guidelines, now: number): Round | undefin
 export const fitsInDraw = (book: EntryBook, entry: EntryRecord): boolean =>
   entry.places <= freePlaces(book, poolOf(book.guidelines, entry), entry.roundId);
 
-export const win = (book: EntryBook, entry: EntryRecord): EntryRecord =>
-  takePlace(book, withoutSoldOut(book, entry), 'won');
+export function win(book: EntryBook, applied: EntryRecord): EntryRecord {
+  const [entry, soldOut] = withoutSoldOut(book, applied);
+  return takePlace(book, entry, { kind: 'won', soldOut });
+}
 
 function nextLottery({ guidelines }: EntryBook, entry: EntryRecord): Round | undefined {
   const pool = poolOf(guidelines, entry);

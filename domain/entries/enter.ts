@@ -146,7 +146,7 @@ export function enter(book: EntryBook, entering: Entering): EntryRecord | Reject
   if (rejection) return rejection;
 
   const admitted = replace(book, expired, entry);
-  if (hasPlace) return takePlace(book, admitted, 'entered');
+  if (hasPlace) return takePlace(book, admitted, { kind: 'entered' });
   if (round.method !== 'lottery') return joinQueue(book, admitted, { kind: 'waitlisted' });
   const applicationNumber = (book.numbers.lastApplicationNumber += 1);
   return book.record({ ...admitted, applicationNumber }, { kind: 'applied', resultAt: round.resultAt });

@@ -3,7 +3,7 @@ import { changesEndAt } from '../entryRules';
 import { epochMs } from '../time';
 import type { EntryBook } from './book';
 import { holdsPlace, type EntryRecord } from './entryRecord';
-import { findPool } from './guidelines';
+import { poolOf } from './guidelines';
 import { end, withoutPlace } from './steps';
 
 const hasPassed = (instant: string | null, now: number) => instant !== null && now > epochMs(instant);
@@ -30,18 +30,31 @@ export function expire(book: EntryBook, entry: EntryRecord): EntryRecord {
   );
 }
 
-/** The pools and statuses in which entries still hope for a place that can no longer come. */
-export function hopelessQueues({ guidelines, counts, now }: EntryBook) {
-  return counts.places.flatMap(({ poolId, waiting, applied }) => {
-    const listing = findPool(guidelines, poolId)?.listing;
-    // A race that is moved may not have its new date yet.
-    if (!listing || guidelines.disruption === 'moved') return [];
-    return [
-      ...(waiting > 0 && now > guidelines.changeDeadline ? [{ poolId, status: 'waitlisted' as const }] : []),
-      ...(applied > 0 && now > changesEndAt(listing) ? [{ poolId, status: 'applied' as const }] : []),
+interface Ended {
+  poolId: string;
+  /** `paid` stands for the places that are released and offered to nobody. */
+  status: 'waitlisted' | 'applied' | 'paid';
+  /** An entry that was made after this is left alone: its deadline can only be a slip of an editor's. */
+  deadline: number;
+}
+
+/** Where entries still hope for a place, or for a successor, that can no longer come. */
+export function endedHopes({ guidelines, counts, now }: EntryBook): Ended[] {
+  // A race that is moved may not have its new date yet.
+  if (guidelines.disruption === 'moved') return [];
+  return counts.places.flatMap(({ poolId, waiting, applied, released }) => {
+    const hopes: [number, Ended['status'], number][] = [
+      [waiting, 'waitlisted', guidelines.changeDeadline],
+      [released, 'paid', guidelines.changeDeadline],
+      [applied, 'applied', applied && changesEndAt(poolOf(guidelines, { poolId }).listing)],
     ];
+    return hopes.flatMap(([count, status, deadline]) =>
+      count > 0 && now > deadline ? { poolId, status, deadline } : [],
+    );
   });
 }
 
-export const endWaiting = (book: EntryBook, entry: EntryRecord): EntryRecord =>
-  end(book, entry, { status: 'not_selected', reason: 'waiting_ended' }, { kind: 'waiting_ended' });
+export const endHope = (book: EntryBook, entry: EntryRecord): EntryRecord =>
+  entry.status === 'paid'
+    ? book.record({ ...entry, releasedAt: null }, { kind: 'release_ended' })
+    : end(book, entry, { status: 'not_selected', reason: 'waiting_ended' }, { kind: 'waiting_ended' });

@@ -90,15 +90,15 @@ export const deadlineFor = ({ guidelines, now }: EntryBook, entry: EntryRecord, 
   paymentDeadlineFor(poolOf(guidelines, entry).listing, from, guidelines.daysToPay);
 
 /** For an entry that has been found a place: it waits for its money, or is confirmed if none is due. */
-export function takePlace(book: EntryBook, entry: EntryRecord, kind: 'entered' | 'won'): EntryRecord {
+export function takePlace(
+  book: EntryBook,
+  entry: EntryRecord,
+  news: { kind: 'entered' } | { kind: 'won'; soldOut?: string[] },
+): EntryRecord {
   const due = dueYen({ ...entry, status: 'pending_payment' });
-  return due === 0
-    ? confirm(book, entry, { kind, dueYen: 0, payBy: null })
-    : awaitPayment(book, entry, deadlineFor(book, entry), ({ paymentDeadline: payBy }) => ({
-        kind,
-        dueYen: due,
-        payBy,
-      }));
+  if (due === 0) return confirm(book, entry, { dueYen: 0, payBy: null, ...news });
+  const deadline = deadlineFor(book, entry);
+  return awaitPayment(book, entry, deadline, { dueYen: due, payBy: isoInstant(deadline), ...news });
 }
 
 export function joinQueue(book: EntryBook, entry: EntryRecord, notice: Notice): EntryRecord {

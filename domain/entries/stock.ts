@@ -43,26 +43,39 @@ function withoutAnswer(participant: Participant, questionId: string): Participan
 }
 
 /** For somebody whom a draw or a queue gives a place. A parking space that has run out must not cost them the race. */
-export const withoutSoldOut = (book: EntryBook, whole: EntryRecord): EntryRecord =>
-  soldOutChoices(book, whole, []).reduce((entry, { position, questionId, label }): EntryRecord => {
-    const lines = entry.charges.filter(
-      (each) => each.participant === position && each.label?.endsWith(`: ${label}`),
-    );
-    // A line names its question as that was worded on entering.
-    const line =
-      lines.find((each) => each.label === `${findQuestion(book, questionId)?.label}: ${label}`) ?? lines[0];
-    const charges = entry.charges.filter((each) => each !== line);
-    return {
-      ...entry,
-      participants: entry.participants.map((each, index) =>
-        index === position ? withoutAnswer(each, questionId) : each,
-      ),
-      options: entry.options
-        .map((each) =>
-          each.questionId === questionId && each.label === label ? { ...each, count: each.count - 1 } : each,
-        )
-        .filter(({ count }) => count > 0),
-      charges,
-      feeYen: totalOf(charges),
-    };
-  }, whole);
+export function withoutSoldOut(
+  book: EntryBook,
+  whole: EntryRecord,
+): [EntryRecord, soldOut: string[] | undefined] {
+  const choices = soldOutChoices(book, whole, []);
+  const labels = choices.map(({ questionId, label }) => `${findQuestion(book, questionId)?.label}: ${label}`);
+  const entry = choices.reduce((rest, choice) => withoutChoice(book, rest, choice), whole);
+  return [entry, labels.length > 0 ? [...new Set(labels)] : undefined];
+}
+
+function withoutChoice(
+  book: EntryBook,
+  entry: EntryRecord,
+  { position, questionId, label }: SoldOut,
+): EntryRecord {
+  const lines = entry.charges.filter(
+    (each) => each.participant === position && each.label?.endsWith(`: ${label}`),
+  );
+  // A line names its question as that was worded on entering.
+  const line =
+    lines.find((each) => each.label === `${findQuestion(book, questionId)?.label}: ${label}`) ?? lines[0];
+  const charges = entry.charges.filter((each) => each !== line);
+  return {
+    ...entry,
+    participants: entry.participants.map((each, index) =>
+      index === position ? withoutAnswer(each, questionId) : each,
+    ),
+    options: entry.options
+      .map((each) =>
+        each.questionId === questionId && each.label === label ? { ...each, count: each.count - 1 } : each,
+      )
+      .filter(({ count }) => count > 0),
+    charges,
+    feeYen: totalOf(charges),
+  };
+}

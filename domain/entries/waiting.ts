@@ -46,14 +46,15 @@ function offerTo(book: EntryBook, waiter: EntryRecord, released: readonly EntryR
 
   for (const lender of lenders) book.record({ ...lender, successorId: waiter.id });
   const until = isoInstant(Math.min(book.now + OFFER_MS, book.guidelines.changeDeadline));
+  const [entry, soldOut] = withoutSoldOut(book, waiter);
   const offered: EntryRecord = {
-    ...withoutSoldOut(book, waiter),
+    ...entry,
     status: 'offered',
     heldUntil: until,
     takesOverIds: lenders.map(({ id }) => id),
     borrowedPlaces: Math.min(waiter.places, lent),
   };
-  book.record(offered, { kind: 'offered', until });
+  book.record(offered, { kind: 'offered', until, soldOut });
   return true;
 }
 
@@ -88,5 +89,7 @@ export function accept(book: EntryBook, entry: EntryRecord): EntryRecord | Rejec
   const { guidelines, now } = book;
   const isOver =
     guidelines.disruption === 'cancelled' || now > changesEndAt(poolOf(guidelines, entry).listing);
-  return entry.status !== 'offered' || isOver ? rejected('no_offer') : takePlace(book, entry, 'entered');
+  return entry.status !== 'offered' || isOver
+    ? rejected('no_offer')
+    : takePlace(book, entry, { kind: 'entered' });
 }

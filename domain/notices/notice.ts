@@ -6,6 +6,11 @@ interface ToPay {
   payBy: string | null;
 }
 
+interface SoldOut {
+  /** The options that had run out by then, and were taken off the entry. */
+  soldOut?: string[];
+}
+
 interface OwedBack {
   refundDueYen: number;
 }
@@ -14,10 +19,10 @@ export type Notice =
   /** With nothing due, the place is confirmed. */
   | ({ kind: 'entered' } & ToPay)
   | { kind: 'applied'; resultAt: string | null }
-  | ({ kind: 'won' } & ToPay)
+  | ({ kind: 'won' } & ToPay & SoldOut)
   | { kind: 'lost'; next: 'none' | 'waiting' | 'next_round' }
   | { kind: 'waitlisted' }
-  | { kind: 'offered'; until: string }
+  | ({ kind: 'offered'; until: string } & SoldOut)
   | { kind: 'offer_lapsed' }
   /** The runner who had released the place kept it after all. */
   | { kind: 'offer_withdrawn' }
@@ -31,6 +36,8 @@ export type Notice =
   | ({ kind: 'changed'; dueYen: number } & OwedBack)
   | { kind: 'released' }
   | { kind: 'release_taken_back' }
+  /** Nobody had taken the place by the change deadline. */
+  | { kind: 'release_ended' }
   | ({ kind: 'handed_on' } & OwedBack)
   | ({ kind: 'refund_due' } & OwedBack)
   | { kind: 'refund_paid'; yen: number }

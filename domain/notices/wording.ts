@@ -25,6 +25,13 @@ const owedBack = ({ refundDueYen }: { refundDueYen: number }): Bilingual | false
     `You are owed ${yenText(refundDueYen)}. Give your bank account on the entry in the app.`,
   );
 
+const ranOut = ({ soldOut = [] }: { soldOut?: string[] }): Bilingual | false =>
+  soldOut.length > 0 &&
+  say(
+    `「${soldOut.join('」「')}」は残りがないため、お申し込みと料金から外しました。`,
+    `Sold out, and taken off your entry and its total: ${soldOut.join(', ')}.`,
+  );
+
 const AFTER_LOSING = {
   none: false,
   waiting: say(
@@ -51,6 +58,7 @@ function linesOf(notice: Exclude<Notice, { kind: 'message' }>): Lines {
       return [
         say('当選', 'Selected'),
         say('抽選の結果、当選しました。', 'You were selected in the draw.'),
+        ranOut(notice),
         pleasePay(notice) || CONFIRMED,
       ];
     case 'lost':
@@ -72,6 +80,7 @@ function linesOf(notice: Exclude<Notice, { kind: 'message' }>): Lines {
           `${until.ja}までにアプリで申し込んでください。過ぎると次の方にご案内します。`,
           `Accept it in the app by ${until.en}. After that it goes to the next who waits.`,
         ),
+        ranOut(notice),
       ];
     }
     case 'offer_lapsed':
@@ -148,6 +157,12 @@ function linesOf(notice: Exclude<Notice, { kind: 'message' }>): Lines {
       ];
     case 'release_taken_back':
       return [say('譲渡の取り消し', 'Release taken back'), CONFIRMED];
+    case 'release_ended':
+      return [
+        say('譲渡不成立', 'Place not handed on'),
+        say('期限までに譲渡先が決まりませんでした。', 'Nobody took your place in time.'),
+        CONFIRMED,
+      ];
     case 'handed_on':
       return [
         say('譲渡成立', 'Place handed on'),

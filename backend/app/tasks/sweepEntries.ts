@@ -3,19 +3,20 @@ import { nextToDraw } from '@domain/entries/draw';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { isoInstant } from '@domain/time';
 import { inChunks, type Database } from '../db/database';
+import { isLockTimeout } from '../db/outage';
 import { draws, entries, placeCounts } from '../db/tables/entries';
 import { raceRounds } from '../db/tables/rounds';
-import { drawDueRounds } from '../services/entries/drawing';
+import { drawDueRounds, forgetEmptyDraws } from '../services/entries/drawing';
 import { hasQueuesToTend } from '../services/entries/lockedBook';
 import { readBooks } from '../services/entries/readBooks';
 import type { Storage } from '../services/entries/readEntries';
 
-/** The books in which somebody waits or a lottery is not drawn yet. */
+/** The books in which somebody waits, a place is released or a lottery is not drawn yet. */
 async function watchedBookIds(db: Database, now: number): Promise<string[]> {
   const hoping = await db
     .selectDistinct({ id: placeCounts.bookId })
     .from(placeCounts)
-    .where(or(gt(placeCounts.waiting, 0), gt(placeCounts.applied, 0)));
+    .where(or(gt(placeCounts.waiting, 0), gt(placeCounts.applied, 0), gt(placeCounts.released, 0)));
   const undrawn = await db
     .selectDistinct({ raceId: raceRounds.raceId })
     .from(raceRounds)
@@ -33,6 +34,7 @@ async function watchedBookIds(db: Database, now: number): Promise<string[]> {
 export async function sweepEntries(storage: Storage): Promise<void> {
   const { db, clock } = storage;
   const now = clock.now();
+  await forgetEmptyDraws(storage);
   const due = await db
     .selectDistinct({ id: entries.bookId })
     .from(entries)
@@ -45,5 +47,7 @@ export async function sweepEntries(storage: Storage): Promise<void> {
 
   const failures: unknown[] = [];
   for (const bookId of behind) await drawDueRounds(storage, bookId).catch((error) => failures.push(error));
-  if (failures.length > 0) throw failures[0];
+  // Another process is at work on that book, and whatever it leaves is there for the next sweep.
+  const failure = failures.find((error) => !isLockTimeout(error));
+  if (failure) throw failure;
 }

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { beforeEach, expect, test } from 'vitest';
+import { races } from '@backend/db/tables/catalogue';
+import { raceRounds } from '@backend/db/tables/rounds';
 import { drawRound } from '@backend/services/entries/drawing';
 import { sweepEntries } from '@backend/tasks/sweepEntries';
 import { aQuestion, aRound } from '../listings';
@@ -117,6 +120,8 @@ test('a group wins or loses whole, and a winner whose option has run out is not 
     ['pending_payment', 24_000],
     ['not_selected', 0],
   ]);
+  const [, second] = await inDrawnOrder(round, couples);
+  expect((await context.api('GET /me/notices', second)).body.items[0].body).toContain('駐車場: 利用する');
   expect(results[1].participants[0].answers).toEqual({ ...ANSWERS, questions: {} });
 });
 
@@ -141,10 +146,34 @@ test("with no result time it waits for an editor, who may give the organiser's l
 });
 
 test('a round that is drawn takes no more, and one that never is ends on race day', async () => {
-  const drawnEarly = await openRace({ rounds: [aLottery({ closesAt: '2026-06-30T00:00:00Z' })] });
+  const drawnEarly = await openRace({ rounds: [aLottery({ closesAt: null, closesWhenFull: true })] });
   const forgotten = await runner(await openRace({ rounds: [aLottery({ resultAt: null })] }));
   await sweepAt(RESULT_AT);
   expect((await attempt(drawnEarly)).body.code).toBe('not_open');
   await sweepAt('2026-11-01T00:00:00Z');
   await expectStatuses([forgotten], ['not_selected']);
+});
+
+test('a mistyped year costs nobody their application, and closes no round for good', async () => {
+  const { db } = context.site;
+  const lastYear = {
+    opensAt: '2025-04-01T00:00:00Z',
+    closesAt: '2025-05-10T00:00:00Z',
+    resultAt: '2025-05-20T00:00:00Z',
+  };
+  const [round, { opensAt, closesAt, resultAt }] = [aLottery(lastYear), aLottery()];
+  const correct = (dates) => db.update(raceRounds).set(dates).where(eq(raceRounds.id, round.id));
+  const race = await openRace({ rounds: [round] });
+  await sweepAt(TEST_NOW);
+  const spent = await drawOf(round);
+  await correct({ opensAt, closesAt, resultAt });
+  await sweepAt(TEST_NOW);
+  expect((await drawOf(round)).seedHash).not.toBe(spent.seedHash);
+  const applicant = await runner(race);
+
+  await correct({ resultAt: lastYear.resultAt });
+  await sweepAt(TEST_NOW);
+  await db.update(races).set({ raceDate: '2025-11-01' }).where(eq(races.id, race.id));
+  await sweepAt(TEST_NOW);
+  await expectStatuses([applicant], ['applied']);
 });

@@ -149,3 +149,10 @@ test('waiting, offers, releases and changes end at the change deadline', async (
   await runner(race);
   expect((await attempt(race, WAIT)).body.code).toBe('full');
 });
+
+test('a release that nobody has taken ends at the change deadline, and its runner is told', async () => {
+  const { holder } = await released(0);
+  await sweepAt(Date.parse(holder.entry.changeDeadline) + 1);
+  expect(await holder.read()).toMatchObject({ status: 'paid', releasedAt: null });
+  expect((await holder.notices()).at(-1)).toBe('release_ended');
+});

@@ -130,6 +130,16 @@ describe('a change', () => {
     expect(await mover.change({ distanceId: ten.id })).toMatchObject({ dueYen: 0, refundDueYen: 2000 });
   });
 
+  test('from a free distance to one with a fee has no pass until it is paid', async () => {
+    const [free, full] = [aDistance({ feeYen: 0 }), aDistance()];
+    const mover = await runner(await openRace({ distances: [free, full] }));
+    expect(await mover.change({ distanceId: full.id })).toMatchObject({
+      status: 'pending_payment',
+      hasPass: false,
+    });
+    expect((await mover.pay()).hasPass).toBe(true);
+  });
+
   test('that is refused leaves the entry as it was', async () => {
     const [own, taken] = [aDistance(), aDistance({ capacity: 1 })];
     const race = await openRace({ distances: [own, taken], questions: [parking(1)] });

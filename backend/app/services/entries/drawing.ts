@@ -1,7 +1,7 @@
 // A draw is one transaction under its race's lock: it happens once however many processes try, and a kill undoes it whole.
 import { hash, randomBytes } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { nextToDraw, whyNotDraw } from '@domain/entries/draw';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { findRound, raceGuidelines } from '@domain/entries/guidelines';
@@ -23,7 +23,9 @@ export interface DrawResult {
 }
 
 async function drawRow(db: Database, roundId: string) {
-  const find = async () => (await db.select().from(draws).where(eq(draws.roundId, roundId)))[0];
+  const { seed, drawnAt, isOrganisersList } = draws;
+  const find = async () =>
+    (await db.select({ seed, drawnAt, isOrganisersList }).from(draws).where(eq(draws.roundId, roundId)))[0];
   const stored = await find();
   if (stored) return stored;
   await db
@@ -39,13 +41,23 @@ async function lotteryBookId(db: Database, roundId: string): Promise<string> {
   return bookIdOf(orNotFound(round));
 }
 
+/** The order that was last asked for. It never changes, and everybody in a large draw asks for it on the same day. */
+let lastOrder: { seed: string; order: number[] | null } | undefined;
+
+async function drawnOrderOf(db: Database, roundId: string, seed: string) {
+  if (lastOrder?.seed === seed) return lastOrder.order;
+  const [row] = await db.select({ order: draws.drawnOrder }).from(draws).where(eq(draws.roundId, roundId));
+  lastOrder = { seed, order: row?.order ?? null };
+  return lastOrder.order;
+}
+
 export async function describeDraw({ db }: Storage, roundId: string): Promise<Draw> {
   await lotteryBookId(db, roundId);
-  const { seed, drawnAt, drawnOrder, isOrganisersList } = await drawRow(db, roundId);
+  const { seed, drawnAt, isOrganisersList } = await drawRow(db, roundId);
   return {
     seedHash: hash('sha256', seed),
     seed: drawnAt && seed,
-    order: drawnOrder,
+    order: drawnAt === null ? null : await drawnOrderOf(db, roundId, seed),
     drawnAt,
     isOrganisersList,
   };
@@ -141,4 +153,11 @@ export async function drawDueRounds(storage: Storage, bookId: string): Promise<v
     return round && draw(locked, round.id);
   });
   if (hasDrawn) await drawDueRounds(storage, bookId);
+}
+
+/** A draw among nobody binds nobody. It is forgotten if its round is given new dates, as after a mistyped year. */
+export async function forgetEmptyDraws({ db }: Storage): Promise<void> {
+  await db.execute(sql`
+    delete from draws using race_rounds
+    where race_rounds.id = round_id and least(closes_at, result_at) > drawn_at and drawn_order = '[]'`);
 }

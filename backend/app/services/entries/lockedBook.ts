@@ -1,10 +1,11 @@
 // A locked book with its transaction: brings entries to hand, and keeps the book up with the clock.
-import { and, eq, isNotNull, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { EntryBook } from '@domain/entries/book';
 import { linkedIds, type EntryRecord } from '@domain/entries/entryRecord';
-import { endWaiting, expire, hopelessQueues } from '@domain/entries/expire';
+import { endedHopes, endHope, expire } from '@domain/entries/expire';
 import { offerPlaces, queuesToServe } from '@domain/entries/waiting';
+import { isoInstant } from '@domain/time';
 import { isAmong, type Database } from '../../db/database';
 import { rowReader, type JsonRow } from '../../db/jsonRows';
 import { sendTogether } from '../../db/pipelined';
@@ -13,6 +14,8 @@ import { writesOf } from './writer';
 
 /** How many entries are in memory at a time, where a change reaches all of a book's. */
 export const ENTRIES_AT_A_TIME = 2000;
+
+const IS_ON_OFFER = and(isNotNull(entries.releasedAt), isNull(entries.successorId));
 
 interface Slice {
   orderBy?: PgColumn;
@@ -89,20 +92,24 @@ export async function serveQueues({ book, load }: LockedBook): Promise<void> {
     heads.push(await load(waits, { orderBy: entries.queueNumber, limit: places }));
   }
   const hasReleased = queues.some(({ released }) => released > 0);
-  const released = hasReleased
-    ? await load(and(isNotNull(entries.releasedAt), isNull(entries.successorId)))
-    : [];
+  const released = hasReleased ? await load(IS_ON_OFFER) : [];
   offerPlaces(book, heads, released);
 }
 
 /** Whether `catchUp` has work that the counts alone show. */
 export const hasQueuesToTend = (book: EntryBook): boolean =>
-  queuesToServe(book).length > 0 || hopelessQueues(book).length > 0;
+  queuesToServe(book).length > 0 || endedHopes(book).length > 0;
 
 /** Does all that the clock has brought about. It comes before any other decision, so that nobody is passed over. */
 export async function catchUp(locked: LockedBook): Promise<void> {
   await decideAll(locked, lt(entries.dueAt, locked.book.instant), expire);
-  for (const { poolId, status } of hopelessQueues(locked.book))
-    await decideAll(locked, and(eq(entries.poolId, poolId), eq(entries.status, status)), endWaiting);
+  for (const { poolId, status, deadline } of endedHopes(locked.book)) {
+    const isEnded = and(
+      eq(entries.poolId, poolId),
+      eq(entries.status, status),
+      lte(entries.createdAt, isoInstant(deadline)),
+    );
+    await decideAll(locked, and(isEnded, status === 'paid' ? IS_ON_OFFER : undefined), endHope);
+  }
   await serveQueues(locked);
 }

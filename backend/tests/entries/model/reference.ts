@@ -78,6 +78,8 @@ export function reference() {
       if (model.now > entry.keptUntil) giveUp(entry, 'expired');
     }
     if (model.now > CHANGE_DEADLINE) for (const waiter of waiters()) waiter.status = 'not_selected';
+    if (model.now > CHANGE_DEADLINE)
+      for (const entry of entries) if (!successorOf(entry)) entry.releasedAt = undefined;
     const firstInLine = waiters().filter(
       (waiter, index, all) =>
         all.slice(0, index).filter(sameQueue(waiter)).length < freed.filter(sameQueue(waiter)).length,
