@@ -1,5 +1,5 @@
 import { APP_THEMES } from '@/theme';
-import { COVER_HUES } from '@/theme/coverColors';
+import { COVER_COLORS } from '@/theme/coverColors';
 
 // WCAG 2's relative luminance.
 function luminance(hex: string): number {
@@ -22,7 +22,7 @@ it.each(Object.values(APP_THEMES))('keeps text at a contrast of 4.5 in $scheme',
     ...Object.values(tones).flatMap(({ text, tint }) =>
       [text, colors.textSecond].map((color) => [color, tint]),
     ),
-    ...Object.values(COVER_HUES).flatMap((scenes) => scenes.map(({ sky }) => [colors.onInk, sky])),
+    ...Object.values(COVER_COLORS).flatMap((colourings) => colourings.map(({ sky }) => [colors.onInk, sky])),
     [colors.onBrand, colors.brand],
     [colors.onInkSecond, colors.ink],
     [colors.textSecond, colors.raised],

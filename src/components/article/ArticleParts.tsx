@@ -4,17 +4,16 @@ import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { useIsRead } from '@/stores/readArticles';
+import type { CoverMotif } from '@/theme/coverColors';
 import { AppText, Cover, SampleTag, StatusTag, type CoverShape } from '../common';
-import { seededDice, type Motif } from '../common/cover/scenery';
 
 const NEW_FOR_MS = 3 * DAY_MS;
-const SCENES: Motif[] = ['sash', 'road', 'hills', 'water', 'night'];
+const MOTIFS: CoverMotif[] = ['sash', 'city', 'fields', 'river', 'coast', 'forest', 'track', 'night'];
 
 export function ArticleCover({ article, shape }: { article: Article; shape: CoverShape }) {
-  const motif = SCENES[seededDice(article.title)(0, SCENES.length - 1)] ?? 'hills';
   const [topic] = article.tags;
   return (
-    <Cover motif={motif} seed={article.id} imageUrl={article.imageUrl} shape={shape}>
+    <Cover motifs={MOTIFS} seed={article.id} imageUrl={article.imageUrl} shape={shape}>
       {shape === 'card' && !!topic && !article.imageUrl && (
         <AppText variant="heading" color="onInk" numberOfLines={1}>
           {topic}

@@ -1,6 +1,7 @@
 import { Children, useDeferredValue, type PropsWithChildren, type Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { COLUMN_WIDTH, GUTTER, RAIL_CARD_WIDTH, SPACE } from '@/theme';
+import { PlaceInRail } from './cover/CoverArt';
 
 interface RailProps {
   gap?: keyof typeof SPACE;
@@ -28,7 +29,11 @@ export function Rail({ gap = 'md', ref, children }: PropsWithChildren<RailProps>
 /** A rail that paints the cards in view first, and adds the others once the screen is up. */
 export function CardRail({ children }: PropsWithChildren) {
   const shown = useDeferredValue(Infinity, CARDS_IN_VIEW);
-  return <Rail>{Children.toArray(children).slice(0, shown)}</Rail>;
+  return (
+<Rail>
+{Children.map(children, (card, place) => place < shown && <PlaceInRail value={place}>{card}</PlaceInRail>)}
+</Rail>
+);
 }
 
 const styles = StyleSheet.create({

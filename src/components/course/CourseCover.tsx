@@ -1,18 +1,20 @@
 import type { Course } from '@domain/schemas/course';
 import type { PropsWithChildren } from 'react';
+import type { CoverMotif } from '@/theme/coverColors';
+import { motifsFor } from '@/utils/coverMotifs';
 import { Cover, type CoverShape } from '../common';
 
-export const THEME_MOTIFS = { castle: 'castle', waterside: 'water', night: 'night', hills: 'trail' } as const;
+export const THEME_MOTIFS = { castle: 'castle', waterside: 'river', night: 'night', hills: 'mountain' } as const;
 
-function motifOf({ themes: [theme], surface }: Course) {
-  if (theme) return THEME_MOTIFS[theme];
-  return surface === 'paved' ? 'road' : 'hills';
+function motifsOf({ name, themes: [theme], prefectureCode }: Course): CoverMotif[] {
+  if (theme === 'castle') return ['castle'];
+  return motifsFor({ words: [name], prefectureCode }, theme && [THEME_MOTIFS[theme]]);
 }
 
 export function CourseCover({ course, ...cover }: PropsWithChildren<{ course: Course; shape: CoverShape }>) {
   return (
     <Cover
-      motif={motifOf(course)}
+      motifs={motifsOf(course)}
       seed={course.id}
       profile={course.profile}
       imageUrl={course.imageUrl}

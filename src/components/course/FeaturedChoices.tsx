@@ -38,7 +38,7 @@ export function ThemeTiles({ courses, view, onChange }: ChoicesProps) {
               style={[styles.ring, isChosen && styles.chosen]}
             >
               <View style={styles.tile}>
-                <Cover motif={THEME_MOTIFS[theme]} seed={theme} shape="card">
+                <Cover motifs={[THEME_MOTIFS[theme]]} seed={theme} shape="card">
                   <Inline gap="xs">
                     {isChosen && <Icon name="checkmark-circle" size={16} color="onInk" />}
                     <AppText variant="bodyBold" color="onInk">

@@ -1,18 +1,17 @@
 import type { Race } from '@domain/schemas/race';
-import type { RaceCategory } from '@domain/vocabulary';
 import type { PropsWithChildren } from 'react';
+import type { CoverMotif } from '@/theme/coverColors';
+import { motifsFor } from '@/utils/coverMotifs';
 import { Cover, type CoverShape } from '../common';
-import type { Motif } from '../common/cover/scenery';
 
-const CATEGORY_MOTIFS: Record<RaceCategory, Motif> = {
-  road: 'road',
-  trail: 'trail',
-  ekiden: 'sash',
-  castle: 'castle',
-  other: 'track',
-};
+function motifsOf({ name, tags, category, isCastleMarathon, prefectureCode, raceDate }: Race): CoverMotif[] {
+  if (isCastleMarathon || category === 'castle') return ['castle'];
+  if (category === 'ekiden') return ['sash'];
+  const setting = { prefectureCode, date: raceDate };
+  if (category === 'trail') return motifsFor({ ...setting, words: [name] }, ['mountain', 'forest']);
+  return motifsFor({ ...setting, words: [name, ...tags] });
+}
 
 export function RaceCover({ race, ...cover }: PropsWithChildren<{ race: Race; shape: CoverShape }>) {
-  const motif = race.isCastleMarathon ? 'castle' : CATEGORY_MOTIFS[race.category];
-  return <Cover motif={motif} seed={race.id} imageUrl={race.imageUrl} {...cover} />;
+  return <Cover motifs={motifsOf(race)} seed={race.id} imageUrl={race.imageUrl} {...cover} />;
 }

@@ -33,7 +33,7 @@ export function SignInScreen() {
   return (
     <ScrollView contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + GUTTER }]}>
       <Column gap="lg">
-        <Cover motif="road" seed="start" shape="hero">
+        <Cover motifs={['city']} seed="start" shape="hero">
           <AppText variant="subtitle" color="onInk" role="heading">
             {t(lapsed ? 'auth.expiredHeadline' : 'auth.headline')}
           </AppText>

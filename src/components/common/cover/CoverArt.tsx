@@ -1,60 +1,48 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { COVER_HUES } from '@/theme/coverColors';
+import Svg, { Path } from 'react-native-svg';
+import { COVER_COLORS, type CoverMotif } from '@/theme/coverColors';
 import { profileLine } from '@/utils/profileLine';
-import { MOTIFS, seededDice, type Motif } from './scenery';
+import { MOTIFS } from './motifs';
+import { seededDice } from './shapes';
 
 export interface CoverArtProps {
-  motif: Motif;
-  /** The item's id: it picks the colouring, the skyline and the sun's place. */
+  /** Those that would suit. */
+  motifs: readonly CoverMotif[];
+  /** The item's id: it picks the motif and varies the drawing. */
   seed: string;
-  /** Heights, drawn in the place of the motif's foreground. */
+  /** Heights, drawn along the foot. */
   profile?: readonly number[] | null;
 }
 
-const HALO_RADII = [52, 82, 118];
+/** In a rail the colourings take turns, so that no card looks like its neighbour. */
+export const PlaceInRail = createContext<number | undefined>(undefined);
 
-export const CoverArt = memo(function CoverArt({ motif, seed, profile }: CoverArtProps) {
+const Drawing = memo(function Drawing({ motif, seed, profile }: { motif: CoverMotif } & Omit<CoverArtProps, 'motifs'>) {
   const dice = seededDice(seed);
-  const colourings = COVER_HUES[MOTIFS[motif].hue];
-  const colors = colourings[dice(0, colourings.length - 1)] ?? colourings[0];
-  const sun = { cx: dice(232, 280), cy: dice(72, 88), fill: colors.sun };
-  const { far, near, ground, light } = MOTIFS[motif].draw(dice);
-  const line = profile && profile.length > 1 ? profileLine(profile, 100, 38) : null;
+  const colourings = COVER_COLORS[motif];
+  const ownTurn = dice(0, 59);
+  const colors = colourings[(use(PlaceInRail) ?? ownTurn) % colourings.length];
+  const line = profile && profile.length > 1 ? profileLine(profile, 100, 24) : null;
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden testID={`cover-${motif}`} style={[StyleSheet.absoluteFill, { backgroundColor: colors?.sky }]}>
       <Svg width="100%" height="100%" viewBox="0 0 320 180" preserveAspectRatio="xMaxYMax slice">
-        <Rect width={320} height={180} fill={colors.sky} />
-        {HALO_RADII.map((radius) => (
-          <Circle key={radius} {...sun} r={radius} opacity={0.06} />
+        {MOTIFS[motif](dice).map(([color, path], index) => (
+          <Path key={index} d={path} fill={colors?.[color]} />
         ))}
-        <Circle {...sun} r={line ? 18 : 28} />
-        <Path d={far} fill={colors.far} />
-        {!line && <Path d={near} fill={colors.near} />}
-        {!line && <Path d={ground} fill={colors.ground} />}
-        {!line && light && <Path d={light} fill={colors.sun} fillRule="evenodd" opacity={0.85} />}
       </Svg>
       {line && (
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 -46 100 100"
-          preserveAspectRatio="none"
-          style={StyleSheet.absoluteFill}
-        >
-          <Path d={`${line}V54H0Z`} fill={colors.ground} />
-          <Path
-            d={line}
-            fill="none"
-            stroke={colors.sun}
-            strokeWidth={2}
-            strokeLinejoin="round"
-            vectorEffect="non-scaling-stroke"
-          />
+        <Svg width="100%" height="100%" viewBox="0 -68 100 100" preserveAspectRatio="none" style={StyleSheet.absoluteFill}>
+          <Path d={`${line}V32H0Z`} fill={colors?.ground} opacity={0.88} />
+          <Path d={line} fill="none" stroke={colors?.light} strokeWidth={2} strokeLinejoin="round" vectorEffect="non-scaling-stroke" />
         </Svg>
       )}
     </View>
   );
 });
+
+export function CoverArt({ motifs, ...art }: CoverArtProps) {
+  const motif = motifs[seededDice(`${art.seed} motif`)(0, motifs.length - 1)] ?? 'fields';
+  return <Drawing motif={motif} {...art} />;
+}
