@@ -4,7 +4,7 @@ import { SCREENS } from '@/config/screens';
 import { MembersOnly } from '@/screens/auth/MembersOnly';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import type { ScreenName, ScreenProps } from '@/types/navigation';
-import { useLaterScreens } from './useLaterScreens';
+import { useArrivedScreens, useLaterScreens } from './useLaterScreens';
 
 type Props = ScreenProps<ScreenName>;
 type LaterName = Exclude<ScreenName, 'Home'>;
@@ -15,13 +15,20 @@ function LaterScreen(props: Props) {
   return <Screen {...props} />;
 }
 
+function LaterSections() {
+  const Sections = useArrivedScreens()?.PersonalSections;
+  return Sections && <Sections />;
+}
+
+const PERSONAL_SECTIONS = <LaterSections />;
+
 /** Draws whichever screen the route names, behind the sign-in prompt where it is for members. */
 export function ScreenHost(props: Props) {
   const { name } = props.route;
-  const Screen = name === 'Home' ? (HomeScreen as ComponentType<Props>) : LaterScreen;
+  if (name === 'Home') return <HomeScreen personalSections={PERSONAL_SECTIONS} />;
   const screen = (
     <Suspense fallback={<Spinner />}>
-      <Screen {...props} />
+      <LaterScreen {...props} />
     </Suspense>
   );
   return SCREENS[name].forMembers ? <MembersOnly>{screen}</MembersOnly> : screen;

@@ -29,3 +29,4 @@ export { SettingsScreen as Settings } from '@/screens/my/SettingsScreen';
 export { RaceScreen as Race } from '@/screens/race/RaceScreen';
 export { SearchScreen as Search } from '@/screens/search/SearchScreen';
 export { TeamScreen as Team } from '@/screens/team/TeamScreen';
+export { PersonalSections } from '@/components/home/PersonalSections';

@@ -1,5 +1,6 @@
 // What the feed's sections hold at a given time. The backend chose their items when it answered; these rules keep
 // them true as time passes and as the home regions change, which must also work from the cache.
+import { prefectureOf } from '@domain/prefectures';
 import type { Article, EditorsPick, Feed } from '@domain/schemas/feed';
 import type { Race } from '@domain/schemas/race';
 import { epochMs, tokyoDate } from '@domain/time';
@@ -54,9 +55,21 @@ function prefecturesOf(item: FeedItem): number[] {
 const isAtHome = (item: FeedItem, area: HomeArea) =>
   prefecturesOf(item).some((code) => area.prefectureCodes.includes(code));
 
+/** An article may link a race only as an example. It is about that race where its title names it or its place. */
+function isAboutAPlace(item: FeedItem): boolean {
+  if ('prefectureCode' in item || ('comment' in item && (item.race || item.event || item.course)))
+    return true;
+  const { title, races } = ('comment' in item && item.article) || item;
+  return races.some(({ series, town, prefectureCode }) =>
+    [series, town?.slice(0, -1), prefectureOf(prefectureCode).short].some(
+      (name) => name && title.includes(name),
+    ),
+  );
+}
+
 /** An article that is about no place stays when the view is narrowed. */
 export const withinArea = <Item extends FeedItem>(items: readonly Item[], area: HomeArea): Item[] =>
-  items.filter((item) => !area.isNarrowed || isAtHome(item, area) || prefecturesOf(item).length === 0);
+  items.filter((item) => !area.isNarrowed || isAtHome(item, area) || !isAboutAPlace(item));
 
 export const arrangedFor = <Item extends FeedItem>(items: readonly Item[], area: HomeArea): Item[] =>
   withFirst(withinArea(items, area), (item) => isAtHome(item, area));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles, useFontScale, useIsCramped } from '@/theme';
 import { AppText } from './AppText';
 import { cardSurface, Inline } from './Layout';
+import { ListingTitle } from './ListingTitle';
 import { Tappable } from './Tappable';
 
 export interface ListingCardProps {
@@ -43,9 +44,9 @@ export function ListingRow({
               {tags}
             </Inline>
           )}
-          <AppText variant="bodyBold" numberOfLines={3} style={!tags && clearOfTrailing}>
+          <ListingTitle variant="bodyBold" numberOfLines={3} style={!tags && clearOfTrailing}>
             {title}
-          </AppText>
+          </ListingTitle>
           {children}
         </View>
       </Tappable>
@@ -91,9 +92,9 @@ export function RailCard({
               {lead}
             </AppText>
           )}
-          <AppText variant="bodyBold" numberOfLines={fontScale > MAX_CARD_GROWTH ? 3 : 2}>
+          <ListingTitle variant="bodyBold" numberOfLines={fontScale > MAX_CARD_GROWTH ? 3 : 2}>
             {title}
-          </AppText>
+          </ListingTitle>
           {children}
           <Inline gap="xs" wrap style={[styles.foot, !!trailing && styles.footBesideTrailing]}>
             {tags}

@@ -30,10 +30,13 @@ export function Rail({ gap = 'md', ref, children }: PropsWithChildren<RailProps>
 export function CardRail({ children }: PropsWithChildren) {
   const shown = useDeferredValue(Infinity, CARDS_IN_VIEW);
   return (
-<Rail>
-{Children.map(children, (card, place) => place < shown && <PlaceInRail value={place}>{card}</PlaceInRail>)}
-</Rail>
-);
+    <Rail>
+      {Children.map(
+        children,
+        (card, place) => place < shown && <PlaceInRail value={place}>{card}</PlaceInRail>,
+      )}
+    </Rail>
+  );
 }
 
 const styles = StyleSheet.create({

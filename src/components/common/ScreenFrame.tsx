@@ -6,6 +6,7 @@ import { GUTTER, SPACE, themedStyles } from '@/theme';
 import { AppText } from './AppText';
 import { Grow, Inline } from './Layout';
 import { usePullToRefresh } from './usePullToRefresh';
+import { useScrolledTitle } from './useScrolledTitle';
 
 interface ScreenFrameProps {
   /** No navigation header stands above it, so it keeps clear of the status bar itself. */
@@ -18,6 +19,8 @@ interface ScreenFrameProps {
   scrolls?: boolean;
   onRefresh?: () => unknown;
   scrollRef?: Ref<ScrollView>;
+  /** A listing's name, which the header takes once the screen is scrolled. */
+  scrolledTitle?: string;
 }
 
 export function ScreenFrame(props: PropsWithChildren<ScreenFrameProps>) {
@@ -26,6 +29,7 @@ export function ScreenFrame(props: PropsWithChildren<ScreenFrameProps>) {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = !!use(BottomTabBarHeightContext);
   const refreshControl = usePullToRefresh(onRefresh);
+  const watchingScroll = useScrolledTitle(props.scrolledTitle);
 
   // KeyboardAvoidingView measures from its parent, so it must be told how far down the window that begins.
   const frame = useRef<View>(null);
@@ -45,6 +49,7 @@ export function ScreenFrame(props: PropsWithChildren<ScreenFrameProps>) {
         {!!top && <View style={styles.top}>{top}</View>}
         {scrolls ? (
           <ScrollView
+            {...watchingScroll}
             ref={scrollRef}
             tabIndex={0}
             refreshControl={refreshControl}

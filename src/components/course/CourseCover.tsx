@@ -4,7 +4,12 @@ import type { CoverMotif } from '@/theme/coverColors';
 import { motifsFor } from '@/utils/coverMotifs';
 import { Cover, type CoverShape } from '../common';
 
-export const THEME_MOTIFS = { castle: 'castle', waterside: 'river', night: 'night', hills: 'mountain' } as const;
+export const THEME_MOTIFS = {
+  castle: 'castle',
+  waterside: 'river',
+  night: 'night',
+  hills: 'mountain',
+} as const;
 
 function motifsOf({ name, themes: [theme], prefectureCode }: Course): CoverMotif[] {
   if (theme === 'castle') return ['castle'];

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { AppText, Column, IconLine, Inline } from '../common';
+import { ListingTitle } from '../common/ListingTitle';
 
 interface DetailHeadProps {
   /** A `Cover` of the shape `hero`. */
@@ -26,13 +27,13 @@ export function DetailHead(props: PropsWithChildren<DetailHeadProps>) {
         <Inline gap="xs" wrap>
           {tags}
         </Inline>
-        <AppText
+        <ListingTitle
           role="heading"
           variant={widthInEms(name) > EMS_IN_A_TITLE_LINE ? 'subtitle' : 'title'}
           selectable
         >
           {name}
-        </AppText>
+        </ListingTitle>
         {name !== japaneseName && <AppText color="textSecond">{japaneseName}</AppText>}
         <IconLine icon="location-outline">{place}</IconLine>
         {children}

@@ -4,7 +4,14 @@ import type { CoverMotif } from '@/theme/coverColors';
 import { motifsFor } from '@/utils/coverMotifs';
 import { Cover, type CoverShape } from '../common';
 
-function motifsOf({ type, title, meetingPoint, prefectureCode, startDate, startTime }: RunEvent): CoverMotif[] {
+function motifsOf({
+  type,
+  title,
+  meetingPoint,
+  prefectureCode,
+  startDate,
+  startTime,
+}: RunEvent): CoverMotif[] {
   if (type === 'seminar') return ['hall'];
   if ((startTime ?? '') >= '19:00') return ['night'];
   return motifsFor({ words: [title, meetingPoint], prefectureCode, date: startDate });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import type { Feed } from '@domain/schemas/feed';
 import { useCurrentPicks, useRacesSoon } from '@/hooks/useFeed';
 import { useTexts } from '@/i18n';
@@ -14,7 +14,6 @@ import { ArticleRailCard } from '../article/ArticleRailCard';
 import { Column, IconLine } from '../common';
 import { ClippableRaceCard } from '../race/ClippableRaces';
 import { FeedRail } from './FeedRail';
-import { FollowedRail } from './FollowedRail';
 import { HomeHero } from './HomeHero';
 import { HomeRegions } from './HomeRegions';
 import { PickRailCard } from './PickCards';
@@ -30,7 +29,8 @@ function RaceRail({ feed, section }: { feed: Feed; section: RaceSection }) {
   );
 }
 
-export const FeedView = memo(function FeedView({ feed }: { feed: Feed }) {
+/** Its children stand between the races and the editors' sections. */
+export const FeedView = memo(function FeedView({ feed, children }: PropsWithChildren<{ feed: Feed }>) {
   const { t } = useTexts();
   const area = useHomeArea();
   const picks = arrangedFor(useCurrentPicks(feed.picks), area);
@@ -45,7 +45,7 @@ export const FeedView = memo(function FeedView({ feed }: { feed: Feed }) {
       </Column>
       <RaceRail feed={feed} section="opening" />
       <RaceRail feed={feed} section="closing" />
-      <FollowedRail />
+      {children}
       <FeedRail section="picks" items={picks} renderCard={(pick) => <PickRailCard pick={pick} />} />
       <FeedRail
         section="articles"

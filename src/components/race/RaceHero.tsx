@@ -41,7 +41,7 @@ export function RaceHero({ race }: { race: Race }) {
   );
 }
 
-/** A lone distance's own figures. Several are summed up. */
+/** The longest distance with its time limit, and the fees of all. */
 export function RaceFigures({ race }: { race: Race }) {
   const { t } = useTexts();
   const format = useFormats();
@@ -61,9 +61,7 @@ export function RaceFigures({ race }: { race: Race }) {
           unit: 'km',
           accent: true,
         },
-    isLone
-      ? longest.distanceKm !== null && { label: t('race.timeLimit'), value: limit }
-      : { label: t('race.distanceCount'), value: String(distances.length) },
+    longest.distanceKm !== null && { label: t('race.timeLimit'), value: limit },
     { label: t('common.fact.fee'), value: fee },
   ];
   return <FigureStrip figures={figures.filter((figure) => figure !== false)} />;

@@ -12,6 +12,14 @@ export const homeTexts = defineTexts({
     picks: { ja: '編集部のおすすめ', en: "Editors' picks" },
     articles: { ja: '読みもの', en: 'Articles' },
   },
+  forMe: {
+    newMatches: { ja: '保存した検索の新着 {{count}}件', en: '{{count}} new for your saved search' },
+    openNear: { ja: '{{place}}の近くで受付中', en: 'Open now near {{place}}' },
+    openNow: { ja: 'いま受付中', en: 'Open now' },
+    weekend: { ja: '今週末、マイペースで走れる', en: 'This weekend at your pace' },
+    resultsDue: { ja: '抽選結果の発表予定', en: 'Lottery results due' },
+    resultUndecided: { ja: '発表日は未定です', en: 'Result day to be announced' },
+  },
   dayHeading: {
     opening: { ja: '{{day}} 受付開始', en: '{{day}}' },
     closing: { ja: '{{day}} 締切', en: '{{day}}' },

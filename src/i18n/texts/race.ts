@@ -3,7 +3,6 @@ import { roundTexts } from './rounds';
 
 export const raceTexts = defineTexts({
   longestDistance: { ja: '最長距離', en: 'Longest distance' },
-  distanceCount: { ja: '種目数', en: 'Distances' },
   feeFrom: { ja: '{{fee}}〜', en: '{{fee}}+' },
   feeVaries: { ja: '種目別', en: 'Varies' },
   distance: { ja: '種目', en: 'Distance' },

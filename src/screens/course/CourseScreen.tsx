@@ -15,10 +15,15 @@ import { useFormats } from '@/i18n/formats';
 import type { ScreenProps } from '@/types/navigation';
 
 export function CourseScreen({ route }: ScreenProps<'Course'>) {
+  const format = useFormats();
   const query = useCourse(route.params.id);
   const bar = query.data && <SaveCourseButton course={query.data} fetchedAt={query.dataUpdatedAt} />;
   return (
-    <ScreenFrame onRefresh={query.refetch} actionBar={bar}>
+    <ScreenFrame
+      scrolledTitle={query.data && format.name(query.data)}
+      onRefresh={query.refetch}
+      actionBar={bar}
+    >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(course) => <CourseSections course={course} isWithdrawn={query.isWithdrawn} />}
       </QueryView>

@@ -19,9 +19,14 @@ import type { ScreenProps } from '@/types/navigation';
 const NOT_IN_A_ROW = { terms: '', otherDates: [], race: null, course: null };
 
 export function EventScreen({ route }: ScreenProps<'Event'>) {
+  const format = useFormats();
   const query = useListingDetail('events', route.params.id, NOT_IN_A_ROW);
   return (
-    <ScreenFrame onRefresh={query.refetch} actionBar={query.data && <ApplyBar event={query.data} />}>
+    <ScreenFrame
+      scrolledTitle={query.data && format.title(query.data)}
+      onRefresh={query.refetch}
+      actionBar={query.data && <ApplyBar event={query.data} />}
+    >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(event) => <EventSections event={event} />}
       </QueryView>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { QueryView, ScreenFrame } from '@/components/common';
 import { FeedView } from '@/components/home/FeedView';
 import { Masthead } from '@/components/home/Masthead';
@@ -6,11 +7,22 @@ import { RailsSkeleton } from '@/components/skeleton/Skeletons';
 import { useFeed } from '@/hooks/useFeed';
 import { refreshRoutes } from '@/services/apiQueries';
 
-/** The hero card is drawn from the member's entries and clips. */
+/** Besides the feed, what the hero card and the personal sections are drawn from. */
 const refreshHome = () =>
-  refreshRoutes('/feed', '/me/entries', '/me/clips', '/me/followed-events', '/me/notices/unread');
+  refreshRoutes(
+    '/feed',
+    '/races',
+    '/events',
+    '/courses',
+    '/teams',
+    '/me/entries',
+    '/me/clips',
+    '/me/followed-events',
+    '/me/notices/unread',
+  );
 
-export function HomeScreen() {
+/** The personal sections are handed in, because on the web they arrive with the later screens. */
+export function HomeScreen({ personalSections }: { personalSections: ReactNode }) {
   const query = useFeed();
   return (
     <ScreenFrame
@@ -20,7 +32,7 @@ export function HomeScreen() {
     >
       <PinnedEntries hasHero={query.data !== undefined} />
       <QueryView query={query} skeleton={<RailsSkeleton />}>
-        {(feed) => <FeedView feed={feed} />}
+        {(feed) => <FeedView feed={feed}>{personalSections}</FeedView>}
       </QueryView>
     </ScreenFrame>
   );

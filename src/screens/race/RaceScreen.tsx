@@ -39,12 +39,17 @@ const NOT_IN_A_ROW = {
 };
 
 export function RaceScreen({ route }: ScreenProps<'Race'>) {
+  const format = useFormats();
   const query = useListingDetail('races', route.params.id, NOT_IN_A_ROW);
   const race = query.data;
   // Fetched here, so that the form opens already filled in.
   useSavedRunners();
   return (
-    <ScreenFrame onRefresh={query.refetch} actionBar={race && <RaceBar race={race} />}>
+    <ScreenFrame
+      scrolledTitle={query.data && format.name(query.data)}
+      onRefresh={query.refetch}
+      actionBar={race && <RaceBar race={race} />}
+    >
       <QueryView query={query} skeleton={<DetailSkeleton />}>
         {(shown) => <RaceSections race={shown} distanceId={route.params.distanceId} />}
       </QueryView>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ScreenFrame } from '@/components/common';
@@ -6,6 +7,7 @@ import { FilterSheet } from '@/components/search/FilterSheet';
 import { ResultList } from '@/components/search/ResultList';
 import { SavedSearchesSheet } from '@/components/search/SavedSearchesSheet';
 import { SearchBar } from '@/components/search/SearchBar';
+import { useSeeingSaved } from '@/hooks/useHomeSearches';
 import { useSearch } from '@/hooks/useSearch';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import { useUnderstoodSearch } from '@/hooks/useUnderstoodSearch';
@@ -19,6 +21,7 @@ type OpenSheet = 'all filters' | 'saved searches' | Filter;
 export function SearchScreen(props: ScreenProps<'Search'>) {
   const { search, show, change, switchTo } = useSearch(props);
   const results = useSearchResults(search);
+  useSeeingSaved(search, useIsFocused());
   const control = useUnderstoodSearch(search, results, change);
   const asTyped = { search, onChange: change };
   const [sheet, setSheet] = useState<OpenSheet>();

@@ -15,10 +15,12 @@ import type { ScreenProps } from '@/types/navigation';
 const NOT_IN_A_ROW = {};
 
 export function TeamScreen({ route }: ScreenProps<'Team'>) {
+  const format = useFormats();
   const query = useListingDetail('teams', route.params.id, NOT_IN_A_ROW);
   const joining = useTeamRequest(route.params.id);
   return (
     <ScreenFrame
+      scrolledTitle={query.data && format.name(query.data)}
       onRefresh={() => Promise.all([query.refetch(), joining.refresh()])}
       actionBar={query.data && <JoinBar {...joining} />}
     >

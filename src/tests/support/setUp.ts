@@ -14,6 +14,15 @@ Object.defineProperty(
 );
 Error.stackTraceLimit = 6;
 
+// A title's word joiners are not seen, so they do not count when text is looked for.
+jest.mock('@testing-library/react-native/build/matches', () => {
+  const actual = jest.requireActual('@testing-library/react-native/build/matches');
+  return {
+    ...actual,
+    matches: (wanted, text, ...rest) => actual.matches(wanted, text?.replaceAll?.('\u2060', ''), ...rest),
+  };
+});
+
 Object.defineProperty(globalThis, 'fetch', { configurable: true, writable: true, value: fetchFromDevice });
 
 function omitFromConsole(level: 'error' | 'warn', words: string): void {

@@ -3,20 +3,31 @@ import { z } from 'zod';
 import { accountEmailSchema, displayNameSchema, passwordSchema } from '@domain/schemas/account';
 import { floodGuard } from '../../http/limits';
 import { forGuests, type Routes } from '../../http/routes';
+import { sampleAccounts, type SampleAccount } from '../../services/sampleAccounts';
 import { postForm } from '../kit/forms';
 import { html } from '../kit/html';
-import { sayIn } from '../kit/language';
+import { sayIn, type Say } from '../kit/language';
 import { sendPage } from '../kit/page';
-import { button } from '../kit/parts';
+import { button, card, row } from '../kit/parts';
 import { SIGN_IN_LABEL, SIGN_IN_PAGE } from '../kit/servePages';
-import { EMPTY_FORM, refusalNotice, submit, type FormState } from '../kit/submission';
+import { EMPTY_FORM, refusalNotice, submit, typedValues, type FormState } from '../kit/submission';
 import { emailField, FAULTS, linkList, nameField, passwordField } from './accountFields';
 import { ACCOUNT_PAGE, destinationOf, sameWayTo } from './destination';
 
 const signInSchema = z.object({ email: accountEmailSchema, password: passwordSchema });
 const signUpSchema = signInSchema.extend({ name: displayNameSchema });
 
-function showSignIn(reply: FastifyReply, form: FormState) {
+const sampleChoice = (say: Say, samples: SampleAccount[]) =>
+  samples.length > 0 &&
+  card(
+    html`<h2>${say({ ja: 'サンプルのアカウントで試す', en: 'Try a sample account' })}</h2>`,
+    postForm(
+      '',
+      row(samples.map(({ label, email }) => button(say(label), 'quiet', { name: 'sample', value: email }))),
+    ),
+  );
+
+function showSignIn(reply: FastifyReply, form: FormState, samples: SampleAccount[]) {
   const { request } = reply;
   const say = sayIn(request.language);
   return sendPage(reply, {
@@ -24,6 +35,7 @@ function showSignIn(reply: FastifyReply, form: FormState) {
     body: [
       refusalNotice(form),
       postForm('', emailField(say, form), passwordField(say, form, 'current'), button(say(SIGN_IN_LABEL))),
+      sampleChoice(say, samples),
       linkList(
         [sameWayTo('sign-up', request), say({ ja: '新規登録（無料）', en: 'Create a free account' })],
         [
@@ -74,15 +86,20 @@ export const signInPages: Routes = async (server, { site }) => {
     return reply.redirect(backToApp ?? sameWayTo('sign-in', reply.request), 303);
   }
 
-  server.get('/sign-in', { config: forGuests }, (_request, reply) => showSignIn(reply, EMPTY_FORM));
-  server.post('/sign-in', { config: forGuests }, (request, reply) =>
-    submit(reply, {
+  server.get('/sign-in', { config: forGuests }, async (_request, reply) =>
+    showSignIn(reply, EMPTY_FORM, await sampleAccounts(site)),
+  );
+  server.post('/sign-in', { config: forGuests }, async (request, reply) => {
+    const samples = await sampleAccounts(site);
+    const sample = samples.find(({ email }) => email === typedValues(request).sample);
+    if (sample) return signIn(reply, sample);
+    return submit(reply, {
       schema: signInSchema,
       faults: FAULTS,
-      show: (form) => showSignIn(reply, form),
+      show: (form) => showSignIn(reply, form, samples),
       act: (given) => refuseFlood(request).then(() => signIn(reply, given)),
-    }),
-  );
+    });
+  });
 
   server.get('/sign-up', { config: forGuests }, (_request, reply) => showSignUp(reply, EMPTY_FORM));
   server.post('/sign-up', { config: forGuests }, (request, reply) =>

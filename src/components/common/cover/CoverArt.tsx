@@ -18,7 +18,11 @@ export interface CoverArtProps {
 /** In a rail the colourings take turns, so that no card looks like its neighbour. */
 export const PlaceInRail = createContext<number | undefined>(undefined);
 
-const Drawing = memo(function Drawing({ motif, seed, profile }: { motif: CoverMotif } & Omit<CoverArtProps, 'motifs'>) {
+const Drawing = memo(function Drawing({
+  motif,
+  seed,
+  profile,
+}: { motif: CoverMotif } & Omit<CoverArtProps, 'motifs'>) {
   const dice = seededDice(seed);
   const colourings = COVER_COLORS[motif];
   const ownTurn = dice(0, 59);
@@ -26,16 +30,33 @@ const Drawing = memo(function Drawing({ motif, seed, profile }: { motif: CoverMo
   const line = profile && profile.length > 1 ? profileLine(profile, 100, 24) : null;
 
   return (
-    <View aria-hidden testID={`cover-${motif}`} style={[StyleSheet.absoluteFill, { backgroundColor: colors?.sky }]}>
+    <View
+      aria-hidden
+      testID={`cover-${motif}`}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors?.sky }]}
+    >
       <Svg width="100%" height="100%" viewBox="0 0 320 180" preserveAspectRatio="xMaxYMax slice">
         {MOTIFS[motif](dice).map(([color, path], index) => (
           <Path key={index} d={path} fill={colors?.[color]} />
         ))}
       </Svg>
       {line && (
-        <Svg width="100%" height="100%" viewBox="0 -68 100 100" preserveAspectRatio="none" style={StyleSheet.absoluteFill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 -68 100 100"
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        >
           <Path d={`${line}V32H0Z`} fill={colors?.ground} opacity={0.88} />
-          <Path d={line} fill="none" stroke={colors?.light} strokeWidth={2} strokeLinejoin="round" vectorEffect="non-scaling-stroke" />
+          <Path
+            d={line}
+            fill="none"
+            stroke={colors?.light}
+            strokeWidth={2}
+            strokeLinejoin="round"
+            vectorEffect="non-scaling-stroke"
+          />
         </Svg>
       )}
     </View>

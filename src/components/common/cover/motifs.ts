@@ -1,7 +1,22 @@
 // Each motif's layers, back to front. The subject stands at the right: text goes at the top left, and a square
 // thumbnail keeps only the right.
 import type { CoverColors, CoverMotif } from '@/theme/coverColors';
-import { box, disc, fir, level, peaks, ripples, series, skyline, slope, specks, toFloor, tree, waves, type Dice } from './shapes';
+import {
+  box,
+  disc,
+  fir,
+  level,
+  peaks,
+  ripples,
+  series,
+  skyline,
+  slope,
+  specks,
+  toFloor,
+  tree,
+  waves,
+  type Dice,
+} from './shapes';
 
 type Layer = [color: keyof CoverColors, path: string];
 
@@ -44,13 +59,19 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
     ['light', `${specks(dice, 26, 1.2)}M282 18a22 22 0 1 0 20 32a18 18 0 0 1 -20 -32z`],
     ['far', skyline(dice, 138)],
     ['ground', level(156)],
-    ['near', series(4, (i) => `M${140 + i * 48} ${132 - i * 14}l${12 + i * 3} ${36 + i * 14}h${-24 - i * 6}z`)],
+    [
+      'near',
+      series(4, (i) => `M${140 + i * 48} ${132 - i * 14}l${12 + i * 3} ${36 + i * 14}h${-24 - i * 6}z`),
+    ],
     ['ground', series(4, (i) => box(139 + i * 48, 132 - i * 14, 3, 60))],
     ['accent', series(4, (i) => disc(140.5 + i * 48, 130 - i * 14, 4 + i))],
   ],
   coast: (dice) => [
     ['far', level(112)],
-    ['light', `M258 54l2-9h12l2 9zM257 58h18l6 58h-30z${series(3, (i) => `M${150 + i * 24} ${dice(86, 100)}q5-5 9 1q4-6 9-1q-6-1-9 4q-3-5-9-4z`)}`],
+    [
+      'light',
+      `M258 54l2-9h12l2 9zM257 58h18l6 58h-30z${series(3, (i) => `M${150 + i * 24} ${dice(86, 100)}q5-5 9 1q4-6 9-1q-6-1-9 4q-3-5-9-4z`)}`,
+    ],
     ['accent', 'M256 45l10-10 10 10zM255 74h22l1 12h-24zM253 98h26l1 10h-28z'],
     ['ground', 'M214 150q16-34 44-36h62v50z'],
     ['near', waves(136, dice(0, 30))],
@@ -62,7 +83,10 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
     ['ground', level(122)],
     ['near', 'M214 122h58c-10 20 34 30 30 58H40c90-26 176-30 174-58z'],
     ['light', ripples(dice, 212, 146, 4)],
-    ['accent', `M150 124Q236 36 322 124h-8Q236 48 158 124z${box(120, 122, 200, 6)}${series(7, (i) => box(181 + i * 18, 84 + (i - 3) ** 2 * 1.8, 2, 40 - (i - 3) ** 2 * 1.8))}`],
+    [
+      'accent',
+      `M150 124Q236 36 322 124h-8Q236 48 158 124z${box(120, 122, 200, 6)}${series(7, (i) => box(181 + i * 18, 84 + (i - 3) ** 2 * 1.8, 2, 40 - (i - 3) ** 2 * 1.8))}`,
+    ],
   ],
   lake: (dice) => [
     ['far', 'M110 126q86-26 116-74h26q26 46 96 74z'],
@@ -70,7 +94,10 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
     ['near', level(124)],
     ['far', 'M130 126q76 18 98 46h22q20-28 80-46z'],
     ['accent', ripples(dice, 236, 134, 5)],
-    ['ground', `M0 146q70 6 120 34H0z${series(4, (i) => fir(14 + i * 22, 156 + i * 5, dice(36, 52) - i * 3))}`],
+    [
+      'ground',
+      `M0 146q70 6 120 34H0z${series(4, (i) => fir(14 + i * 22, 156 + i * 5, dice(36, 52) - i * 3))}`,
+    ],
   ],
   forest: (dice) => [
     ['far', level(140) + series(13, (i) => fir(i * 26 + dice(0, 10), 144, dice(36, 50) + i * 4))],
@@ -104,7 +131,10 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
     ['far', peaks(dice, 136)],
     ['light', STOREYS.map((i) => box(225 - i * 10, 64 + i * 25, 30 + i * 20, 16)).join('')],
     ['near', 'M200 128h80q3 24 18 52H182q15-28 18-52z'],
-    ['ground', `${STOREYS.map((i) => roof(64 + i * 25, 29 + i * 10) + series(i + 2, (n) => box(232 - i * 6 + n * 12, 70 + i * 25, 4, 5))).join('')}${slope(dice, 172)}`],
+    [
+      'ground',
+      `${STOREYS.map((i) => roof(64 + i * 25, 29 + i * 10) + series(i + 2, (n) => box(232 - i * 6 + n * 12, 70 + i * 25, 4, 5))).join('')}${slope(dice, 172)}`,
+    ],
     ['accent', 'M229 52v-8l5 5h12l5-5v8z'],
   ],
   track: () => [
@@ -118,12 +148,21 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
     ['far', slope(dice, 112)],
     ['near', slope(dice, 136)],
     ['ground', slope(dice, 162)],
-    ['light', 'M60 180C150 132 200 176 250 128S300 96 320 100v18C300 114 288 120 262 144C214 188 170 152 108 180Z'],
+    [
+      'light',
+      'M60 180C150 132 200 176 250 128S300 96 320 100v18C300 114 288 120 262 144C214 188 170 152 108 180Z',
+    ],
   ],
   hall: () => [
     ['far', level(134)],
     ['light', box(192, 56, 96, 62)],
     ['accent', 'M204 106l18-20 14 10 26-26 14 10v5l-14-9-26 26-14-10-15 17z'],
-    ['ground', series(18, (i) => `M${146 + (i % 9) * 20 + (i < 9 ? 0 : 10)} ${i < 9 ? 156 : 174}v-6a6 6 0 0 1 12 0v6z`)],
+    [
+      'ground',
+      series(
+        18,
+        (i) => `M${146 + (i % 9) * 20 + (i < 9 ? 0 : 10)} ${i < 9 ? 156 : 174}v-6a6 6 0 0 1 12 0v6z`,
+      ),
+    ],
   ],
 };

@@ -17,7 +17,8 @@ export const series = (count: number, draw: (index: number) => string) =>
 
 export const toFloor = (outline: string) => `${outline}V180H0Z`;
 export const level = (y: number) => toFloor(`M0 ${y}H320`);
-export const box = (x: number, y: number, width: number, height: number) => `M${x} ${y}h${width}v${height}h${-width}z`;
+export const box = (x: number, y: number, width: number, height: number) =>
+  `M${x} ${y}h${width}v${height}h${-width}z`;
 export const disc = (x: number, y: number, r: number) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
 

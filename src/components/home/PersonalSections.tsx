@@ -1,0 +1,109 @@
+import { eventEnd } from '@domain/eventDays';
+import type { RunEvent } from '@domain/schemas/event';
+import type { Race } from '@domain/schemas/race';
+import { useClock } from '@/hooks/useClock';
+import { useCachedFeed } from '@/hooks/useFeed';
+import { useFirstFew } from '@/hooks/useHomeSearches';
+import { useTexts } from '@/i18n';
+import { useFormats } from '@/i18n/formats';
+import { openScreen } from '@/services/navigation';
+import { useHomeArea } from '@/stores/homeArea';
+import { useMyTown } from '@/stores/myTown';
+import { usePreferences } from '@/stores/preferences';
+import { feedRaces, withinArea } from '@/utils/feedSections';
+import { leadingRoundOf, statusIn } from '@/utils/raceRounds';
+import type { Criteria } from '@/utils/search/filter';
+import { nearCriteria } from '@/utils/search/nearFilter';
+import { AT_MY_PACE } from '@/utils/search/paceFilter';
+import type { Search } from '@/utils/search/search';
+import { CardRail, TitledSection } from '../common';
+import { EventRow } from '../event/EventRow';
+import { ClippableRaceCard } from '../race/ClippableRaces';
+import { FollowedRail } from './FollowedRail';
+import { NewMatches } from './NewMatches';
+import { ResultsDue } from './ResultsDue';
+
+const CARDS_SHOWN = 10;
+const SESSIONS_SHOWN = 3;
+/** With fewer races than this opening or closing soon, Home offers those that are open anywhere. */
+const ENOUGH_RACES = 3;
+
+/** Near my town, or else in my regions, or else anywhere. */
+function useMyArea(): Criteria {
+  const { myTown } = useMyTown();
+  const { prefectureCodes } = useHomeArea();
+  return myTown ? nearCriteria(myTown) : { prefecture: prefectureCodes.join() || undefined };
+}
+
+/** Near my town where something is open there. Otherwise it fills a Home that has few races. */
+function OpenNow() {
+  const { t } = useTexts();
+  const format = useFormats();
+  const { myTown } = useMyTown();
+  const area = useHomeArea();
+  const feed = useCachedFeed().data;
+  const open: Search = { kind: 'races', status: 'open', sort: 'closing' };
+
+  const nearby: Search | undefined = myTown ? { ...open, ...nearCriteria(myTown) } : undefined;
+  const near = useFirstFew(nearby, CARDS_SHOWN);
+  const isThin = !!feed && withinArea(feedRaces(feed), area).length < ENOUGH_RACES;
+  const anywhere = { ...open, ...(area.isNarrowed && { prefecture: area.prefectureCodes.join() }) };
+  const far = useFirstFew(isThin ? anywhere : undefined, CARDS_SHOWN);
+
+  const isNear = near.length > 0;
+  const found = (isNear ? near : far) as Race[];
+  const races = useClock((now) =>
+    found.filter((race) => statusIn(race, leadingRoundOf(race, now), now) === 'open'),
+  );
+  if (races.length === 0) return null;
+  return (
+    <TitledSection
+      icon="flag"
+      tone="success"
+      title={
+        isNear && myTown ? t('home.forMe.openNear', { place: format.name(myTown) }) : t('home.forMe.openNow')
+      }
+      onSeeAll={() => openScreen('Search', isNear ? nearby : anywhere)}
+    >
+      <CardRail>
+        {races.map((race) => (
+          <ClippableRaceCard key={race.id} race={race} />
+        ))}
+      </CardRail>
+    </TitledSection>
+  );
+}
+
+function WeekendSessions() {
+  const { t } = useTexts();
+  const hasPace = usePreferences(({ paceSecPerKm }) => paceSecPerKm !== null);
+  const search: Search = { kind: 'events', when: 'weekend', ...AT_MY_PACE, ...useMyArea() };
+  const found = useFirstFew(hasPace ? search : undefined, SESSIONS_SHOWN) as RunEvent[];
+  const events = useClock((now) => found.filter((event) => eventEnd(event) >= now && !event.disruption));
+  if (events.length === 0) return null;
+  return (
+    <TitledSection
+      icon="walk"
+      tone="info"
+      title={t('home.forMe.weekend')}
+      onSeeAll={() => openScreen('Search', search)}
+    >
+      {events.map((event) => (
+        <EventRow key={event.id} event={event} dated onPress={() => openScreen('Event', { id: event.id })} />
+      ))}
+    </TitledSection>
+  );
+}
+
+/** Each takes no room while it has nothing. */
+export function PersonalSections() {
+  return (
+    <>
+      <ResultsDue />
+      <NewMatches />
+      <OpenNow />
+      <WeekendSessions />
+      <FollowedRail />
+    </>
+  );
+}
