@@ -35,7 +35,8 @@ export function entryStatusAt(
 export const isLive = (status: EntryStatus): boolean =>
   status !== 'cancelled' && status !== 'expired' && status !== 'not_selected';
 
-export const holdsPlace = (status: EntryStatus): boolean => status === 'paid' || status === 'pending_payment';
+/** Its runners are in the race, or will be once they pay. */
+export const isEntered = (status: EntryStatus): boolean => status === 'paid' || status === 'pending_payment';
 
 export const canCancelEntry = (entry: Pick<Entry, 'status' | 'listing'>, now: number): boolean =>
   entry.status !== 'cancelled' && entry.status !== 'not_selected' && now < changesEndAt(entry.listing);

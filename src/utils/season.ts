@@ -1,7 +1,7 @@
 // A member's entries, applications and clips as one calendar.
 import { crowd } from '@domain/clashes';
 import { hasPlaceBy, isStillToEnter } from '@domain/clipMarks';
-import { entryStatusAt, holdsPlace, isLive, isUpcomingEntry } from '@domain/entryRules';
+import { entryStatusAt, isEntered, isLive, isUpcomingEntry } from '@domain/entryRules';
 import { applicationsCloseAt } from '@domain/entryWindow';
 import { eventEnd } from '@domain/eventDays';
 import { currentFee } from '@domain/fees';
@@ -53,7 +53,7 @@ function entryItem(entry: Entry, now: number): SeasonItem {
     entry,
     target: targetOf(entry),
     listing: entry.listing,
-    certainty: isOff ? 'off' : holdsPlace(entry.status) ? 'entered' : 'hoped',
+    certainty: isOff ? 'off' : isEntered(entry.status) ? 'entered' : 'hoped',
     next: isOff ? null : nextDateOfEntry(entry, now),
     feeYen: entry.feeYen,
   };

@@ -1,5 +1,5 @@
 import { hasCheckedIn } from '@domain/entries/entryRecord';
-import { canCancelEntry, changesEndAt, entryStatusAt, holdsPlace } from '@domain/entryRules';
+import { canCancelEntry, changesEndAt, entryStatusAt, isEntered } from '@domain/entryRules';
 import type { Entry } from '@domain/schemas/entry';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
@@ -16,7 +16,7 @@ export function CancelEntry({ entry }: { entry: Entry }) {
   const [mayCancel, holds, refundYen] = useClock(
     (now) => [
       canCancelEntry(entry, now),
-      holdsPlace(entryStatusAt(entry, now)),
+      isEntered(entryStatusAt(entry, now)),
       refundIfCancelled(entry, now),
     ],
     [changesEndAt(entry.listing), entry.refundDeadline === 'never' ? null : entry.refundDeadline],

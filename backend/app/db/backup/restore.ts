@@ -57,11 +57,14 @@ async function withoutForeignKeys(tx: Database, work: () => Promise<void>): Prom
  * Fills an empty site from a backup, in one transaction. The tables are made as they were when the backup was
  * taken and then migrated, so a backup from any earlier release opens.
  */
-export async function restoreBackup(db: Database, source: Readable): Promise<void> {
+export async function restoreBackup(
+  db: Database,
+  source: Readable,
+  migrations = readMigrationFiles(MIGRATIONS),
+): Promise<void> {
   const lines = readLines(source);
   const { data: header } = headerSchema.safeParse((await lines.next()).value);
   if (!header) throw unreadable();
-  const migrations = readMigrationFiles(MIGRATIONS);
   if (header.raceEntryBackup > BACKUP_FORMAT || header.migrations > migrations.length) {
     throw new OperatorError('The backup was made by a newer release. Upgrade race-entry first.');
   }
