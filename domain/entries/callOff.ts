@@ -33,8 +33,7 @@ const reinstatedNotice = (entry: EntryRecord): Notice => ({ kind: 'reinstated', 
 function reinstateOne(book: EntryBook, entry: EntryRecord): void {
   const heldPlace = wasConfirmed(entry) || entry.paymentDeadline !== null;
   if (heldPlace && hasRoomFor(book, entry) && !firstSoldOut(book, entry)) {
-    const isPaid = dueYen({ ...entry, waivedYen: 0 }) === 0 || (wasConfirmed(entry) && entry.repaidYen === 0);
-    if (isPaid) confirm(book, entry, reinstatedNotice);
+    if (dueYen({ ...entry, waivedYen: 0 }) === 0) confirm(book, entry, reinstatedNotice);
     else awaitPayment(book, { ...entry, confirmedAt: null }, deadlineFor(book, entry), reinstatedNotice);
   } else if (!heldPlace || (entry.queueNumber !== null && !wasConfirmed(entry))) {
     const status = entry.queueNumber === null ? 'applied' : 'waitlisted';

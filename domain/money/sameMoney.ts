@@ -18,11 +18,11 @@ export interface Report {
  * and that kind of word has not come for it yet. What an editor records is always more money.
  */
 export function sameMoneyAs<Recorded extends Report>(report: Report, recorded: readonly Recorded[]) {
-  const mark = report.externalId !== null ? 'externalId' : 'statementKey';
-  if (report[mark] === null) return undefined;
+  const marks = (['externalId', 'statementKey'] as const).filter((mark) => report[mark] !== null);
+  if (marks.length === 0) return undefined;
   return recorded.find(
     (payment) =>
-      payment[mark] === null &&
+      marks.every((mark) => payment[mark] === null) &&
       payment.amountYen === report.amountYen &&
       tokyoDate(payment.paidAt) === tokyoDate(report.paidAt),
   );

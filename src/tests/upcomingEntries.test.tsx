@@ -32,11 +32,11 @@ test('races and events are listed together by date, the cancelled apart, also on
   const order = [
     applied.listing.nameEn,
     'Minato Sea Breeze Marathon',
-    'Cancelled and expired',
+    'Cancelled, expired and not drawn',
     'Edogawa Sunset Run',
   ];
   async function expectList() {
-    await seeText('Cancelled and expired');
+    await seeText('Cancelled, expired and not drawn');
     expect(screen.getAllByText(new RegExp(order.join('|'))).map(({ props }) => props.children)).toEqual(
       order,
     );

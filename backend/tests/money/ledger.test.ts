@@ -175,8 +175,8 @@ test('money received always equals money kept, owed, repaid and unmatched', asyn
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(null, 'never'), fc.array(aStep, { minLength: 25, maxLength: 35 }), run),
     {
-      seed: Number(process.env.SEED ?? 16),
-      numRuns: Number(process.env.RUNS ?? 8),
+      seed: 16,
+      numRuns: 8,
       endOnFailure: true,
     },
   );

@@ -34,6 +34,15 @@ export const isQueued = ({ outcome }: JudgedDeposit): boolean =>
 export const needsAttention = (deposit: JudgedDeposit): boolean =>
   isQueued(deposit) || deposit.outcome === 'short' || deposit.outcome === 'refund_due';
 
+/** A statement is one transaction, which holds up entries to the races that it pays for. */
+const MAX_DEPOSITS = 20_000;
+
+const tooManyDeposits = () =>
+  new FileFault({
+    ja: '入金が20,000件を超えています。期間を分けてダウンロードしてください',
+    en: 'The statement has more than 20,000 deposits. Download it in shorter periods',
+  });
+
 export class ColumnsUnknown extends FileFault {
   constructor() {
     super({
@@ -86,6 +95,7 @@ export async function importStatement(
   const { rows, columns } = await readStatement(bytes, statementColumns);
   if (!columns) throw new ColumnsUnknown();
   const { deposits: lines, withdrawalCount, faults } = readLines(rows, columns);
+  if (lines.length > MAX_DEPOSITS) throw tooManyDeposits();
   const errors = faults.map(({ row, column, messages }) => ({ row, column, message: messages[language] }));
   if (errors.length > 0 && !skipInvalid)
     return { report: refusedReport(errors), deposits: [], withdrawalCount };

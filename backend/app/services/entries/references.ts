@@ -1,8 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { REFERENCE_ALPHABET, REFERENCE_LENGTH } from '@domain/money/references';
 
-export { readReference } from '@domain/money/references';
-
 export function newReference(): string {
   let reference = '';
   while (reference.length < REFERENCE_LENGTH)

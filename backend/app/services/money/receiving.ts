@@ -56,7 +56,10 @@ async function noteSighting(
   recorded: Payment,
   { externalId, statementKey, balanceYen, payerText }: Payment,
 ) {
-  const marks = externalId === null ? { statementKey, balanceYen, payerText } : { externalId };
+  const marks = {
+    ...(externalId !== null && { externalId }),
+    ...(statementKey !== null && { statementKey, balanceYen, payerText }),
+  };
   Object.assign(recorded, marks);
   await tx.update(payments).set(marks).where(eq(payments.id, recorded.id));
 }
