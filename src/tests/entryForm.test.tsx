@@ -100,7 +100,8 @@ test('runner details are stored as typed, and prefilled with the shirt size next
 
   await press('Cancel entry');
   await press('Yes, cancel it');
-  await seeText('You no longer hold this place.');
+  await seeText('Your entry is cancelled');
+  await seeText('This entry was cancelled.');
   await openLink('/races/race-details/enter');
   await screen.findByDisplayValue('髙﨑 𠮷田');
   expect(screen.getByRole('radio', { name: 'M' })).toBeChecked();

@@ -73,8 +73,6 @@ export const entryTexts = defineTexts({
   },
 
   form: {
-    chooseDistance: { ja: '種目を選んでください', en: 'Choose a distance' },
-    feeByDistance: { ja: '種目によって異なります', en: 'Depends on the distance' },
     shirt: { ja: 'Tシャツのサイズ', en: 'T-shirt size' },
     finishTime: { ja: '予想タイム', en: 'Estimated finish time' },
     finishHint: { ja: '制限時間は{{limit}}です', en: 'The time limit is {{limit}}' },

@@ -1,5 +1,7 @@
 import { MEMBER } from '@/types/draft';
-import { every, type Stored } from './steps';
+import { rowAt, type Stored } from './steps';
+
+const ROW = 'member/entryDrafts';
 
 /** Format 1 kept what it sent, as `[distanceId, answers, runner]`, or `earlier`. */
 function sentState({ sentAnswers, distanceId, tshirtSize, estimatedFinishMin }: Stored) {
@@ -11,16 +13,24 @@ function sentState({ sentAnswers, distanceId, tshirtSize, estimatedFinishMin }: 
 }
 
 /** A draft of format 1 was one entry, for the member alone. */
+function upgraded(draft: Stored) {
+  const { idempotencyKey, distanceId, tshirtSize, estimatedFinishMin, runner, agreedTerms, isPrepared } =
+    draft;
+  const answers = { [MEMBER]: { tshirtSize, estimatedFinishMin } };
+  return {
+    entries: [{ idempotencyKey, distanceId, answers, sent: sentState(draft) }],
+    details: { [MEMBER]: runner ?? {} },
+    agreedTerms,
+    isPrepared,
+  };
+}
+
 export const DRAFT_STEPS = [
-  every('draft', (draft) => {
-    const { idempotencyKey, distanceId, tshirtSize, estimatedFinishMin, runner, agreedTerms, isPrepared } =
-      draft;
-    const answers = { [MEMBER]: { tshirtSize, estimatedFinishMin } };
-    return {
-      entries: [{ idempotencyKey, distanceId, answers, sent: sentState(draft) }],
-      details: { [MEMBER]: runner ?? {} },
-      agreedTerms,
-      isPrepared,
-    };
-  }),
+  rowAt(ROW, ({ drafts }) => ({
+    [ROW]: {
+      drafts: Object.fromEntries(
+        Object.entries(drafts).map(([slot, draft]) => [slot, upgraded(Object(draft))]),
+      ),
+    },
+  })),
 ];

@@ -21,7 +21,6 @@ const TELLING_FIELDS = {
   entry: ['status', 'paymentReference'],
   entryListing: ['kind', 'date', 'distanceLabel'],
   pass: ['entryId', 'codePayload'],
-  draft: ['idempotencyKey'],
   clip: ['raceId', 'source', 'hasDraft'],
   record: ['raceId', 'netTimeSec'],
   teamRequest: ['teamId', 'status'],
