@@ -25,6 +25,8 @@ import { ResultsDue } from './ResultsDue';
 
 const CARDS_SHOWN = 10;
 const SESSIONS_SHOWN = 3;
+const RACES_WITHIN_KM = '100';
+const SESSIONS_WITHIN_KM = '30';
 /** With fewer races than this opening or closing soon, Home offers those that are open anywhere. */
 const ENOUGH_RACES = 3;
 
@@ -32,7 +34,9 @@ const ENOUGH_RACES = 3;
 function useMyArea(): Criteria {
   const { myTown } = useMyTown();
   const { prefectureCodes } = useHomeArea();
-  return myTown ? nearCriteria(myTown) : { prefecture: prefectureCodes.join() || undefined };
+  return myTown
+    ? { ...nearCriteria(myTown), withinKm: SESSIONS_WITHIN_KM }
+    : { prefecture: prefectureCodes.join() || undefined };
 }
 
 /** Near my town where something is open there. Otherwise it fills a Home that has few races. */
@@ -44,7 +48,9 @@ function OpenNow() {
   const feed = useCachedFeed().data;
   const open: Search = { kind: 'races', status: 'open', sort: 'closing' };
 
-  const nearby: Search | undefined = myTown ? { ...open, ...nearCriteria(myTown) } : undefined;
+  const nearby: Search | undefined = myTown
+    ? { ...open, ...nearCriteria(myTown), withinKm: RACES_WITHIN_KM }
+    : undefined;
   const near = useFirstFew(nearby, CARDS_SHOWN);
   const isThin = !!feed && withinArea(feedRaces(feed), area).length < ENOUGH_RACES;
   const anywhere = { ...open, ...(area.isNarrowed && { prefecture: area.prefectureCodes.join() }) };

@@ -18,22 +18,21 @@ export function ResultsDue() {
   );
   const marked = useClips({ quiet: true }).clips.filter(isEnteredByMark);
 
-  const rows = useClock((now) =>
-    [
-      ...applications.map(({ id, listing, round }) => ({
-        name: format.name(listing),
-        at: round?.resultAt ? epochMs(round.resultAt) : undefined,
-        opens: ['Entry', { id }] as Destination,
-      })),
-      ...marked
-        .map((clip) => ({
-          name: format.name(clip.race),
-          at: awaitedResultOf(clip, now),
-          opens: ['Race', { id: clip.id }] as Destination,
-        }))
-        .filter(({ at }) => at !== undefined),
-    ].sort((a, b) => (a.at ?? Infinity) - (b.at ?? Infinity)),
-  );
+  const markedResults = useClock((now) => marked.map((clip) => awaitedResultOf(clip, now)));
+  const rows = [
+    ...applications.map(({ id, listing, round }) => ({
+      name: format.name(listing),
+      at: round?.resultAt ? epochMs(round.resultAt) : undefined,
+      opens: ['Entry', { id }] as Destination,
+    })),
+    ...marked
+      .map(({ id, race }, index) => ({
+        name: format.name(race),
+        at: markedResults[index],
+        opens: ['Race', { id }] as Destination,
+      }))
+      .filter(({ at }) => at !== undefined),
+  ].sort((a, b) => (a.at ?? Infinity) - (b.at ?? Infinity));
   if (rows.length === 0) return null;
 
   return (
