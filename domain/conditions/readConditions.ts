@@ -143,5 +143,6 @@ export function readConditions(typed: string, kind: SearchKind, today: string): 
 export function statesOnlyConditions(typed: string, kind: SearchKind): boolean {
   // Which words are conditions does not depend on the day.
   const reading = readConditions(typed, kind, '2028-01-01');
-  return reading?.keyword === '' && !(reading.mayBeName && reading.conditions.prefecture);
+  const isPlaceAlone = !!reading?.conditions.withinKm && !reading.keyword.includes(' ');
+  return isPlaceAlone || reading?.keyword === '' && !(reading.mayBeName && reading.conditions.prefecture);
 }
