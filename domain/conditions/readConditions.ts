@@ -144,5 +144,5 @@ export function statesOnlyConditions(typed: string, kind: SearchKind): boolean {
   // Which words are conditions does not depend on the day.
   const reading = readConditions(typed, kind, '2028-01-01');
   const isPlaceAlone = !!reading?.conditions.withinKm && !reading.keyword.includes(' ');
-  return isPlaceAlone || reading?.keyword === '' && !(reading.mayBeName && reading.conditions.prefecture);
+  return isPlaceAlone || (reading?.keyword === '' && !(reading.mayBeName && reading.conditions.prefecture));
 }

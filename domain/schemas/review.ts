@@ -18,8 +18,11 @@ export const reviewPageSchema = pageOf(
 });
 export type ReviewPage = z.infer<typeof reviewPageSchema>;
 
-export const reviewFormSchema = z.object({ stars, comment: textUpTo(MAX_REVIEW_COMMENT_LENGTH).nullish() });
-export type ReviewForm = z.infer<typeof reviewFormSchema>;
+export const writtenReviewSchema = z.object({
+  stars,
+  comment: textUpTo(MAX_REVIEW_COMMENT_LENGTH).nullish(),
+});
+export type WrittenReview = z.infer<typeof writtenReviewSchema>;
 
 export const ownReviewSchema = z.object({
   mayReview: z.boolean().describe('The member ran it, and race day is over'),

@@ -1,4 +1,4 @@
-import type { ReviewForm } from '@domain/schemas/review';
+import type { WrittenReview } from '@domain/schemas/review';
 import { useMutation } from '@tanstack/react-query';
 import { callApi } from '@/services/api';
 import { apiQuery, refreshRoutes } from '@/services/apiQueries';
@@ -19,7 +19,7 @@ export const useOwnReview = (raceId: string, isOver: boolean) =>
 export function useReviewSaving(raceId: string) {
   const params = { raceId };
   return useMutation({
-    mutationFn: (body: ReviewForm | null) =>
+    mutationFn: (body: WrittenReview | null) =>
       repeatAfterSignIn(() =>
         body
           ? callApi('PUT', '/me/reviews/{raceId}', { params, body })

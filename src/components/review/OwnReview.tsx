@@ -1,5 +1,5 @@
 import { MAX_REVIEW_COMMENT_LENGTH } from '@domain/reviews';
-import type { OwnReview as Own, ReviewForm } from '@domain/schemas/review';
+import type { OwnReview as Own, WrittenReview } from '@domain/schemas/review';
 import { useState } from 'react';
 import { useReviewSaving } from '@/hooks/useReviews';
 import { useTexts } from '@/i18n';
@@ -13,7 +13,7 @@ export function OwnReview({ raceId, own: { review, mayReview } }: { raceId: stri
   const toasts = useToasts();
   const saving = useReviewSaving(raceId);
   const [isOpen, setOpen] = useState(false);
-  const [typed, setTyped] = useState<Partial<ReviewForm>>({});
+  const [typed, setTyped] = useState<Partial<WrittenReview>>({});
   const [lacksStars, setLacksStars] = useState(false);
   const { stars, comment } = { ...review, ...typed };
   const excess = (comment?.length ?? 0) - MAX_REVIEW_COMMENT_LENGTH;
@@ -34,7 +34,7 @@ export function OwnReview({ raceId, own: { review, mayReview } }: { raceId: stri
       );
   }
 
-  function remove(deleted: ReviewForm) {
+  function remove(deleted: WrittenReview) {
     const undo = () => saving.mutate(deleted, { onError: () => toasts.fail(t('common.notSaved')) });
     saving.mutate(null, {
       onSuccess: () => close(() => toasts.offerUndo(t('raceGuide.reviews.deleted'), undo)),

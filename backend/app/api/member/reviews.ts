@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idParams, idSchema, pagingQuery } from '@domain/schemas/common';
-import { ownReviewSchema, reviewFormSchema, reviewPageSchema } from '@domain/schemas/review';
+import { ownReviewSchema, writtenReviewSchema, reviewPageSchema } from '@domain/schemas/review';
 import { forGuests, forMembers, type Routes } from '../../http/routes';
 import { reviewsOf } from '../../services/reviews/comments';
 import { deleteReviews, ownReview, saveReview } from '../../services/reviews/writing';
@@ -42,7 +42,7 @@ export const reviewRoutes: Routes = async (server, { site }) => {
       schema: {
         summary: 'Review a race, or replace the review. A comment shows once an editor approves it',
         params,
-        body: reviewFormSchema,
+        body: writtenReviewSchema,
         response: { 200: ownReviewSchema },
       },
     },

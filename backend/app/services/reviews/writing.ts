@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { commentStatusAfter, mayReview } from '@domain/reviews';
-import type { OwnReview, ReviewForm } from '@domain/schemas/review';
+import type { OwnReview, WrittenReview } from '@domain/schemas/review';
 import { isoInstant, tokyoDate } from '@domain/time';
 import { orNotFound, Refusal } from '../../core/refusal';
 import type { Database } from '../../db/database';
@@ -52,7 +52,7 @@ export async function saveReview(
   site: Site,
   userId: string,
   raceId: string,
-  form: ReviewForm,
+  form: WrittenReview,
 ): Promise<OwnReview> {
   if (!(await hasRun(site, userId, raceId))) {
     throw new Refusal(409, 'not_run', {

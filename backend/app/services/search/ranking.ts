@@ -34,7 +34,7 @@ function insertInOrder(best: Ranked[], ranked: Ranked): void {
   best.splice(place, 0, ranked);
 }
 
-export interface Ranking {
+export interface PageRequest {
   order: Order;
   /** By slot. */
   ids: readonly string[];
@@ -43,7 +43,7 @@ export interface Ranking {
 }
 
 /** The first `count` slots after a position, in one pass that costs the same wherever the page lies. */
-export function firstRanked(slots: Int32Array, { order, ids, count, after }: Ranking): Ranked[] {
+export function firstRanked(slots: Int32Array, { order, ids, count, after }: PageRequest): Ranked[] {
   const [firstKey, secondKey] = order;
   const best: Ranked[] = [];
   const { values: firstValues, sign: firstSign = 1 } = firstKey;

@@ -1,6 +1,6 @@
 // The loops that run once for each listing. They avoid branches, which the processor would mispredict for half of them.
 import { combined, testsAmong, type Filters, type Test } from './narrowing';
-import { firstRanked, type Ranking } from './ranking';
+import { firstRanked, type PageRequest } from './ranking';
 import { bitOf, type SlotSet } from './slotSets';
 
 /** Scans write here, since room for every listing is slow to allocate and to collect. It never leaves this file. */
@@ -34,7 +34,7 @@ export const narrowed = (slots: Int32Array, filters: Filters): Int32Array => sca
 export const countMeeting = (slots: Int32Array, filters: Filters): number => scanned(slots, filters).length;
 
 /** The first of the slots that meet every filter, and how many do. */
-export function rankMeeting(slots: Int32Array, filters: Filters, ranking: Ranking) {
+export function rankMeeting(slots: Int32Array, filters: Filters, ranking: PageRequest) {
   const meeting = scanned(slots, filters);
   return { ranked: firstRanked(meeting, ranking), total: meeting.length };
 }
