@@ -59,6 +59,7 @@ test("Home lists this weekend's sessions at my pace, and the lottery whose resul
     '大会ID,受付名,方式,受付開始,受付終了,抽選結果日時\nlottery,一般,抽選,2026-04-20 10:00,2026-06-01 17:00,2026-06-20 12:00',
   );
   await standin.api('POST', '/entries', { as: member, body: entryFor('lottery') });
+  await standin.setClock(inDays(6));
   await launchApp({ signedInAs: member });
   await heading('Lottery results due');
   expect(screen.getByText(/Jun 20, 2026 12:00/)).toBeOnTheScreen();

@@ -23,6 +23,7 @@ import { FollowedRail } from './FollowedRail';
 import { NewMatches } from './NewMatches';
 import { ResultsDue } from './ResultsDue';
 
+const RACES_ASKED = 20;
 const CARDS_SHOWN = 10;
 const SESSIONS_SHOWN = 3;
 const RACES_WITHIN_KM = '100';
@@ -51,13 +52,16 @@ function OpenNow() {
   const nearby: Search | undefined = myTown
     ? { ...open, ...nearCriteria(myTown), withinKm: RACES_WITHIN_KM }
     : undefined;
-  const near = useFirstFew(nearby, CARDS_SHOWN);
-  const isThin = !!feed && withinArea(feedRaces(feed), area).length < ENOUGH_RACES;
+  const near = useFirstFew(nearby, RACES_ASKED);
+  const above = feed && withinArea(feedRaces(feed), area);
+  const isThin = !!above && above.length < ENOUGH_RACES;
   const anywhere = { ...open, ...(area.isNarrowed && { prefecture: area.prefectureCodes.join() }) };
-  const far = useFirstFew(isThin ? anywhere : undefined, CARDS_SHOWN);
+  const far = useFirstFew(isThin ? anywhere : undefined, RACES_ASKED);
 
-  const isNear = near.length > 0;
-  const found = (isNear ? near : far) as Race[];
+  const notAbove = (listed: typeof near) =>
+    listed.filter(({ id }) => !above?.some((race) => race.id === id)) as Race[];
+  const isNear = notAbove(near).length > 0;
+  const found = notAbove(isNear ? near : far);
   const races = useClock((now) =>
     found.filter((race) => statusIn(race, leadingRoundOf(race, now), now) === 'open'),
   );
@@ -72,7 +76,7 @@ function OpenNow() {
       onSeeAll={() => openScreen('Search', isNear ? nearby : anywhere)}
     >
       <CardRail>
-        {races.map((race) => (
+        {races.slice(0, CARDS_SHOWN).map((race) => (
           <ClippableRaceCard key={race.id} race={race} />
         ))}
       </CardRail>
