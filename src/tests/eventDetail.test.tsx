@@ -61,3 +61,13 @@ test('an event of several days with no stated fee invents nothing, and is not ap
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   expect(screen.getByRole('link', { name: 'Official site' })).toBeOnTheScreen();
 });
+
+test("somebody else's event says how to apply, and cannot be applied for here", async () => {
+  const row = 'event-beginner,あり,市役所へ電話で申込,スポーツ課 03-0000-0000';
+  await standin.importSheet('events', 'town.csv', `イベントID,外部申込,申込方法,連絡先\n${row}\n`);
+  await launchApp({ link: '/events/event-beginner' });
+  await seeText('市役所へ電話で申込');
+  await seeText('スポーツ課 03-0000-0000');
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  expect(screen.queryByText('Places left')).not.toBeOnTheScreen();
+});

@@ -13,6 +13,6 @@ export const MAX_ERRORS = 20_000;
 export const MAX_FEED_ITEMS = 2000;
 export const MAX_XML_DEPTH = 64;
 /** For reading any one file. */
-export const READING_CAPS = { memoryMb: 1024, seconds: 60 };
+export const READING_CAPS = { memoryMb: 1024, seconds: 120 };
 
 export const inMegabytes = (bytes: number) => `${bytes / MEGABYTE} MB`;

@@ -2,7 +2,7 @@ import { measure, type Measures } from './measure';
 import { readGpx } from './readGpx';
 import { withoutStrayHeights } from './strayHeights';
 import { withoutStrayPositions } from './strayPositions';
-import { metresBetween } from './trackPoint';
+import { metresBetween } from './gpxPoint';
 
 export interface Track extends Measures {
   /** A GPX `trkseg` for each segment, with positions and heights and nothing else. */

@@ -1,6 +1,6 @@
 import { FileFault } from '../faults';
 import { xmlGuard, xmlText } from '../xmlGuard';
-import type { TrackPoint } from './trackPoint';
+import type { GpxPoint } from './gpxPoint';
 
 const notGpx = () =>
   new FileFault({
@@ -11,10 +11,10 @@ const notGpx = () =>
 const numberIn = (text = '') => (text.trim() ? Number(text.replace(',', '.')) : NaN);
 
 /** The segments of the file's tracks or, if it has none, its routes. Planners write both for the same course. */
-export function readGpx(bytes: Uint8Array): TrackPoint[][] {
-  const lines: Record<string, TrackPoint[][]> = { trkseg: [], rte: [] };
+export function readGpx(bytes: Uint8Array): GpxPoint[][] {
+  const lines: Record<string, GpxPoint[][]> = { trkseg: [], rte: [] };
   const open: string[] = [];
-  let point: TrackPoint | undefined;
+  let point: GpxPoint | undefined;
   let text = '';
   let isWhole = false;
 

@@ -48,6 +48,9 @@ export const meansUnknown = (text: string): boolean => text.length <= 3 && UNKNO
 export const NONE =
   /^(特に|制限|上限|下限|定員|制限時間)?(なし|無し?|ありません)$|^(無制限|不問|none|nolimit|unlimited|any)$/;
 
+/** As NONE, for a figure, where a remark after it cannot be the value. */
+export const NO_FIGURE = new RegExp(NONE.source.replaceAll('$', '([(※]\\D*)?$$'));
+
 /** What a text is read as, or null if it cannot be. */
 export function orNull<Value>(cell: Pick<CellType<Value>, 'parse'>, text: string): Value | null {
   try {

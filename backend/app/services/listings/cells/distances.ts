@@ -50,7 +50,9 @@ export const kilometres: CellType<number> = {
   parse(text) {
     const [head, remark] = splitRemark(text);
     const [stated, remarked] = [lengthIn(head), statedKilometres(remark)];
-    const km = stated || (/\d/.test(head) ? NaN : remarked);
+    // 100マイル(163km) names the class, and then gives its length.
+    const isClass = /マイル|mi/.test(head) && Math.abs(remarked - stated) < stated * 0.05;
+    const km = (isClass ? remarked : stated) || (/\d/.test(head) ? NaN : remarked);
     // A remark such as 1周5km or 制限90分 says something else.
     const isDisputed = /^約?[\d.]+ ?km$/.test(remark) && Math.abs(remarked - km) > km * 0.03;
     if (km > 0 && km < 1000 && !isDisputed) return km;

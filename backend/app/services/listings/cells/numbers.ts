@@ -1,4 +1,4 @@
-import { NONE, unreadable, withoutSpaces, type CellType } from './cellType';
+import { NO_FIGURE, unreadable, withoutSpaces, type CellType } from './cellType';
 import { onlyHinted, withRemarks } from './remarks';
 
 /** A comma counts only between groups of three digits, so `42,195km` is never read as 42.195 or the reverse. */
@@ -34,7 +34,7 @@ function wholeAmount(text: string, example: string, max: number): number {
 
 export const wholeNumber = (max: number, unit = /$/): CellType<number> => ({
   control: 'text',
-  blankSpellings: NONE,
+  blankSpellings: NO_FIGURE,
   parse: (text) => wholeAmount(withoutSpaces(text).replace(unit, ''), '120', max),
   format: String,
 });
@@ -43,7 +43,10 @@ export const wholeNumber = (max: number, unit = /$/): CellType<number> => ({
 const isBreakdown = (remark: string) => /含|込|うち|内訳|別途|手数料|保険|incl/.test(remark);
 
 export const people = withRemarks(
-  wholeNumber(1_000_000, /^(先着|抽選|定員)順?|(人|名様?|組|ペア|チーム|家族|台|枚|個)?(まで|限定)?$/g),
+  wholeNumber(
+    1_000_000,
+    /^(先着|抽選|定員)順?|組[\d,]+[人名]$|(人|名様?|組|ペア|チーム|家族|台|枚|個)?(まで|限定)?$/g,
+  ),
   // In 150組(300人) the remark counts the same places by the head.
   (remark, count) => {
     const other = readNumber(/([\d,]+) ?[人名]/.exec(remark)?.[1] ?? '');
@@ -60,7 +63,7 @@ export const metres: CellType<number> = {
 
 /** What a fee is for, before or after the amount: `1組3,000円`, `3,000円/人`. */
 const FEE_BASIS =
-  /^(親子)?(1|一|お一)?(人|名|組|ペア|チーム)(につき|あたり|:)?|\/(1|一)?(人|名|組|ペア|チーム|台|回|person|pair|team)$/;
+  /^(親子)?(1|一|お一)?(人|名|組|ペア|チーム)(につき|あたり|:)?|\/(親子)?(1|一)?(人|名|組|ペア|チーム|台|回|person|pair|team)$/;
 
 export const yen = withRemarks<number>(
   {
@@ -70,7 +73,7 @@ export const yen = withRemarks<number>(
       const spelling = withoutSpaces(text).replace(FEE_BASIS, '');
       if (/^(有料|実費)$|^[^~]+~$/.test(spelling)) onlyHinted();
       // Shift_JIS keeps the yen sign where ASCII has the backslash.
-      const amount = spelling.replace(/^(税込み?)?(¥|\\|jpy)?|(円|yen|jpy|-)?(税込み?)?$/g, '');
+      const amount = spelling.replace(/^(税込み?)?(¥|\\|jpy)?|(円|yen|jpy|-)?(税込み?|\+.*手数料)?$/g, '');
       return /^(無料|なし|無し|不要|free)$/.test(amount) ? 0 : wholeAmount(amount, '12,000円', 10_000_000);
     },
     format: String,

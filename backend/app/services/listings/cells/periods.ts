@@ -6,7 +6,7 @@ const BETWEEN = /~|から|より| - | to |(?<=[日)])-|(?<=\/\d\d?)-/;
 
 /** Gives an end such as `9月12日` or `30日` the year and the month that it leaves to its start. */
 function completed(end: string, start: string): string {
-  const [short, month, day] = /^(?:(\d\d?) ?[/月] ?)?(\d\d?)(?:日|(?![\d/.:年月時-]))/.exec(end) ?? [];
+  const [short, month, day] = /^(?:(\d\d?) ?[/.月] ?)?(\d\d?)(?:日|(?![\d/.:年月時-]))/.exec(end) ?? [];
   const from = short && orNull({ parse: readDate }, start)?.date;
   if (!from) return end;
   const [startYear = 0, startMonth = 0] = from.split('-').map(Number);

@@ -1,4 +1,4 @@
-import { NONE, plainSpelling, unreadable, withoutSpaces, type CellType } from './cellType';
+import { NO_FIGURE, plainSpelling, unreadable, withoutSpaces, type CellType } from './cellType';
 import { withRemarks } from './remarks';
 
 export const DAY_SECONDS = 24 * 3600;
@@ -87,7 +87,7 @@ const MAX_DURATION_SECONDS = 30 * DAY_SECONDS;
 
 const exactMinutes: CellType<number> = {
   control: 'text',
-  blankSpellings: NONE,
+  blankSpellings: NO_FIGURE,
   hint: { ja: '分、または 時:分（例: 390、6:30、6時間30分）', en: 'Minutes or h:mm, such as 390 or 6:30' },
   parse(text) {
     const spelling = withoutSpaces(text).replace(

@@ -6,6 +6,9 @@ import type { Listing } from './draft';
 import type { ListingRules, ListingStore } from './listingRules';
 import { planListings } from './planListings';
 
+/** Small, so that a slice's rows are collected while young and never swell the heap. */
+const LISTINGS_AN_EXPORT_SLICE = 100;
+
 export interface ListingSheet<Row = Listing> extends Sheet {
   idKey: string;
   nameKey: string;
@@ -54,7 +57,8 @@ export function listingSheet<Row extends Listing>(rules: ListingRules<Row>): Lis
     plan: (rows, context) => planListings(rules, rows, context),
     async *storedRows(db) {
       const ids = (await store.outline(db, [])).map(({ id }) => id);
-      for (const slice of inChunks(ids)) yield [...(await cellsById(db, slice)).values()].flat();
+      for (const slice of inChunks(ids, LISTINGS_AN_EXPORT_SLICE))
+        yield [...(await cellsById(db, slice)).values()].flat();
     },
   };
 }

@@ -23,7 +23,7 @@ const BETWEEN_DAYS = /[・、,/&+~]|または|又は|および|及び|もしく�
 const bibPickup: CellType<BibPickup> = {
   ...onePickup,
   parse(text) {
-    const named = withoutSpaces(splitRemark(text)[0])
+    const named = withoutSpaces(splitRemark(text.replace(/[(（](当日|前日)(受付)?も可?[)）]/, '・$1'))[0])
       .replace(/(とも|どちらも|どちらでも|いずれか|いずれも)?(可能?|ok)?$/, '')
       .split(BETWEEN_DAYS)
       .filter(Boolean);

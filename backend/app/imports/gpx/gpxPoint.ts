@@ -1,4 +1,4 @@
-export interface TrackPoint {
+export interface GpxPoint {
   latitude: number;
   longitude: number;
   heightM?: number;
@@ -9,7 +9,7 @@ const EARTH_RADIUS_M = 6_371_000;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
 
-export function metresBetween(from: TrackPoint, to: TrackPoint): number {
+export function metresBetween(from: GpxPoint, to: GpxPoint): number {
   const chord =
     Math.sin(radians(to.latitude - from.latitude) / 2) ** 2 +
     Math.cos(radians(from.latitude)) *
