@@ -19,8 +19,8 @@ export type FollowTarget = z.infer<typeof followTargetSchema>;
 
 export const followSchema = z
   .object({ id: z.string(), organiser: z.string().nullable(), series: z.string().nullable() })
-  .meta({ id: 'Follow' });
-export type Follow = z.infer<typeof followSchema>;
+  .meta({ id: 'Followed' });
+export type Followed = z.infer<typeof followSchema>;
 
 export const followedEventSchema = z.object({
   event: eventSchema,

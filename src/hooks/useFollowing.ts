@@ -1,5 +1,5 @@
 import { useMutation, type UseQueryOptions } from '@tanstack/react-query';
-import type { Follow, FollowTarget } from '@domain/schemas/following';
+import type { Followed, FollowTarget } from '@domain/schemas/following';
 import { callApi } from '@/services/api';
 import { refreshRoutes, wholeListQuery } from '@/services/apiQueries';
 import { sendAndConfirm } from '@/services/lostReplies';
@@ -73,7 +73,7 @@ export const useEventClip = (eventId: string, onFailure: (error: Error) => void)
     onFailure,
   );
 
-export function useFollow({ organiser, series }: Omit<Follow, 'id'>, onFailure: (error: Error) => void) {
+export function useFollow({ organiser, series }: Omit<Followed, 'id'>, onFailure: (error: Error) => void) {
   const target: FollowTarget = { organiser: organiser ?? undefined, series: series ?? undefined };
   return useMembership(
     {

@@ -32,7 +32,7 @@ export function useListingDetail<Kind extends ListingKind>(
   useEffect(() => {
     if (!isWithdrawn) return;
     forgetStoredReply(detailQuery(kind, id).queryKey);
-    void refreshRoutes('/feed', '/me/clips', `/${kind}`);
+    void refreshRoutes('/feed', '/me/clips', '/me/event-clips', '/me/followed-events', `/${kind}`);
   }, [isWithdrawn, kind, id]);
 
   const isPartial = data === undefined;

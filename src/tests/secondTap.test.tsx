@@ -20,7 +20,8 @@ test('a course stays saved, the bin takes only one, and Undo puts it back in its
   await openLink('/courses/course-castle');
   await tapTwice(/^Save course|^Saved\./);
   await openLink('/saved-courses');
-  const listed = () => screen.getAllByText(/(Moat Loop|Climb)$/).map(({ props }) => props.children);
+  const listed = () =>
+    screen.getAllByText(/^(Hikone Moat Loop|Rokko Lookout Climb)$/).map(({ props }) => props.children);
   await tapTwice(/^Remove .* from saved courses/);
   expect(listed()).toEqual(['Rokko Lookout Climb']);
   await press(/^Undo/);

@@ -9,12 +9,13 @@ import {
   returnToForeground,
   standin,
 } from './support/app';
-import { launchAsMember, seeText } from './support/entering';
+import { enterBehindTheApp, launchAsMember, seeText } from './support/entering';
 import { inDays, raceNamed } from './support/homeFeed';
 import { clipBehindTheApp, importResults, memberWithPass } from './support/memberData';
 import { choose, expectCount, expectListed, openFilters } from './support/searching';
 
-const keptQueries = () => queryClient.getQueryCache().findAll({ predicate: ({ meta }) => !!meta?.keep });
+const keptQueries = () =>
+  queryClient.getQueryCache().findAll({ predicate: ({ meta, state }) => !!meta?.keep && !!state.data });
 const unrefreshed = () =>
   keptQueries()
     .filter(({ state }) => state.isInvalidated || state.status !== 'success' || state.fetchStatus !== 'idle')
@@ -31,6 +32,8 @@ test('every kept reply is refreshed after it has been read back from the device'
         '/articles/article-packing',
         '/my',
         '/my/badges',
+        '/my/notices',
+        '/my/following',
         '/my/settings',
         '/my/records',
       ],
@@ -90,4 +93,13 @@ test('Clips puts run and withdrawn races last, and Home does not count down to t
   await press(/No longer listed/);
   await seeText('This race has been taken off the listings.');
   expect(currentPath()).toBe('/my/clips');
+});
+
+test('the places left on an open page are read again when a deadline has passed', async () => {
+  await standin.addListings({ races: [raceNamed('Hundred', inDays(-1), inDays(9))] });
+  await standin.setClock('2026-05-01T23:59:52+09:00');
+  await launchApp({ link: '/races/Hundred' });
+  await screen.findAllByText(/100 (places )?left/);
+  await enterBehindTheApp(await standin.newMember(), 'Hundred', '10k');
+  await screen.findAllByText(/99 (places )?left/);
 });

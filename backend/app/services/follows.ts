@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq } from 'drizzle-orm';
 import { eventStart } from '@domain/entryWindow';
-import type { Follow, FollowedEvent, FollowTarget } from '@domain/schemas/following';
+import type { Followed, FollowedEvent, FollowTarget } from '@domain/schemas/following';
 import { DAY_MS } from '@domain/time';
 import { invalidInput, Refusal } from '../core/refusal';
 import type { Database } from '../db/database';
@@ -15,7 +15,7 @@ const MAX_FOLLOWS = 100;
 const EVENTS_SHOWN = 20;
 const NEW_FOR_MS = 7 * DAY_MS;
 
-function followOf({ organiser, series }: FollowTarget): Follow {
+function followOf({ organiser, series }: FollowTarget): Followed {
   if (!organiser && !series)
     throw invalidInput('organiser', {
       ja: '主催かシリーズを指定してください',
@@ -30,14 +30,14 @@ const isFollow = (userId: string, id: string) => and(eq(follows.userId, userId),
 const storedFollows = (db: Database, userId: string) =>
   db.select().from(follows).where(eq(follows.userId, userId)).orderBy(follows.organiser, follows.series);
 
-export const followsOf = async (db: Database, userId: string): Promise<Follow[]> =>
+export const followsOf = async (db: Database, userId: string): Promise<Followed[]> =>
   (await storedFollows(db, userId)).map(({ id, organiser, series }) => ({ id, organiser, series }));
 
 export async function startFollowing(
   { db, catalogue }: Site,
   userId: string,
   target: FollowTarget,
-): Promise<Follow> {
+): Promise<Followed> {
   const follow = followOf(target);
   if ((await followsOf(db, userId)).filter(({ id }) => id !== follow.id).length >= MAX_FOLLOWS) {
     throw new Refusal(409, 'too_many_follows', {

@@ -1,10 +1,10 @@
-import type { Follow } from '@domain/schemas/following';
+import type { Followed } from '@domain/schemas/following';
 import { useFollow } from '@/hooks/useFollowing';
 import { useTexts } from '@/i18n';
 import { failureLine } from '@/i18n/failureTexts';
 import { SwitchRow, useToasts } from '../common';
 
-export function FollowSwitch({ organiser, series }: Omit<Follow, 'id'>) {
+export function FollowSwitch({ organiser, series }: Omit<Followed, 'id'>) {
   const { t } = useTexts();
   const toasts = useToasts();
   const { isOn, set } = useFollow({ organiser, series }, (error) => toasts.fail(failureLine(error)));

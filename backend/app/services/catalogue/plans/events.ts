@@ -1,7 +1,7 @@
 import { DAYS_OF_WEEK } from '@domain/daysOfWeek';
 import { eventStart } from '@domain/entryWindow';
 import type { EventQuery } from '@domain/schemas/event';
-import type { Follow } from '@domain/schemas/following';
+import type { Followed } from '@domain/schemas/following';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { eventPool } from '../../entries/places';
 import type { Filters } from '../../search/narrowing';
@@ -80,7 +80,7 @@ const MOST_DATES = 500;
 /** The coming dates of an organiser, or of one of its series. Two organisers' series of one name are two series. */
 export const eventsOf = (
   view: CatalogueView,
-  { organiser, series }: Pick<Follow, 'organiser' | 'series'>,
+  { organiser, series }: Pick<Followed, 'organiser' | 'series'>,
 ): EventRow[] =>
   series === null
     ? linkedEvents(view, 'organiser', organiser ?? '', MOST_DATES)
