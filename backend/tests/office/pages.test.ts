@@ -59,7 +59,7 @@ describe('who gets in', () => {
   test.each(['https://other.example', 'null', undefined])(
     "a post with an editor's cookie from %s is refused",
     async (origin) => {
-      const { race } = await anEntry();
+      const race = await openRace();
       const { statusCode } = await context.server.inject({
         method: 'POST',
         url: `/office/races/withdraw?id=${race.id}`,
