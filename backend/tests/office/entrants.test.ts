@@ -67,6 +67,14 @@ test('the export has a row a participant, follows the filter, and keeps leading 
   context.clock.freeze(TEST_NOW);
 });
 
+test("an event's entrants are listed and opened", async () => {
+  const event = await entering(context).openEvent();
+  const { as, entry } = await entered(event);
+  const listed = await editor.get(`/office/events/entrants?id=${event.id}&q=${as.email}`);
+  expect(listed.text).toContain(`${as.email} Awaiting payment ¥1,000 ${entry.paymentReference}`);
+  expect((await editor.get(`/office/entry?id=${entry.id}`)).text).toContain(`Email ${as.email}`);
+});
+
 describe('correcting an entry', () => {
   test("mends a companion's name and keeps every pass, with the member's own change meanwhile", async () => {
     const race = await freeRace({ asksRunnerDetails: true });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { LISTING_SHEET_NAMES } from '@backend/services/listings/allSheets';
-import { entering } from '../entries/support';
-import { aCourse, aRace, publish } from '../listings';
+import { entering, RUNNER } from '../entries/support';
+import { aCourse, aQuestion, aRace, publish } from '../listings';
 import { aNewcomer, authorizeUrl } from '../portal/app';
 import { newBrowser } from '../portal/browser';
 import { inbox } from '../portal/inbox';
@@ -47,13 +47,30 @@ async function expectNoFault(sound: Record<string, string>, send, numRuns = 25) 
   await fc.assert(property, { seed: 8, numRuns });
 }
 
-test.each([...LISTING_SHEET_NAMES.map((kind) => `${kind}/new`), 'races/edit?id=race', 'texts'])(
-  'the form at %s survives odd values',
-  async (path) => {
-    const sound = fieldsOn(await editor.get(`/office/${path}`));
-    await expectNoFault(sound, (fields) => editor.post(`/office/${path}`, fields), 12);
-  },
-);
+test.each([
+  ...LISTING_SHEET_NAMES.map((kind) => `${kind}/new`),
+  'races/edit?id=race',
+  'texts',
+  ...['distance', 'rounds/edit', 'questions/edit'].map((part) => `races/${part}?id=race`),
+])('the form at %s survives odd values', async (path) => {
+  const sound = fieldsOn(await editor.get(`/office/${path}`));
+  await expectNoFault(sound, (fields) => editor.post(`/office/${path}`, fields), 12);
+});
+
+test('correcting an entry and checking in survive odd values', async () => {
+  const { openRace, entered } = entering(context);
+  const race = await openRace(
+    { asksRunnerDetails: true, questions: [aQuestion({ options: [] })] },
+    { feeYen: 0 },
+  );
+  const { entry } = await entered(race, { runner: RUNNER });
+  const page = `/office/entry?id=${entry.id}`;
+  const { _once, ...sound } = fieldsOn(await editor.get(page));
+  for (const name of Object.keys(sound))
+    expect((await editor.post(page, { ...sound, [name]: 'a\0' })).status, name).toBeLessThan(500);
+  await expectNoFault(sound, (fields) => editor.post(page, fields));
+  await expectNoFault({ code: 'a' }, (fields) => editor.post(`/office/passes?race=${race.id}`, fields));
+});
 
 test('the payment form survives odd values', async () => {
   const page = `/office/payments?reference=${reference}`;
@@ -65,7 +82,11 @@ test('the payment form survives odd values', async () => {
 test.each([
   ['races', { q: 'a', page: '1', lang: 'en', done: 'saved' }],
   ['races/edit', { id: 'race' }],
-  ['races/entrants', { id: 'race', cursor: 'a' }],
+  ['races/entrants', { id: 'race', q: 'a', distance: 'a', status: 'paid', page: '1' }],
+  ['races/results', { id: 'race', q: 'a', page: '1' }],
+  ['races/questions/edit', { id: 'race', part: 'a' }],
+  ['races/draw', { id: 'race', round: 'a' }],
+  ['passes', { race: 'race', q: 'a', runner: 'a', outcome: 'valid' }],
   ['picks/new', { title: 'a', targetId: 'race' }],
   ['payments', { reference: 'a' }],
   ['refunds', { book: 'race:race', page: '1' }],

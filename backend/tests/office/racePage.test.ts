@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { distanceProfiles } from '@backend/db/tables/raceGuide';
 import { nameNextYear } from '@domain/nextEdition';
 import { entering } from '../entries/support';
 import { aDistance, aDivision, aQuestion, aRace, aRound, publish } from '../listings';
@@ -165,6 +166,9 @@ test('a copy for next year has every part, 52 weeks on, and waits to be publishe
     notice: '荒天',
   });
   await publish(context, { races: [race] });
+  await context.site.db
+    .insert(distanceProfiles)
+    .values({ distanceId: distance.id, trackKm: 42.2, heights: [3, 9] });
 
   const copied = await editor.post(`/office/races/copy?id=${race.id}`);
   const id = new URL(copied.url, 'http://localhost').searchParams.get('id');
@@ -175,6 +179,11 @@ test('a copy for next year has every part, 52 weeks on, and waits to be publishe
   const copy = await inApp({ id });
   const distanceIds = [copy.distances[0].id];
   expect(distanceIds).not.toContain(distance.id);
+  expect(await context.site.db.select().from(distanceProfiles)).toContainEqual({
+    distanceId: distanceIds[0],
+    trackKm: 42.2,
+    heights: [3, 9],
+  });
   expect(copy).toMatchObject({
     name: '第１０回 みなとマラソン2027',
     raceDate: '2027-10-31',

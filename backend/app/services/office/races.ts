@@ -2,10 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import { dayNextYear, momentNextYear, nameNextYear } from '@domain/nextEdition';
 import { orNotFound } from '../../core/refusal';
 import { lockCatalogue } from '../../db/catalogueChanges';
-import type { Database } from '../../db/database';
+import { isAmong, type Database } from '../../db/database';
 import { insertListings, type NewRace } from '../../db/listings';
 import { withRaceParts, type StoredRace } from '../../db/raceParts';
 import { races } from '../../db/tables/catalogue';
+import { distanceProfiles } from '../../db/tables/raceGuide';
 import { freshId } from '../listings/planning/overlay';
 
 /** As it is stored, withdrawn or not. */
@@ -33,6 +34,7 @@ function nextEditionOf(race: StoredRace): NewRace {
     refundDeadline: race.refundDeadline === 'never' ? 'never' : momentNextYear(race.refundDeadline),
     withdrawn: true,
     disruption: null,
+    callOffRefundYen: null,
     notice: null,
     ratingAvg: null,
     ratingCount: 0,
@@ -60,7 +62,8 @@ function nextEditionOf(race: StoredRace): NewRace {
 /** Gives the copy that is already there, if there is one. */
 export async function copyForNextYear(tx: Database, id: string) {
   await lockCatalogue(tx);
-  const copy = nextEditionOf(await readRace(tx, id));
+  const race = await readRace(tx, id);
+  const copy = nextEditionOf(race);
   const [existing] = await tx
     .select({ id: races.id })
     .from(races)
@@ -71,6 +74,16 @@ export async function copyForNextYear(tx: Database, id: string) {
         eq(races.prefectureCode, copy.prefectureCode),
       ),
     );
-  if (!existing) await insertListings(tx, { races: [copy] });
-  return { id: existing?.id ?? copy.id, name: copy.name, isNew: !existing };
+  if (existing) return { id: existing.id, name: copy.name, isNew: false };
+
+  await insertListings(tx, { races: [copy] });
+  const originals = race.distances.map((distance) => distance.id);
+  for (const profile of await tx
+    .select()
+    .from(distanceProfiles)
+    .where(isAmong(distanceProfiles.distanceId, originals))) {
+    const distanceId = orNotFound(copy.distances[originals.indexOf(profile.distanceId)]).id;
+    await tx.insert(distanceProfiles).values({ ...profile, distanceId });
+  }
+  return { id: copy.id, name: copy.name, isNew: true };
 }

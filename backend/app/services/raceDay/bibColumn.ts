@@ -2,15 +2,13 @@ import { CellFault, type CellType } from '../listings/cells/cellType';
 import { line } from '../listings/cells/text';
 import { column } from '../listings/column';
 
-export const NOT_A_BIB = {
+const NOT_A_BIB = {
   ja: 'ゼッケンは、数字を含む12文字までの英数字で書いてください',
   en: 'A bib is a number, perhaps with letters, of up to 12 characters',
 };
 
-export const blockCell = line(20);
-
 /** As it is printed, zeros and hyphens included. An export's apostrophe and a spreadsheet's .0 are not part of it. */
-export const bibCell: CellType<string> = {
+const bibCell: CellType<string> = {
   control: 'text',
   parse(text) {
     const bib = text
@@ -49,6 +47,10 @@ export const bibColumn = column('ゼッケン', 'Bib', bibCell, {
     ],
     ...['number', 'no.', 'no'],
   ],
+});
+
+export const blockColumn = column('スタートブロック', 'Start block', line(20), {
+  aliases: ['ブロック', 'block', 'corral', 'wave'],
 });
 
 export const NAME_ALIASES = ['名前', 'お名前', '選手名', '参加者名', 'runner', 'full name', 'athlete'];

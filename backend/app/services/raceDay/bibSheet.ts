@@ -12,15 +12,13 @@ import { column, listColumns } from '../listings/column';
 import { sameAsRow } from '../listings/planning/draft';
 import type { ParsedRow, PlannedChange, RowFault, UploadedSheet } from '../listings/sheet';
 import { groupedBy } from '../slices';
-import { bibColumn, blockCell, NAME_ALIASES } from './bibColumn';
+import { bibColumn, blockColumn, NAME_ALIASES } from './bibColumn';
 import { changeBibs, type BibChange } from './bibs';
 import { paidRunners, type Runner } from './runners';
 
 const columns = listColumns({
   bibNumber: bibColumn,
-  startBlock: column('スタートブロック', 'Start block', blockCell, {
-    aliases: ['ブロック', 'block', 'corral', 'wave'],
-  }),
+  startBlock: blockColumn,
   participantId: column('参加者ID', 'Participant ID', line()),
   reference: column('支払番号', 'Payment reference', line(), { aliases: ['reference'] }),
   email: column('会員メール', 'Email', line(), { aliases: ['メールアドレス', 'メール', 'member email'] }),

@@ -10,8 +10,9 @@ import { changeBook } from '../entries/changeBook';
 import { ENTRIES_AT_A_TIME } from '../entries/lockedBook';
 import type { Storage } from '../entries/readEntries';
 import { lockBooks } from '../entries/readBooks';
-import { orNull } from '../listings/cells/cellType';
-import { bibCell, blockCell, NOT_A_BIB } from './bibColumn';
+import { listColumns } from '../listings/column';
+import { parseRow } from '../listings/parseRow';
+import { bibColumn, blockColumn } from './bibColumn';
 import { findRunners } from './runners';
 
 /** A null bib asks for the next free one. */
@@ -32,7 +33,7 @@ export const changeBibs = (storage: Storage, raceId: string, changes: ReadonlyMa
     }
   });
 
-const NOT_A_BLOCK = { ja: '20文字以内で入力してください', en: 'Use up to 20 characters' };
+const COLUMNS = listColumns({ bibNumber: bibColumn, startBlock: blockColumn });
 const BIB_TAKEN = { ja: 'このゼッケンは他の参加者が使っています', en: 'Another runner has this bib' };
 
 /** One runner's, in a locked book that has their entry at hand. Blank gives it automatically. Returns why not. */
@@ -43,11 +44,11 @@ export async function correctBib(
   key: keyof BibChange,
   typed: string,
 ): Promise<Bilingual | null> {
-  const isBib = key === 'bibNumber';
-  const value = typed.trim() ? orNull(isBib ? bibCell : blockCell, typed.trim()) : null;
-  if (value === null && typed.trim()) return isBib ? NOT_A_BIB : NOT_A_BLOCK;
+  const read = parseRow({ number: 1, cells: { [key]: typed } }, COLUMNS);
+  if (read?.faults[0]) return read.faults[0].messages;
+  const value = (read?.values[key] as string | undefined) ?? null;
   const entry = book.get(entryIdOf(participantId));
-  if (isBib && value) {
+  if (key === 'bibNumber' && value) {
     const { ids } = await findRunners(db, entry.bookId, { bib: bibKey(value), status: 'paid' });
     const isOnThisEntry = entry.participants.some(
       ({ id, bibNumber }) => id !== participantId && bibKey(bibNumber ?? '') === bibKey(value),
