@@ -4,19 +4,20 @@ import { once } from 'node:events';
 import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { entries, entryBooks, placeCounts } from '@backend/db/tables/entries';
+import { draws, entries, entryBooks, placeCounts } from '@backend/db/tables/entries';
 import { postgresUrl } from '../databases';
 import { aDistance, aQuestion, aRound } from '../listings';
 import { siteUnderTest } from '../testSite';
 import { serveOrders } from './model/orders';
-import { CAPACITIES, reference, ROUNDS, START } from './model/reference';
+import { CAPACITIES, CHANGE_DEADLINE, reference, ROUNDS, START } from './model/reference';
 import { companion, HOUR, theMember } from './runners';
 import { entering, formFor } from './support';
 import { entrantsOf } from './asEditor';
 
 const context = siteUnderTest();
-const RUNS = Number(process.env.MODEL_RUNS ?? (postgresUrl ? 12 : 4));
+const RUNS = Number(process.env.MODEL_RUNS ?? (postgresUrl ? 8 : 4));
 const STOCK = 2;
+const SEED = 'c0ffee';
 const children = [];
 let servers;
 
@@ -60,9 +61,16 @@ async function stage() {
     }),
   );
   const questions = [aQuestion({ options: [{ label: '利用する', feeYen: 0, stock: STOCK }] })];
-  const race = await entering(context).openRace({ distances, rounds, questions, raceDate: '2027-11-01' });
-  const members = await context.site.portal.accounts.enrol(12);
+  const race = await entering(context).openRace({
+    distances,
+    rounds,
+    questions,
+    raceDate: '2027-11-01',
+    changeDeadline: iso(CHANGE_DEADLINE),
+  });
+  const members = await context.site.portal.accounts.enrol(20);
   const roundId = (name) => rounds.find(({ label }) => label === name).id;
+  await context.site.db.insert(draws).values({ roundId: roundId('lottery'), seed: SEED });
 
   function orderFor({ kind, who, distance, round, waitlist, enterAgain, form }, entry) {
     const { token } = members[entry?.who ?? who];
@@ -139,19 +147,19 @@ async function expectSoundBook({ race, roundId }) {
 
 const weighted = (weights) =>
   fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
-const KINDS = { enter: 12, pay: 5, accept: 4, release: 3, takeBack: 1, cancel: 2 };
+const KINDS = { enter: 18, pay: 10, accept: 9, release: 5, takeBack: 2, cancel: 1 };
 const command = (kinds, form) =>
   fc.noBias(
     fc.record({
       kind: weighted(kinds),
       via: fc.nat(1),
-      who: fc.nat(11),
+      who: fc.nat(19),
       which: fc.nat(99),
       distance: fc.constantFrom(0, 0, 1),
-      round: weighted({ early: 1, lottery: 1, general: 2 }),
+      round: weighted({ early: 1, lottery: 2, general: 3 }),
       waitlist: fc.constantFrom(true, true, true, false),
       enterAgain: fc.constantFrom(true, true, false),
-      hours: fc.constantFrom(0, 0, 0, 0, 0, 0, 0, 0, 5, 13, 24, 130),
+      hours: fc.constantFrom(...Array(16).fill(0), 5, 13, 24, 130),
       form,
     }),
   );
@@ -161,29 +169,29 @@ const check = (arbitrary, play) =>
 
 /** Mostly one that the command can act on. */
 function pick(candidates, { kind, which }) {
-  const suits = ({ status, releasedAt }) =>
+  const suits = ({ id, status, releasedAt }) =>
     ({
       accept: status === 'offered',
-      pay: /pending|expired/.test(status),
-      release: status === 'paid',
-      takeBack: releasedAt,
+      pay: status === (which % 4 === 1 ? 'expired' : 'pending_payment'),
+      release: status === 'paid' && !releasedAt,
+      takeBack:
+        Boolean(releasedAt) && (which % 4 === 0 || candidates.some(({ lender }) => lender?.id === id)),
     })[kind] ?? !/cancelled|expired/.test(status);
   const from = which % 10 === 0 ? candidates : candidates.filter(suits);
   return from[which % from.length];
 }
 
-test('one command after another agrees with the reference, so nobody is passed over', () =>
-  check(many(command(KINDS, fc.constant({})), 70), async (steps) => {
+test('one command after another agrees with the reference, so nobody is passed over', async () => {
+  await check(many(command(KINDS, fc.constant({})), 120), async (steps) => {
     const staged = await stage();
     const model = reference();
-    for (const step of steps) {
-      context.clock.freeze((model.now += step.hours * HOUR + 1));
+    for (const [index, step] of steps.entries()) {
+      // Time runs faster and faster, so that both the early rounds and the change deadline are reached.
+      context.clock.freeze((model.now += step.hours * Math.ceil(index / 40) * HOUR + 1));
       model.settle();
       if (!model.isDrawn && model.now >= ROUNDS.lottery.resultAt) {
         await Promise.all([send(0, { sweep: true }), send(1, { sweep: true })]);
-        model.draw(
-          (await send(step.via, { method: 'GET', path: `/rounds/${staged.roundId('lottery')}/draw` })).seed,
-        );
+        model.draw(SEED);
       }
 
       const entry = step.kind === 'enter' ? undefined : pick(model.entries, step);
@@ -203,7 +211,14 @@ test('one command after another agrees with the reference, so nobody is passed o
       );
       await expectSoundBook(staged);
     }
-  }));
+  });
+
+  const rows = await context.site.db.select({ history: entries.history }).from(entries);
+  const reached = rows.flatMap(({ history }) => history.map(({ kind }) => kind));
+  const turns =
+    'won lost waitlisted offered offer_lapsed offer_withdrawn handed_on expired waiting_ended'.split(' ');
+  expect(turns.filter((kind) => !reached.includes(kind))).toEqual([]);
+});
 
 const PARKS = { answers: { questions: { parking: '利用する' } } };
 const groups = fc.constantFrom(

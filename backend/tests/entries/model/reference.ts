@@ -6,11 +6,11 @@ const at = (tokyoTime: string) => Date.parse(`2026-${tokyoTime}+09:00`);
 export const START = at('05-01T10:00');
 export const CAPACITIES = [4, 1];
 export const ROUNDS = {
-  early: { quota: 1, distances: [0], closesAt: at('05-12T12:00') },
-  lottery: { quota: 2, distances: [0], closesAt: at('05-09T12:00'), resultAt: at('05-10T12:00') },
+  early: { quota: 2, distances: [0], closesAt: at('05-12T12:00') },
+  lottery: { quota: 1, distances: [0], closesAt: at('05-09T12:00'), resultAt: at('05-10T12:00') },
   general: { quota: null, distances: [0, 1], closesAt: at('06-10T12:00') },
 };
-const CHANGE_DEADLINE = ROUNDS.general.closesAt + 14 * DAY;
+export const CHANGE_DEADLINE = ROUNDS.general.closesAt + DAY;
 const LIVE = ['pending_payment', 'paid', 'applied', 'waitlisted', 'offered'];
 
 export function reference() {
