@@ -38,7 +38,7 @@ test('check 4: a full distance is refused with "Full", and the form is kept', as
   await signIn(page, await standin.newMember());
   await fillForm(page);
   await button(page, 'Submit entry').click();
-  await expect(page.getByRole('alert').filter({ hasText: /^Full$/ })).toBeInViewport();
+  await expect(page.getByRole('alert').getByText('Full', { exact: true })).toBeInViewport();
   await expectFormKept(page);
   await expectAccessible(page);
 });
