@@ -250,6 +250,15 @@ test('no work is lost to a double click, a language switch or an ended session',
     await open(`races/results?id=${raceId}`);
     await expect(button(office, 'Remove')).toHaveCount(2);
   });
+
+  await test.step('a second tap while a sign-up is at work still signs the member in', async () => {
+    await office.context().clearCookies();
+    await office.goto(`${server.url}/portal/sign-up`);
+    for (const [name, value] of Object.entries(RUNNER))
+      await office.locator(`input[name=${name}]`).fill(value);
+    await clickTwice(button(office, 'Create account'), 120);
+    await expect(office.getByRole('heading', { name: 'Your account' })).toBeVisible();
+  });
 });
 
 test('the portal and the office pass axe, and nothing in them scrolls sideways at 320 points', async ({
