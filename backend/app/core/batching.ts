@@ -6,58 +6,61 @@ interface Waiter<Input, Output> {
   reject(reason: unknown): void;
 }
 
-/**
- * Turns work on many inputs into a call for one. A lone call starts without delay; calls that arrive while a
- * batch runs make up the next. `work` answers in the order of its inputs, and an Error fails only its own call.
- */
-export function batched<Input, Output>(
-  work: (inputs: Input[]) => Promise<(Output | Error)[]>,
-  { maxBatch = 500, maxWaiting = 5000 } = {},
-): (input: Input) => Promise<Output> {
-  const waiting: Waiter<Input, Output>[] = [];
-  let isDraining = false;
+interface Batching {
+  maxBatch?: number;
+  maxWaiting?: number;
+  /** Lets the next batch leave before a batch is answered, so that the database works while replies are written. */
+  answersLater?: boolean;
+}
 
-  async function drain() {
+function answer<Output>(batch: Waiter<unknown, Output>[], outputs: (Output | Error)[]): void {
+  outputs.forEach((output, index) =>
+    output instanceof Error ? batch[index]?.reject(output) : batch[index]?.resolve(output),
+  );
+}
+
+/**
+ * Turns work on many inputs into a call for one, with a queue for each key, so that work that is held up stalls no
+ * other key's. A lone call starts without delay; calls that arrive while a batch runs make up the next. `work` answers
+ * in the order of its inputs, and an Error fails only its own call.
+ */
+export function batchedByKey<Input, Output>(
+  work: (key: string, inputs: Input[]) => Promise<(Output | Error)[]>,
+  { maxBatch = 500, maxWaiting = 5000, answersLater = false }: Batching = {},
+): (key: string, input: Input) => Promise<Output> {
+  const queues = new Map<string, Waiter<Input, Output>[]>();
+
+  async function drain(key: string, waiting: Waiter<Input, Output>[]) {
+    // Waiting a turn lets the requests that have already arrived join the batch, and timers run between batches.
+    let turn = new Promise(setImmediate);
     while (waiting.length > 0) {
-      // Lets the requests that have already arrived join the batch, and timers run between batches.
-      await new Promise(setImmediate);
+      await turn;
       const batch = waiting.splice(0, maxBatch);
-      const outputs = await work(batch.map(({ input }) => input)).catch((error: Error) =>
-        batch.map(() => error),
-      );
-      outputs.forEach((output, index) =>
-        output instanceof Error ? batch[index]?.reject(output) : batch[index]?.resolve(output),
-      );
+      const inputs = batch.map(({ input }) => input);
+      const outputs = await work(key, inputs).catch((error: Error) => batch.map(() => error));
+      turn = new Promise(setImmediate);
+      if (answersLater) setImmediate(() => answer(batch, outputs));
+      else answer(batch, outputs);
     }
-    isDraining = false;
+    queues.delete(key);
   }
 
-  return (input) =>
+  return (key, input) =>
     new Promise((resolve, reject) => {
+      const waiting = queues.get(key) ?? [];
       if (waiting.length >= maxWaiting) return reject(overloaded());
       waiting.push({ input, resolve, reject });
-      if (isDraining) return;
-      isDraining = true;
-      void drain();
+      if (queues.has(key)) return;
+      queues.set(key, waiting);
+      void drain(key, waiting);
     });
 }
 
-/** As `batched`, with a queue for each key, so that work that is held up stalls no other key's. */
-export function batchedByKey<Input, Output>(
-  work: (key: string, inputs: Input[]) => Promise<(Output | Error)[]>,
-  { maxBatch = 500, maxWaiting = 5000 } = {},
-): (key: string, input: Input) => Promise<Output> {
-  const queues = new Map<string, { enqueue(input: Input): Promise<Output>; calls: number }>();
-  return (key, input) => {
-    const queue = queues.get(key) ?? {
-      enqueue: batched((inputs: Input[]) => work(key, inputs), { maxBatch, maxWaiting }),
-      calls: 0,
-    };
-    queues.set(key, queue);
-    queue.calls += 1;
-    return queue.enqueue(input).finally(() => {
-      queue.calls -= 1;
-      if (queue.calls === 0) queues.delete(key);
-    });
-  };
+/** As `batchedByKey`, with one queue for all. */
+export function batched<Input, Output>(
+  work: (inputs: Input[]) => Promise<(Output | Error)[]>,
+  options?: Batching,
+): (input: Input) => Promise<Output> {
+  const enqueue = batchedByKey((_, inputs: Input[]) => work(inputs), options);
+  return (input) => enqueue('', input);
 }

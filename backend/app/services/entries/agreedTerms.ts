@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { checksumOf } from '@domain/form/shown';
 import { givenRows } from '../../db/jsonRows';
-import { prepared, type Write } from '../../db/pipelined';
 import { agreedTerms } from '../../db/tables/entries';
 
 export interface Terms {
@@ -18,7 +17,8 @@ export const termsOf = (wording: string): Terms => ({
 });
 
 const AGREED = givenRows(agreedTerms, 'terms');
-const KEEP_TERMS = prepared('keep_terms', sql`${AGREED.insertion} order by id on conflict do nothing`);
 
-export const termsWrites = (agreed: readonly Terms[]): Write[] =>
-  agreed.length > 0 ? [[KEEP_TERMS, AGREED.values([...new Set(agreed)])]] : [];
+/** With `termsValues`, for the statement that stores the entries. */
+export const TERMS_INSERTION = sql`${AGREED.insertion} order by id on conflict do nothing`;
+
+export const termsValues = (agreed: readonly Terms[]) => AGREED.values([...new Set(agreed)]);

@@ -10,7 +10,7 @@ import type { TakeLock } from '../../db/lockWaits';
 import { allInOrder, prepared, send, sendForRow } from '../../db/pipelined';
 import { INITIAL_TEXTS, OPERATOR_TEXTS_KEY, type OperatorTexts } from '../operatorTexts';
 import { catchUp, hasQueuesToTend, lockedBook, readEntryRecord } from './lockedBook';
-import { listingsOf, LOCK_BOOKS, READ_BOOKS, toBook, type BookRow } from './readBooks';
+import { listingsOf, BOOKS, LOCK_BOOKS, toBook, type BookRow } from './readBooks';
 
 export interface BatchState {
   /** Undefined where there is no such race or event. */
@@ -34,10 +34,11 @@ const LOCK_MEMBERS = prepared(
 );
 
 // Each `offset 0` makes it look among a few entries, the members' or those that are due, and not among all the book's.
-const READ_ENTRIES = prepared(
-  'read_batch_entries',
+const READ_STATE = prepared(
+  'read_batch_state',
   sql`
     select
+      (select to_json(one) from (${BOOKS}) as one) as "bookRow",
       (select coalesce(json_agg(own), '[]') from (select * from entries where user_id = any(${USER_IDS}) offset 0) own
         where book_id = ${BOOK_ID} or idempotency_key = any(${sql.placeholder('keys')}::text[])) as earlier,
       (select value from site_values where key = ${OPERATOR_TEXTS_KEY}) as texts,
@@ -47,7 +48,8 @@ const READ_ENTRIES = prepared(
       ) as "hasDue"`,
 );
 
-interface EntriesRow {
+interface StateRow {
+  bookRow: BookRow | null;
   earlier: JsonRow[];
   texts: OperatorTexts | null;
   hasDue: boolean;
@@ -68,20 +70,19 @@ export async function lockBatchState(
     now: isoInstant(now),
   };
   // The book comes first, so that a batch that waits for it keeps no member from entering another.
-  const [, { memberIds }, [bookRow], firstRead] = await allInOrder([
+  const [, { memberIds }, firstRead] = await allInOrder([
     takeLock(tx, () => send(tx, LOCK_BOOKS, values)),
     sendForRow<{ memberIds: string[] }>(tx, LOCK_MEMBERS, values),
-    send<BookRow>(tx, READ_BOOKS, values),
-    sendForRow<EntriesRow>(tx, READ_ENTRIES, values),
+    sendForRow<StateRow>(tx, READ_STATE, values),
   ]);
 
-  const book = bookRow && toBook(bookRow, now);
+  const book = firstRead.bookRow ? toBook(firstRead.bookRow, now) : undefined;
   let read = firstRead;
   if (book && (read.hasDue || hasQueuesToTend(book))) {
     const locked = lockedBook(tx, book);
     await catchUp(locked);
     await locked.write();
-    read = await sendForRow<EntriesRow>(tx, READ_ENTRIES, values);
+    read = await sendForRow<StateRow>(tx, READ_STATE, values);
   }
   return {
     book,

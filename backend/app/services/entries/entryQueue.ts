@@ -1,7 +1,6 @@
 // Entering. The requests that wait for one race or event share a transaction, so a rush pays for one lock and one
 // sync a batch.
 import { hash, randomUUID } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { enter } from '@domain/entries/enter';
 import { bookIdOf, type EntryRecord } from '@domain/entries/entryRecord';
 import { Rejection } from '@domain/entries/rejection';
@@ -13,15 +12,15 @@ import { isAmong } from '../../db/database';
 import { limitLockWaits, type TakeLock } from '../../db/lockWaits';
 import { pipelinedTransaction } from '../../db/pipelined';
 import { entries } from '../../db/tables/entries';
-import { termsOf, termsWrites, type Terms } from './agreedTerms';
+import { TERMS_INSERTION, termsOf, termsValues, type Terms } from './agreedTerms';
 import { lockBatchState, type BatchState } from './batchState';
 import { lockedBook, serveQueues } from './lockedBook';
 import { toEntry } from './present';
 import { readEntryRows, type Storage } from './readEntries';
 import { newReference } from './references';
 import { keyReused, noTarget, refusalOf } from './refusals';
-import { profileWrites } from './runnerProfiles';
-import { writesOf } from './writer';
+import { PROFILE_MERGE, profileValues } from './runnerProfiles';
+import { bookWriter } from './writer';
 
 export interface Application {
   userId: string;
@@ -73,6 +72,8 @@ function judge(batch: Application[], { book, memberIds, earlier, operatorTerms }
   });
 }
 
+const writesOfEntering = bookWriter('store_entered', [TERMS_INSERTION, PROFILE_MERGE]);
+
 async function enterTogether(storage: Storage, bookId: string, batch: Application[], takeLock: TakeLock) {
   const now = storage.clock.now();
   const { book, verdicts } = await pipelinedTransaction(storage.db, async (tx) => {
@@ -86,11 +87,10 @@ async function enterTogether(storage: Storage, bookId: string, batch: Applicatio
     const made = result.verdicts.flatMap((verdict) =>
       verdict instanceof Refusal || !verdict.terms ? [] : { entry: verdict.entry, terms: verdict.terms },
     );
-    const lastWrites = [
-      ...writesOf(locked.book),
-      ...termsWrites(made.map(({ terms }) => terms)),
-      ...profileWrites(made.map(({ entry }) => entry)),
-    ];
+    const lastWrites = writesOfEntering(locked.book, {
+      ...termsValues(made.map(({ terms }) => terms)),
+      ...profileValues(made.map(({ entry }) => entry)),
+    });
     return { result, lastWrites };
   });
 
@@ -114,16 +114,16 @@ const MOST_WAITING = 2;
 
 export function createEntryQueue(storage: Storage): EntryQueue {
   const limited = limitLockWaits(MOST_WAITING);
-  const enqueue = batchedByKey<Application, Entry>((bookId, batch) =>
-    limited((takeLock) => enterTogether(storage, bookId, batch, takeLock)),
+  const enqueue = batchedByKey<Application, Entry>(
+    (bookId, batch) => limited((takeLock) => enterTogether(storage, bookId, batch, takeLock)),
+    { answersLater: true },
   );
   return {
     async enter(application) {
       const { raceId, distanceId, eventId } = application.request;
       if (eventId && (raceId || distanceId)) throw noTarget('eventId');
       if (!eventId && !(raceId && distanceId)) throw noTarget(raceId ? 'distanceId' : 'raceId');
-      // Answering a turn later lets the next batch leave first, so the database works while replies are written.
-      return enqueue(bookIdOf(application.request), application).finally(nextTurn);
+      return enqueue(bookIdOf(application.request), application);
     },
   };
 }

@@ -39,9 +39,8 @@ export const lockBooks = (tx: Database, bookIds: readonly string[]) =>
 const partsIn = (table: unknown) =>
   sql`(select coalesce(json_agg(part order by position, id), '[]') from ${table} part where race_id = races.id)`;
 
-export const READ_BOOKS = prepared(
-  'read_books',
-  sql`
+/** Selects a BookRow for each. */
+export const BOOKS = sql`
     select listed.*,
       (select to_json(entry_books) from entry_books where id = listed.id) as book,
       (select coalesce(json_agg(place_counts), '[]') from place_counts where book_id = listed.id) as places
@@ -54,8 +53,8 @@ export const READ_BOOKS = prepared(
       from races where id = any(${RACE_IDS})
       union all
       select 'event:' || id, null, to_json(events), '[]', '[]', '[]', null from events where id = any(${EVENT_IDS})
-    ) as listed`,
-);
+    ) as listed`;
+const READ_BOOKS = prepared('', BOOKS);
 
 export type BookRow = Record<'race' | 'event' | 'book', JsonRow | null> &
   Record<'distances' | 'rounds' | 'questions' | 'places', JsonRow[]> & {
@@ -98,6 +97,6 @@ export const toBook = (row: BookRow, now: number): EntryBook =>
 
 /** By id, as they are stored, with no entry at hand. A race or event that does not exist is left out. */
 export async function readBooks(db: Database, bookIds: readonly string[], now: number) {
-  const rows = bookIds.length > 0 ? await send<BookRow>(db, unprepared(READ_BOOKS), listingsOf(bookIds)) : [];
+  const rows = bookIds.length > 0 ? await send<BookRow>(db, READ_BOOKS, listingsOf(bookIds)) : [];
   return new Map(rows.map((row) => toBook(row, now)).map((book) => [book.guidelines.bookId, book]));
 }

@@ -1,5 +1,5 @@
 // The one place where entries, their counts and the notices that they owe are written. It decides nothing.
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { BookChanges, EntryBook } from '@domain/entries/book';
 import type { EntryRecord } from '@domain/entries/entryRecord';
 import { givenRows } from '../../db/jsonRows';
@@ -12,9 +12,7 @@ const ADDED = givenRows(entries, 'added');
 const COUNTS = givenRows(placeCounts, 'counts');
 const BOOK = givenRows(entryBooks, 'book');
 
-const STORE = prepared(
-  'store_book',
-  sql`
+const storing = (alongside: SQL[]) => sql`
     with added as (${ADDED.insertion}),
     counted as (
       ${COUNTS.insertion}
@@ -22,8 +20,8 @@ const STORE = prepared(
       set held = excluded.held, waiting = excluded.waiting, applied = excluded.applied, released = excluded.released
     ),
     numbered as (${BOOK.update})
-    ${NOTICE_INSERTION}`,
-);
+    ${sql.join(alongside.map((write, index) => sql`, ${sql.identifier(`also${index}`)} as (${write})`))}
+    ${NOTICE_INSERTION}`;
 
 /** Only the fields that some entry has changed are sent, which is what keeps a large draw quick. */
 function updateOf(changes: BookChanges['entries']): Write[] {
@@ -51,22 +49,31 @@ function touchedCounts({ counts }: EntryBook, changes: BookChanges['entries']) {
   }));
 }
 
-/** The statements that store what was recorded on a locked book since it was last written. */
-export function writesOf(book: EntryBook): Write[] {
-  const changes = book.takeChanges();
-  if (changes.entries.length === 0) return [];
-  const notices = changes.notices.map(({ entry: { id, userId, raceId, eventId }, notice }): OwedNotice => ({
-    userId,
-    entryId: id,
-    raceId,
-    eventId,
-    notice,
-  }));
-  const values = {
-    ...ADDED.values(changes.entries.filter(({ before }) => !before).map(({ after }) => after)),
-    ...COUNTS.values(touchedCounts(book, changes.entries)),
-    ...BOOK.values([{ id: book.guidelines.bookId, ...book.numbers, stockHeld: book.counts.stock }]),
-    ...noticeValues(notices, book.instant),
+/**
+ * Gives the statements that store what was recorded on a locked book since it was last written. The writes `alongside`
+ * share the main one, which spares a rush the cost of their own; `more` holds their values.
+ */
+export function bookWriter(name: string, alongside: SQL[] = []) {
+  const store = prepared(name, storing(alongside));
+  return (book: EntryBook, more: Record<string, unknown> = {}): Write[] => {
+    const changes = book.takeChanges();
+    if (changes.entries.length === 0) return [];
+    const notices = changes.notices.map(({ entry: { id, userId, raceId, eventId }, notice }): OwedNotice => ({
+      userId,
+      entryId: id,
+      raceId,
+      eventId,
+      notice,
+    }));
+    const values = {
+      ...more,
+      ...ADDED.values(changes.entries.filter(({ before }) => !before).map(({ after }) => after)),
+      ...COUNTS.values(touchedCounts(book, changes.entries)),
+      ...BOOK.values([{ id: book.guidelines.bookId, ...book.numbers, stockHeld: book.counts.stock }]),
+      ...noticeValues(notices, book.instant),
+    };
+    return [...updateOf(changes.entries), [store, values]];
   };
-  return [...updateOf(changes.entries), [STORE, values]];
 }
+
+export const writesOf = bookWriter('store_book');
