@@ -159,12 +159,12 @@ test('two processes that start at once migrate once, and free each overdue place
     const { rows: migrations } = await site.db.execute(sql`select hash from drizzle.__drizzle_migrations`);
     expect(new Set(migrations.map(({ hash }) => hash)).size).toBe(migrations.length);
 
-    const tenDaysAgo = { ...site, clock: { now: () => Date.now() - 10 * 86_400_000 } };
+    const twelveDaysAgo = { ...site, clock: { now: () => Date.now() - 12 * 86_400_000 } };
     for (let race = 0; race < 30; race++) {
-      const { calls } = await stageOpening(tenDaysAgo, { members: 5, places: 5 });
-      const desk = createEntryQueue(tenDaysAgo);
+      const { calls } = await stageOpening(twelveDaysAgo, { members: 5, places: 5 });
+      const queue = createEntryQueue(twelveDaysAgo);
       for (const { token, json: request } of calls) {
-        await desk.enter({
+        await queue.enter({
           userId: await site.portal.accounts.memberOfToken({ token }),
           request,
           language: 'en',
