@@ -1,4 +1,4 @@
-import { addDays, calendarDay } from './time';
+import { addDays, addMonths, calendarDay } from './time';
 
 export interface DateSpan {
   dateFrom: string;
@@ -7,8 +7,6 @@ export interface DateSpan {
 
 const span = (dateFrom: string, dateTo = dateFrom): DateSpan => ({ dateFrom, dateTo });
 const comingSunday = (today: string) => addDays(today, (7 - calendarDay(today).day()) % 7);
-const monthsOn = (date: string, months: number) =>
-  calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
 const endOfMonth = (date: string) => calendarDay(date).endOf('month').format('YYYY-MM-DD');
 
 /** The whole month that a date, or a month written YYYY-MM, is in. */
@@ -27,8 +25,8 @@ export const DATE_PRESETS = {
   },
   next_weekend: (today) => span(addDays(comingSunday(today), 6), addDays(comingSunday(today), 7)),
   month: (today) => span(today, endOfMonth(today)),
-  next_month: (today) => span(addDays(endOfMonth(today), 1), endOfMonth(monthsOn(today, 1))),
-  three_months: (today) => span(today, monthsOn(today, 3)),
+  next_month: (today) => span(addDays(endOfMonth(today), 1), endOfMonth(addMonths(today, 1))),
+  three_months: (today) => span(today, addMonths(today, 3)),
 } satisfies Record<string, (today: string) => DateSpan>;
 
 export type DatePreset = keyof typeof DATE_PRESETS;

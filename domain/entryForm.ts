@@ -12,7 +12,7 @@ import {
 import { takesParty, type FormRules } from './form/rules';
 import { cleanText, hasLengthUpTo, problem, type FormProblem } from './form/typing';
 
-export { hoursAndMinutes, SHIRT_SIZES, type ShirtSize } from './form/answers';
+export { SHIRT_SIZES, type ShirtSize } from './form/answers';
 
 const MAX_TEAM_NAME_LENGTH = 40;
 

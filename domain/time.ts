@@ -10,7 +10,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** Japan has no daylight saving. dayjs's timezone plugin would find the same through `Intl`, which differs on Hermes. */
-const TOKYO_OFFSET_MS = 9 * HOUR_MS;
+export const TOKYO_OFFSET_MS = 9 * HOUR_MS;
 
 export type Instant = number | string | Date;
 
@@ -52,5 +52,8 @@ export const calendarDay = (date: string): Dayjs => dayjs.utc(date);
 
 export const addDays = (date: string, days: number): string =>
   isoInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+
+export const addMonths = (date: string, months: number): string =>
+  calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
 
 export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -1,17 +1,15 @@
 // Days, months and spans of them. Without a year, each is the next such one.
 import { DATE_PRESETS, monthSpan, type DateSpan } from '../datePresets';
-import { addDays, calendarDay } from '../time';
+import { twoDigits } from '../figures';
+import { addDays, addMonths, calendarDay } from '../time';
 import { given, nameWord, numberIn, phrase, RANGE_MARK, word, type Conditions, type Rule } from './rule';
 
 const days = (dateFrom: string, dateTo = dateFrom): DateSpan => ({ dateFrom, dateTo });
-const monthsOn = (date: string, months: number) =>
-  calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
 const yearOf = (date: string) => Number(date.slice(0, 4));
 const wholeYear = (year: number) => days(`${year}-01-01`, `${year}-12-31`);
 const sundayAfter = (today: string, weeks: number) => addDays(DATE_PRESETS.weekend(today).dateTo, 7 * weeks);
 const week = (today: string, weeks: number) =>
   days(addDays(sundayAfter(today, weeks), -6), sundayAfter(today, weeks));
-const twoDigits = (figure: number) => String(figure).padStart(2, '0');
 
 /** Longer words come before those that they begin with. */
 const RELATIVE: [string, (today: string) => DateSpan][] = [
@@ -24,7 +22,7 @@ const RELATIVE: [string, (today: string) => DateSpan][] = [
   ['再来週', (today) => week(today, 2)],
   ['来週|next week', (today) => week(today, 1)],
   ['今月|this month', DATE_PRESETS.month],
-  ['再来月', (today) => monthSpan(monthsOn(today, 2))],
+  ['再来月', (today) => monthSpan(addMonths(today, 2))],
   ['来月|next month', DATE_PRESETS.next_month],
   ['今年|年内|this year', (today) => wholeYear(yearOf(today))],
   ['来年|next year', (today) => wholeYear(yearOf(today) + 1)],
@@ -115,7 +113,7 @@ function spanOf(point: string, today: string, earliest = today): DateSpan | unde
   const inYear = (figure: number) => `${figure}-${twoDigits(month ?? 1)}-01`;
   if (year !== undefined) return withinMonth(inYear(year), text, day);
   const months = [0, 1].map((on) =>
-    month === undefined ? monthsOn(earliest, on) : inYear(yearOf(earliest) + on),
+    month === undefined ? addMonths(earliest, on) : inYear(yearOf(earliest) + on),
   );
   return months.map((each) => withinMonth(each, text, day)).find((span) => span && span.dateTo >= earliest);
 }
@@ -129,7 +127,7 @@ function conditionsOf({ dateFrom, dateTo }: Partial<DateSpan>, today: string): C
 
 /** The end comes first, so that 11月〜2月 in December is this winter. */
 function rangeOf(from: string, to: string, today: string): Conditions | undefined {
-  const lastYear = monthsOn(today, -11);
+  const lastYear = addMonths(today, -11);
   for (const earliest of [lastYear, today]) {
     const start = spanOf(from, today, earliest);
     const end = start && spanOf(to, today, start.dateFrom);

@@ -1,4 +1,5 @@
 // How many places a round can give.
+import { sumOf } from '../lists';
 import { roundStatus } from '../rounds';
 import type { Round } from '../schemas/round';
 import { placesHeldBy, type Counts } from './counts';
@@ -11,8 +12,6 @@ export interface Supply {
   now: number;
 }
 type CappedPool = Pick<Pool, 'id' | 'capacity' | 'rounds'>;
-
-const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 
 /** Nobody here learns what a round that is entered elsewhere has left, so its quota stays set aside. */
 function isSetAside({ guidelines, now }: Supply, round: Round | undefined): boolean {
@@ -29,9 +28,9 @@ function capacityLeft(supply: Supply, pool: CappedPool, round: Round | undefined
   // Where quotas add up to more than the capacity, the round that is listed first has its own in full.
   const others =
     round && isSetAside(supply, round) ? pool.rounds.slice(0, pool.rounds.indexOf(round)) : pool.rounds;
-  const setAside = others.map((other) => (isSetAside(supply, other) ? quotaLeft(supply, pool, other) : 0));
-  const held = supply.counts.inPool(pool.id).map((count) => count.held);
-  return Math.max((pool.capacity ?? Infinity) - sum(held) - sum(setAside), 0);
+  const setAside = sumOf(others, (other) => (isSetAside(supply, other) ? quotaLeft(supply, pool, other) : 0));
+  const held = sumOf(supply.counts.inPool(pool.id), (count) => count.held);
+  return Math.max((pool.capacity ?? Infinity) - held - setAside, 0);
 }
 
 /** For a draw, and for those who wait. Infinity where nothing caps it. */
@@ -45,10 +44,11 @@ export function placesForNewcomers(supply: Supply, pool: CappedPool, roundId: st
   const queues = supply.counts.inPool(pool.id).filter(({ waiting }) => waiting > 0);
   if (queues.some((queue) => queue.roundId === roundId)) return 0;
   const round = findRound(pool, roundId);
-  const awaited = queues
-    .filter((queue) => !isSetAside(supply, round) && !isSetAside(supply, findRound(pool, queue.roundId)))
-    .map((queue) => Math.min(queue.waiting, freePlaces(supply, pool, queue.roundId)));
-  const left = capacityLeft(supply, pool, round) - sum(awaited);
+  const ahead = queues.filter(
+    (queue) => !isSetAside(supply, round) && !isSetAside(supply, findRound(pool, queue.roundId)),
+  );
+  const awaited = sumOf(ahead, (queue) => Math.min(queue.waiting, freePlaces(supply, pool, queue.roundId)));
+  const left = capacityLeft(supply, pool, round) - awaited;
   return Math.max(Math.min(left, quotaLeft(supply, pool, round)), 0);
 }
 
@@ -61,7 +61,7 @@ export function hasRoomFor(
   givenUp: readonly EntryRecord[] = [],
 ): boolean {
   const own = givenUp.filter(({ poolId, roundId }) => poolId === claim.poolId && roundId === claim.roundId);
-  if (claim.places <= sum(own.map(placesHeldBy))) return true;
+  if (claim.places <= sumOf(own, placesHeldBy)) return true;
   const supply = { guidelines, counts: counts.without(givenUp), now };
   return claim.places <= placesForNewcomers(supply, poolOf(guidelines, claim), claim.roundId);
 }

@@ -1,5 +1,6 @@
 // The steps that decisions are made of. Each moves an entry to a status and keeps the entries linked to it in step.
 import { paymentDeadlineFor } from '../entryRules';
+import { sumOf } from '../lists';
 import type { Notice } from '../notices/notice';
 import { DAY_MS, isoInstant } from '../time';
 import { dueYen, refundDueYen } from './balance';
@@ -21,7 +22,7 @@ const recordTelling = (book: EntryBook, entry: EntryRecord, telling?: Telling) =
 /** The successor as it stands once one of the entries that it was to take over is no longer on offer. */
 export function withoutLender(book: EntryBook, successor: EntryRecord, lenderId: string): EntryRecord {
   const takesOverIds = successor.takesOverIds.filter((id) => id !== lenderId);
-  const lent = takesOverIds.reduce((total, id) => total + book.get(id).places, 0);
+  const lent = sumOf(takesOverIds, (id) => book.get(id).places);
   return { ...successor, takesOverIds, borrowedPlaces: Math.min(successor.borrowedPlaces, lent) };
 }
 

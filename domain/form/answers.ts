@@ -1,4 +1,5 @@
 // What each participant answers: the shirt, the finish time and the organiser's own questions.
+import { sixtieths } from '../figures';
 import type { Question } from '../schemas/round';
 import { takesParty, type FormRules } from './rules';
 import { cleanText, folded, hasLengthUpTo, problem, type FormProblem } from './typing';
@@ -19,9 +20,6 @@ const MIN_FINISH_MIN = 10;
 /** 999:59, for a distance whose time limit is unknown. */
 const MAX_FINISH_MIN = 59_999;
 const MAX_ANSWER_LENGTH = 500;
-
-export const hoursAndMinutes = (minutes: number): string =>
-  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
 /** A pair or a relay has one time for all, or none. */
 export const asksFinishTime = (rules: FormRules): boolean => !takesParty(rules);
@@ -84,7 +82,7 @@ export function answerProblems(answers: Answers, rules: FormRules): FormProblem[
   const finish = answers.estimatedFinishMin ?? 0;
   const [least, most] = finishRange(rules);
   if (asksFinishTime(rules) && (finish < least || finish > most)) {
-    const [from, to] = [least, most].map(hoursAndMinutes);
+    const [from, to] = [least, most].map(sixtieths);
     problems.push(
       problem(
         'answers.estimatedFinishMin',

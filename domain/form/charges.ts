@@ -1,5 +1,6 @@
 // The itemised total of an entry, and what it takes of the options' stock.
 import { unitFee } from '../fees';
+import { sumOf } from '../lists';
 import { chosenOption } from './answers';
 import type { Participant } from './participants';
 import { takesParty, type FormRules } from './rules';
@@ -51,8 +52,7 @@ export const chargeLines = (participants: readonly Participant[], rules: FormRul
     })),
 ];
 
-export const totalOf = (lines: readonly ChargeLine[]): number =>
-  lines.reduce((total, { amountYen }) => total + amountYen, 0);
+export const totalOf = (lines: readonly ChargeLine[]): number => sumOf(lines, ({ amountYen }) => amountYen);
 
 export function takenOptions(participants: readonly Participant[], rules: FormRules): TakenOption[] {
   const taken = new Map<object, TakenOption>();

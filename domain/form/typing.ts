@@ -23,10 +23,10 @@ export const cleanText = (typed: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-export const cleanKana = (typed: string): string =>
-  cleanText(typed.normalize('NFKC')).replace(/[ぁ-ゖ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) + 0x60),
-  );
+export const inKatakana = (text: string): string =>
+  text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + 0x60));
+
+export const cleanKana = (typed: string): string => inKatakana(cleanText(typed.normalize('NFKC')));
 
 /** For comparing only: width, case, spaces and the kind of kana make no difference. */
 export const folded = (typed: string): string => cleanKana(typed).replace(/[ ・]/g, '').toLowerCase();

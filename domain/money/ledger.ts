@@ -1,5 +1,5 @@
 import { dueYen, refundDueYen, type Sums } from '../entries/balance';
-import { sumOf } from './yen';
+import { sumOf } from '../lists';
 
 /** Where the money of some entries stands. What was received is what is kept, owed back and repaid. */
 export interface Takings {

@@ -1,4 +1,5 @@
 // Whose money a line of a bank statement is. Where that is not certain, it is nobody's until an editor says.
+import { sumOf } from '../lists';
 import { tokyoDate } from '../time';
 import { namesIn } from './payerNames';
 import { isNearReference, referencesIn } from './references';
@@ -96,7 +97,7 @@ export function likelyBills<Listed extends Bill>(transfer: Transfer, bills: read
     if (references.some((typed) => isNearReference(typed, bill.reference))) likenesses.push('reference');
     if (bill.names.some((name) => names.includes(name))) likenesses.push('name');
     if (bill.sumsYen.includes(transfer.amountYen)) likenesses.push('amount');
-    const score = likenesses.reduce((sum, likeness) => sum + WEIGHTS[likeness], 0);
+    const score = sumOf(likenesses, (likeness) => WEIGHTS[likeness]);
     return score > 0 ? { bill, likenesses, score } : [];
   });
   const telling = alike.length > MAX_LIKELY ? alike.filter(({ score }) => score > WEIGHTS.amount) : alike;

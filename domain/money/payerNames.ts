@@ -1,17 +1,16 @@
 // Banks write a name in half-width katakana, with small kana large and a hyphen for the long vowel.
+import { inKatakana } from '../form/typing';
 
 const SMALL_KANA = 'ァィゥェォッャュョヮヵヶヲ';
 const LARGE_KANA = 'アイウエオツヤユヨワカケオ';
-const HIRAGANA_TO_KATAKANA = 0x60;
 
 /** What some banks put before the name. */
 const BANK_WORDS = /^(フリコミ|ソウキン|フリカエ|ニユウキン|パソコン|インタネツト|モバイル)+/;
 
 export const inLargeKatakana = (text: string): string =>
-  text
-    .normalize('NFKC')
-    .replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
-    .replace(/[ァィゥェォッャュョヮヵヶヲ]/g, (kana) => LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)));
+  inKatakana(text.normalize('NFKC')).replace(/[ァィゥェォッャュョヮヵヶヲ]/g, (kana) =>
+    LARGE_KANA.charAt(SMALL_KANA.indexOf(kana)),
+  );
 
 const folded = (text: string) => inLargeKatakana(text).replace(/[\s\-‐-―−ー・.]/g, '');
 

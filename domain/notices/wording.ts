@@ -1,5 +1,5 @@
 import { dateInWords, momentInWords } from '../dateWording';
-import { yenText } from '../money/yen';
+import { yenText } from '../figures';
 import type { Bilingual, Language } from '../vocabulary';
 import type { Notice } from './notice';
 

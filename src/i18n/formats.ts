@@ -1,7 +1,7 @@
 import { HALF_MARATHON_KM, MARATHON_KM } from '@domain/distance';
+import { groupedDigits, kmFigure, sixtieths, stopwatchTime, yenText } from '@domain/figures';
 import { prefectureOf } from '@domain/prefectures';
 import type { Language } from '@domain/vocabulary';
-import { groupedDigits, kmFigure, sixtieths, stopwatchTime } from '@/utils/figures';
 import { dateFormats } from './dateFormats';
 import { translator, useTexts } from './index';
 
@@ -23,7 +23,7 @@ function buildFormats(language: Language) {
 
   function yen(amount: number | null): string {
     if (amount === null) return t('common.undecided');
-    return amount === 0 ? t('common.free') : `¥${groupedDigits(amount)}`;
+    return amount === 0 ? t('common.free') : yenText(amount);
   }
 
   const km = (distanceKm: number) => `${kmFigure(distanceKm)}${unitGap}km`;

@@ -1,8 +1,8 @@
+import { kmFigure, sixtieths, typedSixtieths } from '@domain/figures';
 import * as vocabulary from '@domain/vocabulary';
 import fc from 'fast-check';
 import { FORMATS } from '@/i18n/formats';
 import { vocabularyTexts } from '@/i18n/texts/vocabulary';
-import { kmFigure, sixtieths, typedSixtieths } from '@/utils/figures';
 
 const { ja, en } = FORMATS;
 const tokyo = (wallClock: string) => Date.parse(`${wallClock}+09:00`);

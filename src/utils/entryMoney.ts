@@ -1,6 +1,6 @@
 import { canCancelEntry, entryStatusAt } from '@domain/entryRules';
+import { sumOf } from '@domain/lists';
 import { refundOnCancelling } from '@domain/money/refundTerms';
-import { sumOf } from '@domain/money/yen';
 import type { Entry } from '@domain/schemas/entry';
 
 /** A kept entry ages: once it has expired by the clock, nothing is due for it. */

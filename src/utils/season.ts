@@ -5,6 +5,7 @@ import { entryStatusAt, isEntered, isLive, isUpcomingEntry } from '@domain/entry
 import { applicationsCloseAt } from '@domain/entryWindow';
 import { eventEnd } from '@domain/eventDays';
 import { currentFee } from '@domain/fees';
+import { sumOf } from '@domain/lists';
 import type { Entry, EntryListing } from '@domain/schemas/entry';
 import type { RunEvent } from '@domain/schemas/event';
 import { epochMs, tokyoDate, type Instant } from '@domain/time';
@@ -141,12 +142,12 @@ export const crowdingOf = (item: SeasonItem, season: readonly SeasonItem[]): Sea
   );
 
 export function feesOf(season: readonly SeasonItem[]) {
-  const sumOf = (wanted: SeasonItem['certainty']) =>
-    season.reduce((sum, { certainty, feeYen }) => sum + (certainty === wanted ? (feeYen ?? 0) : 0), 0);
+  const yenOf = (wanted: SeasonItem['certainty']) =>
+    sumOf(season, ({ certainty, feeYen }) => (certainty === wanted ? (feeYen ?? 0) : 0));
   const counted = season.filter(({ certainty }) => certainty === 'entered' || certainty === 'hoped');
   return {
-    enteredYen: sumOf('entered'),
-    hopedYen: sumOf('hoped'),
+    enteredYen: yenOf('entered'),
+    hopedYen: yenOf('hoped'),
     unknownCount: counted.filter(({ feeYen }) => feeYen === null).length,
     hasListedFees: counted.some(({ clip, feeYen }) => clip && feeYen !== null),
   };

@@ -1,3 +1,4 @@
+import { groupedDigits } from '@domain/figures';
 import type { ImportOptions } from '../services/listings/options';
 import { parseRow } from '../services/listings/parseRow';
 import type { ParsedRow, Sheet, SheetRow } from '../services/listings/sheet';
@@ -7,8 +8,8 @@ import { MAX_ERRORS } from './limits';
 
 const tooManyErrors = () =>
   new FileFault({
-    ja: `エラーが${MAX_ERRORS.toLocaleString('en')}件を超えました。先頭の数行だけで試してください`,
-    en: `The file has more than ${MAX_ERRORS.toLocaleString('en')} errors. Try its first rows alone`,
+    ja: `エラーが${groupedDigits(MAX_ERRORS)}件を超えました。先頭の数行だけで試してください`,
+    en: `The file has more than ${groupedDigits(MAX_ERRORS)} errors. Try its first rows alone`,
   });
 
 export async function parseRows(

@@ -1,5 +1,6 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import { toPay } from '@domain/entries/balance';
+import { groupedBy } from '@domain/lists';
 import { FIRST_PAYMENT_REMINDER_MS, isMailOwed } from '@domain/reminders';
 import { epochMs, isoInstant } from '@domain/time';
 import { isAmong, LOCKS } from '../db/database';
@@ -10,7 +11,6 @@ import { CANCELLED_BOOKS } from '../services/entries/listingChanges';
 import type { Storage } from '../services/entries/readEntries';
 import { ENTRY_SUMS } from '../services/money/sums';
 import { writeNotices } from '../services/notices/write';
-import { groupedBy } from '../services/slices';
 
 /** A payment reminder that no device has scheduled or shown becomes a notice, and so a mail, if its topic is on. */
 export const mailPaymentReminders = ({ db, clock }: Storage): Promise<void> =>

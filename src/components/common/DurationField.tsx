@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { sixtieths, typedSixtieths } from '@domain/figures';
 import { useTexts } from '@/i18n';
-import { sixtieths, typedSixtieths } from '@/utils/figures';
 import { FieldFrame, type FieldTexts } from './FieldFrame';
 import { InputBox } from './InputBox';
 import { Inline } from './Layout';

@@ -1,9 +1,9 @@
+import { kmFigure } from '@domain/figures';
 import type { Course } from '@domain/schemas/course';
 import { useState } from 'react';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { usePreferences } from '@/stores/preferences';
-import { kmFigure } from '@/utils/figures';
 import { AppText, Column, FigureStrip, PillButton } from '../common';
 import { DetailHead } from '../detail/DetailHead';
 import { PaceSheet } from '../pace/PaceSheet';

@@ -1,11 +1,11 @@
 import type { EntryBarrier } from '@domain/entryBarrier';
+import { stopwatchTime } from '@domain/figures';
 import { CLOSING_SOON_DAYS } from '@domain/rounds';
 import { DAY_MS, epochMs } from '@domain/time';
 import { useClock } from '@/hooks/useClock';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import type { EntryOffer } from '@/utils/entryOffer';
-import { stopwatchTime } from '@/utils/figures';
 import { AppText, Grow, Inline } from '../common';
 
 /** Only this is drawn again each second. */

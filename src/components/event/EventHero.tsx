@@ -1,7 +1,7 @@
+import { kmFigure } from '@domain/figures';
 import type { RunEvent } from '@domain/schemas/event';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { kmFigure } from '@/utils/figures';
 import { hasFewPlaces } from '@/utils/places';
 import { AppText, FigureStrip } from '../common';
 import { DetailHead } from '../detail/DetailHead';

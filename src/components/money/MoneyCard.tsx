@@ -1,6 +1,6 @@
 import { bookIdOf } from '@domain/entries/entryRecord';
+import { sumOf } from '@domain/lists';
 import { accountNumberIn } from '@domain/money/bankAccount';
-import { sumOf } from '@domain/money/yen';
 import type { Entry } from '@domain/schemas/entry';
 import { tokyoDate } from '@domain/time';
 import { useClock } from '@/hooks/useClock';

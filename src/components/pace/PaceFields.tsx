@@ -1,10 +1,10 @@
+import { typedWholeNumber } from '@domain/figures';
 import type { Runner } from '@domain/finishing';
 import { isWithin, SEARCH_LIMITS } from '@domain/searchLimits';
 import { useState } from 'react';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { setPreferences } from '@/stores/preferences';
-import { typedWholeNumber } from '@/utils/figures';
 import type { RememberedPace } from '@/utils/search/filter';
 import { DurationField, TextField } from '../common';
 

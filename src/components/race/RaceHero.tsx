@@ -1,9 +1,9 @@
 import { currentFee } from '@domain/fees';
+import { kmFigure } from '@domain/figures';
 import type { Race } from '@domain/schemas/race';
 import { calendarDay } from '@domain/time';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { kmFigure } from '@/utils/figures';
 import { AppText, FigureStrip, Inline, type StripFigure } from '../common';
 import { DetailHead } from '../detail/DetailHead';
 import { RaceCover } from './RaceCover';

@@ -1,6 +1,6 @@
+import { groupedDigits } from '@domain/figures';
 import type { Rating } from '@domain/reviews';
 import { useTexts } from '@/i18n';
-import { groupedDigits } from '@/utils/figures';
 import { AppText, Icon, Inline } from '../common';
 
 /** `compact` leaves the number of reviews to the screen reader. */

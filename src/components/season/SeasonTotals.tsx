@@ -1,3 +1,4 @@
+import { yenText } from '@domain/figures';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { feesOf, type SeasonItem } from '@/utils/season';
@@ -20,7 +21,7 @@ export function SeasonTotals({ season }: { season: readonly SeasonItem[] }) {
         figures={[
           { label: t('season.entered'), value: countOf('entered') },
           { label: t('season.hoped'), value: countOf('hoped') },
-          { label: t('season.feesSoFar'), value: `¥${format.number(enteredYen)}`, accent: true },
+          { label: t('season.feesSoFar'), value: yenText(enteredYen), accent: true },
         ]}
       />
       {notes.length > 0 && (

@@ -1,7 +1,7 @@
 import { dateInWords } from '@domain/dateWording';
 import { entryAt } from '@domain/entries/expire';
+import { yenText } from '@domain/figures';
 import { keptYen } from '@domain/money/ledger';
-import { yenText } from '@domain/money/yen';
 import { tokyoDate } from '@domain/time';
 import type { Bilingual, Language } from '@domain/vocabulary';
 import { Refusal } from '../../core/refusal';

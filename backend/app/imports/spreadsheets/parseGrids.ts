@@ -1,3 +1,4 @@
+import { groupedDigits } from '@domain/figures';
 import { FileFault } from '../faults';
 import { MAX_SHEET_CHARACTERS } from '../limits';
 import type { Grid } from './grid';
@@ -8,8 +9,8 @@ const ROWS_A_PIECE = 250;
 
 const tooMuchText = () =>
   new FileFault({
-    ja: `セルの文字数の合計が多すぎます（上限は${MAX_SHEET_CHARACTERS.toLocaleString('en')}文字）。ファイルを分けてください`,
-    en: `The cells hold more than ${MAX_SHEET_CHARACTERS.toLocaleString('en')} characters in all. Split the file`,
+    ja: `セルの文字数の合計が多すぎます（上限は${groupedDigits(MAX_SHEET_CHARACTERS)}文字）。ファイルを分けてください`,
+    en: `The cells hold more than ${groupedDigits(MAX_SHEET_CHARACTERS)} characters in all. Split the file`,
   });
 
 /** Yields each worksheet, followed by its rows in slices. */

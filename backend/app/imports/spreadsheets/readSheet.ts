@@ -1,3 +1,4 @@
+import { sumOf } from '@domain/lists';
 import type { Cells, Column } from '../../services/listings/column';
 import { placeOfRow, rowNumberIn } from '../../services/listings/rowNumbers';
 import type { RowFault, SheetRow, UploadedSheet } from '../../services/listings/sheet';
@@ -118,8 +119,7 @@ export async function readSheet(bytes: Uint8Array, sheet: UploadedSheet): Promis
   const grids = await readGrids(bytes, known.flatMap(namesOf));
   const { read, warnings } = chooseWorksheets(grids, known);
   if (read.length === 0) throw missingColumns(missingFrom([], known), null);
-  if (read.reduce((sum, { rows, headerIndex }) => sum + rows.length - headerIndex - 1, 0) > MAX_ROWS)
-    throw tooManyRows();
+  if (sumOf(read, ({ rows, headerIndex }) => rows.length - headerIndex - 1) > MAX_ROWS) throw tooManyRows();
 
   const worksheets = grids.map(({ name }) => name);
   const contents: SheetContents = {

@@ -1,4 +1,5 @@
 import { Unzip, UnzipInflate, Zip, ZipPassThrough } from 'fflate';
+import { groupedDigits } from '@domain/figures';
 import { FileFault } from '../faults';
 import { inMegabytes, MAX_UNPACKED_XLSX_BYTES, MAX_WORKBOOK_CELLS } from '../limits';
 import { xmlGuard } from '../xmlGuard';
@@ -15,8 +16,8 @@ const unpacksTooLarge = () =>
 
 const tooManyCells = () =>
   new FileFault({
-    ja: `セルが多すぎます（上限は${MAX_WORKBOOK_CELLS.toLocaleString('en')}個）。不要なシートを削除してください`,
-    en: `The workbook spans more than ${MAX_WORKBOOK_CELLS.toLocaleString('en')} cells. Remove the worksheets that are not needed`,
+    ja: `セルが多すぎます（上限は${groupedDigits(MAX_WORKBOOK_CELLS)}個）。不要なシートを削除してください`,
+    en: `The workbook spans more than ${groupedDigits(MAX_WORKBOOK_CELLS)} cells. Remove the worksheets that are not needed`,
   });
 
 /** The row and the column of an address such as `F5`, both counted from 1. */

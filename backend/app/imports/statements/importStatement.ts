@@ -1,4 +1,4 @@
-import { yenText } from '@domain/money/yen';
+import { yenText } from '@domain/figures';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Runtime } from '../../db/runtime';
 import type { ImportOptions } from '../../services/listings/options';

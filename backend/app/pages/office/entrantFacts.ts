@@ -1,5 +1,6 @@
+import { yenText } from '@domain/figures';
 import type { Entrant } from '../../services/entries/entrants';
-import { timestampText, yen } from '../kit/format';
+import { timestampText } from '../kit/format';
 import type { Say } from '../kit/language';
 import { facts } from '../kit/parts';
 import { AT_VENUE, DELETED_ACCOUNT, STATUSES } from './entryWords';
@@ -27,10 +28,10 @@ const ENTRANT_FACTS = {
   status: fact('状態', 'Status', ({ status, paysAtVenue }, say) =>
     say(status === 'paid' && paysAtVenue ? AT_VENUE : STATUSES[status]),
   ),
-  fee: fact('参加料', 'Fee', ({ feeYen }) => yen(feeYen)),
-  paid: fact('入金額', 'Received', ({ paidYen }) => (paidYen > 0 ? yen(paidYen) : null)),
+  fee: fact('参加料', 'Fee', ({ feeYen }) => yenText(feeYen)),
+  paid: fact('入金額', 'Received', ({ paidYen }) => (paidYen > 0 ? yenText(paidYen) : null)),
   due: fact('未払い額', 'Still due', ({ paidYen, dueYen }) =>
-    paidYen > 0 && dueYen > 0 ? yen(dueYen) : null,
+    paidYen > 0 && dueYen > 0 ? yenText(dueYen) : null,
   ),
   deadline: fact(
     '支払期限',
@@ -38,7 +39,7 @@ const ENTRANT_FACTS = {
     ({ paymentDeadline }) => paymentDeadline && timestampText(paymentDeadline),
   ),
   refund: fact('返金予定額', 'Refund due', ({ refundDueYen }) =>
-    refundDueYen > 0 ? yen(refundDueYen) : null,
+    refundDueYen > 0 ? yenText(refundDueYen) : null,
   ),
 };
 

@@ -1,9 +1,9 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { groupedDigits } from '@domain/figures';
 import type { Bilingual } from '@domain/vocabulary';
 import { SHEET_MEDIA_TYPES, type SheetFormat } from '../../imports/spreadsheets/writeSheet';
 import { sentQuery } from '../kit/address';
-import { grouped } from '../kit/format';
 import { html, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
 import { sendPage } from '../kit/page';
@@ -100,7 +100,7 @@ export const nextPageLink = (say: Say, href: string) =>
 export const pageOf = (page: number) => ({ limit: ROWS_A_PAGE, offset: (page - 1) * ROWS_A_PAGE });
 
 export const countLine = (say: Say, total: number) =>
-  muted(say({ ja: `全${grouped(total)}件`, en: `${grouped(total)} in all` }));
+  muted(say({ ja: `全${groupedDigits(total)}件`, en: `${groupedDigits(total)} in all` }));
 
 export const pageLinks = (say: Say, path: string, query: Query & { page: number }, total: number) =>
   row(

@@ -1,6 +1,6 @@
+import { groupedDigits } from '@domain/figures';
 import type { Progress } from '../../services/listings/options';
 import type { ImportError, ImportReport, ListedChange } from '../../services/listings/report';
-import { grouped } from '../kit/format';
 import { html, type Content } from '../kit/html';
 import type { Say } from '../kit/language';
 import { figureCard, heading, muted, notice, table } from '../kit/parts';
@@ -29,7 +29,7 @@ const WORDS = {
 };
 
 function listed(say: Say, title: string, headings: string[], rows: Content[][], total: number): Content {
-  const shown = grouped(rows.length);
+  const shown = groupedDigits(rows.length);
   const cut = say({ ja: `先頭の${shown}件を表示しています。`, en: `The first ${shown} are listed.` });
   return rows.length > 0 && [heading(title), rows.length < total && muted(cut), table(title, headings, rows)];
 }
@@ -68,7 +68,7 @@ export function reportView(say: Say, report: ImportReport, next: Content): Conte
   ] as const;
   return [
     html`<div class="tallies">
-      ${counts.map(([label, count]) => figureCard(say(label), grouped(count)))}
+      ${counts.map(([label, count]) => figureCard(say(label), groupedDigits(count)))}
     </div>`,
     unusedColumns.length > 0 && notice(`${say(WORDS.unused)}: ${unusedColumns.join(', ')}`),
     next,

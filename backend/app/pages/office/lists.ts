@@ -1,10 +1,10 @@
+import { groupedDigits } from '@domain/figures';
 import { textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
 import { findListings } from '../../services/listings/editing';
 import type { Cells, Column } from '../../services/listings/column';
 import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
 import { picksOfNothing } from '../../services/listings/picks';
-import { grouped } from '../kit/format';
 import { SEARCH, searchForm } from '../kit/forms';
 import { html } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
@@ -86,7 +86,7 @@ export const listPages: Routes = async (server, { site }) => {
           site.db,
           kind === 'picks' ? found.items.map(({ id }) => id) : [],
         );
-        const total = grouped(found.total);
+        const total = groupedDigits(found.total);
         const count = say({
           ja: `${total}件（${page} / ${found.pageCount}ページ）`,
           en: `${total} in all (page ${page} of ${found.pageCount})`,

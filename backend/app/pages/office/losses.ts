@@ -1,5 +1,5 @@
+import { groupedDigits } from '@domain/figures';
 import { mustBeConfirmed, type Loss } from '../../services/listings/report';
-import { grouped } from '../kit/format';
 import { checkbox } from '../kit/forms';
 import { html, type Content } from '../kit/html';
 import type { Say } from '../kit/language';
@@ -11,8 +11,8 @@ const CONFIRM_LOSSES = {
 };
 
 const entrantsTouched = (count: number) => ({
-  ja: `申込${grouped(count)}件に影響`,
-  en: `Touches ${grouped(count)} ${count === 1 ? 'entrant' : 'entrants'}`,
+  ja: `申込${groupedDigits(count)}件に影響`,
+  en: `Touches ${groupedDigits(count)} ${count === 1 ? 'entrant' : 'entrants'}`,
 });
 
 /** `confirmation` names what was shown, and comes back as the field `confirmed`. */

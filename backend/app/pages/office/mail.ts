@@ -1,9 +1,10 @@
+import { groupedDigits } from '@domain/figures';
 import type { Bilingual } from '@domain/vocabulary';
 import type { MailFault } from '../../core/mail';
 import type { Routes } from '../../http/routes';
 import { describeUnsentMail, listFailedMail, retryFailedMail } from '../../services/notices/outbox';
 import { wordsOf } from '../../services/notices/read';
-import { grouped, timestampText } from '../kit/format';
+import { timestampText } from '../kit/format';
 import { postForm } from '../kit/forms';
 import { sayIn } from '../kit/language';
 import { button, heading, notice, table } from '../kit/parts';
@@ -60,8 +61,8 @@ export const mailPages: Routes = async (server, { site }) => {
             BY_FAULT.map(say),
             unsent.map(({ fault, count, givenUp, oldestAt, nextAt }) => [
               say(fault ? FAULTS[fault] : WAITING),
-              grouped(count),
-              grouped(givenUp),
+              groupedDigits(count),
+              groupedDigits(givenUp),
               timestampText(oldestAt),
               nextAt && timestampText(nextAt),
             ]),

@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { groupedDigits } from '@domain/figures';
 import { wordNotice } from '@domain/notices/wording';
 import { idParams, textUpTo } from '@domain/schemas/common';
 import { ENTRY_STATUSES, type Bilingual, type Language } from '@domain/vocabulary';
@@ -14,7 +15,7 @@ import {
   type AudienceStatus,
 } from '../../services/notices/messages';
 import { actAsEditor } from '../../services/office/changeLog';
-import { grouped, timestampText } from '../kit/format';
+import { timestampText } from '../kit/format';
 import { checkbox, field, hidden, postForm } from '../kit/forms';
 import { html, textLines, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
@@ -146,7 +147,7 @@ export const messagePages: Routes = async (server, { site }) => {
       sent.length > 0 && heading(say({ ja: '送信済み', en: 'Sent' })),
       sent.map(({ words, recipients, sentAt }) =>
         fold(
-          `${timestampText(sentAt)} ${words.title} (${grouped(recipients)})`,
+          `${timestampText(sentAt)} ${words.title} (${groupedDigits(recipients)})`,
           html`<p>${textLines(words.body)}</p>`,
         ),
       ),
@@ -202,8 +203,8 @@ export const messagePages: Routes = async (server, { site }) => {
             count > 0
               ? notice(
                   say({
-                    ja: `${grouped(count)}人に送信します。まだ送信していません。`,
-                    en: `Members who will get this: ${grouped(count)}. Nothing is sent yet.`,
+                    ja: `${groupedDigits(count)}人に送信します。まだ送信していません。`,
+                    en: `Members who will get this: ${groupedDigits(count)}. Nothing is sent yet.`,
                   }),
                 )
               : notice(

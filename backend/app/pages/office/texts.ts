@@ -1,10 +1,10 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { groupedDigits } from '@domain/figures';
 import { textUpTo } from '@domain/schemas/common';
 import type { Routes } from '../../http/routes';
 import { actAsEditor } from '../../services/office/changeLog';
 import { changeOperatorTexts, readOperatorTexts, type OperatorTexts } from '../../services/operatorTexts';
-import { grouped } from '../kit/format';
 import { field, postForm } from '../kit/forms';
 import { sayIn } from '../kit/language';
 import { button } from '../kit/parts';
@@ -45,8 +45,8 @@ const BLANK = {
   en: 'This cannot be blank. If you have no English wording, repeat the Japanese',
 };
 const TOO_LONG = {
-  ja: `${grouped(MAX_TEXT_LENGTH)}文字以内で入力してください`,
-  en: `Enter a text of up to ${grouped(MAX_TEXT_LENGTH)} characters`,
+  ja: `${groupedDigits(MAX_TEXT_LENGTH)}文字以内で入力してください`,
+  en: `Enter a text of up to ${groupedDigits(MAX_TEXT_LENGTH)} characters`,
 };
 const fault = (typed: string) => (typed.trim() ? TOO_LONG : BLANK);
 

@@ -1,3 +1,4 @@
+import { groupedDigits } from '@domain/figures';
 import { tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../http/routes';
@@ -11,7 +12,6 @@ import { findListings } from '../../services/listings/editing';
 import { INITIAL_TEXTS, readOperatorTexts } from '../../services/operatorTexts';
 import { drawsDue } from '../../services/office/lotteries';
 import { countWaitingTeamRequests } from '../../services/office/waiting';
-import { grouped } from '../kit/format';
 import { html } from '../kit/html';
 import { sayIn } from '../kit/language';
 import { heading, link, linkButton, notice, row } from '../kit/parts';
@@ -92,7 +92,7 @@ export const toDoPages: Routes = async (server, { site }) => {
         ({ label, path, due }) =>
           html`<a class="card tally" href="${officePath(path)}"
             >${say(label)}
-            <p class="figure">${grouped(due)}</p></a
+            <p class="figure">${groupedDigits(due)}</p></a
           >`,
       );
     const today = tokyoDate(site.clock.now());

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { momentInWords } from '@domain/dateWording';
+import { yenText } from '@domain/figures';
 import { textUpTo } from '@domain/schemas/common';
 import type { Entry } from '@domain/schemas/entry';
 import type { Bilingual } from '@domain/vocabulary';
 import { forGuests, type Routes } from '../../http/routes';
 import { readPayPage, type PayPage } from '../../services/money/entryMoney';
 import { recordPayment } from '../../services/entries/payments';
-import { yen } from '../kit/format';
 import { postForm } from '../kit/forms';
 import { html, textLines, type Content } from '../kit/html';
 import { sayIn, type Say } from '../kit/language';
@@ -53,19 +53,19 @@ function summary({ entry, dueInAllYen }: PayPage, say: Say) {
   const name = say({ ja: listing.name, en: listing.nameEn ?? listing.name });
   const rows: [Bilingual, Content][] = [
     [{ ja: '種目', en: 'Distance' }, listing.distanceLabel],
-    [{ ja: '入金済み', en: 'Received so far' }, dueYen > 0 && paidYen > 0 && yen(paidYen)],
+    [{ ja: '入金済み', en: 'Received so far' }, dueYen > 0 && paidYen > 0 && yenText(paidYen)],
     [
       { ja: '支払期限', en: 'Pay by' },
       status !== 'paid' && paymentDeadline && say(momentInWords(paymentDeadline)),
     ],
     [{ ja: '支払番号', en: 'Payment reference' }, paymentReference],
-    [{ ja: '返金予定額', en: 'Refund due' }, refundDueYen > 0 && yen(refundDueYen)],
+    [{ ja: '返金予定額', en: 'Refund due' }, refundDueYen > 0 && yenText(refundDueYen)],
   ];
-  const inAll = yen(dueInAllYen);
+  const inAll = yenText(dueInAllYen);
   return [
     card(
       html`<p>${name}</p>
-        <p class="figure">${yen(dueYen || feeYen)}</p>`,
+        <p class="figure">${yenText(dueYen || feeYen)}</p>`,
       facts(rows.filter(([, value]) => value).map(([label, value]) => [say(label), value])),
     ),
     dueYen > 0 &&

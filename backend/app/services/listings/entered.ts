@@ -2,6 +2,7 @@
 import { count, sql } from 'drizzle-orm';
 import { bookIdOf, holdsPlace } from '@domain/entries/entryRecord';
 import { isLive } from '@domain/entryRules';
+import { groupedBy, sumOf } from '@domain/lists';
 import { isAmong, type Database } from '../../db/database';
 import { entries } from '../../db/tables/entries';
 import { lockForEditing } from '../entries/places';
@@ -71,8 +72,7 @@ export async function countEntries(tx: Database, kind: EnteredKind, ids: string[
     )
     .groupBy(...Object.values(ALIKE));
   type Group = (typeof groups)[number];
-  const byBook = new Map<string, Group[]>();
-  for (const group of groups) byBook.set(group.bookId, [...(byBook.get(group.bookId) ?? []), group]);
+  const byBook = groupedBy(groups, ({ bookId }) => bookId);
 
   return (id: string, { distanceId, roundId, divisionId, questionId, option }: EntryFilter = {}): Entered => {
     const pieces = ({ options }: Group) =>
@@ -85,8 +85,7 @@ export async function countEntries(tx: Database, kind: EnteredKind, ids: string[
         (!questionId || group.questionIds.includes(questionId)) &&
         (option === undefined || pieces(group) > 0),
     );
-    const total = (some: Group[], amountOf = (group: Group) => group.count) =>
-      some.reduce((sum, group) => sum + amountOf(group), 0);
+    const total = (some: Group[], amountOf = (group: Group) => group.count) => sumOf(some, amountOf);
     return {
       ever: total(found),
       live: total(found.filter((group) => isLive(group.status) || holdsPlace(group))),

@@ -1,15 +1,14 @@
 import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { neededYen } from '@domain/entries/pay';
+import { groupedBy, sumOf } from '@domain/lists';
 import type { Bill, Transfer } from '@domain/money/matching';
 import { nameKey } from '@domain/money/payerNames';
 import { referencesIn } from '@domain/money/references';
-import { sumOf } from '@domain/money/yen';
 import { DAY_MS, epochMs, isoInstant, tokyoDate } from '@domain/time';
 import { isAmong, type Database } from '../../db/database';
 import { users } from '../../db/tables/accounts';
 import { entries, runnerProfiles } from '../../db/tables/entries';
 import { payments } from '../../db/tables/money';
-import { groupedBy } from '../slices';
 import { ENTRY_SUMS, LISTING_NAME } from './sums';
 
 export interface ListedBill extends Bill {

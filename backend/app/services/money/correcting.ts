@@ -2,7 +2,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { pay, reconsider } from '@domain/entries/pay';
 import { takeBack } from '@domain/entries/takeBack';
-import { sumOf } from '@domain/money/yen';
+import { sumOf } from '@domain/lists';
 import { orNotFound, Refusal } from '../../core/refusal';
 import { LOCKS, type Database } from '../../db/database';
 import { payments } from '../../db/tables/money';

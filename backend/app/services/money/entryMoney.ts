@@ -2,7 +2,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { dueYen } from '@domain/entries/balance';
 import { entryAt } from '@domain/entries/expire';
-import { sumOf } from '@domain/money/yen';
+import { sumOf } from '@domain/lists';
 import type { EntryMoney } from '@domain/schemas/money';
 import type { Language } from '@domain/vocabulary';
 import type { Database } from '../../db/database';

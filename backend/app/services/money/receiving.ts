@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { EntryRecord } from '@domain/entries/entryRecord';
 import { pay, payersEntries, type PaymentOutcome } from '@domain/entries/pay';
+import { groupedBy } from '@domain/lists';
 import { sameMoneyAs } from '@domain/money/sameMoney';
 import { inChunks, isAmong, type Database } from '../../db/database';
 import { entries } from '../../db/tables/entries';
 import { payments } from '../../db/tables/money';
 import type { LockedBook } from '../entries/lockedBook';
-import { groupedBy } from '../slices';
 
 export type Payment = typeof payments.$inferSelect;
 export type NamedPayment = Payment & { entryId: string };

@@ -4,6 +4,7 @@ import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm
 import { refundDueYen } from '@domain/entries/balance';
 import { Rejection } from '@domain/entries/rejection';
 import { repay, undoRepayment } from '@domain/entries/takeBack';
+import { groupedBy } from '@domain/lists';
 import { isoInstant } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
 import { inChunks, isAmong, type Database } from '../../db/database';
@@ -13,7 +14,6 @@ import { payees, refunds } from '../../db/tables/money';
 import { changeBook, changeEntry } from '../entries/changeBook';
 import { lockBooks } from '../entries/readBooks';
 import type { Storage } from '../entries/readEntries';
-import { groupedBy } from '../slices';
 import type { Slice } from './queue';
 import { ENTRY_SUMS, LISTING_NAME } from './sums';
 

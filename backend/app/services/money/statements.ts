@@ -1,6 +1,7 @@
 // The deposits of a bank statement, from matching to recording.
 import { and, isNotNull, TransactionRollbackError } from 'drizzle-orm';
 import type { PaymentOutcome } from '@domain/entries/pay';
+import { groupedBy } from '@domain/lists';
 import { matchTransfers, type Match, type QueueReason, type Transfer } from '@domain/money/matching';
 import { noveltyOf, statementKeyOf } from '@domain/money/repeats';
 import { isAmong, type Database } from '../../db/database';
@@ -8,7 +9,6 @@ import { payments } from '../../db/tables/money';
 import { changeBook } from '../entries/changeBook';
 import { lockBooks } from '../entries/readBooks';
 import type { Storage } from '../entries/readEntries';
-import { groupedBy } from '../slices';
 import { readBills, type ListedBill } from './bills';
 import { lockPayments } from './correcting';
 import { insertPayments, newPayment, receive } from './receiving';

@@ -1,10 +1,9 @@
 import { and, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { groupedBy, sumOf } from '@domain/lists';
 import { takingsOf, type Takings } from '@domain/money/ledger';
-import { sumOf } from '@domain/money/yen';
 import type { Database } from '../../db/database';
 import { entries } from '../../db/tables/entries';
 import { payments } from '../../db/tables/money';
-import { groupedBy } from '../slices';
 import { ENTRY_SUMS, LISTING_NAME } from './sums';
 
 export interface BookTakings extends Takings {

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { whyNotDraw } from '@domain/entries/draw';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { findRound } from '@domain/entries/guidelines';
+import { sumOf } from '@domain/lists';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Clock } from '../../core/clock';
 import { orNotFound } from '../../core/refusal';
@@ -69,10 +70,7 @@ export const winnerSheet = (raceId: string, roundId: string, clock: Clock): Uplo
     const obstacle = whyNotDraw(book.guidelines, round, book.now);
     if (obstacle) refuseFile(refusalOf(obstacle).messages);
     for (const { pool, free } of roundFigures(book, round)) {
-      const asked = [...winners.keys()].reduce(
-        (sum, { poolId, places }) => sum + (poolId === pool.id ? places : 0),
-        0,
-      );
+      const asked = sumOf([...winners.keys()], ({ poolId, places }) => (poolId === pool.id ? places : 0));
       if (asked > free) refuseFile(tooMany(pool.distance?.label ?? '', asked, free));
     }
 

@@ -1,4 +1,5 @@
 // The timing company's own numbers, usually sent back in the entrants' export.
+import { groupedBy } from '@domain/lists';
 import { readReference } from '@domain/money/references';
 import { bookIdOf } from '@domain/entries/entryRecord';
 import { folded } from '@domain/form/typing';
@@ -11,7 +12,6 @@ import { line } from '../listings/cells/text';
 import { column, listColumns } from '../listings/column';
 import { sameAsRow } from '../listings/planning/draft';
 import type { ParsedRow, PlannedChange, RowFault, UploadedSheet } from '../listings/sheet';
-import { groupedBy } from '../slices';
 import { bibColumn, blockColumn, NAME_ALIASES } from './bibColumn';
 import { changeBibs, type BibChange } from './bibs';
 import { paidRunners, type Runner } from './runners';

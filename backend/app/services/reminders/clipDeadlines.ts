@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { isStillToEnter } from '@domain/clipMarks';
 import { applicationsCloseAt } from '@domain/entryWindow';
+import { groupedBy } from '@domain/lists';
 import type { Deadline } from '@domain/reminders';
 import { roundNameIn, roundsOf } from '@domain/rounds';
 import type { Bilingual } from '@domain/vocabulary';
@@ -9,7 +10,6 @@ import { withRaceParts, type StoredRace } from '../../db/raceParts';
 import { races } from '../../db/tables/catalogue';
 import { eventClipsOf } from '../eventClips';
 import type { Site } from '../site';
-import { groupedBy } from '../slices';
 
 export interface MemberDeadline extends Deadline {
   name: Bilingual;

@@ -1,12 +1,12 @@
 // Members' stars count towards the rating of the edition that they ran, and of every later one.
 import { count, eq, inArray, sql } from 'drizzle-orm';
+import { groupedBy } from '@domain/lists';
 import { combinedRating, type Rating, type Stars } from '@domain/reviews';
 import { seriesKeyOf, type OfSeries } from '@domain/series';
 import { markChanged } from '../../db/catalogueChanges';
 import type { Database } from '../../db/database';
 import { races } from '../../db/tables/catalogue';
 import { reviews } from '../../db/tables/raceGuide';
-import { groupedBy } from '../slices';
 
 type Edition = OfSeries & { raceDate: string };
 

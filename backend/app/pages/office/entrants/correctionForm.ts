@@ -1,7 +1,8 @@
 // The fields in which an editor corrects an entry. They are named by the paths that the entry form's rules use.
 import type { EntryRecord, Participant } from '@domain/entries/entryRecord';
 import { findRound, type Guidelines } from '@domain/entries/guidelines';
-import { hoursAndMinutes, SHIRT_SIZES } from '@domain/entryForm';
+import { SHIRT_SIZES } from '@domain/entryForm';
+import { sixtieths } from '@domain/figures';
 import { asksFinishTime, type Answers } from '@domain/form/answers';
 import { fittingDivisions } from '@domain/form/divisions';
 import { askedFields } from '@domain/form/participants';
@@ -58,7 +59,7 @@ function participantFields(say: Say, guidelines: Guidelines, entry: EntryRecord,
       at(
         'answers.estimatedFinishMin',
         say(FACTS.estimate.label),
-        answers.estimatedFinishMin ? hoursAndMinutes(answers.estimatedFinishMin) : '',
+        answers.estimatedFinishMin ? sixtieths(answers.estimatedFinishMin) : '',
       ),
     ...(guidelines.race?.questions ?? []).map(({ id: question, label, options }) =>
       at(

@@ -1,14 +1,14 @@
 // What the back office can say about one participant. The export has all of it, and each page takes some.
 import { dueYen, refundDueYen } from '@domain/entries/balance';
 import { findPool, findRound, type Guidelines } from '@domain/entries/guidelines';
-import { hoursAndMinutes } from '@domain/entryForm';
+import { sixtieths, yenText } from '@domain/figures';
 import { addressLine } from '@domain/form/address';
 import { ageOn } from '@domain/form/age';
 import { prefectureOf } from '@domain/prefectures';
 import { startBlockOf } from '@domain/raceDay/startBlocks';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Runner } from '../../../services/raceDay/runners';
-import { timestampText, yen } from '../../kit/format';
+import { timestampText } from '../../kit/format';
 import type { Say } from '../../kit/language';
 import { facts } from '../../kit/parts';
 import { AT_VENUE, DELETED_ACCOUNT, SEXES, STATUSES } from '../entryWords';
@@ -34,7 +34,7 @@ const phoneText = (phone?: string) => phone?.replace(/^(0[36](?=\d{8}$)|0\d\d)(\
 const sum = (ja: string, en: string, amount: (entry: Runner['entry']) => number | null) =>
   fact(ja, en, ({ entry, participant }) => {
     const amountYen = entry.participants[0]?.id === participant.id ? amount(entry) : null;
-    return amountYen !== null && yen(amountYen);
+    return amountYen !== null && yenText(amountYen);
   });
 
 export const FACTS = {
@@ -62,7 +62,7 @@ export const FACTS = {
   ),
   shirt: fact('Tシャツ', 'T-shirt', ({ participant }) => participant.answers.tshirtSize),
   estimate: fact('予想タイム', 'Estimated time', ({ participant: { answers } }) =>
-    answers.estimatedFinishMin ? hoursAndMinutes(answers.estimatedFinishMin) : null,
+    answers.estimatedFinishMin ? sixtieths(answers.estimatedFinishMin) : null,
   ),
   kana: fact('フリガナ', 'Name in kana', ({ participant }) => participant.runner?.nameKana),
   birthDate: fact('生年月日', 'Date of birth', ({ participant }) => participant.runner?.birthDate),

@@ -1,8 +1,9 @@
 // Refunds on their way to the bank: a file of transfers is made, downloaded, and then settled or withdrawn as a whole.
 import Encoding from 'encoding-japanese';
 import { z } from 'zod';
+import { groupedDigits, yenText } from '@domain/figures';
+import { sumOf } from '@domain/lists';
 import { type BankAccount } from '@domain/money/bankAccount';
-import { sumOf } from '@domain/money/yen';
 import type { Bilingual } from '@domain/vocabulary';
 import { Refusal } from '../../../core/refusal';
 import type { Routes } from '../../../http/routes';
@@ -16,7 +17,6 @@ import {
   type RefundDue,
 } from '../../../services/money/refunds';
 import { actAsEditor, logChange } from '../../../services/office/changeLog';
-import { grouped, yen } from '../../kit/format';
 import { postForm } from '../../kit/forms';
 import { html, type Content } from '../../kit/html';
 import { type Say } from '../../kit/language';
@@ -76,12 +76,12 @@ export function bankActions(say: Say, book: string | undefined, due: readonly Re
   const readyCount = due.filter(({ account }) => account).length;
   if (exported.length === 0) {
     const label = {
-      ja: `振込用ファイルを作る（${grouped(readyCount)}件）`,
-      en: `Make a file for the bank (${grouped(readyCount)})`,
+      ja: `振込用ファイルを作る（${groupedDigits(readyCount)}件）`,
+      en: `Make a file for the bank (${groupedDigits(readyCount)})`,
     };
     return readyCount > 0 && row(postForm(officePath('refunds/file/make', { book }), button(say(label))));
   }
-  const [count, total] = [grouped(exported.length), yen(totalOf(exported))];
+  const [count, total] = [groupedDigits(exported.length), yenText(totalOf(exported))];
   const overtaken = exported.filter(({ amountYen, exportedYen }) => amountYen < (exportedYen ?? 0));
   const step = (name: string) => officePath(`refunds/file/${name}`, { book, total: totalOf(exported) });
   return card(
@@ -122,7 +122,7 @@ export const bankFilePages: Routes = async (server, { site }) => {
         action: 'export_refunds',
         section: 'refunds',
         subject: query.book ?? '',
-        detail: yen(totalOf(exported)),
+        detail: yenText(totalOf(exported)),
       });
       return sendSheet(
         reply,
@@ -166,7 +166,7 @@ export const bankFilePages: Routes = async (server, { site }) => {
             action: 'settle_refund',
             section: 'refunds',
             subject: book ?? '',
-            detail: `${yen(total)} (${count})`,
+            detail: `${yenText(total)} (${count})`,
           },
       );
       return reply.redirect(officePath('refunds', { book, done: 'saved' }), 303);

@@ -1,5 +1,6 @@
 import type { FastifyReply } from 'fastify';
 import { bookIdOf } from '@domain/entries/entryRecord';
+import { groupedDigits, yenText } from '@domain/figures';
 import { idParams } from '@domain/schemas/common';
 import { invalidInput } from '../../../core/refusal';
 import type { Routes } from '../../../http/routes';
@@ -9,7 +10,6 @@ import { yen as yenCell } from '../../../services/listings/cells/numbers';
 import { saveCells } from '../../../services/listings/editing';
 import { readTakings } from '../../../services/money/takings';
 import { actAsEditor } from '../../../services/office/changeLog';
-import { grouped, yen } from '../../kit/format';
 import { checkbox, field, postForm } from '../../kit/forms';
 import { sayIn } from '../../kit/language';
 import { button, grid, notice } from '../../kit/parts';
@@ -51,7 +51,7 @@ export const callOffPages: Routes = async (server, { site }) => {
   async function show(reply: FastifyReply, kind: EnteredKind, id: string, form: FormState) {
     const say = sayIn(reply.request.language);
     const { books, keptYen } = await readTakings(site.db, bookIdOf(listingOfKind(kind, id)));
-    const count = grouped(books[0]?.paidEntries ?? 0);
+    const count = groupedDigits(books[0]?.paidEntries ?? 0);
     const options = [
       { value: '', label: '' },
       ...Object.entries(CHOICES).map(([value, label]) => ({ value, label: say(label) })),
@@ -59,8 +59,8 @@ export const callOffPages: Routes = async (server, { site }) => {
     return sendListingPart(site, reply, { kind, id, part: 'takings' }, [
       notice(
         say({
-          ja: `支払済みの申し込みは${count}件、収入は${yen(keptYen)}です。`,
-          en: `Paid entries: ${count}. Money kept: ${yen(keptYen)}.`,
+          ja: `支払済みの申し込みは${count}件、収入は${yenText(keptYen)}です。`,
+          en: `Paid entries: ${count}. Money kept: ${yenText(keptYen)}.`,
         }),
       ),
       postForm(
@@ -134,7 +134,7 @@ export const callOffPages: Routes = async (server, { site }) => {
               action: 'call_off',
               section: kind,
               subject: id,
-              detail: refundYen ? yen(refundYen) : CHOICES[refundYen === null ? 'full' : 'none'],
+              detail: refundYen ? yenText(refundYen) : CHOICES[refundYen === null ? 'full' : 'none'],
             }),
           );
           return reply.redirect(officePath(`${kind}/takings`, { id, done: 'saved' }), 303);

@@ -1,6 +1,7 @@
 // One recorded payment: correcting it, voiding it, and saying whose it is.
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { yenText } from '@domain/figures';
 import { idParams } from '@domain/schemas/common';
 import { isoInstant, tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
@@ -18,7 +19,6 @@ import {
 import type { Payment } from '../../../services/money/receiving';
 import { actAsEditor } from '../../../services/office/changeLog';
 import type { Site } from '../../../services/site';
-import { yen } from '../../kit/format';
 import { field, postForm } from '../../kit/forms';
 import { sayIn } from '../../kit/language';
 import { button, card, facts, row } from '../../kit/parts';
@@ -74,7 +74,7 @@ export async function entryIdOfReference(storage: Storage, reference: string): P
 async function summaryOf(storage: Storage, payment: Payment): Promise<string> {
   const { paidOn, reference } = await valuesOf(storage, payment);
   const state = payment.voidedAt ? '無効/void' : payment.returnedAt && '返金済み/sent back';
-  return [yen(payment.amountYen), paidOn, reference, state].filter(Boolean).join(' ');
+  return [yenText(payment.amountYen), paidOn, reference, state].filter(Boolean).join(' ');
 }
 
 /** Changes a payment and logs it as it was and as it is. `correct` gets the transaction. */
@@ -119,7 +119,7 @@ export const correctionPages: Routes = async (server, { site }) => {
       card(
         paymentState(say, payment),
         facts([
-          [say(MONEY.amount), yen(payment.amountYen)],
+          [say(MONEY.amount), yenText(payment.amountYen)],
           [say(MONEY.paidOn), stored.paidOn],
           [say(MONEY.payer), payment.payerText ?? '—'],
           [say(MONEY.reference), stored.reference ? entryLink(stored.reference) : '—'],

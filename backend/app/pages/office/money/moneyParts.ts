@@ -1,5 +1,6 @@
 // What the pages about money have in common.
 import { z } from 'zod';
+import { yenText } from '@domain/figures';
 import type { PaymentSource } from '@domain/money/sameMoney';
 import { isoInstant, startOfTokyoDay, tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
@@ -9,7 +10,6 @@ import { calendarDate } from '../../../services/listings/cells/dates';
 import { yen as yenCell } from '../../../services/listings/cells/numbers';
 import type { ListedPayment } from '../../../services/money/queue';
 import type { Payment } from '../../../services/money/receiving';
-import { yen } from '../../kit/format';
 import { field } from '../../kit/forms';
 import type { Say } from '../../kit/language';
 import { grid, link, table, tag } from '../../kit/parts';
@@ -58,7 +58,7 @@ export const paymentTable = (say: Say, listed: readonly ListedPayment[]) =>
     [MONEY.paidOn, MONEY.amount, MONEY.payer, MONEY.reference, MONEY.listing, MONEY.action].map(say),
     listed.map(({ payment, reference, listingName }) => [
       tokyoDate(payment.paidAt),
-      yen(payment.amountYen),
+      yenText(payment.amountYen),
       payment.payerText ?? say(SOURCES[payment.source]),
       [reference && entryLink(reference), ' ', paymentState(say, payment)],
       listingName,

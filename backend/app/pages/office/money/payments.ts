@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { neededYen, PAYMENT_OUTCOMES, type PaymentOutcome } from '@domain/entries/pay';
+import { yenText } from '@domain/figures';
 import { textUpTo } from '@domain/schemas/common';
 import { tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
@@ -10,7 +11,6 @@ import { findByReference, type Entrant } from '../../../services/entries/entrant
 import { recordPayment } from '../../../services/entries/payments';
 import { listPayments } from '../../../services/money/queue';
 import { actAsEditor } from '../../../services/office/changeLog';
-import { yen } from '../../kit/format';
 import { postForm, searchForm } from '../../kit/forms';
 import { sayIn, type Say } from '../../kit/language';
 import { button, card, heading, notice } from '../../kit/parts';
@@ -133,7 +133,7 @@ export const paymentPages: Routes = async (server, { site }) => {
             action: 'confirm_payment',
             section: 'payments',
             subject: reference,
-            detail: yen(money.amountYen),
+            detail: yenText(money.amountYen),
           }),
         );
         return reply.redirect(officePath('payments', { reference, outcome }), 303);

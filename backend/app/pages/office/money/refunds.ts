@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndReason } from '@domain/entries/entryRecord';
-import { sumOf } from '@domain/money/yen';
+import { groupedDigits, yenText } from '@domain/figures';
+import { sumOf } from '@domain/lists';
 import { idParams } from '@domain/schemas/common';
 import type { Bilingual } from '@domain/vocabulary';
 import type { Routes } from '../../../http/routes';
@@ -12,7 +13,7 @@ import {
   type RefundDue,
 } from '../../../services/money/refunds';
 import { actAsEditor } from '../../../services/office/changeLog';
-import { grouped, timestampText, yen } from '../../kit/format';
+import { timestampText } from '../../kit/format';
 import { postForm } from '../../kit/forms';
 import { html } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
@@ -60,7 +61,7 @@ const dueCells = (say: Say, book: string | undefined, due: RefundDue) => [
     due.isFormerMember && [' ', tag(say({ ja: '退会済み', en: 'Account deleted' }))],
     muted(due.email),
   ],
-  yen(due.amountYen),
+  yenText(due.amountYen),
   say((due.endReason && REASONS[due.endReason]) ?? PAID_TOO_MUCH),
   accountCell(say, due),
   due.amountYen > 0 &&
@@ -114,8 +115,8 @@ export const refundPages: Routes = async (server, { site }) => {
         ? notice(say({ ja: '未処理の返金はありません。', en: 'No refund is due.' }))
         : [
             html`<div class="tallies">
-              ${figureCard(say({ ja: '件数', en: 'Refunds' }), grouped(due.length))}
-              ${figureCard(say({ ja: '合計', en: 'In all' }), yen(sumOf(due, ({ amountYen }) => amountYen)))}
+              ${figureCard(say({ ja: '件数', en: 'Refunds' }), groupedDigits(due.length))}
+              ${figureCard(say({ ja: '合計', en: 'In all' }), yenText(sumOf(due, ({ amountYen }) => amountYen)))}
             </div>`,
             bankActions(say, book, due),
             table(
@@ -146,7 +147,7 @@ export const refundPages: Routes = async (server, { site }) => {
           action: 'settle_refund',
           section: 'refunds',
           subject: query.reference,
-          detail: yen(query.yen),
+          detail: yenText(query.yen),
         }),
       );
       return reply.redirect(officePath('refunds', { book: query.book, done: 'saved' }), 303);
@@ -163,7 +164,7 @@ export const refundPages: Routes = async (server, { site }) => {
         entryLink(reference),
         listingName,
         name,
-        yen(amountYen),
+        yenText(amountYen),
         postForm(
           officePath('refunds/undo', { id, book }),
           button(say({ ja: '未処理に戻す', en: 'Undo' }), 'quiet'),
@@ -194,7 +195,7 @@ export const refundPages: Routes = async (server, { site }) => {
           action: 'undo_refund',
           section: 'refunds',
           subject: undone.reference,
-          detail: yen(undone.amountYen),
+          detail: yenText(undone.amountYen),
         },
     );
     return reply.redirect(officePath('refunds', { book, done: 'saved' }), 303);

@@ -1,4 +1,5 @@
-import { sumOf } from '@domain/money/yen';
+import { groupedDigits, yenText } from '@domain/figures';
+import { sumOf } from '@domain/lists';
 import { tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
 import { columnLetter, type StatementColumns } from '../../../imports/statements/columns';
@@ -9,7 +10,6 @@ import {
   type StatementImport,
 } from '../../../imports/statements/importStatement';
 import type { JudgedDeposit } from '../../../services/money/statements';
-import { grouped, yen } from '../../kit/format';
 import { field } from '../../kit/forms';
 import { html, type Content } from '../../kit/html';
 import type { Say } from '../../kit/language';
@@ -53,7 +53,7 @@ function lineCells(say: Say, deposit: JudgedDeposit): Content[] {
   return [
     row,
     tokyoDate(paidAt),
-    yen(amountYen),
+    yenText(amountYen),
     payerText,
     tag(
       say(OUTCOME_WORDS[outcome]),
@@ -71,7 +71,9 @@ export function statementView(say: Say, summary: StatementSummary, next: Content
   const { tallies, lines, depositCount, withdrawalCount, errors } = summary;
   const cards = tallies
     .filter(({ count }) => count > 0)
-    .map(({ label, count, totalYen }) => figureCard(`${say(label)} · ${yen(totalYen)}`, grouped(count)));
+    .map(({ label, count, totalYen }) =>
+      figureCard(`${say(label)} · ${yenText(totalYen)}`, groupedDigits(count)),
+    );
   const headings = [
     ROW,
     MONEY.paidOn,
@@ -87,8 +89,8 @@ export function statementView(say: Say, summary: StatementSummary, next: Content
     withdrawalCount > 0 &&
       muted(
         say({
-          ja: `入金でない${grouped(withdrawalCount)}行は無視します。`,
-          en: `Lines that are no deposit, and are ignored: ${grouped(withdrawalCount)}.`,
+          ja: `入金でない${groupedDigits(withdrawalCount)}行は無視します。`,
+          en: `Lines that are no deposit, and are ignored: ${groupedDigits(withdrawalCount)}.`,
         }),
       ),
     errors.length > 0 && [
@@ -109,8 +111,8 @@ export function statementView(say: Say, summary: StatementSummary, next: Content
     depositCount > lines.length &&
       muted(
         say({
-          ja: `ほか${grouped(depositCount - lines.length)}件`,
-          en: `And ${grouped(depositCount - lines.length)} more.`,
+          ja: `ほか${groupedDigits(depositCount - lines.length)}件`,
+          en: `And ${groupedDigits(depositCount - lines.length)} more.`,
         }),
       ),
   ];

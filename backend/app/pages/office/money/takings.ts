@@ -1,11 +1,11 @@
 // Where the money stands, for the whole site and for one race or event.
 import { bookIdOf } from '@domain/entries/entryRecord';
+import { yenText } from '@domain/figures';
 import { accountedYen, type Takings } from '@domain/money/ledger';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../../http/routes';
 import { booksAwaitingCallOff } from '../../../services/entries/listingChanges';
 import { readTakings, type SiteTakings } from '../../../services/money/takings';
-import { yen } from '../../kit/format';
 import { html, type Content } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
 import { figureCard, link, linkButton, muted, notice, row, table } from '../../kit/parts';
@@ -39,18 +39,18 @@ const pageOfBook = (bookId: string, part: string) =>
     id: bookId.slice(bookId.indexOf(':') + 1),
   });
 
-const sumCells = (takings: Takings) => OF_ENTRIES.map((key) => yen(takings[key]));
+const sumCells = (takings: Takings) => OF_ENTRIES.map((key) => yenText(takings[key]));
 const sumHeadings = (say: Say) => OF_ENTRIES.map((key) => say(SUMS[key]));
 
 function totals(say: Say, takings: SiteTakings, keys: (keyof typeof SUMS)[]): Content {
   const gapYen = takings.receivedYen - accountedYen(takings) - takings.unmatchedYen;
   return [
-    html`<div class="tallies">${keys.map((key) => figureCard(say(SUMS[key]), yen(takings[key])))}</div>`,
+    html`<div class="tallies">${keys.map((key) => figureCard(say(SUMS[key]), yenText(takings[key])))}</div>`,
     gapYen !== 0 &&
       notice(
         say({
-          ja: `入金の記録と申し込みの合計が${yen(gapYen)}ずれています。`,
-          en: `The payments and the entries differ by ${yen(gapYen)}.`,
+          ja: `入金の記録と申し込みの合計が${yenText(gapYen)}ずれています。`,
+          en: `The payments and the entries differ by ${yenText(gapYen)}.`,
         }),
         'error',
       ),
@@ -77,7 +77,7 @@ export const takingsPages: Routes = async (server, { site }) => {
     const awaiting = await booksAwaitingCallOff(site.db);
     const rows = takings.books.map((book) => [
       link(pageOfBook(book.bookId, 'takings'), book.listingName),
-      yen(book.receivedYen),
+      yenText(book.receivedYen),
       ...sumCells(book),
     ]);
     return sendOfficePage(reply, 'takings', [

@@ -1,3 +1,4 @@
+import { yenText } from '@domain/figures';
 import type { Likeness } from '@domain/money/matching';
 import { idParams } from '@domain/schemas/common';
 import { tokyoDate } from '@domain/time';
@@ -6,7 +7,6 @@ import type { Routes } from '../../../http/routes';
 import { OUTCOME_WORDS } from '../../../imports/statements/importStatement';
 import { alreadyDealtWith, isUnmatched } from '../../../services/money/correcting';
 import { listUnmatched } from '../../../services/money/queue';
-import { yen } from '../../kit/format';
 import { hidden, postForm } from '../../kit/forms';
 import { html } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
@@ -51,7 +51,7 @@ function waitingCard(say: Say, { payment, likely }: Awaited<ReturnType<typeof li
     entryLink(bill.reference),
     bill.runnerName,
     bill.listingName,
-    yen(bill.neededYen),
+    yenText(bill.neededYen),
     likenesses.map((likeness) => say(LIKENESSES[likeness])).join(say({ ja: '、', en: ', ' })),
     postForm(
       officePath('unmatched', { id }),
@@ -60,7 +60,7 @@ function waitingCard(say: Say, { payment, likely }: Awaited<ReturnType<typeof li
     ),
   ]);
   return card(
-    html`<p class="figure">${yen(amountYen)}</p>
+    html`<p class="figure">${yenText(amountYen)}</p>
       <p>${tokyoDate(paidAt)} ${payerText}</p>`,
     queueReason && muted(say(OUTCOME_WORDS[queueReason])),
     rows.length > 0 && table(say({ ja: '候補', en: 'Likely entries' }), HEADINGS.map(say), rows),

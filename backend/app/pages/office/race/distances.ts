@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupedDigits, yenText } from '@domain/figures';
 import { idParams, idSchema } from '@domain/schemas/common';
 import { orNotFound } from '../../../core/refusal';
 import type { StoredDistance } from '../../../db/raceParts';
@@ -9,7 +10,6 @@ import { freshId } from '../../../services/listings/planning/overlay';
 import { DISTANCE_COLUMNS } from '../../../services/listings/sheets/raceDistances';
 import { DIVISION_COLUMNS } from '../../../services/listings/sheets/raceDivisions';
 import { readRace } from '../../../services/office/races';
-import { grouped, yen } from '../../kit/format';
 import { checkbox } from '../../kit/forms';
 import { sayIn, type Say } from '../../kit/language';
 import { fold, grid, heading, link, linkButton, muted, notice, row, table } from '../../kit/parts';
@@ -112,8 +112,8 @@ function distanceTable(say: Say, raceId: string, distances: StoredDistance[]) {
     ({ id, label, distanceKm, feeYen, capacity, partyMin, partyMax, divisions, bibFrom, bibTo }) => [
       link(officePath('races/distance', { id: raceId, distance: id }), label),
       distanceKm,
-      feeYen === null ? say({ ja: '未定', en: 'Unknown' }) : yen(feeYen),
-      capacity !== null && grouped(capacity),
+      feeYen === null ? say({ ja: '未定', en: 'Unknown' }) : yenText(feeYen),
+      capacity !== null && groupedDigits(capacity),
       partyMax > 1 && [...new Set([partyMin, partyMax])].join('–'),
       divisions.length || null,
       bibFrom !== null && `${bibFrom}–${bibTo}`,

@@ -1,3 +1,4 @@
+import { groupedDigits } from '@domain/figures';
 import { idParams, idSchema } from '@domain/schemas/common';
 import { whyNotDraw } from '@domain/entries/draw';
 import { findRound } from '@domain/entries/guidelines';
@@ -8,7 +9,7 @@ import { refusalOf } from '../../../services/entries/refusals';
 import { actAsEditor } from '../../../services/office/changeLog';
 import { readRaceBook } from '../../../services/office/books';
 import { drawsDue, roundFigures } from '../../../services/office/lotteries';
-import { grouped, timestampText } from '../../kit/format';
+import { timestampText } from '../../kit/format';
 import { sayIn } from '../../kit/language';
 import { card, facts, fold, heading, link, notice, table } from '../../kit/parts';
 import { forEditors } from '../../kit/servePages';
@@ -89,7 +90,9 @@ export const drawPages: Routes = async (server, { site }) => {
       const obstacle = whyNotDraw(book.guidelines, round, book.now);
       const figures = roundFigures(book, round).map(({ pool, applied, free, held, waiting }) => [
         pool.distance?.label,
-        ...[applied, free, held, waiting].map((count) => (Number.isFinite(count) ? grouped(count) : '—')),
+        ...[applied, free, held, waiting].map((count) =>
+          Number.isFinite(count) ? groupedDigits(count) : '—',
+        ),
       ]);
       const known = [
         [WORDS.resultAt, round.resultAt && timestampText(round.resultAt)],

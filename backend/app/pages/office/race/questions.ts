@@ -1,10 +1,10 @@
+import { yenText } from '@domain/figures';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../../http/routes';
 import { listingOf } from '../../../services/listings/allSheets';
 import type { Cells } from '../../../services/listings/column';
 import { racePartCells } from '../../../services/listings/editing';
 import { OPTION_COLUMNS } from '../../../services/listings/sheets/questions';
-import { yen } from '../../kit/format';
 import { html } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
 import { grid, link, linkButton, muted, notice, row, table } from '../../kit/parts';
@@ -58,7 +58,7 @@ function questionLayout(say: Say, stored: Cells[]): Layout {
 function optionLine(say: Say, { optionLabel, feeYen, stock }: Cells) {
   const facts = [
     optionLabel,
-    Number(feeYen) > 0 && yen(Number(feeYen)),
+    Number(feeYen) > 0 && yenText(Number(feeYen)),
     stock && `${say(WORDS.stock)} ${stock}`,
   ];
   return html`<p>${facts.filter(Boolean).join(' · ')}</p>`;

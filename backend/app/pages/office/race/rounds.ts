@@ -1,3 +1,5 @@
+import { groupedDigits } from '@domain/figures';
+import { sumOf } from '@domain/lists';
 import { idParams } from '@domain/schemas/common';
 import type { EntryBook } from '@domain/entries/book';
 import { roundStatus } from '@domain/rounds';
@@ -9,7 +11,7 @@ import type { Cells } from '../../../services/listings/column';
 import { readRaceBook } from '../../../services/office/books';
 import { roundFigures } from '../../../services/office/lotteries';
 import { readRace } from '../../../services/office/races';
-import { grouped, timestampText } from '../../kit/format';
+import { timestampText } from '../../kit/format';
 import { html } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
 import { grid, link, linkButton, notice, row, table, tag } from '../../kit/parts';
@@ -79,8 +81,8 @@ function roundRow(say: Say, book: EntryBook, raceId: string, round: Round) {
   const status = roundStatus(round, book.now);
   const figures = roundFigures(book, round);
   const counted = (key: 'held' | 'applied' | 'waiting', label: Bilingual) => {
-    const total = figures.reduce((sum, each) => sum + each[key], 0);
-    return total > 0 && html`<p>${say(label)} ${grouped(total)}</p>`;
+    const total = sumOf(figures, (each) => each[key]);
+    return total > 0 && html`<p>${say(label)} ${groupedDigits(total)}</p>`;
   };
   const draw = link(
     officePath('races/draw', { id: raceId, round: round.id }),

@@ -1,4 +1,5 @@
 import { bookIdOf } from '@domain/entries/entryRecord';
+import { groupedDigits } from '@domain/figures';
 import { idParams } from '@domain/schemas/common';
 import type { Routes } from '../../../http/routes';
 import { startBlocks } from '../../../services/listings/sheets/raceDayColumns';
@@ -6,7 +7,6 @@ import { actAsEditor } from '../../../services/office/changeLog';
 import { readRace } from '../../../services/office/races';
 import { bibsOutOfRange, renumberIntoRanges } from '../../../services/raceDay/bibs';
 import { countArrivals } from '../../../services/raceDay/runners';
-import { grouped } from '../../kit/format';
 import { sayIn } from '../../kit/language';
 import { fold, heading, link, linkButton, row, table } from '../../kit/parts';
 import { forEditors } from '../../kit/servePages';
@@ -70,7 +70,7 @@ export const bibPages: Routes = async (server, { site }) => {
           officePath('races/distance', { id, distance: distance.id, from: 'bibs' }),
           distance.bibFrom === null ? say(WORDS.notSet) : `${distance.bibFrom}–${distance.bibTo}`,
         ),
-        grouped(arrivals.find(({ distanceId }) => distanceId === distance.id)?.expected ?? 0),
+        groupedDigits(arrivals.find(({ distanceId }) => distanceId === distance.id)?.expected ?? 0),
         startBlocks.format(distance.startBlocks),
       ]);
       return sendListingPart(site, reply, { kind: 'races', id, part: 'bibs' }, [
@@ -78,7 +78,7 @@ export const bibPages: Routes = async (server, { site }) => {
         rows.length > 0 && table(say(partName('bibs')), HEADINGS.map(say), rows),
         outside.length > 0 &&
           fold(
-            say(outOfRange(grouped(outside.length))),
+            say(outOfRange(groupedDigits(outside.length))),
             sureForm('', say(WORDS.sure), say(WORDS.renumber)),
             true,
           ),

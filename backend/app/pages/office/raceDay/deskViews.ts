@@ -2,12 +2,13 @@ import type { FastifyReply } from 'fastify';
 import { dateInWords } from '@domain/dateWording';
 import { entryIdOf } from '@domain/entries/entryRecord';
 import type { Guidelines } from '@domain/entries/guidelines';
+import { groupedDigits } from '@domain/figures';
+import { sumOf } from '@domain/lists';
 import { daysBetween, tokyoDate } from '@domain/time';
 import { readBook } from '../../../services/office/books';
 import { racesToCheckIn } from '../../../services/raceDay/desk';
 import { countArrivals, findRunners, readRunners, runnersOfEntry } from '../../../services/raceDay/runners';
 import type { Site } from '../../../services/site';
-import { grouped } from '../../kit/format';
 import { field, postForm, SEARCH, searchForm } from '../../kit/forms';
 import { html, type Content } from '../../kit/html';
 import { sayIn, type Say } from '../../kit/language';
@@ -55,9 +56,7 @@ export function warningAbout(say: Say, { race, disruption }: Guidelines, now: nu
 export async function arrivals(site: Site, say: Say, { bookId, race }: Guidelines): Promise<Content> {
   const counts = await countArrivals(site.db, bookId);
   const tally = (some: typeof counts) =>
-    (['come', 'expected'] as const)
-      .map((key) => grouped(some.reduce((sum, each) => sum + each[key], 0)))
-      .join(' / ');
+    (['come', 'expected'] as const).map((key) => groupedDigits(sumOf(some, (each) => each[key]))).join(' / ');
   const byDistance = (race?.distances ?? []).map(
     ({ id, label }) => [label, tally(counts.filter(({ distanceId }) => distanceId === id))] as const,
   );
@@ -114,8 +113,8 @@ export async function matchesView(site: Site, say: Say, guidelines: Guidelines, 
     { limit: MATCHES_SHOWN, offset: 0 },
   );
   const tooMany = {
-    ja: `「${q}」に${grouped(total)}人が該当します。続けて入力して絞り込んでください。`,
-    en: `${grouped(total)} runners match ${q}. Type more of the name.`,
+    ja: `「${q}」に${groupedDigits(total)}人が該当します。続けて入力して絞り込んでください。`,
+    en: `${groupedDigits(total)} runners match ${q}. Type more of the name.`,
   };
   return [
     total === 0 && notice(say(WORDS.noMatch), 'error'),

@@ -1,7 +1,7 @@
 import { dueYen } from '@domain/entries/balance';
 import type { Guidelines } from '@domain/entries/guidelines';
+import { yenText } from '@domain/figures';
 import type { Runner } from '../../../services/raceDay/runners';
-import { yen } from '../../kit/format';
 import { hidden, postForm } from '../../kit/forms';
 import { html } from '../../kit/html';
 import type { Say } from '../../kit/language';
@@ -30,7 +30,7 @@ export function runnerCard(say: Say, guidelines: Guidelines, runner: Runner) {
         .join(' · '),
     ),
     !hasPass && row(tag(read.textOf(FACTS.status, runner), 'error')),
-    hasPass && dueYen(entry) > 0 && row(tag(`${say(FACTS.due.label)} ${yen(dueYen(entry))}`, 'error')),
+    hasPass && dueYen(entry) > 0 && row(tag(`${say(FACTS.due.label)} ${yenText(dueYen(entry))}`, 'error')),
     read.list([...(hasPass ? handedOver : []), FACTS.checkedIn], runner),
     row(
       action &&

@@ -1,7 +1,8 @@
+import { twoDigits } from '@domain/figures';
 import { addDays } from '@domain/time';
 import { NONE, plainSpelling, unreadable, type CellType } from './cellType';
 import { isVague, onlyHinted, splitRemark } from './remarks';
-import { durationText, twoDigits } from './times';
+import { durationText } from './times';
 
 const YEAR_BEFORE_ERA: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988 };
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];

@@ -1,4 +1,11 @@
-import { endOfTokyoDay, isoInstant, startOfTokyoDay, tokyoWallClock } from '@domain/time';
+import {
+  endOfTokyoDay,
+  isoInstant,
+  MINUTE_MS,
+  startOfTokyoDay,
+  TOKYO_OFFSET_MS,
+  tokyoWallClock,
+} from '@domain/time';
 import { NONE, unreadable, type CellType } from './cellType';
 import { notADate, readDate } from './dates';
 import { DAY_SECONDS, readClock } from './times';
@@ -10,7 +17,7 @@ const ambiguousMidnight = (): never =>
     'A closing at 0:00:00 may mean the end of this day or of the day before. Give the last day alone, or with 23:59',
   );
 
-const TOKYO_OFFSET_MINUTES = 9 * 60;
+const TOKYO_OFFSET_MINUTES = TOKYO_OFFSET_MS / MINUTE_MS;
 
 function moment(isClosing: boolean): CellType<string> {
   const withoutTime = isClosing ? endOfTokyoDay : startOfTokyoDay;
@@ -38,7 +45,7 @@ function moment(isClosing: boolean): CellType<string> {
       if (sign === '-' && Number(hours) > 12) notADate();
       const seconds = readClock(rest.slice(0, rest.length - zone.length).replace(/jst$/, ''));
       const sinceMidnight = Math.round(seconds * 1000) - (isClosing && seconds === DAY_SECONDS ? 1 : 0);
-      return isoInstant(startOfTokyoDay(date) + sinceMidnight + (TOKYO_OFFSET_MINUTES - offset) * 60_000);
+      return isoInstant(startOfTokyoDay(date) + sinceMidnight + (TOKYO_OFFSET_MINUTES - offset) * MINUTE_MS);
     },
     format(instant) {
       const [date = '', time = ''] = tokyoWallClock(instant).toISOString().slice(0, -1).split('T');

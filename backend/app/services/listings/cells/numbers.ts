@@ -1,3 +1,4 @@
+import { groupedDigits } from '@domain/figures';
 import { NO_FIGURE, unreadable, withoutSpaces, type CellType } from './cellType';
 import { onlyHinted, withRemarks } from './remarks';
 
@@ -18,7 +19,7 @@ function readAmount(text: string): number {
 function within(value: number, min: number, max: number): number {
   // Adding 0 turns -0, which is written as 0, into 0.
   if (value >= min && value <= max) return value + 0;
-  const [from, to] = [min, max].map((bound) => bound.toLocaleString('en'));
+  const [from, to] = [min, max].map(groupedDigits);
   unreadable(`${from}から${to}までの値にしてください`, `Give a value from ${from} to ${to}`);
 }
 

@@ -1,9 +1,8 @@
-import { NO_FIGURE, plainSpelling, unreadable, withoutSpaces, type CellType } from './cellType';
+import { sixtieths, twoDigits } from '@domain/figures';
+import { NO_FIGURE, unreadable, withoutSpaces, type CellType } from './cellType';
 import { withRemarks } from './remarks';
 
 export const DAY_SECONDS = 24 * 3600;
-
-export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 const CLOCK =
   /^(午前|午後|am|pm)?(\d{1,2})(?::(\d\d)(?::(\d\d(?:\.\d{1,3})?))?|時(?:(半)|(\d{1,2})分?(?:(\d{1,2})秒)?)?|(?=[ap]m))(am|pm)?$/;
@@ -135,13 +134,5 @@ export const pace: CellType<number> = {
     if (Number.isInteger(seconds) && seconds >= 120 && seconds <= 1800) return seconds;
     unreadable('2:00から30:00までの 分:秒 で書いてください', 'Give m:ss from 2:00 to 30:00');
   },
-  format: (seconds) => `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`,
+  format: sixtieths,
 };
-
-/** Splits `15.8km 12:45` into its distance and its time. */
-export function distanceAndTime(text: string, example: string): [distance: string, time: string] {
-  const [, distance, time] =
-    /^([\d.]+ ?(?:km|キロ)?|ハーフ|half)(?:地点)?[ =@]+(.+)$/.exec(plainSpelling(text)) ?? [];
-  if (distance && time) return [distance, time];
-  unreadable(`「${example}」のように書いてください`, `Write these as in "${example}"`);
-}

@@ -1,5 +1,6 @@
+import { groupedBy } from '@domain/lists';
 import type { Database } from '../../../db/database';
-import { groupedBy, inSlices } from '../../slices';
+import { inSlices } from '../../slices';
 import type { Values } from '../column';
 import type { Listing } from './draft';
 import { identityOf, type RowGroup } from './groupRows';

@@ -1,9 +1,10 @@
+import { groupedBy } from '@domain/lists';
 import { impossibility, isSameLength, timingProblems } from '@domain/raceDay/results';
 import { isAmong } from '../../../db/database';
 import type { StoredRace } from '../../../db/raceParts';
 import { raceRecords } from '../../../db/tables/member';
 import { saveResults } from '../../../portal/results';
-import { groupedBy, inSlices } from '../../slices';
+import { inSlices } from '../../slices';
 import { cellsOf, listColumns } from '../column';
 import { sameAsRow } from '../planning/draft';
 import { differingKeys } from '../planning/overlay';

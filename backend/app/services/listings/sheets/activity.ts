@@ -1,4 +1,5 @@
 import { eq, isNotNull, or } from 'drizzle-orm';
+import { groupedBy } from '@domain/lists';
 import type { ActivityReport } from '@domain/schemas/portalCalls';
 import { inChunks, type Database } from '../../../db/database';
 import { users } from '../../../db/tables/accounts';
@@ -10,7 +11,7 @@ import { calendarMonth } from '../cells/dates';
 import { decimal, wholeNumber } from '../cells/numbers';
 import { sameAsRow } from '../planning/draft';
 import { differingKeys, overlay, requireValues } from '../planning/overlay';
-import { groupedBy, inSlices } from '../../slices';
+import { inSlices } from '../../slices';
 import { cellsOf, column, listColumns } from '../column';
 import { memberColumn } from './sharedColumns';
 import type { ParsedRow, PlannedChange, Sheet, RowFault } from '../sheet';

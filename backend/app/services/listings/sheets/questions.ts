@@ -1,4 +1,4 @@
-import { groupedBy } from '../../slices';
+import { groupedBy } from '@domain/lists';
 import { meansUnknown, orElse, unreadable, withoutSpaces, type CellType } from '../cells/cellType';
 import { tick } from '../cells/choices';
 import { people, yen } from '../cells/numbers';

@@ -1,4 +1,4 @@
-import { hoursAndMinutes } from '@domain/entryForm';
+import { sixtieths } from '@domain/figures';
 import { MAX_BIB_NUMBER, rangesOverlap, type BibRange } from '@domain/raceDay/bibNumbers';
 import type { StartBlock } from '@domain/raceDay/startBlocks';
 import type { Bilingual } from '@domain/vocabulary';
@@ -34,7 +34,7 @@ export const startBlocks: CellType<StartBlock[]> = {
     );
   },
   format: (blocks) =>
-    blocks.map(({ label, upToMin }) => (upToMin ? `${label} ${hoursAndMinutes(upToMin)}` : label)).join('; '),
+    blocks.map(({ label, upToMin }) => (upToMin ? `${label} ${sixtieths(upToMin)}` : label)).join('; '),
 };
 
 const bibNumber = wholeNumber(MAX_BIB_NUMBER, /番$/);

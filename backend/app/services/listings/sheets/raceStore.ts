@@ -1,9 +1,9 @@
 import { bookIdOf } from '@domain/entries/entryRecord';
+import { groupedBy } from '@domain/lists';
 import { markChanged } from '../../../db/catalogueChanges';
 import { isAmong, type Database } from '../../../db/database';
 import { raceDistances, races } from '../../../db/tables/catalogue';
 import { withEntriesFollowing } from '../../entries/listingChanges';
-import { groupedBy } from '../../slices';
 import type { Draft } from '../planning/draft';
 import type { ListingStore } from '../planning/listingRules';
 import { tableStore, upsert } from '../planning/tableStore';

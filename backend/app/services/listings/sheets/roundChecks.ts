@@ -1,5 +1,5 @@
+import { groupedBy } from '@domain/lists';
 import { servesDistance } from '@domain/rounds';
-import { groupedBy } from '../../slices';
 import { withoutSpaces } from '../cells/cellType';
 import type { Entered, EntryFilter } from '../entered';
 import { MAX_PARTS_A_RACE } from '../limits';

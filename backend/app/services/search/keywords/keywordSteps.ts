@@ -1,6 +1,7 @@
 // A step matches the piece of a keyword between two points with some terms of the index, and a listing matches where
 // its terms make steps from the first point to the last. So words need no spaces between them, come in any order,
 // and may leave words of the name out.
+import { sumOf } from '@domain/lists';
 import { beginsEnglishWord, FILLER_WORDS, GENERAL_WORDS } from './commonWords';
 import type { Placing } from './fit';
 import { atomsOf, slipsOf, spellingsOf, textOf, type Spelling } from './pieces';
@@ -104,7 +105,7 @@ class StepFinder<Term> {
 /** The steps that lie on some way through the keyword, in order, and the point at which it ends. */
 export function stepsThrough<Term>(keyword: string, vocabulary: Vocabulary<Term>, allowsSlips: boolean) {
   const runs = runsOf(keyword);
-  const length = runs.reduce((sum, { text }) => sum + text.length, 0);
+  const length = sumOf(runs, ({ text }) => text.length);
   const finder = new StepFinder(vocabulary, allowsSlips && length <= MAX_LENGTH_WITH_SLIPS);
   runs.forEach((run, index) => {
     const isLastRun = index === runs.length - 1;

@@ -1,10 +1,14 @@
 // Figures that read the same in both languages.
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** 12,000 */
 export const groupedDigits = (value: number): string =>
   String(value).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+/** ¥12,000 */
+export const yenText = (amount: number): string =>
+  `${amount < 0 ? '-' : ''}¥${groupedDigits(Math.abs(amount))}`;
 
 /** 21.0975, 163: all four stored decimals and no trailing zeros. */
 export const kmFigure = (km: number): string => groupedDigits(Number(km.toFixed(4)));
