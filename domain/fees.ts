@@ -21,13 +21,7 @@ const SCHOOL_CLASS =
   /未就学|幼児|小学|中学|高校|小中|中高|キッズ|ジュニア|こども|子ども|子供|\b(kids?|juniors?|child(ren)?)\b/i;
 const GROWN_UPS_TOO = /以上|一般|親子|大人/;
 
-export const isForChildren = ({
-  label,
-  maxAge = null,
-}: {
-  label: string;
-  maxAge?: number | null;
-}): boolean =>
+const isForChildren = ({ label, maxAge = null }: { label: string; maxAge?: number | null }): boolean =>
   maxAge === null ? SCHOOL_CLASS.test(label) && !GROWN_UPS_TOO.test(label) : maxAge <= ADULT_AGE;
 
 /** The least that an adult pays, or where only children run, the least that they do. */

@@ -6,7 +6,7 @@ export interface Position {
 export const KM_A_DEGREE = 111.2;
 
 /** How much shorter a degree of longitude is there than one of latitude. */
-export const shrinkAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
+const shrinkAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
 
 /** In a straight line, taking the earth for flat between them. Across Japan that is right to within 1%. */
 export function kmBetween(a: Position, b: Position): number {

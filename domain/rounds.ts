@@ -4,7 +4,7 @@ import type { Round } from './schemas/round';
 import { DAY_MS, epochMs, isoInstant, startOfTokyoDay, type Instant } from './time';
 import type { WindowStatus } from './vocabulary';
 
-export const OPENING_SOON_DAYS = 14;
+const OPENING_SOON_DAYS = 14;
 export const CLOSING_SOON_DAYS = 7;
 const DAYS_TO_CHANGE = 14;
 

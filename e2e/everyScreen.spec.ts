@@ -8,7 +8,7 @@ import type { ScreenName } from '../src/types/navigation';
 import { expect, expectAccessible, openAs, test } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
 
-interface Scene {
+interface Fixtures {
   page: Page;
   standin: ReturnType<typeof standinControls>;
   member: TestMember;
@@ -16,7 +16,7 @@ interface Scene {
 
 interface Visit {
   /** Gives the screen something to show. Resolves to the value for its path, where that takes one. */
-  arrange?: (scene: Scene) => unknown;
+  arrange?: (fixtures: Fixtures) => unknown;
   /** The name of its main control, in either language. */
   action: RegExp;
   role?: 'button' | 'radio' | 'img';
@@ -27,30 +27,30 @@ const CASTLE_RACE = /Matsue Moatside|松江堀端/;
 const NIGHT_LOOP = /Canal Night Loop|運河ナイトループ/;
 const SAVE_COURSE = /Save course|コースを保存/;
 
-const entered = ({ standin, member }: Scene) => enterMarathon(standin, member);
-const clipped = ({ standin, member }: Scene) => clipBehindTheApp(standin, member, 'race-open');
+const entered = ({ standin, member }: Fixtures) => enterMarathon(standin, member);
+const clipped = ({ standin, member }: Fixtures) => clipBehindTheApp(standin, member, 'race-open');
 
-async function paid(scene: Scene) {
-  const id = await entered(scene);
-  await scene.standin.pay(id);
+async function paid(fixtures: Fixtures) {
+  const id = await entered(fixtures);
+  await fixtures.standin.pay(id);
   return id;
 }
 
-async function finished({ standin, member }: Scene) {
+async function finished({ standin, member }: Fixtures) {
   await importResults(standin, member, ['race-past,42.195,yes,3:28:05,3:30:41,10km 0:50:00']);
   return (await standin.api('GET', '/me/records', { as: member })).items[0].id;
 }
 
-async function savedChild({ standin, member }: Scene) {
+async function savedChild({ standin, member }: Fixtures) {
   return (await standin.api('PUT', '/me/companions', { as: member, body: CHILD })).id;
 }
 
-async function enteredWithChild({ standin, member }: Scene) {
+async function enteredWithChild({ standin, member }: Fixtures) {
   await standin.addListings({ races: [familyRace()] });
   return (await enterBoth(standin, member)).id;
 }
 
-async function savedCourse({ page }: Scene) {
+async function savedCourse({ page }: Fixtures) {
   await page.goto('/courses/course-night-loop');
   await page.getByRole('button', { name: SAVE_COURSE }).click();
   await expect
@@ -128,7 +128,7 @@ test.use({ viewport: { width: 320, height: 640 } });
 
 /** Opens a screen as each reader in turn, and checks what `reach` leaves showing. */
 async function expectUsable(
-  { page, standin }: Omit<Scene, 'member'>,
+  { page, standin }: Omit<Fixtures, 'member'>,
   { screen, query = '' }: { screen: ScreenName; query?: string },
   reach: () => Promise<void>,
 ) {

@@ -83,7 +83,7 @@ function isEdge(text: string, inside: number, outside: number, { needsCompany }:
 }
 
 /** フル is no condition in フルーツ, nor 大阪 in 大阪城, but both are in 大阪フル and 来月大阪. */
-function standingApart(text: string, found: Found[]): Found[] {
+function outsideOtherWords(text: string, found: Found[]): Found[] {
   const kept = found.filter(({ rule, start, end }, index) => {
     // A month in kanji numerals is found in names: 五月山.
     if (!rule.isFoundInNames && !/^[一二三四五六七八九十]+月$/.test(text.slice(start, end))) return true;
@@ -96,7 +96,7 @@ function standingApart(text: string, found: Found[]): Found[] {
         JOINED_AFTER.test(text.slice(end)))
     );
   });
-  return kept.length === found.length ? kept : standingApart(text, kept);
+  return kept.length === found.length ? kept : outsideOtherWords(text, kept);
 }
 
 /** An area or a year on its own is as good as a keyword, which also finds the names that hold it. Beside 周辺 an area is the place. */
@@ -126,7 +126,7 @@ function joined(all: Conditions[], today: string): Conditions {
 export function readConditions(typed: string, kind: SearchKind, today: string): Reading | undefined {
   const text = typed.normalize('NFKC').replace(/\s+/g, ' ').trim();
   const unquoted = text.replace(QUOTED, (quote) => '"'.repeat(quote.length));
-  const found = withoutLoneWords(text, standingApart(text, matchesIn(unquoted, RULES[kind], today)));
+  const found = withoutLoneWords(text, outsideOtherWords(text, matchesIn(unquoted, RULES[kind], today)));
   if (found.length === 0) return undefined;
   return {
     conditions: joined(

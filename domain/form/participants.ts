@@ -15,7 +15,7 @@ import { takesParty, type FormRules } from './rules';
 import { folded, problem, under, type FormProblem } from './typing';
 
 /** On a distance for individuals, where each takes a place. */
-export const MAX_INDIVIDUALS = 10;
+const MAX_INDIVIDUALS = 10;
 
 export interface Person {
   isMember?: boolean;
@@ -43,7 +43,7 @@ export const participantsOf = ({ participants, runner, answers }: WhoRuns): Type
   participants ?? [{ isMember: true, runner, answers }];
 
 /** The same however the name is spaced or spelt in kana; null without a name and a birth date. */
-export function personKey(runner: Person['runner']): string | null {
+function personKey(runner: Person['runner']): string | null {
   const [name, birthDate] = [folded(runner?.name ?? ''), birthDateOf(runner)];
   return name && birthDate ? `${birthDate} ${name}` : null;
 }
@@ -75,7 +75,7 @@ export function needsGuardian(participants: readonly Person[], { raceDay }: Form
 export const headRange = (rules: FormRules): [least: number, most: number] =>
   takesParty(rules) ? [rules.partyMin, rules.partyMax] : [1, MAX_INDIVIDUALS];
 
-export function groupProblems(participants: readonly Person[], rules: FormRules): FormProblem[] {
+function groupProblems(participants: readonly Person[], rules: FormRules): FormProblem[] {
   const [least, most] = headRange(rules);
   const field = 'participants';
   if (participants.length < least || participants.length > most) {
@@ -90,7 +90,7 @@ export function groupProblems(participants: readonly Person[], rules: FormRules)
   return isRepeated ? [problem(field, '同じ人が2回含まれています', 'The same person is listed twice')] : [];
 }
 
-export function participantProblems(typed: TypedParticipant, rules: FormRules, now: number): FormProblem[] {
+function participantProblems(typed: TypedParticipant, rules: FormRules, now: number): FormProblem[] {
   const { runner, answers = {} } = typed;
   const details = runnerProblems(runner, now, askedFields(rules, typed.isMember));
   const canBeDivided = !details.some(({ field }) => field === 'runner.birthDate' || field === 'runner.sex');

@@ -23,7 +23,7 @@ export const refusalSchema = z
   })
   .meta({ id: 'Refusal' });
 
-export const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 100;
 
 export const pagingQuery = (defaultLimit: number) =>
   z.object({

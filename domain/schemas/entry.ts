@@ -20,8 +20,6 @@ import {
   shownListingSchema,
 } from './entryForm';
 
-export type EntryAnswers = z.infer<typeof answersSchema>;
-
 const shownFeeYen = z
   .int()
   .describe('The total that the runner saw. It is refused if that has changed since');

@@ -24,7 +24,7 @@ export const articleSchema = z
 export type Article = z.infer<typeof articleSchema>;
 
 /** At most one of race, event, course and article is set. With none, the pick opens its own page. */
-export const editorsPickSchema = articleSchema
+const editorsPickSchema = articleSchema
   .extend({
     comment: z.string().nullable(),
     publishedUntil: instantSchema.nullable(),

@@ -155,7 +155,7 @@ export const badgeDefinitionSchema = z
   });
 export type BadgeDefinition = z.infer<typeof badgeDefinitionSchema>;
 
-export const badgeSchema = z
+const badgeSchema = z
   .object({
     id: z.string(),
     kind: z.enum(BADGE_KINDS),

@@ -3,7 +3,7 @@ import { instantSchema, pageOf, pagingQuery } from './common';
 
 const noticeIdSchema = z.string().regex(/^\d{1,15}$/);
 
-export const noticeSchema = z
+const noticeSchema = z
   .object({
     id: z.string(),
     kind: z.string().describe('Such as entered, won, lost, offered, paid, expired, called_off or message'),

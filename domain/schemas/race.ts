@@ -26,10 +26,10 @@ import {
   yenParam,
 } from './search';
 
-export const gateSchema = z.object({ km: z.number(), closesAt: timeOfDaySchema });
+const gateSchema = z.object({ km: z.number(), closesAt: timeOfDaySchema });
 export type Gate = z.infer<typeof gateSchema>;
 
-export const divisionSchema = z
+const divisionSchema = z
   .object({
     id: z.string(),
     label: z.string(),
@@ -41,7 +41,7 @@ export const divisionSchema = z
   .meta({ id: 'Division' });
 export type Division = z.infer<typeof divisionSchema>;
 
-export const raceDistanceSchema = z
+const raceDistanceSchema = z
   .object({
     id: z.string(),
     raceId: z.string(),

@@ -24,9 +24,6 @@ export const useSavedRunners = () => ({
   companions: useCompanions(true).data ?? [],
 });
 
-export const useEntryBarrier = (offer: EntryOffer) =>
-  useClock(offer.barrierAt, [offer.opensAt, offer.closesAt]);
-
 interface FormPurpose {
   /** The round that the form was opened for. It holds until the runner chooses another. */
   roundId?: string;

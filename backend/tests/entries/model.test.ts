@@ -147,11 +147,11 @@ async function expectSoundBook({ race, roundId }) {
 
 const weighted = (weights) =>
   fc.constantFrom(...Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name)));
-const KINDS = { enter: 18, pay: 10, accept: 9, release: 5, takeBack: 2, cancel: 1 };
-const command = (kinds, form) =>
+const COMMAND_WEIGHTS = { enter: 18, pay: 10, accept: 9, release: 5, takeBack: 2, cancel: 1 };
+const command = (weights, form) =>
   fc.noBias(
     fc.record({
-      kind: weighted(kinds),
+      kind: weighted(weights),
       via: fc.nat(1),
       who: fc.nat(19),
       which: fc.nat(99),
@@ -182,7 +182,7 @@ function pick(candidates, { kind, which }) {
 }
 
 test('one command after another agrees with the reference, so nobody is passed over', async () => {
-  await check(many(command(KINDS, fc.constant({})), 120), async (steps) => {
+  await check(many(command(COMMAND_WEIGHTS, fc.constant({})), 120), async (steps) => {
     const staged = await stage();
     const model = reference();
     for (const [index, step] of steps.entries()) {
@@ -229,7 +229,7 @@ const groups = fc.constantFrom(
 
 test('commands that arrive together, with groups, stock and changes, leave the book sound', () =>
   check(
-    many(many(command({ ...KINDS, change: 4 }, fc.record({ participants: groups })), 5), 20),
+    many(many(command({ ...COMMAND_WEIGHTS, change: 4 }, fc.record({ participants: groups })), 5), 20),
     async (bursts) => {
       const staged = await stage();
       for (const burst of bursts) {

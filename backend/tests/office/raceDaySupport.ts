@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { ANSWERS, entering, RUNNER } from '../entries/support';
 
-export const CHILD = { name: '髙﨑 ひなた', nameKana: 'タカサキ ヒナタ', birthDate: '2014-11-02' };
+const CHILD = { name: '髙﨑 ひなた', nameKana: 'タカサキ ヒナタ', birthDate: '2014-11-02' };
 
 export const FAMILY = {
   answers: undefined,

@@ -41,7 +41,7 @@ export function SearchBar({ search, onChange, filterCount, onSwitch, onOpenFilte
         <RecentKeywords onChoose={(q) => onChange({ q })} />
       )}
       <Segments
-        label={t('search.kinds')}
+        label={t('search.whatToSearch')}
         options={SEARCH_KINDS.map((kind) => ({ value: kind, label: t(`common.searchKind.${kind}`) }))}
         value={search.kind}
         onChange={onSwitch}

@@ -1,7 +1,7 @@
 import { defineTexts } from '../textTree';
 
 export const searchTexts = defineTexts({
-  kinds: { ja: 'さがす対象', en: 'What to search' },
+  whatToSearch: { ja: 'さがす対象', en: 'What to search' },
   start: {
     races: { ja: '大会をさがす', en: 'Search races' },
     courses: { ja: 'コースをさがす', en: 'Search courses' },

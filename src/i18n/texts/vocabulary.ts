@@ -123,10 +123,6 @@ export const vocabularyTexts = defineTexts({
     parking: { ja: '駐車場', en: 'Parking' },
     distanceMarkers: { ja: '距離表示', en: 'Distance markers' },
   },
-  articleKind: {
-    magazine: { ja: 'マガジン', en: 'Magazine' },
-    editors_pick: { ja: '編集部のおすすめ', en: "Editors' pick" },
-  },
   pickTarget: {
     race: { ja: '大会', en: 'Race' },
     event: { ja: 'イベント', en: 'Event' },

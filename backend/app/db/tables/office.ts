@@ -3,7 +3,7 @@ import type { Bilingual } from '@domain/vocabulary';
 import { users } from './accounts';
 import { instant } from './columns';
 
-export const EDITOR_ACTIONS = [
+const EDITOR_ACTIONS = [
   'create',
   'update',
   'withdraw',

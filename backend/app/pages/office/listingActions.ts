@@ -6,7 +6,7 @@ import { deleteListing } from '../../services/listings/deleteListing';
 import { saveCells } from '../../services/listings/editing';
 import type { Cells } from '../../services/listings/column';
 import { LISTING_SHEET_NAMES, listingOf, type ListingSheetName } from '../../services/listings/allSheets';
-import { picksOfNothing, standingPicksOf, type PickTarget } from '../../services/listings/picks';
+import { picksOfNothing, livePicksOf, type PickTarget } from '../../services/listings/picks';
 import { pickTarget } from '../../services/listings/sheets/articles';
 import { actAsEditor, logChange } from '../../services/office/changeLog';
 import { copyForNextYear } from '../../services/office/races';
@@ -52,7 +52,7 @@ const canBeWithdrawn = (kind: ListingSheetName) =>
 async function pickButton(site: Site, say: Say, kind: ListingSheetName, rows: Cells[]) {
   const [target, targetId = ''] = [AS_PICK_TARGET[kind], rows[0]?.id];
   if (!target) return null;
-  const [pickId] = await standingPicksOf(site, target, targetId);
+  const [pickId] = await livePicksOf(site, target, targetId);
   if (pickId) return linkButton(officePath('picks/edit', { id: pickId }), say(ACTIONS.openPick), 'quiet');
   const prefill = { title: nameOf(kind, rows), targetKind: pickTarget.format(target), targetId };
   return linkButton(officePath('picks/new', prefill), say(ACTIONS.pick), 'quiet');

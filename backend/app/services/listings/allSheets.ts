@@ -24,7 +24,7 @@ export const LISTING_SHEET_NAMES = [
 export type ListingSheetName = (typeof LISTING_SHEET_NAMES)[number];
 
 /** What a race has several of, with sheets and forms of their own. */
-export const RACE_PART_SHEET_NAMES = ['rounds', 'questions'] as const;
+const RACE_PART_SHEET_NAMES = ['rounds', 'questions'] as const;
 export type RacePartSheetName = (typeof RACE_PART_SHEET_NAMES)[number];
 export type EditedSheetName = ListingSheetName | RacePartSheetName;
 

@@ -13,7 +13,7 @@ type PickRow = typeof articles.$inferSelect;
 export const TARGET_TABLES = { race: races, event: events, course: courses, article: articles };
 
 /** Those that show now or will. */
-const standingPicks = (db: Database, targetIds: string[], now: number) =>
+const livePicks = (db: Database, targetIds: string[], now: number) =>
   db
     .select()
     .from(articles)
@@ -25,8 +25,8 @@ const standingPicks = (db: Database, targetIds: string[], now: number) =>
       ),
     );
 
-export const standingPicksOf = async ({ db, clock }: Runtime, target: PickTarget, targetId: string) =>
-  (await standingPicks(db, [targetId], clock.now()))
+export const livePicksOf = async ({ db, clock }: Runtime, target: PickTarget, targetId: string) =>
+  (await livePicks(db, [targetId], clock.now()))
     .filter(({ targetKind }) => targetKind === target)
     .map(({ id }) => id);
 
@@ -42,7 +42,7 @@ const showTogether = (a: PickRow, b: PickRow) =>
 /** Home would show the same listing twice. Two that are already stored together are left to be mended. */
 export async function refuseSecondPicks(drafts: Draft<PickRow>[], { tx, now }: PlanContext): Promise<void> {
   const pointing = drafts.filter(({ record }) => record.targetId);
-  const stored = await standingPicks(
+  const stored = await livePicks(
     tx,
     pointing.flatMap(({ record }) => record.targetId ?? []),
     now,

@@ -47,7 +47,7 @@ export interface ImportReport {
   changes: ListedChange[];
 }
 
-export const MAX_LISTED_CHANGES = 200;
+const MAX_LISTED_CHANGES = 200;
 
 export const refusedReport = (errors: ImportError[]): ImportReport => ({
   created: 0,

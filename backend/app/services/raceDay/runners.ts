@@ -86,7 +86,7 @@ export async function findRunners(
   return { ids: found.map(({ id }) => id), total: found[0]?.total ?? 0 };
 }
 
-export async function runnersWhere({ db, clock }: Storage, which: SQL | undefined): Promise<Runner[]> {
+async function runnersWhere({ db, clock }: Storage, which: SQL | undefined): Promise<Runner[]> {
   const rows = await db
     .select({ stored: entries, memberName: users.name, memberEmail: users.email })
     .from(entries)

@@ -30,7 +30,7 @@ import {
 import { ENTERED_KINDS, partName, sendListingPart } from '../listingPage';
 import { answerFacts, factReader, FACTS, factsNamed } from './runnerFacts';
 
-export const FIND_RUNNER = { ja: '氏名・フリガナ・ゼッケン・支払番号', en: 'Name, kana, bib or reference' };
+const FIND_RUNNER = { ja: '氏名・フリガナ・ゼッケン・支払番号', en: 'Name, kana, bib or reference' };
 
 const WORDS = {
   all: { ja: 'すべて', en: 'All' },

@@ -17,12 +17,15 @@ export function kindOfDay(day: number): (typeof DAY_KINDS)[number] {
   return isWeekend || isPublicHoliday(dateOfDay(day)) ? 'holiday' : 'weekday';
 }
 
-export const lastDayOf = ({ startDate, endDate }: EventRow): number => dayNumber(endDate ?? startDate);
+export const lastDayNumberOf = ({ startDate, endDate }: EventRow): number => dayNumber(endDate ?? startDate);
 
 /** Any fortnight holds every kind of day. */
 function daysOf(event: EventRow): number[] {
   const first = dayNumber(event.startDate);
-  return Array.from({ length: Math.min(lastDayOf(event) - first + 1, 14) }, (_, index) => first + index);
+  return Array.from(
+    { length: Math.min(lastDayNumberOf(event) - first + 1, 14) },
+    (_, index) => first + index,
+  );
 }
 
 /** One end alone leaves the other open, as in "7:00〜/km". */
@@ -44,7 +47,7 @@ export const createEventIndex = () =>
     }),
     measures: (event) => ({
       firstDay: dayNumber(event.startDate),
-      lastDay: lastDayOf(event),
+      lastDay: lastDayNumberOf(event),
       startsAt: eventStart(event),
       endsAt: eventEnd(event),
       closesAt: applicationsCloseAt(event),

@@ -1,5 +1,5 @@
 // What the indexes of races, events, courses, teams and articles share.
-import { DAY_MS, epochMs } from '@domain/time';
+import { DAY_MS } from '@domain/time';
 import { placeOfListing, type Located } from '../../places/placing';
 import { PREFECTURE_TEXTS } from './prefectureTexts';
 
@@ -14,9 +14,6 @@ const dates: string[] = [];
 
 export const dateOfDay = (day: number): string =>
   (dates[day] ??= new Date(day * DAY_MS).toISOString().slice(0, 10));
-
-export const instantMeasure = (instant: string | null): number | null =>
-  instant === null ? null : epochMs(instant);
 
 export const ifGiven = <Value, Result>(value: Value | undefined | null, convert: (value: Value) => Result) =>
   value === undefined || value === null ? undefined : convert(value);

@@ -2,7 +2,7 @@ import type { ArticleQuery, PickQuery } from '@domain/schemas/feed';
 import { testsAmong, type Filters } from '../../search/narrowing';
 import { highestFirst, type Order, type RankKey } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
-import { lastDayOf } from '../indexes/events';
+import { lastDayNumberOf } from '../indexes/events';
 import { AFTER_THE_ORDERED, dayNumber } from '../indexes/listing';
 import type { ArticleRow, CourseRow, EventRow, RaceRow } from '../rows';
 import type { CatalogueView } from '../view';
@@ -39,7 +39,7 @@ export function targetOf(view: CatalogueView, { targetKind, targetId }: ArticleR
     }
     case 'event': {
       const event = view.events.listedRow(targetId);
-      return event && event.disruption !== 'cancelled' && lastDayOf(event) >= view.today
+      return event && event.disruption !== 'cancelled' && lastDayNumberOf(event) >= view.today
         ? { event }
         : undefined;
     }

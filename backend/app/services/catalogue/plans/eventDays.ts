@@ -2,7 +2,7 @@
 import { dayOfWeekOn } from '@domain/daysOfWeek';
 import type { EventQuery } from '@domain/schemas/event';
 import type { Test } from '../../search/narrowing';
-import { isPublicHoliday, kindOfDay, lastDayOf } from '../indexes/events';
+import { isPublicHoliday, kindOfDay, lastDayNumberOf } from '../indexes/events';
 import { dateOfDay, dayNumber, ifGiven } from '../indexes/listing';
 import type { EventRow } from '../rows';
 import type { CatalogueView } from '../view';
@@ -43,7 +43,7 @@ export function onWantedDay(view: CatalogueView, query: DayCriteria): Test | und
 
 /** The days under which an event of several is listed: each wanted one in the weeks that are counted, or else the first. */
 export function listedDays(view: CatalogueView, query: DayCriteria, event: EventRow): string[] {
-  const days = [...wantedDays(view, query, dayNumber(event.startDate), lastDayOf(event))];
+  const days = [...wantedDays(view, query, dayNumber(event.startDate), lastDayNumberOf(event))];
   return days.filter((day, index) => index === 0 || day < view.today + DAYS_COUNTED).map(dateOfDay);
 }
 

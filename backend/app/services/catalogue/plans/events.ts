@@ -20,7 +20,7 @@ const eventDates = (view: CatalogueView, query: EventCriteria): Filters => [
   !asksForThePast(view, query) && view.events.columns.between('endsAt', view.now),
 ];
 
-export function eventFilters(view: CatalogueView, query: EventCriteria): Filters {
+function eventFilters(view: CatalogueView, query: EventCriteria): Filters {
   const { events, fullPools, now } = view;
   const { columns } = events;
   const { hasPlaces } = query;

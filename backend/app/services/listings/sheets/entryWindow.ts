@@ -56,7 +56,7 @@ export const CLOSES_BEFORE_IT_OPENS = {
 };
 const AFTER_RACE_DAY = { ja: '開催日より後になっています', en: 'This is after the day of the race' };
 
-export const lastDayOf = (raceDate: string, distanceDays: (string | null)[]): string =>
+export const lastRaceDay = (raceDate: string, distanceDays: (string | null)[]): string =>
   distanceDays.reduce<string>((last, day) => (day && day > last ? day : last), raceDate);
 
 /** Takes instants by the key of their column, and names those that fall after the race's last day. */

@@ -20,7 +20,7 @@ const LIKENESSES: Likeness<DivisionRow>[] = [
   (given, stored) => !given.divisionLabel && hasLimits(given, stored),
 ];
 
-export const divisionPart = (distance: DistanceRow, { divisionId, divisionLabel }: DivisionRow): Part => ({
+const divisionPart = (distance: DistanceRow, { divisionId, divisionLabel }: DivisionRow): Part => ({
   id: `${distance.distanceId}\n${divisionId}`,
   label: `${distance.label} ${divisionLabel}`,
 });

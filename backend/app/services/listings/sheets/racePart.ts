@@ -75,7 +75,7 @@ export const distanceNames = (ids: string[], distances: StoredDistance[]): strin
       /[;；、,，]/.test(label) || distancesCalled(label, distances).length > 1 ? id : label,
     );
 
-export const distanceIdsOf = (names: string[], { distances }: RaceWithParts): string[] =>
+const distanceIdsOf = (names: string[], { distances }: RaceWithParts): string[] =>
   names.flatMap((name) => distancesCalled(name, distances)).map(({ id }) => id);
 
 /** Refuses a row whose race or distances are not stored, and spells its distances as an export would. */

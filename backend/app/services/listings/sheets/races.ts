@@ -13,7 +13,7 @@ import {
   CLOSES_BEFORE_IT_OPENS,
   closesColumn,
   closingFields,
-  lastDayOf,
+  lastRaceDay,
   opensColumn,
   periodColumn,
 } from './entryWindow';
@@ -74,7 +74,7 @@ function checkWindow(draft: Draft<RaceRow>) {
   const entryClosesAt = closingFields(draft.record.entryClosesAt).closesAt;
   if (entryOpensAt && entryClosesAt && entryOpensAt > entryClosesAt)
     refuse(draft, 'entryClosesAt', CLOSES_BEFORE_IT_OPENS);
-  const lastDay = lastDayOf(
+  const lastDay = lastRaceDay(
     raceDate,
     distances.map(({ distanceDate }) => distanceDate),
   );

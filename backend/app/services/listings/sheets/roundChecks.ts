@@ -6,7 +6,7 @@ import { MAX_PARTS_A_RACE } from '../limits';
 import { cutsBelowHeld, entriesUnder } from '../planning/capacity';
 import { refuse, type Draft } from '../planning/draft';
 import type { PlanContext } from '../sheet';
-import { afterRaceDay, CLOSES_BEFORE_IT_OPENS, closingFields, lastDayOf } from './entryWindow';
+import { afterRaceDay, CLOSES_BEFORE_IT_OPENS, closingFields, lastRaceDay } from './entryWindow';
 import { placeInRace, racesById, type RaceWithParts } from './racePart';
 import { roundRows, type RoundRow } from './roundStore';
 
@@ -111,7 +111,7 @@ export async function checkRounds(drafts: Draft<RoundRow>[], context: PlanContex
   for (const race of (await racesById(context.tx, [...byRace.keys()])).values()) {
     const ofRace = byRace.get(race.id) ?? [];
     const rounds = roundRows(race).filter(({ id }) => !ofRace.some(({ record }) => record.id === id));
-    const lastDay = lastDayOf(
+    const lastDay = lastRaceDay(
       race.raceDate,
       race.distances.map(({ date }) => date),
     );
