@@ -1,7 +1,6 @@
 // Guests get a course's route, and nothing of whoever recorded it: no author, times or heart rate.
-import { and, eq } from 'drizzle-orm';
-import { orNotFound } from '../../core/refusal';
-import { courseTracks } from '../../db/tables/catalogue';
+import { hash } from 'node:crypto';
+import { notFound } from '../../core/refusal';
 import { courseTrack } from '../../services/catalogue/details';
 import type { Site } from '../../services/site';
 import { FileFault } from '../faults';
@@ -14,17 +13,23 @@ const START = `<?xml version="1.0" encoding="UTF-8"?>
 export const routeFile = (name: string, { segmentsXml }: Pick<Track, 'segmentsXml'>): string =>
   `${START}\n<trk><name>${name.replace(/[&<>]/g, (sign) => `&#${sign.charCodeAt(0)};`)}</name>${segmentsXml}</trk></gpx>\n`;
 
-/** The first release stored files as they were uploaded. Such a one is cut down when it is first asked for. */
+const CUT_TRACKS_KEPT = 50;
+const cutTracks = new Map<string, Track>();
+
+async function cutDown(uploaded: string): Promise<Track> {
+  const key = hash('sha256', uploaded);
+  const track =
+    cutTracks.get(key) ??
+    (await readTrack(Buffer.from(uploaded)).catch((error: unknown) => {
+      throw error instanceof FileFault ? notFound() : error;
+    }));
+  if (cutTracks.size >= CUT_TRACKS_KEPT) cutTracks.clear();
+  cutTracks.set(key, track);
+  return track;
+}
+
+/** The first release stored files as they were uploaded. They stay whole, and are cut down on the way out. */
 export async function courseRoute(site: Site, id: string): Promise<{ name: string; gpx: string }> {
   const { name, gpx: stored } = await courseTrack(site, id);
-  if (stored.startsWith(START)) return { name, gpx: stored };
-  const track = await readTrack(Buffer.from(stored)).catch((error: unknown) => {
-    if (!(error instanceof FileFault)) throw error;
-  });
-  const gpx = routeFile(name, orNotFound(track ?? undefined));
-  await site.db
-    .update(courseTracks)
-    .set({ gpx })
-    .where(and(eq(courseTracks.courseId, id), eq(courseTracks.gpx, stored)));
-  return { name, gpx };
+  return { name, gpx: stored.startsWith(START) ? stored : routeFile(name, await cutDown(stored)) };
 }
