@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { isEntered } from '@domain/entryRules';
 import type { Entry } from '@domain/schemas/entry';
 import { callApi } from '@/services/api';
 import { changeEntry } from '@/stores/entryChanges';
@@ -14,7 +15,7 @@ const CHANGES = {
   },
   accept: {
     send: (address: Address) => callApi('POST', '/entries/{id}/accept', address),
-    isMade: ({ status }: Entry) => status === 'pending_payment' || status === 'paid',
+    isMade: ({ status }: Entry) => isEntered(status),
   },
   release: {
     send: (address: Address) => callApi('POST', '/entries/{id}/release', address),

@@ -3,7 +3,7 @@ import type { Entrant } from '../../services/entries/entrants';
 import { timestampText } from '../kit/format';
 import type { Say } from '../kit/language';
 import { facts } from '../kit/parts';
-import { AT_VENUE, DELETED_ACCOUNT, STATUSES } from './entryWords';
+import { DELETED_ACCOUNT, statusName } from './entryWords';
 
 type Reader = (entrant: Entrant, say: Say) => string | null | undefined;
 
@@ -25,9 +25,7 @@ const ENTRANT_FACTS = {
   ),
   kana: fact('フリガナ', 'Name in kana', ({ runner }) => runner?.nameKana),
   email: fact('会員メール', 'Email', (entrant) => entrant.memberEmail),
-  status: fact('状態', 'Status', ({ status, paysAtVenue }, say) =>
-    say(status === 'paid' && paysAtVenue ? AT_VENUE : STATUSES[status]),
-  ),
+  status: fact('状態', 'Status', (entrant, say) => say(statusName(entrant))),
   fee: fact('参加料', 'Fee', ({ feeYen }) => yenText(feeYen)),
   paid: fact('入金額', 'Received', ({ paidYen }) => (paidYen > 0 ? yenText(paidYen) : null)),
   due: fact('未払い額', 'Still due', ({ paidYen, dueYen }) =>

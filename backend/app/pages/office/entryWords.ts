@@ -10,7 +10,11 @@ export const STATUSES: Record<EntryStatus, Bilingual> = {
   waitlisted: { ja: 'キャンセル待ち', en: 'Waiting' },
   offered: { ja: '繰り上げ案内中', en: 'Offered a place' },
 };
-export const AT_VENUE = { ja: '当日払い', en: 'Pays at the venue' };
+const AT_VENUE = { ja: '当日払い', en: 'Pays at the venue' };
+
+export const statusName = ({ status, paysAtVenue }: { status: EntryStatus; paysAtVenue: boolean }) =>
+  status === 'paid' && paysAtVenue ? AT_VENUE : STATUSES[status];
+
 export const DELETED_ACCOUNT = { ja: '（退会済み）', en: '(account deleted)' };
 
 export const SEXES: Record<string, Bilingual> = {

@@ -11,7 +11,7 @@ import type { Runner } from '../../../services/raceDay/runners';
 import { timestampText } from '../../kit/format';
 import type { Say } from '../../kit/language';
 import { facts } from '../../kit/parts';
-import { AT_VENUE, DELETED_ACCOUNT, SEXES, STATUSES } from '../entryWords';
+import { DELETED_ACCOUNT, SEXES, statusName } from '../entryWords';
 
 interface Context extends Runner {
   say: Say;
@@ -44,9 +44,7 @@ export const FACTS = {
   bib: fact('ゼッケン', 'Bib', ({ participant }) => participant.bibNumber),
   name: fact('氏名', 'Name', ({ name, say }) => name ?? say(DELETED_ACCOUNT)),
   email: fact('会員メール', 'Email', ({ memberEmail }) => memberEmail),
-  status: fact('状態', 'Status', ({ entry: { status, paysAtVenue }, say }) =>
-    say(status === 'paid' && paysAtVenue ? AT_VENUE : STATUSES[status]),
-  ),
+  status: fact('状態', 'Status', ({ entry, say }) => say(statusName(entry))),
   fee: sum('参加料', 'Fee', ({ feeYen }) => feeYen),
   deadline: fact(
     '支払期限',
