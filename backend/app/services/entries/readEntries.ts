@@ -10,6 +10,7 @@ import { agreedTerms, entries } from '../../db/tables/entries';
 import { afterCursor, toPage } from './paging';
 import { toEntry } from './present';
 import { readBooks } from './readBooks';
+import { waitingPositions } from './waitingPositions';
 
 export type Storage = Pick<Runtime, 'db' | 'clock'>;
 
@@ -24,10 +25,6 @@ export interface EntryRow {
   memberEmail: string | null;
 }
 
-const WAITING_POSITION = sql<number | null>`case when entries.status = 'waitlisted' then (
-  select count(*)::int from entries ahead where ahead.status = 'waitlisted' and ahead.pool_id = entries.pool_id
-    and ahead.round_id = entries.round_id and ahead.queue_number <= entries.queue_number) end`;
-
 const HAS_REFUND_ACCOUNT = sql<boolean>`exists (select from payees where entry_id = entries.id and account is not null)`;
 
 export async function readEntryRows(
@@ -39,7 +36,7 @@ export async function readEntryRows(
     .select({
       stored: entries,
       terms: agreedTerms.wording,
-      lookedUp: { waitingPosition: WAITING_POSITION, hasRefundAccount: HAS_REFUND_ACCOUNT },
+      hasRefundAccount: HAS_REFUND_ACCOUNT,
       memberName: users.name,
       memberEmail: users.email,
     })
@@ -49,10 +46,14 @@ export async function readEntryRows(
     .where(which);
   const rows = await (page ? query.orderBy(page.orderBy).limit(page.limit) : query);
   const books = await readBooks(db, [...new Set(rows.map(({ stored }) => stored.bookId))], clock.now());
-  return rows.map(({ stored, terms, lookedUp, ...member }) => {
-    const book = orNotFound(books.get(stored.bookId));
-    return { entry: toEntry(book, stored, terms, lookedUp), stored, book, ...member };
-  });
+  const positionOf = waitingPositions(db);
+  return Promise.all(
+    rows.map(async ({ stored, terms, hasRefundAccount, ...member }) => {
+      const book = orNotFound(books.get(stored.bookId));
+      const lookedUp = { waitingPosition: await positionOf(book, stored), hasRefundAccount };
+      return { entry: toEntry(book, stored, terms, lookedUp), stored, book, ...member };
+    }),
+  );
 }
 
 export const findEntryRow = async (storage: Storage, which: SQL | undefined): Promise<EntryRow | undefined> =>
