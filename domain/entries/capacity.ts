@@ -52,6 +52,14 @@ export function placesForNewcomers(supply: Supply, pool: CappedPool, roundId: st
   return Math.max(Math.min(left, quotaLeft(supply, pool, round)), 0);
 }
 
+/**
+ * Whether a place that is released in one round can go to somebody who waits in another, as a freed one would. A
+ * successor is counted in its own round only once it has paid, so that round must have no quota to pass meanwhile.
+ */
+export const canPassBetween = (supply: Supply, pool: CappedPool, fromId: string, toId: string): boolean =>
+  fromId === toId ||
+  (!isSetAside(supply, findRound(pool, fromId)) && (findRound(pool, toId)?.quota ?? null) === null);
+
 type Claim = Pick<EntryRecord, 'poolId' | 'roundId' | 'places'>;
 
 /** Whether places can be taken now. Those of the entries that are given up for them go to their member first. */

@@ -6,7 +6,7 @@ import type { EntryRequest } from '../schemas/entry';
 import type { Round } from '../schemas/round';
 import type { EntryBook } from './book';
 import { couldEverFit, hasRoomFor } from './capacity';
-import { distancePool, eventPool, participantId, type EntryRecord } from './entryRecord';
+import { distancePool, eventPool, holdsPlace, participantId, type EntryRecord } from './entryRecord';
 import { alreadyEntered, entriesFor, fillForm, lacksFee, newParticipant, stockRejection } from './filling';
 import { chosenRound, findPool, type Pool } from './guidelines';
 import { invalid, notOpen, rejected, Rejection } from './rejection';
@@ -90,6 +90,13 @@ function replace(book: EntryBook, expired: readonly EntryRecord[], entry: EntryR
   return paidYen === 0 ? entry : { ...entry, paidYen };
 }
 
+/** A place that is kept for an expired entry stays in its round, and a released one with the runner who released it. */
+function inKeptPlace(book: EntryBook, kept: EntryRecord, entry: EntryRecord): EntryRecord {
+  const { roundId, takesOverIds, borrowedPlaces } = kept;
+  for (const id of takesOverIds) book.record({ ...book.get(id), successorId: entry.id });
+  return { ...entry, roundId, takesOverIds, borrowedPlaces: Math.min(borrowedPlaces, entry.places) };
+}
+
 function whyNotOpen({ guidelines, now }: EntryBook, pool: Pool, round: Round): Rejection | null {
   const barrier = guidelines.withdrawn ? 'withdrawn' : pool.barrierIn(round, now);
   return barrier && notOpen(barrier);
@@ -137,7 +144,9 @@ export function enter(book: EntryBook, entering: Entering): EntryRecord | Reject
   const isSettledAtOnce = round.method !== 'lottery' && (entry.feeYen === 0 || entry.paysAtVenue);
   if (!isSettledAtOnce && now > changesEndAt(pool.listing)) return notOpen('closed');
 
-  const hasPlace = round.method !== 'lottery' && hasRoomFor(book, entry, expired);
+  const kept = expired.find((old) => holdsPlace(old) && old.poolId === poolId && old.places >= entry.places);
+  const hasRoom = hasRoomFor(book, entry, expired);
+  const hasPlace = round.method !== 'lottery' && (hasRoom || kept !== undefined);
   const mayHope = round.method === 'lottery' || (entry.wantsToWait && now <= guidelines.changeDeadline);
   if (!hasPlace && !(mayHope && couldEverFit(guidelines, entry))) return rejected('full');
   const rejection =
@@ -146,7 +155,8 @@ export function enter(book: EntryBook, entering: Entering): EntryRecord | Reject
   if (rejection) return rejection;
 
   const admitted = replace(book, expired, entry);
-  if (hasPlace) return takePlace(book, admitted, { kind: 'entered' });
+  if (hasPlace)
+    return takePlace(book, kept && !hasRoom ? inKeptPlace(book, kept, admitted) : admitted, { kind: 'entered' });
   if (round.method !== 'lottery') return joinQueue(book, admitted, { kind: 'waitlisted' });
   const applicationNumber = (book.numbers.lastApplicationNumber += 1);
   return book.record({ ...admitted, applicationNumber }, { kind: 'applied', resultAt: round.resultAt });

@@ -2,7 +2,7 @@
 import { changesEndAt } from '../entryRules';
 import { epochMs, HOUR_MS, isoInstant } from '../time';
 import type { EntryBook } from './book';
-import { freePlaces } from './capacity';
+import { canPassBetween, freePlaces } from './capacity';
 import { isOnOffer } from './counts';
 import type { EntryRecord } from './entryRecord';
 import { poolOf } from './guidelines';
@@ -12,22 +12,32 @@ import { withoutSoldOut } from './stock';
 
 const OFFER_MS = 24 * HOUR_MS;
 
-type Queue = Pick<EntryRecord, 'poolId' | 'roundId'>;
-
-const isIn = (queue: Queue, { poolId, roundId }: Queue) =>
-  poolId === queue.poolId && roundId === queue.roundId;
-
 /** The queues that can be served now, each with the most places that it can get. */
 export function queuesToServe(book: Pick<EntryBook, 'guidelines' | 'counts' | 'now'>) {
   const { guidelines, counts, now } = book;
   if (guidelines.disruption === 'cancelled' || now > guidelines.changeDeadline) return [];
   return counts.places
     .filter(({ waiting }) => waiting > 0)
-    .map(({ poolId, roundId, waiting, released }) => {
-      const free = freePlaces(book, poolOf(guidelines, { poolId }), roundId);
+    .map(({ poolId, roundId, waiting }) => {
+      const pool = poolOf(guidelines, { poolId });
+      const free = freePlaces(book, pool, roundId);
+      const released = counts
+        .inPool(poolId)
+        .filter((count) => canPassBetween(book, pool, count.roundId, roundId))
+        .reduce((total, count) => total + count.released, 0);
       return { poolId, roundId, released, places: Math.min(waiting, free + released) };
     })
     .filter(({ places }) => places > 0);
+}
+
+/** A released place leaves its round only if nobody waits for it there. */
+function canLend(book: EntryBook, lender: EntryRecord, waiter: EntryRecord): boolean {
+  if (!isOnOffer(lender) || lender.poolId !== waiter.poolId) return false;
+  return (
+    lender.roundId === waiter.roundId ||
+    (book.counts.of(lender.poolId, lender.roundId).waiting === 0 &&
+      canPassBetween(book, poolOf(book.guidelines, waiter), lender.roundId, waiter.roundId))
+  );
 }
 
 /** Free places are used before released ones, and those in the order of their release. False if too few are left. */
@@ -38,7 +48,7 @@ function offerTo(book: EntryBook, waiter: EntryRecord, released: readonly EntryR
   for (const { id } of released) {
     if (lent >= lacking) break;
     const lender = book.get(id);
-    if (!isOnOffer(lender) || !isIn(waiter, lender)) continue;
+    if (!canLend(book, lender, waiter)) continue;
     lenders.push(lender);
     lent += lender.places;
   }
@@ -68,9 +78,10 @@ export function offerPlaces(
   released: readonly EntryRecord[],
 ): void {
   const byRelease = [...released].sort((a, b) => epochMs(a.releasedAt ?? 0) - epochMs(b.releasedAt ?? 0));
-  const lines = queues.map((waiters) => ({ waiters, next: 0 }));
+  const lines = queues.map((waiters) => ({ waiters, next: 0, isStuck: false }));
   for (;;) {
     const [first] = lines
+      .filter(({ isStuck }) => !isStuck)
       .flatMap((line) => line.waiters.slice(line.next, line.next + 1).map((waiter) => ({ line, waiter })))
       .sort(
         ({ waiter: a }, { waiter: b }) =>
@@ -78,7 +89,11 @@ export function offerPlaces(
           (a.queueNumber ?? 0) - (b.queueNumber ?? 0),
       );
     if (!first) return;
-    first.line.next = offerTo(book, first.waiter, byRelease) ? first.line.next + 1 : Infinity;
+    first.line.isStuck = !offerTo(book, first.waiter, byRelease);
+    if (first.line.isStuck) continue;
+    first.line.next += 1;
+    // Once a queue is empty, what is released in its round can reach the others.
+    for (const line of lines) line.isStuck = false;
   }
 }
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { raceDistances } from '@backend/db/tables/catalogue';
 import { closeAccount } from '@backend/services/account';
+import { aRound } from '../listings';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { companion, DAY, HOUR, runners, theMember } from './runners';
 import { entering } from './support';
@@ -155,4 +156,47 @@ test('a release that nobody has taken ends at the change deadline, and its runne
   await sweepAt(Date.parse(holder.entry.changeDeadline) + 1);
   expect(await holder.read()).toMatchObject({ status: 'paid', releasedAt: null });
   expect((await holder.notices()).at(-1)).toBe('release_ended');
+});
+
+describe('a race with an early round and a general one', () => {
+  async function fullAfterEarlyRound() {
+    const [early, general] = [aRound({ closesAt: '2026-05-02T14:59:59.999Z' }), aRound()];
+    const race = await openRace({ rounds: [early, general] }, { capacity: 2 });
+    const holders = await several(2, race, { roundId: early.id });
+    const waiter = await runner(race, { ...WAIT, roundId: general.id });
+    return { race, early, holders, waiter };
+  }
+
+  test('offers a released place in its own round first, and else to whoever waits in the other', async () => {
+    const { race, early, holders, waiter } = await fullAfterEarlyRound();
+    const earlyWaiter = await runner(race, { ...WAIT, roundId: early.id });
+    await holders[0].pay();
+    await holders[0].release();
+    await expectStatuses([earlyWaiter, waiter], ['offered', '#1']);
+    await earlyWaiter.cancel();
+    await waiter.accept();
+    await waiter.pay();
+    expect(await holders[0].read()).toMatchObject({ endReason: 'handed_on', refundDueYen: 12_000 });
+    expect((await attempt(race)).body.code).toBe('full');
+  });
+
+  test('gives "Enter again" the place that is kept in the closed round, ahead of the queue', async () => {
+    const { race, holders, waiter } = await fullAfterEarlyRound();
+    await sweepAt(Date.parse(holders[0].entry.paymentDeadline) + 1);
+    const again = await enter(holders[0].as, race, { ...WAIT, enterAgain: true });
+    expect(again.body.status).toBe('pending_payment');
+    await expectStatuses([...holders, waiter], ['cancelled', 'expired', '#1']);
+  });
+});
+
+test('"Enter again" keeps a released place that was accepted and not paid for in time', async () => {
+  const race = await openRace({}, { capacity: 1 });
+  const [holder, successor, next] = await several(3, race, WAIT);
+  await holder.pay();
+  await holder.release();
+  await sweepAt(Date.parse((await successor.accept()).paymentDeadline) + 1);
+  expect((await enter(successor.as, race, { enterAgain: true })).body.status).toBe('pending_payment');
+  await expectStatuses([holder, next], ['paid', '#1']);
+  await successor.pay();
+  await expectStatuses([holder, next], ['cancelled', '#1']);
 });

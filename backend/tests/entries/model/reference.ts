@@ -55,10 +55,16 @@ export function reference() {
   const waiters = () => queue.filter(({ status }) => status === 'waitlisted');
   const sameQueue = (a) => (b) => a.distance === b.distance && a.round === b.round;
 
+  const passesOn = (lender, waiter) =>
+    lender.distance === waiter.distance &&
+    !isReserved(lender.round) &&
+    !ROUNDS[waiter.round].quota &&
+    !waiters().some(sameQueue(lender));
+
   function offer(waiter) {
     const lenders = entries
       .filter((entry) => entry.releasedAt && !successorOf(entry))
-      .filter(sameQueue(waiter));
+      .filter((entry) => sameQueue(waiter)(entry) || passesOn(entry, waiter));
     const lender =
       free(waiter.distance, waiter.round) > 0
         ? undefined
@@ -85,7 +91,10 @@ export function reference() {
         all.slice(0, index).filter(sameQueue(waiter)).length < freed.filter(sameQueue(waiter)).length,
     );
     for (const waiter of firstInLine) offer(waiter);
-    for (const waiter of waiters()) offer(waiter);
+    for (let left = Infinity; waiters().length < left; ) {
+      left = waiters().length;
+      for (const waiter of waiters()) if (waiters().length === left) offer(waiter);
+    }
     freed = [];
   }
 
@@ -99,13 +108,15 @@ export function reference() {
       if (model.now > ROUNDS[round].closesAt) return 'not_open';
 
       const entry = { who, distance, round, waitlist };
-      const isKept = expired && hasPlace(expired) && !expired.lender && expired.distance === distance;
+      const isKept = expired && hasPlace(expired) && expired.distance === distance;
       // Whether a place that is kept in one round can be taken in another is left to the unit tests.
       if (isKept && expired.round !== round) return undefined;
       const fits = isKept || free(distance, round) > 0;
       if (round !== 'lottery' && !fits && !waitlist) return 'full';
+      const lender = isKept ? expired.lender : undefined;
       if (expired) giveUp(expired, 'cancelled');
-      if (isKept) freed.pop();
+      if (isKept && !lender) freed.pop();
+      if (lender && free(distance, round) <= 0) Object.assign(entry, { lender });
       entries.push(entry);
       if (round === 'lottery')
         Object.assign(entry, {
