@@ -1,6 +1,6 @@
 // How many places a round can give.
 import { sumOf } from '../lists';
-import { roundStatus } from '../rounds';
+import { leadingRound, roundStatus } from '../rounds';
 import type { Round } from '../schemas/round';
 import { placesHeldBy, type Counts } from './counts';
 import type { EntryRecord } from './entryRecord';
@@ -50,6 +50,14 @@ export function placesForNewcomers(supply: Supply, pool: CappedPool, roundId: st
   const awaited = sumOf(ahead, (queue) => Math.min(queue.waiting, freePlaces(supply, pool, queue.roundId)));
   const left = capacityLeft(supply, pool, round) - awaited;
   return Math.max(Math.min(left, quotaLeft(supply, pool, round)), 0);
+}
+
+/** What a list shows as places left. Undefined unless the leading round gives a limited number, first come. */
+export function placesInLeadingRound(supply: Supply, pool: CappedPool): number | undefined {
+  const round = leadingRound(pool.rounds, supply.now);
+  if (round?.method !== 'first_come' || roundStatus(round, supply.now) === 'closed') return undefined;
+  const places = placesForNewcomers(supply, pool, round.id);
+  return Number.isFinite(places) ? places : undefined;
 }
 
 /**

@@ -89,3 +89,18 @@ test('an entry in one round keeps its member out of the others', async () => {
   const { as } = await runner(race, { roundId: lottery.id });
   expect((await enter(as, race, { roundId: general.id })).body.code).toBe('already_entered');
 });
+
+test.each([
+  ['its own quota is used up', [{ quota: 1 }], null],
+  ['the rest is set aside for residents', [{}, { quota: 2, eligibility: '町民' }], 3],
+])('a row is full, and fails hasPlaces, once %s', async (_, rounds, capacity) => {
+  const race = await openRace({ rounds: rounds.map((round) => aRound(round)) }, { capacity });
+  const rows = async (query = '') =>
+    (await context.api(`GET /races?limit=100${query}`)).body.items.filter(({ id }) => id === race.id);
+  const HAS_PLACES = '&hasPlaces=true&includeUnknown=true';
+  const holder = await runner(race);
+  expect(await rows()).toMatchObject([{ isFull: true, distances: [{ placesLeft: 0 }] }]);
+  expect(await rows(HAS_PLACES)).toEqual([]);
+  await holder.cancel();
+  expect(await rows(HAS_PLACES)).toMatchObject([{ isFull: false, distances: [{ placesLeft: 1 }] }]);
+});

@@ -62,7 +62,7 @@ export function createCatalogue(runtime: Runtime): Catalogue {
       const show = new Presenter(runtime.settings.publicUrl, view);
       const reply = compose(view, show);
       const facts = await readFacts(show.poolIds);
-      show.fillInPlaces(facts.held);
+      show.fillInPlaces(facts);
       return { reply, revision, facts, poolIds: show.poolIds };
     }
 
@@ -87,7 +87,9 @@ export function createCatalogue(runtime: Runtime): Catalogue {
     async function stillHolds(): Promise<boolean> {
       if (!didReadsAgree) return false;
       const later = await readFacts(poolIds);
-      return later.revision === revision && poolIds.every((pool) => later.held[pool] === facts.held[pool]);
+      const isAsBefore = (pool: string) =>
+ later.held[pool] === facts.held[pool] && later.afterQuotas.get(pool) === facts.afterQuotas.get(pool);
+ return later.revision === revision && poolIds.every(isAsBefore);
     }
     return { reply, stillHolds };
   };

@@ -89,11 +89,12 @@ export class Presenter {
     const { now } = this.view;
     const rounds = roundsOf(row).map((round) => showRound(round, now));
     const hasLottery = rounds.some(({ method }) => method === 'lottery');
+    const hasQuotas = rounds.some(({ quota }) => quota !== null);
     const allDistances = row.distances.map((stored) => {
       const distance = showDistance(shownDistances.find(({ id }) => id === stored.id) ?? stored);
       // Applying takes no place, so a count would promise what only the draw can give.
       const isDrawn = hasLottery && leadingRound(roundsServing(rounds, [stored]), now)?.method === 'lottery';
-      return isDrawn ? { ...distance, placesLeft: null } : this.counted(distancePool(stored.id), distance);
+      return isDrawn ? { ...distance, placesLeft: null } : this.counted(distancePool(stored.id), distance, hasQuotas);
     });
     const leading = leadingRound(roundsServing(rounds, shownDistances), now);
     // Spelt out, since copying with a spread is a tenth of the time that a search takes.
@@ -183,17 +184,18 @@ export class Presenter {
     this.poolIds.push(...distances.map(({ id }) => distancePool(id)));
   }
 
-  fillInPlaces(held: LiveFacts['held']): void {
+  fillInPlaces({ held, afterQuotas }: LiveFacts): void {
     for (const { pool, item } of this.capped) {
-      item.placesLeft = Math.max((item.capacity ?? 0) - (held[pool] ?? 0), 0);
+      const unheld = item.capacity === null ? null : Math.max(item.capacity - (held[pool] ?? 0), 0);
+      item.placesLeft = afterQuotas.get(pool) ?? unheld;
     }
     for (const { race, allDistances } of this.races) {
       race.isFull = allDistances.length > 0 && allDistances.every(({ placesLeft }) => placesLeft === 0);
     }
   }
 
-  private counted<Item extends Capped>(pool: string, item: Item): Item {
-    if (item.capacity === null) return item;
+  private counted<Item extends Capped>(pool: string, item: Item, hasQuotas = false): Item {
+    if (item.capacity === null && !hasQuotas) return item;
     this.capped.push({ pool, item });
     this.poolIds.push(pool);
     return item;
