@@ -172,7 +172,7 @@ describe('the accounts', () => {
     const keyOf = (entry) => (isLapsed(entry) ? 'lapsed' : (entry.raceId ?? entry.eventId));
     expect(Object.fromEntries(items.map((entry) => [keyOf(entry), entry]))).toMatchObject({
       'sample-draw-open': { status: 'applied', odds: { applied: 35, places: 15 } },
-      'sample-draw-won': { status: 'pending_payment' },
+      'sample-draw-won': { status: 'pending_payment', dueYen: 440 },
       'sample-draw-lost': { status: 'not_selected' },
       'sample-full': { status: 'waitlisted', waitingPosition: 3 },
       'sample-shoe-trial': { status: 'waitlisted', waitingPosition: 1 },
