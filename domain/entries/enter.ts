@@ -156,7 +156,9 @@ export function enter(book: EntryBook, entering: Entering): EntryRecord | Reject
 
   const admitted = replace(book, expired, entry);
   if (hasPlace)
-    return takePlace(book, kept && !hasRoom ? inKeptPlace(book, kept, admitted) : admitted, { kind: 'entered' });
+    return takePlace(book, kept && !hasRoom ? inKeptPlace(book, kept, admitted) : admitted, {
+      kind: 'entered',
+    });
   if (round.method !== 'lottery') return joinQueue(book, admitted, { kind: 'waitlisted' });
   const applicationNumber = (book.numbers.lastApplicationNumber += 1);
   return book.record({ ...admitted, applicationNumber }, { kind: 'applied', resultAt: round.resultAt });

@@ -75,6 +75,28 @@ export function repay(book: EntryBook, entry: EntryRecord, yen: number): EntryRe
   return book.record({ ...entry, repaidYen: entry.repaidYen + yen }, { kind: 'refund_paid', yen });
 }
 
+/**
+ * For a sum that the bank has paid from a file, and that must be recorded even if less is owed by now. The excess
+ * comes out of the entries that it has gone to meanwhile, which are judged again.
+ */
+export function repaySent(book: EntryBook, entry: EntryRecord, yen: number): EntryRecord | Rejection {
+  const owedYen = Math.min(refundDueYen(entry), yen);
+  const excessYen = yen - owedYen;
+  let left = excessYen;
+  for (const { id } of payersEntries(book, book.record({ ...entry, repaidYen: entry.repaidYen + owedYen }))) {
+    const holder = book.get(id);
+    const share = Math.min(holder.paidYen - holder.repaidYen, left);
+    if (share > 0) debit(book, holder, share);
+    left -= share;
+  }
+  if (left > 0) return notInHand();
+  const after = book.get(entry.id);
+  return book.record(
+    { ...after, paidYen: after.paidYen + excessYen, repaidYen: after.repaidYen + excessYen },
+    { kind: 'refund_paid', yen },
+  );
+}
+
 /** For a refund that never went out, or came back from the bank. */
 export function undoRepayment(book: EntryBook, entry: EntryRecord, yen: number): EntryRecord {
   const after = { ...entry, repaidYen: entry.repaidYen - yen };

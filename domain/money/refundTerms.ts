@@ -28,5 +28,9 @@ export const refundOnCancelling = (entry: Sums, deadline: RefundDeadline, now: n
   moneyInHand(entry) - keptOnCancelling(entry, deadline, now);
 
 /** `refundYen` is the organiser's choice for each place: null for all of the fee, 0 for none of it. */
-export const keptOnCallOff = (entry: Sums & { places: number }, refundYen: number | null): number =>
-  refundYen === null ? 0 : Math.max(Math.min(feePaid(entry), entry.feeYen - refundYen * entry.places), 0);
+export const keptOnCallOff = (entry: Sums & { places: number }, refundYen: number | null): number => {
+  if (refundYen === null) return 0;
+  // The sum comes off what was paid, which is less than the fee while a change of distance is still owed for.
+  const restYen = Math.min(entry.feeYen, entry.paidYen) - refundYen * entry.places;
+  return Math.max(Math.min(feePaid(entry), restYen), 0);
+};

@@ -1,15 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { payees } from '@backend/db/tables/money';
 import { runEveryTask } from '@backend/tasks/schedule';
+import { aDistance } from '../listings';
 import { editorAt, errorAt, postTargets } from '../office/editor';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { inbox } from '../portal/inbox';
-import { ACCOUNT, paying } from './support';
+import { ACCOUNT, AFTER_THE_HOLD, paying } from './support';
 
 const context = siteUnderTest();
 const { api, clock } = context;
 const editor = editorAt(context);
-const { editRace, entered, noticesOf, openRace, paidUp, pay, takingsOf } = paying(context);
+const { editRace, enter, entered, noticesOf, openRace, paidUp, pay, takingsOf } = paying(context);
 inbox();
 beforeEach(() => clock.freeze(TEST_NOW));
 
@@ -79,7 +80,7 @@ describe('a refund', () => {
     expect(await own.reread()).toMatchObject({ refundDueYen: 12_000, repaidYen: 0 });
   });
 
-  test('that is no longer owed once it is in a file is pointed out, and is not settled', async () => {
+  async function overtakenFile() {
     const race = await openRace();
     const own = await paidUp(race);
     await editRace(race, { '中止・変更': '中止' });
@@ -89,8 +90,40 @@ describe('a refund', () => {
     await runEveryTask(context.site);
 
     expect((await refundsOf(race)).text).toContain(`make another: ${own.entry.paymentReference}`);
-    expect((await press(made, 'file/settle')).status).toBe(409);
+    return { race, own, made };
+  }
+
+  test('that is no longer owed once it is in a file is pointed out, and can be withdrawn', async () => {
+    const { own, made } = await overtakenFile();
     expect((await press(made, 'file/withdraw')).text).toContain('No refund is due.');
+    expect(await own.reread()).toMatchObject({ status: 'paid', repaidYen: 0 });
+  });
+
+  test('that the bank has paid all the same is recorded, and the fee is asked for again', async () => {
+    const { race, own, made } = await overtakenFile();
+    await press(made, 'file/settle');
+    expect(await own.reread()).toMatchObject({
+      status: 'pending_payment',
+      dueYen: 12_000,
+      repaidYen: 12_000,
+    });
+    expect(await takingsOf(race)).toMatchObject({ receivedYen: 12_000, keptYen: 0, repaidYen: 12_000 });
+  });
+
+  test('that has gone to a new entry since the bank paid it is taken out of that entry', async () => {
+    const race = await openRace();
+    const own = await entered(race);
+    clock.freeze(AFTER_THE_HOLD);
+    await pay(own.entry);
+    await giveAccount(own);
+    const made = await press(await refundsOf(race), 'file/make');
+    const again = (await enter(own.as, race, { enterAgain: true })).body;
+    expect(again.status).toBe('paid');
+
+    await press(made, 'file/settle');
+    const { body } = await api(`GET /entries/${again.id}`, own);
+    expect(body).toMatchObject({ status: 'pending_payment', dueYen: 12_000 });
+    expect(await takingsOf(race)).toMatchObject({ receivedYen: 12_000, keptYen: 0, repaidYen: 12_000 });
   });
 
   test('of a deleted account keeps whom to pay, until it is paid', async () => {
@@ -112,6 +145,15 @@ describe('a refund', () => {
 });
 
 describe('a race that is called off', () => {
+  test('owes its fixed refund also to a runner who had not yet paid for a dearer distance', async () => {
+    const [cheap, dear] = [aDistance({ label: '10km', feeYen: 5000 }), aDistance()];
+    const race = await openRace({ distances: [cheap, dear] });
+    const own = await paidUp(race);
+    await api(`PATCH /entries/${own.entry.id}`, { as: own.as, body: { distanceId: dear.id } });
+    await editRace(race, { '中止・変更': '中止', 中止時の返金額: '3000' });
+    expect(await own.reread()).toMatchObject({ feeYen: 12_000, paidYen: 5000, refundDueYen: 3000 });
+  });
+
   test('ends its entries, voids its passes, and owes each paid runner, also after race day', async () => {
     const race = await openRace({}, { feeYen: 10_000 });
     const [paid, unpaid] = [await paidUp(race), await entered(race)];

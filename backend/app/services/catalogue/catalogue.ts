@@ -88,8 +88,8 @@ export function createCatalogue(runtime: Runtime): Catalogue {
       if (!didReadsAgree) return false;
       const later = await readFacts(poolIds);
       const isAsBefore = (pool: string) =>
- later.held[pool] === facts.held[pool] && later.afterQuotas.get(pool) === facts.afterQuotas.get(pool);
- return later.revision === revision && poolIds.every(isAsBefore);
+        later.held[pool] === facts.held[pool] && later.afterQuotas.get(pool) === facts.afterQuotas.get(pool);
+      return later.revision === revision && poolIds.every(isAsBefore);
     }
     return { reply, stillHolds };
   };

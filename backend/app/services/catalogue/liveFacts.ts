@@ -30,20 +30,27 @@ export function createFactReaders({ db, clock }: Runtime) {
   return {
     readFacts: batched(async (requests: string[][]): Promise<LiveFacts[]> => {
       const values = { poolIds: [...new Set(requests.flat())], now: isoInstant(clock.now()) };
-      const { revision, pools, books } = await sendForRow<{ revision: number; pools: PoolRow[]; books: string[] }>(
-        readerOf(db),
-        READ_FACTS,
-        values,
-      );
+      const { revision, pools, books } = await sendForRow<{
+        revision: number;
+        pools: PoolRow[];
+        books: string[];
+      }>(readerOf(db), READ_FACTS, values);
       const facts = {
- revision, held: Object.fromEntries(pools.map((pool) => [pool.id, takenPlaces(pool)])), afterQuotas: await placesAfterQuotas(readerOf(db), books, clock.now()) };
+        revision,
+        held: Object.fromEntries(pools.map((pool) => [pool.id, takenPlaces(pool)])),
+        afterQuotas: await placesAfterQuotas(readerOf(db), books, clock.now()),
+      };
       return requests.map(() => facts);
     }),
 
     readFullPools: batched(async (requests: void[]) => {
       const now = clock.now();
-      const [full, books] = await Promise.all([fullPools(readerOf(db), now), booksNearQuotas(readerOf(db), now)]);
-      for (const [pool, places] of await placesAfterQuotas(readerOf(db), books, now)) if (places === 0) full.add(pool);
+      const [full, books] = await Promise.all([
+        fullPools(readerOf(db), now),
+        booksNearQuotas(readerOf(db), now),
+      ]);
+      for (const [pool, places] of await placesAfterQuotas(readerOf(db), books, now))
+        if (places === 0) full.add(pool);
       return requests.map(() => full);
     }),
   };

@@ -94,7 +94,9 @@ export class Presenter {
       const distance = showDistance(shownDistances.find(({ id }) => id === stored.id) ?? stored);
       // Applying takes no place, so a count would promise what only the draw can give.
       const isDrawn = hasLottery && leadingRound(roundsServing(rounds, [stored]), now)?.method === 'lottery';
-      return isDrawn ? { ...distance, placesLeft: null } : this.counted(distancePool(stored.id), distance, hasQuotas);
+      return isDrawn
+        ? { ...distance, placesLeft: null }
+        : this.counted(distancePool(stored.id), distance, hasQuotas);
     });
     const leading = leadingRound(roundsServing(rounds, shownDistances), now);
     // Spelt out, since copying with a spread is a tenth of the time that a search takes.

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { refundDueYen } from '@domain/entries/balance';
 import { Rejection } from '@domain/entries/rejection';
-import { repay, undoRepayment } from '@domain/entries/takeBack';
+import { repay, repaySent, undoRepayment } from '@domain/entries/takeBack';
 import { groupedBy } from '@domain/lists';
 import { isoInstant } from '@domain/time';
 import { orNotFound } from '../../core/refusal';
@@ -15,6 +15,7 @@ import { changeBook, changeEntry } from '../entries/changeBook';
 import { lockBooks } from '../entries/readBooks';
 import type { Storage } from '../entries/readEntries';
 import type { Slice } from './queue';
+import { loadPayers } from './receiving';
 import { ENTRY_SUMS, LISTING_NAME } from './sums';
 
 const ABOUT_ENTRY = {
@@ -59,7 +60,11 @@ export type RefundDue = Awaited<ReturnType<typeof listRefundsDue>>[number];
 type Repayment = Pick<RefundDue, 'entryId' | 'amountYen'>;
 
 /** Notes that these sums have been paid back, all or none, and erases the accounts that they went to. */
-export const settleRefunds = ({ db, clock }: Storage, repayments: readonly Repayment[]): Promise<void> =>
+export const settleRefunds = (
+  { db, clock }: Storage,
+  repayments: readonly Repayment[],
+  { isFromFile = false } = {},
+): Promise<void> =>
   db.transaction(async (tx) => {
     const yenOf = new Map(repayments.map(({ entryId, amountYen }) => [entryId, amountYen]));
     const found = await tx
@@ -70,15 +75,16 @@ export const settleRefunds = ({ db, clock }: Storage, repayments: readonly Repay
     await lockBooks(tx, [...byBook.keys()]);
 
     for (const [bookId, own] of byBook) {
-      await changeBook({ db: tx, clock }, bookId, async (book, { load }) => {
+      await changeBook({ db: tx, clock }, bookId, async (book, locked) => {
+        const settle = isFromFile ? repaySent : repay;
         for (const ids of inChunks(own.map(({ id }) => id))) {
           const rows = ids.map((entryId) => ({
             id: randomUUID(),
             entryId,
             amountYen: yenOf.get(entryId) ?? 0,
           }));
-          await load(isAmong(entries.id, ids));
-          const outcomes = rows.map(({ entryId, amountYen }) => repay(book, book.get(entryId), amountYen));
+          await loadPayers(locked, ids);
+          const outcomes = rows.map(({ entryId, amountYen }) => settle(book, book.get(entryId), amountYen));
           const rejection = outcomes.find((outcome) => outcome instanceof Rejection);
           if (rejection) return rejection;
           await tx.insert(refunds).values(rows.map((row) => ({ ...row, settledAt: book.instant })));

@@ -91,7 +91,7 @@ export function reference() {
         all.slice(0, index).filter(sameQueue(waiter)).length < freed.filter(sameQueue(waiter)).length,
     );
     for (const waiter of firstInLine) offer(waiter);
-    for (let left = Infinity; waiters().length < left; ) {
+    for (let left = Infinity; waiters().length < left;) {
       left = waiters().length;
       for (const waiter of waiters()) if (waiters().length === left) offer(waiter);
     }

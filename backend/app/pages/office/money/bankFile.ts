@@ -67,8 +67,8 @@ const inFile = (due: readonly RefundDue[]) => due.filter(({ exportedYen }) => ex
 const totalOf = (exported: readonly RefundDue[]) => sumOf(exported, ({ exportedYen }) => exportedYen ?? 0);
 
 const OVERTAKEN = {
-  ja: 'ファイルを作った後に返金額が減ったものがあります。振り込む前に取り下げて、作り直してください:',
-  en: 'Less is owed for these than when the file was made. Withdraw it before the bank pays, and make another:',
+  ja: 'ファイルを作った後に返金額が減ったものがあります。振込済みなら返金済みにすると、多く返した分が再び未払いになります。振り込む前なら取り下げて、作り直してください:',
+  en: 'Less is owed for these than when the file was made. If the bank has paid, settle it, and the excess falls due again. If not, withdraw it and make another:',
 };
 
 export function bankActions(say: Say, book: string | undefined, due: readonly RefundDue[]): Content {
@@ -158,6 +158,7 @@ export const bankFilePages: Routes = async (server, { site }) => {
             await settleRefunds(
               inTransaction,
               exported.map(({ entryId, exportedYen }) => ({ entryId, amountYen: exportedYen ?? 0 })),
+              { isFromFile: true },
             );
           return exported.length;
         },
