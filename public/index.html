@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
-    <title>%WEB_TITLE%</title>
+    <title>Race Entry</title>
     <style>
       html,
       body,

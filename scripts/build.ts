@@ -18,7 +18,7 @@ async function buildIfChanged(name: string, sources: string[], make: (folder: st
 
 await buildIfChanged(
   'web',
-  ['src', 'assets', 'public', 'App.tsx', 'index.ts', 'app.config.ts', 'metro.config.cjs'],
+  ['src', 'assets', 'public', 'App.tsx', 'index.ts'],
   buildWeb,
 );
 

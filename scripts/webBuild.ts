@@ -1,10 +1,10 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
-import { buildSync } from 'esbuild';
+import { buildSync, type BuildOptions } from 'esbuild';
 import { SERVICE_WORKER_PATH } from '@domain/serverPaths';
-import { runExpo } from './expo';
 import { filesUnder, fingerprintOf } from './files';
+import { bundleWebApp } from './webBundle';
 
 function precompress(file: string): void {
   const bytes = readFileSync(file);
@@ -12,11 +12,9 @@ function precompress(file: string): void {
   writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
 }
 
-/** The worker's text changes with any file of the export, which is how a browser learns of a new build. */
+/** The worker's text changes with any file of the build, which is how a browser learns of a new build. */
 export function addServiceWorker(folder: string): void {
-  const hashedFiles = ['_expo', 'assets']
-    .flatMap((name) => filesUnder(path.join(folder, name)))
-    .filter((file) => !/\.(gz|br)$/.test(file));
+  const hashedFiles = filesUnder(path.join(folder, 'assets')).filter((file) => !/\.(gz|br)$/.test(file));
   const build = {
     id: fingerprintOf([path.join(folder, 'index.html'), ...hashedFiles]),
     files: hashedFiles.map((file) => `/${path.relative(folder, file).replaceAll(path.sep, '/')}`),
@@ -30,11 +28,17 @@ export function addServiceWorker(folder: string): void {
   });
 }
 
-export function buildWeb(folder: string): void {
-  // This build is served by the backend, so it calls its own origin whatever a phone build is set to.
-  runExpo(['export', '--platform', 'web', '--output-dir', folder], { EXPO_PUBLIC_API_URL: '' });
+function writePage(folder: string, scripts: string[]): void {
+  const tags = scripts.map((script) => `<script src="${script}" type="module"></script>`);
+  const page = readFileSync('public/index.html', 'utf8').replace('</head>', `${tags.join('')}</head>`);
+  writeFileSync(path.join(folder, 'index.html'), page);
+  copyFileSync('assets/favicon.png', path.join(folder, 'favicon.ico'));
+}
+
+export async function buildWeb(folder: string, options?: BuildOptions): Promise<void> {
+  writePage(folder, await bundleWebApp(folder, options));
   filesUnder(folder)
-    .filter((file) => /\.(js|css|ttf)$/.test(file))
+    .filter((file) => /\.(js|ttf)$/.test(file))
     .forEach(precompress);
   addServiceWorker(folder);
 }

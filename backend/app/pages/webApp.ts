@@ -10,7 +10,7 @@ import { linkPreviewOf, type LinkPreview } from '../services/catalogue/previews'
 import type { Site } from '../services/site';
 import { html } from './kit/html';
 
-const FILE_PATHS = /^(_expo|assets)\/|^favicon\.ico$/;
+const FILE_PATHS = /^assets\/|^favicon\.ico$/;
 const LISTING_PATH = /^(races|events|courses|teams)\/([^/]+)$/;
 const pathParams = z.object({ '*': z.string() });
 

@@ -1,0 +1,61 @@
+import path from 'node:path';
+import { build, type BuildOptions, type Plugin } from 'esbuild';
+import usedParts from './usedParts.json';
+
+/** Only Hermes lacks plural rules, and only a server that renders pages runs expo-font's import from Node. */
+const NOT_FOR_BROWSERS = /^(intl-pluralrules|node:async_hooks)$/;
+
+const leavingOut: Plugin = {
+  name: 'not for browsers',
+  setup(bundler) {
+    bundler.onResolve({ filter: NOT_FOR_BROWSERS }, ({ path }) => ({ path, namespace: 'empty' }));
+    bundler.onLoad({ filter: /./, namespace: 'empty' }, () => ({ contents: 'module.exports = {}' }));
+  },
+};
+
+/** What Metro and Expo's Babel preset would supply. */
+const AS_EXPO_DOES: BuildOptions = {
+  alias: { 'react-native': 'react-native-web', ...usedParts },
+  resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.jsx', '.js', '.json'],
+  loader: { '.js': 'jsx', '.png': 'file', '.ttf': 'file', '.woff2': 'file' },
+  jsx: 'automatic',
+  define: {
+    __DEV__: 'false',
+    global: 'globalThis',
+    'process.env.NODE_ENV': '"production"',
+    'process.env.EXPO_OS': '"web"',
+    // No EXPO_PUBLIC_API_URL: the backend serves this build, so it calls its own origin.
+    'process.env': '{}',
+  },
+};
+
+/**
+ * Writes the app's scripts, fonts and pictures into the folder's `assets`, and returns the addresses of the scripts
+ * that Home needs. Metro would keep every unused export, and wrap each module in a function that the browser
+ * compiles only while the runner waits.
+ */
+export async function bundleWebApp(folder: string, options?: BuildOptions): Promise<string[]> {
+  const { metafile } = await build({
+    ...AS_EXPO_DOES,
+    entryPoints: ['index.ts'],
+    outdir: path.join(folder, 'assets'),
+    publicPath: '/assets',
+    entryNames: '[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    target: ['chrome100', 'firefox100', 'safari15'],
+    minify: true,
+    charset: 'utf8',
+    plugins: [leavingOut],
+    ...options,
+    metafile: true,
+  });
+  return Object.entries(metafile.outputs)
+    .filter(([, { entryPoint }]) => entryPoint === 'index.ts')
+    .flatMap(([file, { imports }]) => [
+      ...imports.filter(({ kind }) => kind === 'import-statement').map((shared) => shared.path),
+      file,
+    ])
+    .map((file) => `/assets/${path.basename(file)}`);
+}
