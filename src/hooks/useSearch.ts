@@ -11,7 +11,8 @@ import { tidyKeyword } from '@/utils/search/keyword';
 import { readSearch } from '@/utils/search/search';
 import { useClock } from './useClock';
 
-const TYPING_PAUSE_MS = 200;
+/** Long enough to pass over the keystrokes of one kana, and short enough that results seem to follow the typing. */
+const TYPING_PAUSE_MS = 120;
 
 export function useWording(): Wording {
   const { t, language } = useTexts();

@@ -1,9 +1,9 @@
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@domain/vocabulary';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { use } from 'react';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguageCode } from './deviceLocale';
 import { LanguageContext } from './languageContext';
 import { authTexts } from './texts/auth';
 import { commonTexts } from './texts/common';
@@ -50,7 +50,7 @@ declare module 'i18next' {
 
 const asLanguage = (code: string | null | undefined): Language => (code === 'ja' ? 'ja' : 'en');
 
-export const deviceLanguage = (): Language => asLanguage(getLocales()[0]?.languageCode);
+export const deviceLanguage = (): Language => asLanguage(deviceLanguageCode());
 
 export const translator = createInstance();
 

@@ -1,3 +1,4 @@
+export * from './stylesFor';
 export * from './textSize';
 export * from './themes';
 export * from './tokens';

@@ -1,9 +1,10 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   MAX_TEXT_GROWTH,
   scaledType,
+  stylesFor,
+  themedStyles,
   TYPE_SCALE,
-  useAppTheme,
   type AppTheme,
   type TypeVariant,
 } from '@/theme';
@@ -20,21 +21,19 @@ export interface AppTextProps extends TextProps {
 const growthLimit = (fontSize: number) => Math.max(1.2, Math.min(MAX_TEXT_GROWTH, 38 / fontSize));
 
 export function AppText({ variant = 'body', color = 'text', centered, style, ...rest }: AppTextProps) {
-  const { colors } = useAppTheme();
+  const inks = useInks();
   const face = TYPE_SCALE[variant];
   const limit = rest.maxFontSizeMultiplier ?? growthLimit(face.fontSize);
   return (
     <Text
       maxFontSizeMultiplier={limit}
       lineBreakStrategyIOS="standard"
-      style={[
-        face,
-        scaledType(face, limit),
-        { color: colors[color] },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[face, scaledType(face, limit), inks[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 }
+
+const useInks = themedStyles(({ colors }) => stylesFor(colors, (color) => ({ color })));
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

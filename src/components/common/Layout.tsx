@@ -1,12 +1,12 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { CORNER, SPACE, themedStyles, type AppTheme } from '@/theme';
+import { CORNER, SPACE, stylesFor, themedStyles, type AppTheme } from '@/theme';
 
 interface GapProps extends ViewProps {
   gap?: keyof typeof SPACE;
 }
 
 export function Column({ gap = 'md', style, ...rest }: GapProps) {
-  return <View style={[{ gap: SPACE[gap] }, style]} {...rest} />;
+  return <View style={[columnGaps[gap], style]} {...rest} />;
 }
 
 interface InlineProps extends GapProps {
@@ -16,10 +16,7 @@ interface InlineProps extends GapProps {
 }
 
 export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: InlineProps) {
-  const gaps = { columnGap: SPACE[gap], rowGap: SPACE.xs };
-  return (
-    <View style={[styles.inline, gaps, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />
-  );
+  return <View style={[inlineGaps[gap], wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
 }
 
 /** Takes the room that is left in an `Inline`, and lets its text wrap. */
@@ -45,8 +42,17 @@ export function Rule() {
   return <View style={useStyles().rule} />;
 }
 
+const columnGaps = StyleSheet.create(stylesFor(SPACE, (gap) => ({ gap })));
+const inlineGaps = StyleSheet.create(
+  stylesFor(SPACE, (columnGap) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap,
+    rowGap: SPACE.xs,
+  })),
+);
+
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   grow: { flex: 1, minWidth: 0 },

@@ -39,6 +39,7 @@ interface PagedListProps<Item> {
 }
 
 const idOf = ({ id }: { id: string }) => id;
+const keyOfLine = ({ key }: { key: string }) => key;
 
 function linesOf<Item>(
   items: readonly Item[],
@@ -87,7 +88,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     <LongList
       ref={listRef}
       data={lines}
-      keyExtractor={({ key }) => key}
+      keyExtractor={keyOfLine}
       getItemType={(line) => ('item' in line ? 'item' : 'heading')}
       renderItem={({ item: line }) => (
         <View style={styles.line}>

@@ -5,7 +5,7 @@ export interface ListHandle {
   scrollToTop(): void;
 }
 
-/** What FlashList and FlatList both take. */
+/** The part of FlashList's props that the web's list takes too. */
 export interface LongListProps<Line> extends Pick<
   ScrollViewProps,
   'refreshControl' | 'keyboardShouldPersistTaps'

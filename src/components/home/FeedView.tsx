@@ -1,4 +1,4 @@
-import { memo, type PropsWithChildren } from 'react';
+import { memo, useDeferredValue, type PropsWithChildren } from 'react';
 import type { Feed } from '@domain/schemas/feed';
 import { useCurrentPicks, useRacesSoon } from '@/hooks/useFeed';
 import { useTexts } from '@/i18n';
@@ -34,6 +34,8 @@ export const FeedView = memo(function FeedView({ feed, children }: PropsWithChil
   const { t } = useTexts();
   const area = useHomeArea();
   const picks = arrangedFor(useCurrentPicks(feed.picks), area);
+  // The editors' sections start below the screen, so they wait until the rest has been painted.
+  const isPainted = useDeferredValue(true, false);
   return (
     <>
       <Column gap="sm">
@@ -46,12 +48,16 @@ export const FeedView = memo(function FeedView({ feed, children }: PropsWithChil
       <RaceRail feed={feed} section="opening" />
       <RaceRail feed={feed} section="closing" />
       {children}
-      <FeedRail section="picks" items={picks} renderCard={(pick) => <PickRailCard pick={pick} />} />
-      <FeedRail
-        section="articles"
-        items={arrangedFor(feed.articles, area)}
-        renderCard={(article) => <ArticleRailCard article={article} />}
-      />
+      {isPainted && (
+        <>
+          <FeedRail section="picks" items={picks} renderCard={(pick) => <PickRailCard pick={pick} />} />
+          <FeedRail
+            section="articles"
+            items={arrangedFor(feed.articles, area)}
+            renderCard={(article) => <ArticleRailCard article={article} />}
+          />
+        </>
+      )}
     </>
   );
 });

@@ -1,0 +1,14 @@
+import type { TextStyle } from 'react-native';
+
+/**
+ * A style for each token, to be made into a sheet. A browser then gets a class, where a style written in place would
+ * be worked out again for every element.
+ */
+export const stylesFor = <Name extends string, Token, Style extends TextStyle>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => Style,
+) =>
+  Object.fromEntries(Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)])) as Record<
+    Name,
+    Style
+  >;
