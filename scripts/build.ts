@@ -16,10 +16,6 @@ async function buildIfChanged(name: string, sources: string[], make: (folder: st
   writeFileSync(stamp, fingerprint);
 }
 
-await buildIfChanged(
-  'web',
-  ['src', 'assets', 'public', 'App.tsx', 'index.ts'],
-  buildWeb,
-);
+await buildIfChanged('web', ['src', 'assets', 'public', 'App.tsx', 'index.ts'], buildWeb);
 
 await buildIfChanged('backend', ['backend/app'], bundleBackend);

@@ -1,0 +1,57 @@
+// Keeps out of the first scripts what Home does not run.
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Plugin } from 'esbuild';
+
+const UNUSED_IN_BROWSERS = [
+  // Only Hermes lacks plural rules.
+  /^intl-pluralrules$/,
+  // expo-font's, for a server that renders pages.
+  /^node:async_hooks$/,
+  // It is switched off on the web, but the tabs still ask for it.
+  /^react-native-screens$/,
+  // `Animated` makes these whether or not they are used.
+  /\/Animated(Flat|Section)List$/,
+];
+
+const leavingOut: Plugin = {
+  name: 'unused in browsers',
+  setup({ onResolve, onLoad }) {
+    for (const filter of UNUSED_IN_BROWSERS)
+      onResolve({ filter }, ({ path }) => ({ path, namespace: 'empty' }));
+    onLoad({ filter: /./, namespace: 'empty' }, () => ({ contents: 'module.exports = {}' }));
+  },
+};
+
+/**
+ * A script that imports from an index gets every part of it that any script uses, unless the index is free of side
+ * effects and has only `export *` lines. The kit's index is declared so, and react-native-web's is rewritten so.
+ */
+const splittingIndexes: Plugin = {
+  name: 'splitting indexes',
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^(@\/components|\.\.)\/common$/ }, () => ({
+      path: path.resolve('src/components/common/index.ts'),
+      sideEffects: false,
+    }));
+
+    onLoad({ filter: /react-native-web.dist.index\.js$/ }, (index) => ({
+      contents: readFileSync(index.path, 'utf8').replace(
+        /^export \{.+/gm,
+        (line) => `export * from "${line}";`,
+      ),
+    }));
+    onResolve({ filter: /^export \{/ }, ({ path: line, resolveDir }) => ({
+      path: line,
+      namespace: 'line',
+      sideEffects: false,
+      pluginData: resolveDir,
+    }));
+    onLoad({ filter: /./, namespace: 'line' }, ({ path: line, pluginData }) => ({
+      contents: line,
+      resolveDir: pluginData,
+    }));
+  },
+};
+
+export const TRIMMING = [leavingOut, splittingIndexes];
