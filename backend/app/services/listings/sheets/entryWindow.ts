@@ -3,7 +3,7 @@ import { tokyoDate } from '@domain/time';
 import type { Bilingual } from '@domain/vocabulary';
 import type { CellType } from '../cells/cellType';
 import { closingMoment, openingMoment } from '../cells/moments';
-import { splitPeriod } from '../cells/periods';
+import { inYearBefore, splitPeriod } from '../cells/periods';
 import { line } from '../cells/text';
 import { column, type Column } from '../column';
 
@@ -39,13 +39,18 @@ export const closesColumn = column('受付終了', 'Entry closes', closing, {
   aliases: ['受付終了日', '受付終了日時', '申込締切', '申込締切日', 'エントリー締切', '締切', 'closes'],
 });
 
+/** For a column beside the race's date, which then supplies a missing year. */
+export const withRaceYear = (key: string): Pick<Column, 'spread'> => ({
+  spread: (text, { raceDate }) => ({ [key]: inYearBefore(text, raceDate) }),
+});
+
 export const periodColumn = (opensKey: string, closesKey: string): Column => ({
   key: 'entryPeriod',
   ...column('申込期間', 'Entry period', line(), {
     aliases: ['受付期間', 'エントリー期間', '募集期間', '申込受付期間', '申し込み期間'],
-    spread(text) {
-      const [opens, closes] = splitPeriod(text);
-      return { [opensKey]: opens, [closesKey]: closes };
+    spread(text, { raceDate }) {
+      const [opens, closes] = splitPeriod(inYearBefore(text, raceDate));
+      return { [opensKey]: opens, [closesKey]: inYearBefore(closes, raceDate) };
     },
   }),
 });

@@ -3,9 +3,10 @@ import { orElse } from '../cells/cellType';
 import { choice, tick } from '../cells/choices';
 import { calendarDate } from '../cells/dates';
 import { decimal, wholeNumber } from '../cells/numbers';
+import { firstOfSeveralDays } from '../cells/periods';
 import { line } from '../cells/text';
 import { column, listColumns } from '../column';
-import { refuse, type Draft } from '../planning/draft';
+import { refuse, warn, type Draft } from '../planning/draft';
 import { listingSheet } from '../planning/listingSheet';
 import { spreadOverDays } from './distanceRows';
 import {
@@ -16,6 +17,7 @@ import {
   lastRaceDay,
   opensColumn,
   periodColumn,
+  withRaceYear,
 } from './entryWindow';
 import { checkDistances, mergeDistances } from './mergeDistances';
 import { DISTANCE_COLUMNS } from './raceDistances';
@@ -41,6 +43,7 @@ const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances'>>({
   raceDate: column('開催日', 'Date', calendarDate, {
     required: true,
     aliases: ['大会日', '開催年月日', '日付'],
+    spread: (text) => ({ raceDate: firstOfSeveralDays(text) ?? text }),
   }),
   ...placeColumns,
   category: column('種別', 'Category', orElse('road', raceCategory), { aliases: ['カテゴリ', 'カテゴリー'] }),
@@ -51,8 +54,8 @@ const RACE_COLUMNS = listColumns<Omit<RaceRow, 'distances'>>({
       en: 'Left blank, the name without its edition and year',
     },
   }),
-  entryOpensAt: opensColumn,
-  entryClosesAt: closesColumn,
+  entryOpensAt: { ...opensColumn, ...withRaceYear('entryOpensAt') },
+  entryClosesAt: { ...closesColumn, ...withRaceYear('entryClosesAt') },
   enteredElsewhere: column('外部申込', 'Entered elsewhere', tick, {
     hint: {
       ja: '主催者のサイトで申し込む大会',
@@ -79,6 +82,17 @@ function checkWindow(draft: Draft<RaceRow>) {
     distances.map(({ distanceDate }) => distanceDate),
   );
   for (const problem of afterRaceDay({ entryOpensAt, entryClosesAt }, lastDay)) refuse(draft, ...problem);
+}
+
+const FIRST_DAY_TAKEN = {
+  ja: '初日を開催日にしました。2日目以降の種目には「種目の開催日」を入れてください',
+  en: 'The first day is taken as the date. Give a distance that runs later its "Day of the distance"',
+};
+
+function checkDays(draft: Draft<RaceRow>) {
+  const hasSeveralDays = firstOfSeveralDays(draft.rows[0].cells.raceDate ?? '') !== null;
+  if (hasSeveralDays && draft.record.distances.every(({ distanceDate }) => distanceDate === null))
+    warn(draft, 'raceDate', FIRST_DAY_TAKEN);
 }
 
 /** A row for each distance, followed by one for each of its divisions. */
@@ -110,6 +124,7 @@ export const raceSheet = listingSheet<RaceRow>({
   prepare: (groups) => groups.forEach(spreadOverDays),
   complete: mergeDistances,
   check(draft) {
+    checkDays(draft);
     checkWindow(draft);
     checkDistances(draft);
   },
