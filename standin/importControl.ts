@@ -9,6 +9,8 @@ const schema = {
     name: z.string().default('upload'),
     skipInvalid: z.stringbool().optional(),
     confirm: z.stringbool().optional(),
+    dryRun: z.stringbool().optional(),
+    round: z.string().optional(),
     race: z.string().optional(),
     course: z.string().optional(),
   }),
@@ -28,6 +30,8 @@ export const importControl: Routes = async (server, { site }) => {
       isConfirmed: query.confirm,
       courseId: query.course,
       raceId: query.race,
+      roundId: query.round,
+      dryRun: query.dryRun,
     });
   });
 };

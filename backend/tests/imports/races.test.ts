@@ -61,7 +61,10 @@ describe('importing', () => {
   test.each(['2026年9月19日(土)~20日(日)', '2026/9/19-2026/9/20', '2026年9月19日(土)・20日(日)'])(
     'takes the first day of %s, and says so',
     async (days) => {
-      const report = await load('races', sheet('大会ID,大会名,開催日,都道府県', `days,二日,${days},富山県富山市`));
+      const report = await load(
+        'races',
+        sheet('大会ID,大会名,開催日,都道府県', `days,二日,${days},富山県富山市`),
+      );
       expect([report.errors, report.warnings.map(({ column }) => column)]).toEqual([[], ['開催日']]);
       expect((await get('/races/days')).raceDate).toBe('2026-09-19');
     },
@@ -71,10 +74,16 @@ describe('importing', () => {
     ['申込期間', '12月1日(火)~1月31日(日)', '2026-11-30T15:00:00.000Z', '2027-01-31T14:59:59.999Z'],
     ['申込期間', '1/5 10:00~1/31', '2027-01-05T01:00:00.000Z', '2027-01-31T14:59:59.999Z'],
     ['受付開始,受付終了', '8月1日,12月20日必着', '2026-07-31T15:00:00.000Z', '2026-12-20T14:59:59.999Z'],
-  ])("reads %s %s in the year before the race's day", async (columns, window, entryOpensAt, entryClosesAt) => {
-    await load('races', sheet(`大会ID,大会名,開催日,都道府県,${columns}`, `year,年,2027/3/7,富山,${window}`));
-    expect(await get('/races/year')).toMatchObject({ entryOpensAt, entryClosesAt });
-  });
+  ])(
+    "reads %s %s in the year before the race's day",
+    async (columns, window, entryOpensAt, entryClosesAt) => {
+      await load(
+        'races',
+        sheet(`大会ID,大会名,開催日,都道府県,${columns}`, `year,年,2027/3/7,富山,${window}`),
+      );
+      expect(await get('/races/year')).toMatchObject({ entryOpensAt, entryClosesAt });
+    },
+  );
 
   test('guesses neither a year nor a day that is in doubt', async () => {
     const rows = ['一,2027/3/7,富山,3月10日', '二,2027/3/7,富山,1月31日(月)', '三,2027/3/7~4/7,富山,'];
