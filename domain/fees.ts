@@ -1,8 +1,7 @@
+import { ADULT_AGE } from './form/age';
 import { isOpenToAll, leadingRound, roundsFor, type RaceWithRounds } from './rounds';
 import type { Division } from './schemas/race';
 import type { Round } from './schemas/round';
-
-const ADULT_AGE = 18;
 
 interface Priced {
   feeYen: number | null;

@@ -1,4 +1,4 @@
-const ADULT_AGE = 18;
+export const ADULT_AGE = 18;
 
 /** In whole years. As in Japanese law, somebody born on 29 February is a year older from 1 March in a common year. */
 export const ageOn = (birthDate: string, date: string): number =>

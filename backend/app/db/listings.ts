@@ -1,6 +1,6 @@
 import { markChanged } from './catalogueChanges';
 import { inChunks, type Database } from './database';
-import { articles, courses, events, raceDistances, races, teams } from './tables/catalogue';
+import { articles, CATALOGUE_TABLES, courses, events, raceDistances, races, teams } from './tables/catalogue';
 import { raceQuestions, raceRounds } from './tables/rounds';
 
 export type NewRace = typeof races.$inferInsert & {
@@ -19,7 +19,6 @@ export interface NewListings {
 
 /** Adds listings that a program made, such as the demo's. What people supply goes through the importer. */
 export function insertListings(db: Database, listings: NewListings): Promise<void> {
-  const tables = { races, events, courses, teams, articles };
   const partsOfRaces = <Part>(partsOf: (race: NewRace) => Part[] | undefined) =>
     inChunks(
       (listings.races ?? []).flatMap((race) =>
@@ -29,7 +28,7 @@ export function insertListings(db: Database, listings: NewListings): Promise<voi
   return db.transaction(async (tx) => {
     for (const kind of Object.keys(listings) as (keyof NewListings)[]) {
       const rows: { id: string }[] = listings[kind] ?? [];
-      for (const chunk of inChunks(rows)) await tx.insert(tables[kind]).values(chunk as never);
+      for (const chunk of inChunks(rows)) await tx.insert(CATALOGUE_TABLES[kind]).values(chunk as never);
       await markChanged(
         tx,
         kind,

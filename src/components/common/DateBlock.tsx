@@ -6,7 +6,7 @@ import { CORNER, SPACE, themedStyles, useIsCramped } from '@/theme';
 import { AppText, type ColorName } from './AppText';
 
 /** As on a Japanese calendar: Sunday in red and Saturday in blue. */
-const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
+export const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
 
 /** A tear-off calendar leaf. It names the year only where that is not the present one. */
 export function DateBlock({ date }: { date: string }) {

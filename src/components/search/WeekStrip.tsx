@@ -7,13 +7,10 @@ import { CORNER, SPACE, themedStyles } from '@/theme';
 import type { Wording } from '@/utils/search/filter';
 import { singleDay } from '@/utils/search/rangeFilters';
 import { apiQueryOf, countLabel } from '@/utils/search/search';
-import { AppText, Inline, Rail, Tappable, type ColorName } from '../common';
+import { AppText, Inline, Rail, Tappable, WEEKDAY_COLORS } from '../common';
 import type { SearchControl } from './OptionChips';
 
 const DAYS_SHOWN = 8 * 7;
-
-/** As on a Japanese calendar: Saturday is blue, and Sunday and public holidays are red. */
-const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
 
 /** Each day's count is by every filter but the dates, so it is what a tap on that day gives. */
 export function WeekStrip({ page, search, onChange }: SearchControl & { page: ResultsPage | undefined }) {

@@ -231,6 +231,7 @@ export const articles = pgTable('articles', {
   targetId: text(),
 });
 
+export const CATALOGUE_TABLES = { races, events, courses, teams, articles };
 export const CATALOGUE_KINDS = ['races', 'events', 'courses', 'teams', 'articles'] as const;
 export type CatalogueKind = (typeof CATALOGUE_KINDS)[number];
 

@@ -3,10 +3,10 @@ import { isAmong, type Database } from '../../db/database';
 import { withRaceParts, type StoredDistance, type StoredRace } from '../../db/raceParts';
 import {
   articles,
+  CATALOGUE_TABLES,
   courses,
   courseTracks,
   events,
-  races,
   teams,
   type CatalogueKind,
 } from '../../db/tables/catalogue';
@@ -26,8 +26,6 @@ export interface RowOfKind {
   teams: TeamRow;
   articles: ArticleRow;
 }
-
-const TABLES = { races, events, courses, teams, articles };
 
 /** Small enough that indexing them holds up other requests for only a moment. */
 export const ROWS_AT_A_TIME = 500;
@@ -59,7 +57,7 @@ export function readRows<Kind extends CatalogueKind>(
   kind: Kind,
   which: { ids: readonly string[] } | { afterId: string },
 ): Promise<RowOfKind[Kind][]> {
-  const table: (typeof TABLES)[CatalogueKind] = TABLES[kind];
+  const table: (typeof CATALOGUE_TABLES)[CatalogueKind] = CATALOGUE_TABLES[kind];
   const condition = 'ids' in which ? isAmong(table.id, which.ids) : gt(table.id, which.afterId);
   // One snapshot, so that a race and its parts are of the same commit.
   return db.transaction(

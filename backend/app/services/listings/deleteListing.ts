@@ -3,7 +3,7 @@ import { orNotFound, Refusal } from '../../core/refusal';
 import { lockCatalogue, markChanged } from '../../db/catalogueChanges';
 import type { Database } from '../../db/database';
 import type { Runtime } from '../../db/runtime';
-import { articles, courses, events, races, teams } from '../../db/tables/catalogue';
+import { CATALOGUE_TABLES } from '../../db/tables/catalogue';
 import { raceRecords } from '../../db/tables/member';
 import { raceQuestions, raceRounds } from '../../db/tables/rounds';
 import { deleteBadgeDefinition } from '../badges/definitions';
@@ -12,8 +12,6 @@ import { listingOf, type EditedSheetName } from './allSheets';
 import { countEntries, lockEntries, type EnteredKind, type EntryFilter } from './entered';
 import { questionStore } from './sheets/questionStore';
 import { roundStore } from './sheets/roundStore';
-
-const TABLES = { races, events, courses, teams, articles };
 
 const inUse = () =>
   new Refusal(409, 'in_use', {
@@ -64,7 +62,7 @@ async function remove(tx: Database, kind: EditedSheetName, id: string, now: numb
   if ((kind === 'races' || kind === 'events') && (await entriesOf(tx, kind, id, now)).ever > 0) throw inUse();
   if (kind === 'races' && (await tx.$count(raceRecords, eq(raceRecords.raceId, id))) > 0) throw inUse();
   const catalogueKind = kind === 'picks' ? 'articles' : kind;
-  await tx.delete(TABLES[catalogueKind]).where(eq(TABLES[catalogueKind].id, id));
+  await tx.delete(CATALOGUE_TABLES[catalogueKind]).where(eq(CATALOGUE_TABLES[catalogueKind].id, id));
   await markChanged(tx, catalogueKind, [id]);
 }
 
