@@ -39,6 +39,12 @@ export async function limitRates(server: FastifyInstance): Promise<void> {
   await server.register(rateLimit, {
     global: false,
     timeWindow: '1 minute',
+    // Only a refusal tells of the limit, which spares every reply of a rush three headers.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     keyGenerator: (request) => request.userId || request.ip,
     errorResponseBuilder: (_request, { ttl }) => tooManyRequests(Math.ceil(ttl / 1000)),
   });

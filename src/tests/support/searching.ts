@@ -26,5 +26,5 @@ export const expectListed = (...titles: string[]) =>
     const rows = screen
       .getAllByText(new RegExp(`^(${titles.join('|')})$`))
       .sort((a, b) => offsetOf(a) - offsetOf(b));
-    expect(rows.map(({ props }) => props.children)).toEqual(titles);
+    expect(rows.map(({ props }) => props['aria-label'] ?? props.children)).toEqual(titles);
   });
