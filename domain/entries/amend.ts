@@ -3,7 +3,7 @@ import { entryFormProblems, type EntryFormValues, type FilledForm } from '../ent
 import { isLive } from '../entryRules';
 import { chargesAfterChange, totalOf } from '../form/charges';
 import { isSamePerson, type TypedParticipant } from '../form/participants';
-import { isOpenToAll, leadingRound } from '../rounds';
+import { roundAfterMove } from '../roundAfterMove';
 import type { EntryPatch } from '../schemas/entry';
 import type { Round } from '../schemas/round';
 import { isSameValue } from '../sameValue';
@@ -59,16 +59,11 @@ function patchedParticipants({ participants }: EntryRecord, patch: EntryPatch): 
   );
 }
 
-/** An entry keeps its round where that serves the new distance. Else it needs one that a newcomer could enter now. */
 function roundAfter(book: EntryBook, entry: EntryRecord, pool: Pool): Round | undefined | Rejection {
-  const own = findRound(pool, entry.roundId);
-  if (pool.id === entry.poolId) return own;
+  if (pool.id === entry.poolId) return findRound(pool, entry.roundId);
   if (book.guidelines.withdrawn) return notOpen('withdrawn');
-  if (own) return own;
-  const open = pool.rounds.filter(
-    (round) => round.method === 'first_come' && isOpenToAll(round) && !pool.barrierIn(round, book.now),
-  );
-  return (entry.status !== 'applied' && leadingRound(open, book.now)) || notOpen('closed');
+  const isBarred = (round: Round) => pool.barrierIn(round, book.now) !== null;
+  return roundAfterMove(entry, pool.rounds, isBarred, book.now) ?? notOpen('closed');
 }
 
 function refilled(entry: EntryRecord, pool: Pool, form: FilledForm, typed: Typed[]): EntryRecord {

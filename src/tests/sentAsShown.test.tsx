@@ -120,7 +120,7 @@ test("a lottery's form promises no place, and asks for the round, who may enter 
   const member = await launchAsMember('/races/family/enter');
   await press(/^Fun run/, 'radio');
   expect(screen.getByRole('radio', { name: /^General/ })).toBeChecked();
-  await seeText('Applicants a place so far');
+  await seeText('Applicants per place');
   await press(/^Locals/, 'radio');
   await fillEntryForm();
   await typeFinishTime('0', '20');
@@ -141,4 +141,28 @@ test("a lottery's form promises no place, and asks for the round, who may enter 
       { status: 'applied', roundId: 'locals', feeYen: 1200, wantsToWait: true },
     ]),
   );
+});
+
+test('the change form offers only the distances that the entry may move to', async () => {
+  const window = { opensAt: '2026-04-01T01:00:00.000Z', closesAt: '2026-05-20T14:59:59.999Z' };
+  const rounds = [
+    { ...window, id: 'fun', label: 'Fun', method: 'first_come', distanceIds: ['family-2k'] },
+    { ...window, id: 'draw', label: 'Draw', method: 'lottery', distanceIds: ['family-half'] },
+    { ...window, id: 'teams', label: 'Teams', method: 'first_come', distanceIds: ['family-relay'] },
+  ];
+  await standin.addListings({ races: [plainRace({ rounds })] });
+  const member = await standin.newMember();
+  const { id } = await enterBoth(standin, member);
+  await launchApp({ link: `/my/entries/${id}/change`, signedInAs: member });
+  await seeText('Relay');
+  expect(screen.getByRole('radio', { name: /^Fun run/ })).toBeChecked();
+  expect(screen.queryByText('Half')).not.toBeOnTheScreen();
+});
+
+test('a fee that is not announced does not read as free', async () => {
+  const distances = [{ id: 'family-10k', label: '10K', distanceKm: 10, feeYen: null }];
+  await standin.addListings({ races: [plainRace({ distances })] });
+  await launchAsMember('/races/family/enter');
+  await seeText('TBA');
+  expect(screen.queryByText('Free')).not.toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import type { FormSectionProps } from '@/hooks/useEntryForm';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { isJustKm } from '@/utils/entryOffer';
-import { comingRounds, distanceRound } from '@/utils/form/choices';
+import { comingRounds, distanceRound, offeredDistances } from '@/utils/form/choices';
 import { setDistance } from '@/utils/form/edits';
 import { entryPrefix } from '@/utils/form/problems';
 import type { ShownEntry } from '@/utils/form/shownForm';
@@ -78,11 +78,13 @@ function DistanceOption({
 export function DistanceField({ form, entry, errors }: EntrySectionProps) {
   const { t } = useTexts();
   const path = `${entryPrefix(entry)}distanceId`;
+  const { race } = form.setting;
+  const distances = race ? offeredDistances(race, form.setting) : [];
   return (
     <FieldAnchor path={path}>
       <FieldFrame label={t('race.distance')} error={errors[path]}>
         <Column gap="sm" role="radiogroup" aria-label={t('race.distance')}>
-          {form.setting.race?.distances.map((distance) => (
+          {distances.map((distance) => (
             <DistanceOption key={distance.id} form={form} entry={entry} distance={distance} />
           ))}
         </Column>

@@ -1,4 +1,5 @@
 import { paymentDeadlineFor } from '@domain/entryRules';
+import { adultFee } from '@domain/fees';
 import { totalOf } from '@domain/form/charges';
 import { placesLeftIn } from '@domain/rounds';
 import { epochMs } from '@domain/time';
@@ -15,9 +16,10 @@ import { RefundTerms } from '../money/RefundTerms';
 import { AmountRow, ChargeRow } from './ChargeRows';
 
 /** What the total still waits for, if anything. */
-function unpricedBy({ rules, distance, filled }: ShownEntry): 'distance' | 'runners' | 'division' | null {
+function unpricedBy({ rules, distance, round, filled }: ShownEntry) {
   if (!rules) return null;
   if (!distance) return 'distance';
+  if (adultFee(distance, round) === null) return 'organiser';
   if (filled?.charges.length === 0) return 'runners';
   const hasFeesOfTheirOwn = rules.divisions.some(({ feeYen }) => feeYen !== null && feeYen !== rules.feeYen);
   return hasFeesOfTheirOwn && filled?.participants.some(({ divisionId }) => divisionId === null)

@@ -130,6 +130,7 @@ export const formTexts = defineTexts({
     distance: { ja: '種目によって異なります', en: 'Depends on the distance' },
     runners: { ja: '参加する人によって異なります', en: 'Depends on who runs' },
     division: { ja: '部門によって異なります', en: 'Depends on the division' },
+    organiser: { ja: '未定', en: 'TBA' },
   },
   total: { ja: '合計', en: 'Total' },
 

@@ -1,5 +1,6 @@
 // The distance and the round of a drafted entry: what was chosen, or else the only or the leading one.
 import { roundBarrier } from '@domain/entryBarrier';
+import { roundAfterMove } from '@domain/roundAfterMove';
 import { leadingRound, roundsFor, roundsOf, servesDistance } from '@domain/rounds';
 import type { Entry } from '@domain/schemas/entry';
 import type { Race, RaceDistance } from '@domain/schemas/race';
@@ -11,10 +12,22 @@ export const comingRounds = (race: Race, distance: RaceDistance, now: number): R
     [null, 'opening_soon'].includes(roundBarrier(race, round, distance, now)),
   );
 
+type ChangedEntry = Pick<Entry, 'distanceId' | 'roundId' | 'status'>;
+
+function roundOnceChanged(race: Race, distance: RaceDistance, changed: ChangedEntry, now: number) {
+  const isBarred = (round: Round) => roundBarrier(race, round, distance, now) !== null;
+  return roundAfterMove(changed, roundsFor(race, distance.id), isBarred, now);
+}
+
+/** All of them for a new entry. One that is being changed is offered only those that it may move to. */
+export const offeredDistances = (race: Race, { changed, now }: RoundChoice): RaceDistance[] =>
+  race.distances.filter(
+    (distance) => !changed || distance.id === changed.distanceId || roundOnceChanged(race, distance, changed, now),
+  );
+
 interface RoundChoice {
   roundId?: string;
-  /** An entry that is being changed keeps its round wherever that serves the distance. */
-  changed?: Pick<Entry, 'roundId'>;
+  changed?: ChangedEntry;
   now: number;
 }
 
@@ -27,7 +40,7 @@ export function distanceRound(
   const coming = (distance ? [distance] : race.distances).flatMap((each) => comingRounds(race, each, now));
   const rounds = coming.length > 0 ? coming : all;
   return (
-    all.find(({ id }) => id === changed?.roundId) ??
+    (changed && distance && roundOnceChanged(race, distance, changed, now)) ??
     rounds.find(({ id }) => id === roundId) ??
     leadingRound(rounds, now)
   );
