@@ -24,6 +24,10 @@ export default defineConfig({
     // Otherwise each test would download the whole build a second time. offline.spec.ts allows them.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      // Nothing leaves this machine. Refusing requests with `route` would turn the browser's cache off.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+    },
   },
 });

@@ -5,7 +5,7 @@ import { CHILD, enterBoth, familyRace } from '../src/tests/support/familyRace';
 import { clipBehindTheApp, enterMarathon, importResults } from '../src/tests/support/memberData';
 import type { standinControls, TestMember } from '../src/tests/support/standinControls';
 import type { ScreenName } from '../src/types/navigation';
-import { expect, expectAccessible, openAs, test } from './support/fixtures';
+import { expect, expectAccessible, storeSession, test } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
 
 interface Fixtures {
@@ -136,15 +136,15 @@ async function expectUsable(
   const member = await standin.newMember();
   const value = await VISITS[screen].arrange?.({ page, standin, member });
   const path = `/${SCREENS[screen].path.replace(/:[^/]+/, String(value))}${query}`;
+  await (screen === 'SignIn' ? page.goto('/healthz') : storeSession(page, member));
 
   for (const { language, textPercent } of READERS) {
-    await page.goto('/healthz');
     await page.evaluate(
       (row) => localStorage.setItem('v2/device/language', row),
       JSON.stringify({ language }),
     );
     await devTools.send('Page.setFontSizes', { fontSizes: { standard: (16 * textPercent) / 100 } });
-    await (screen === 'SignIn' ? page.goto(path) : openAs(page, member, path));
+    await page.goto(path);
 
     await reach();
     await expect(page.getByRole('progressbar')).toHaveCount(0);

@@ -137,13 +137,18 @@ test('no work is lost to a double click, a language switch or an ended session',
   server,
 }) => {
   const open = (path: string) => office.goto(`${server.url}/office/${path}`);
-  async function clickTwice(target: Locator, pauseMs: number) {
+  const devTools = await office.context().newCDPSession(office);
+  await devTools.send('Animation.enable');
+  /** A new page ignores clicks for the length of an animation, which stands still here however slow the machine is. */
+  async function clickTwice(target: Locator, between?: () => Promise<unknown>) {
     await target.hover();
+    await devTools.send('Animation.setPlaybackRate', { playbackRate: 0 });
     await office.mouse.down();
     await office.mouse.up();
-    await setTimeout(pauseMs);
+    await between?.();
     await office.mouse.down();
     await office.mouse.up();
+    await devTools.send('Animation.setPlaybackRate', { playbackRate: 1 });
   }
 
   await test.step('a refused form keeps its input in the other language', async () => {
@@ -172,7 +177,7 @@ test('no work is lost to a double click, a language switch or an ended session',
   });
 
   await test.step('a double click saves one race', async () => {
-    await clickTwice(button(office, 'Save'), 20);
+    await clickTwice(button(office, 'Save'));
     await expect(office.getByText('Saved.')).toBeVisible();
     await open('races');
     await expect(link(office, '二重クリック杯')).toHaveCount(1);
@@ -185,8 +190,7 @@ test('no work is lost to a double click, a language switch or an ended session',
     const rows = ['a', 'b', 'c'].map((name) => `${name}@example.com,${raceId},10,完走`);
     await upload(office, '会員メール,大会ID,距離km,完走', ...rows);
     await open(`races/results?id=${raceId}&done=deleted`);
-    await clickTwice(button(office, 'Remove').first(), 300);
-    await expect(office.getByText('2 in all')).toBeVisible();
+    await clickTwice(button(office, 'Remove').first(), () => office.getByText('2 in all').waitFor());
     await open(`races/results?id=${raceId}`);
     await expect(button(office, 'Remove')).toHaveCount(2);
   });
@@ -196,7 +200,7 @@ test('no work is lost to a double click, a language switch or an ended session',
     await office.goto(`${server.url}/portal/sign-up`);
     for (const [name, value] of Object.entries(RUNNER))
       await office.locator(`input[name=${name}]`).fill(value);
-    await clickTwice(button(office, 'Create account'), 120);
+    await clickTwice(button(office, 'Create account'), () => setTimeout(120));
     await expect(office.getByRole('heading', { name: 'Your account' })).toBeVisible();
   });
 });
