@@ -14,6 +14,8 @@ export function roundAfterMove(
 ): Round | undefined {
   const own = rounds.find(({ id }) => id === roundId);
   if (own || status === 'applied') return own;
-  const open = rounds.filter((round) => round.method === 'first_come' && isOpenToAll(round) && !isBarred(round));
+  const open = rounds.filter(
+    (round) => round.method === 'first_come' && isOpenToAll(round) && !isBarred(round),
+  );
   return leadingRound(open, now);
 }

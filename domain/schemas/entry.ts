@@ -73,6 +73,7 @@ const entryListingSchema = z.object({
     .describe('Only for an event of several days that takes applications after its start'),
   prefectureCode: prefectureCodeSchema,
   town: z.string().nullable(),
+  townEn: z.string().nullable().optional(),
   venue: z.string().nullable(),
   distanceLabel: z.string().nullable(),
   distanceKm: z.number().nullable(),

@@ -31,7 +31,7 @@ test('a lottery, from applying to the pass, on both platforms', async () => {
   await enterTenKm(standin, 'lottery');
   const member = await launchAsMember('/races/lottery');
   await seeText('Result: Wed, May 20 12:00');
-  await seeText('0.3 applicants a place so far');
+  await seeText('0.3 applicants per place so far');
   expect(screen.queryByText(/places? left/)).toBeNull();
   await press('Apply for the draw');
   await fillEntryForm();

@@ -52,6 +52,23 @@ test('shows the race, each of its distances, and what prepares for it', async ()
   expect(screen.getByRole('heading', { name: 'Articles about it' })).toBeOnTheScreen();
 });
 
+test('a long list of events is folded, so that what follows it can be reached', async () => {
+  const events = [1, 2, 3, 4, 5].map((day) => ({
+    id: `tune-up-${day}`,
+    title: `Tune-up ${day}`,
+    type: 'practice',
+    prefectureCode: 13,
+    startDate: `2026-05-1${day}`,
+    raceId: GATED_RACE.id,
+  }));
+  await standin.addListings({ races: [GATED_RACE], events });
+  await launchApp({ link: '/races/gated' });
+  await seeText('Tune-up 3');
+  expect(screen.queryByText('Tune-up 4')).not.toBeOnTheScreen();
+  await press('Show more');
+  await seeText('Tune-up 5');
+});
+
 test('check 3: a race whose entry has closed reads Closed, and Enter is disabled', async () => {
   await launchApp({ link: '/races/race-closed' });
   expect(await enterButton()).toBeDisabled();

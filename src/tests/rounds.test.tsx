@@ -34,8 +34,8 @@ test('Home lists the race under both sections, each time by the round that is me
   await launchApp();
   const card = async (section: string) =>
     within(await screen.findByTestId(`${section}-rail`)).getByRole('button', { name: /^(?!Clip).*Zelkova/ });
-  expect(await card('opening')).toHaveTextContent(/一般枠 · Opens Sat, May 9 20:00.*Opening soon.*Lottery/);
-  expect(await card('closing')).toHaveTextContent(/県民枠 · Closes Tue, May 5 23:59/);
+  expect(await card('opening')).toHaveTextContent(/Opens Sat, May 9 20:00.*一般枠.*Opening soon.*Lottery/);
+  expect(await card('closing')).toHaveTextContent(/Closes Tue, May 5 23:59.*県民枠/);
 });
 
 test("the lottery filter finds it, and its row tells equal lengths apart at an adult's fee", async () => {

@@ -48,7 +48,8 @@ test('races and events are listed together by date, the cancelled apart, also on
   await launchApp({ link: '/my/entries' });
   await expectList();
   await press(/Minato Sea Breeze Marathon/);
-  await seeText('Fri, May 8, 2026 23:59');
+  await seeText('Pay by the deadline to keep your place.');
+  await seeText('Payment due: Fri, May 8 23:59');
   await seeText(/^Last updated/);
 });
 

@@ -1,8 +1,9 @@
 /** Words that race names join to others without a change of script. */
 const JOINED =
   /(ハーフ|ウルトラ|リレー|マラソン|ランニング|クロスカントリー|フェスティバル|駅伝|大会|練習会|公園)/;
+/** A lone kanji takes the kana after it, which are its ending: 選び, 見るべき. */
 const RUN_OF_ONE_SCRIPT =
-  /[「『（(【]?(?:第[\d０-９]+回|[\dA-Za-z.:'’&-]+|[ァ-ヺー]+|[々一-鿿ヶ]+|[ぁ-ゖー]+|[^])/gu;
+  /[「『（(【]?(?:第[\d０-９]+回|[\dA-Za-z.:'’&-]+|[ァ-ヺー]+|[一-鿿][ぁ-ゖ]+|[々一-鿿ヶ]+|[ぁ-ゖー]+|[^])/gu;
 /** A particle, a long vowel, a closing mark or a space stays with what it follows. */
 const TAIL = /^(?:[ぁ-ゖ]$|[ー」』）)】、。・！？!?\s])/;
 

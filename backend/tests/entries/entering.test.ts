@@ -15,7 +15,10 @@ const AFTER_DEADLINE = '2026-05-08T15:00:00.000Z';
 
 describe('a race entry', () => {
   test('is pending until the end of the seventh day, and reads back the same', async () => {
-    const race = await openRace({ terms: '雨天決行', venue: '港公園' }, { distanceKm: 21.0975 });
+    const race = await openRace(
+      { terms: '雨天決行', prefectureCode: 14, town: '鎌倉市', venue: '港公園' },
+      { distanceKm: 21.0975 },
+    );
     const { as, entry, reread } = await entered(race);
     expect(entry).toMatchObject({
       userId: as.id,
@@ -33,6 +36,7 @@ describe('a race entry', () => {
         name: race.name,
         date: '2026-11-01',
         startTime: '09:00',
+        townEn: 'Kamakura',
         venue: '港公園',
         distanceKm: 21.0975,
       },

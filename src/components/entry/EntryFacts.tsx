@@ -3,6 +3,7 @@ import { addressLine } from '@domain/form/address';
 import { RUNNER_FIELDS } from '@domain/runnerDetails';
 import type { Entry } from '@domain/schemas/entry';
 import type { RaceQuestion } from '@domain/schemas/round';
+import { useEntryStage } from '@/hooks/useEntries';
 import { usePersonTexts } from '@/hooks/usePersonTexts';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
@@ -43,6 +44,7 @@ export function EntryFacts({ entry, questions = [] }: { entry: Entry; questions?
   const { listing, participants, charges, address, paymentDeadline } = entry;
   const alone = participants.length === 1 && participants.find(({ isMember }) => isMember);
   const isItemised = charges.length > 1;
+  const hasExpired = useEntryStage(entry) === 'expired';
 
   return (
     <>
@@ -63,10 +65,8 @@ export function EntryFacts({ entry, questions = [] }: { entry: Entry; questions?
                   entry.paysAtVenue && t('common.eventPayment.at_venue'),
                 ),
             ],
-            [
-              t('entry.payBy'),
-              entry.status !== 'paid' && paymentDeadline && format.dateTime(paymentDeadline),
-            ],
+            // The status card gives it for as long as it lies ahead.
+            [t('entry.payBy'), hasExpired && paymentDeadline && format.dateTime(paymentDeadline)],
             [t('entry.reference'), entry.dueYen === 0 && paymentDeadline && entry.paymentReference],
             [t('entry.enteredAt'), format.dateTime(entry.createdAt)],
           ]}

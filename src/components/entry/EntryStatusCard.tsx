@@ -8,6 +8,9 @@ import { applicantsPerPlace, hasLostDraw, type EntryStage } from '@/utils/entryS
 import { AppText, Column, Grow, IconDisc, Inline, Panel } from '../common';
 import { EntryStatusTag } from './EntryTags';
 
+/** In characters. The bibs of a larger party are written smaller. */
+const LONGEST_FIGURE = 9;
+
 /** Its members are plain values, so that the card is drawn again only when one of them changes. */
 interface CardFacts {
   timeLeft?: string;
@@ -37,7 +40,8 @@ function useCardFacts(entry: Entry, stage: EntryStage): CardFacts {
       case 'released': {
         const bibs = entry.participants.flatMap(({ bibNumber }) => bibNumber ?? []);
         if (bibs.length === 0) return {};
-        return { caption: t('entry.bib'), [bibs.length > 1 ? 'line' : 'figure']: format.joined(...bibs) };
+        const text = format.joined(...bibs);
+        return { caption: t('entry.bib'), [text.length > LONGEST_FIGURE ? 'line' : 'figure']: text };
       }
       case 'applied': {
         const [resultAt, ratio] = [entry.round?.resultAt, applicantsPerPlace(entry.odds)];

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Entry } from '@domain/schemas/entry';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
-import { FactRow, LinkRow, RowGroup } from '../common';
+import { FactRow, LinkRow, RowGroup, TitledSection } from '../common';
 import { DrawSheet } from './DrawSheet';
 
 /** Nothing for an entry that was in no draw. */
@@ -16,7 +16,7 @@ export function LotteryFacts({
   const [isOpen, setOpen] = useState(false);
   if (roundId === null || round?.method !== 'lottery' || applicationNumber === null) return null;
   return (
-    <>
+    <TitledSection title={t('race.rounds.method.lottery')}>
       <RowGroup>
         <FactRow label={t('entry.draw.number')} value={String(applicationNumber)} />
         {odds && odds.places !== null && (
@@ -39,6 +39,6 @@ export function LotteryFacts({
         visible={isOpen}
         onClose={() => setOpen(false)}
       />
-    </>
+    </TitledSection>
   );
 }

@@ -23,7 +23,8 @@ import { FollowedRail } from './FollowedRail';
 import { NewMatches } from './NewMatches';
 import { ResultsDue } from './ResultsDue';
 
-const RACES_ASKED = 20;
+/** More than are shown, since some are left out here. */
+const LISTINGS_ASKED = 20;
 const CARDS_SHOWN = 10;
 const SESSIONS_SHOWN = 3;
 const RACES_WITHIN_KM = '100';
@@ -52,11 +53,11 @@ function OpenNow() {
   const nearby: Search | undefined = myTown
     ? { ...open, ...nearCriteria(myTown), withinKm: RACES_WITHIN_KM }
     : undefined;
-  const near = useFirstFew(nearby, RACES_ASKED);
+  const near = useFirstFew(nearby, LISTINGS_ASKED);
   const above = feed && withinArea(feedRaces(feed), area);
   const isThin = !!above && above.length < ENOUGH_RACES;
   const anywhere = { ...open, ...(area.isNarrowed && { prefecture: area.prefectureCodes.join() }) };
-  const far = useFirstFew(isThin ? anywhere : undefined, RACES_ASKED);
+  const far = useFirstFew(isThin ? anywhere : undefined, LISTINGS_ASKED);
 
   const notAbove = (listed: typeof near) =>
     listed.filter(({ id }) => !above?.some((race) => race.id === id)) as Race[];
@@ -88,8 +89,12 @@ function WeekendSessions() {
   const { t } = useTexts();
   const hasPace = usePreferences(({ paceSecPerKm }) => paceSecPerKm !== null);
   const search: Search = { kind: 'events', when: 'weekend', ...AT_MY_PACE, ...useMyArea() };
-  const found = useFirstFew(hasPace ? search : undefined, SESSIONS_SHOWN) as RunEvent[];
-  const events = useClock((now) => found.filter((event) => eventEnd(event) >= now && !event.disruption));
+  const found = useFirstFew(hasPace ? search : undefined, LISTINGS_ASKED) as RunEvent[];
+  const events = useClock((now) =>
+    found
+      .filter((event) => eventEnd(event) >= now && !event.disruption && event.placesLeft !== 0)
+      .slice(0, SESSIONS_SHOWN),
+  );
   if (events.length === 0) return null;
   return (
     <TitledSection

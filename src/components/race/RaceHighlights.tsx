@@ -15,7 +15,7 @@ export function RaceHighlights({ race: { tags, certifications = [], gifts = [] }
   return (
     <Column gap="sm">
       {tags.length > 0 && (
-        <ChipRow wrap>
+        <ChipRow>
           {tags.map((tag) => (
             <ChoiceChip
               key={tag}

@@ -39,6 +39,7 @@ export function RaceRailCard({ race, section, ...card }: ListingCardProps & Show
       title={format.name(race)}
       tags={<RaceTags race={race} section={section} />}
     >
+      {!!deadline?.roundName && <IconLine icon="ticket-outline">{deadline.roundName}</IconLine>}
       <IconLine icon="calendar-clear-outline">{raceDay}</IconLine>
       {!!distances && <IconLine icon="flag-outline">{distances}</IconLine>}
       <IconLine icon="location-outline">{format.place(race)}</IconLine>

@@ -44,6 +44,16 @@ export function RaceRow({
             {deadline.text}
           </AppText>
         )}
+        {!!deadline?.roundName && (
+          <AppText
+            variant="caption"
+            color="textSecond"
+            numberOfLines={1}
+            style={[styles.shrinks, !!card.trailing && styles.besideTrailing]}
+          >
+            {deadline.roundName}
+          </AppText>
+        )}
       </Inline>
       <Inline wrap style={[styles.tight, !!card.trailing && styles.besideTrailing]}>
         {lines.slice(0, DISTANCES_SHOWN).map((line) => (

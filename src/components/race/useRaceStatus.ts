@@ -42,17 +42,18 @@ export function useRaceDeadline(race: Race, section?: RoundEnd) {
   return useClock(
     (now) => {
       if (!round || race.disruption || statusIn(race, round, now) === 'closed') return null;
-      const named = (text: string) => format.joined(roundNameIn(race, round), text);
+      const roundName = roundNameIn(race, round);
       const next = nextEndOf(round, now);
       if (next?.end === 'opening') {
         const countdown = format.timeUntil(next.at, now);
-        return { text: named(format.opens(next.at, now)), countdown, isUrgent: false };
+        return { text: format.opens(next.at, now), roundName, countdown, isUrgent: false };
       }
       if (round.closesWhenFull)
-        return { text: named(t('race.rounds.untilFull')), countdown: null, isUrgent: false };
+        return { text: t('race.rounds.untilFull'), roundName, countdown: null, isUrgent: false };
       return (
         next && {
-          text: named(format.closes(next.at, now)),
+          text: format.closes(next.at, now),
+          roundName,
           countdown: format.timeLeft(next.at, now),
           isUrgent: closesSoon(round, now),
         }

@@ -26,7 +26,7 @@ export const entryStageTexts = defineTexts({
     },
     not_selected: {
       ja: '残念ながら、今回は落選となりました。ほかの受付があれば、そちらに申し込めます。',
-      en: 'You were not drawn this time. You can still enter any later round.',
+      en: 'You were not drawn this time. If the race has a later round, you can enter that.',
     },
     waitlisted: {
       ja: '空きが出ると順番にご案内します。ご案内から24時間以内にお手続きください。',
@@ -70,7 +70,7 @@ export const entryStageTexts = defineTexts({
     apply: { ja: '抽選に申し込む', en: 'Apply for the draw' },
     received: { ja: '抽選の申し込みを受け付けました', en: 'You are in the draw' },
     won: { ja: '当選しました', en: 'You have been drawn' },
-    odds: { ja: '現在の倍率', en: 'Applicants a place so far' },
+    odds: { ja: '現在の倍率', en: 'Applicants per place' },
     ratio: { ja: '{{ratio}}倍', en: '{{ratio}}' },
     soFar: { ja: '申込状況', en: 'So far' },
     counts: { ja: '募集 {{places}}・申込 {{applied}}', en: '{{applied}} applied for {{places}}' },

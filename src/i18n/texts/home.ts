@@ -16,7 +16,7 @@ export const homeTexts = defineTexts({
     newMatches: { ja: '保存した検索の新着 {{count}}件', en: '{{count}} new for your saved search' },
     openNear: { ja: '{{place}}の近くで受付中', en: 'Open now near {{place}}' },
     openNow: { ja: 'いま受付中', en: 'Open now' },
-    weekend: { ja: '今週末、マイペースで走れる', en: 'This weekend at your pace' },
+    weekend: { ja: '今週末にマイペースで', en: 'This weekend at your pace' },
     resultsDue: { ja: '抽選結果の発表予定', en: 'Lottery results due' },
     resultUndecided: { ja: '発表日は未定です', en: 'Result day to be announced' },
   },

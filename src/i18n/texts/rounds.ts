@@ -15,7 +15,7 @@ export const roundTexts = defineTexts({
   quota: { ja: '募集 {{quota}}', en: '{{quota}} places' },
   quotaEach: { ja: '募集 各種目{{quota}}', en: '{{quota}} places a distance' },
   result: { ja: '抽選結果 {{when}}', en: 'Result: {{when}}' },
-  odds: { ja: '現在の倍率 {{ratio}}倍', en: '{{ratio}} applicants a place so far' },
+  odds: { ja: '現在の倍率 {{ratio}}倍', en: '{{ratio}} applicants per place so far' },
   losers: { ja: '落選時は「{{round}}」の抽選へ', en: 'Those not drawn go on to {{round}}' },
   enter: { ja: 'この枠でエントリー', en: 'Enter in this round' },
   apply: { ja: 'この抽選に申し込む', en: 'Apply for this draw' },

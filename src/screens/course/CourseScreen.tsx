@@ -54,7 +54,7 @@ function CourseSections({ course, isWithdrawn }: { course: CourseInDetail; isWit
       <CourseFacts course={course} />
       <LapHelper course={course} />
       <GpxAndShare course={course} />
-      <RelatedEvents title={t('course.events')} events={course.events} />
+      <RelatedEvents folded title={t('course.events')} events={course.events} />
       {course.nearby.length > 0 && (
         <TitledSection title={t('course.nearby')} icon="compass" tone="success">
           <CourseRail courses={course.nearby} />

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { AppText, Column, ScreenFrame } from '@/components/common';
+import { PlaceInRail } from '@/components/common/cover/CoverArt';
 import { PagedList } from '@/components/common/PagedList';
 import { FeaturedCard } from '@/components/course/FeaturedCard';
 import { AreaChips, ThemeTiles } from '@/components/course/FeaturedChoices';
@@ -38,7 +39,11 @@ export function FeaturedScreen() {
       <PagedList
         query={query}
         items={shown}
-        renderItem={(course) => <FeaturedCard course={course} />}
+        renderItem={(course) => (
+          <PlaceInRail value={shown.indexOf(course)}>
+            <FeaturedCard course={course} />
+          </PlaceInRail>
+        )}
         header={header}
         empty={<SearchInstead kind="courses" icon="ribbon-outline" title={t('course.featured.none')} />}
       />

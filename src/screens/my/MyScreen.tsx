@@ -42,6 +42,17 @@ function Summary() {
   );
 }
 
+const ACHIEVEMENTS = [
+  { screen: 'Records', icon: 'stopwatch' },
+  { screen: 'Badges', icon: 'medal' },
+] as const;
+
+const PEOPLE = [
+  { screen: 'Companions', icon: 'people' },
+  { screen: 'MyTeams', icon: 'shirt' },
+  { screen: 'Following', icon: 'megaphone' },
+] as const;
+
 function MemberLinks() {
   const { t } = useTexts();
   const entries = useKnownEntries();
@@ -49,35 +60,21 @@ function MemberLinks() {
   const eventClips = useEventClips().data ?? [];
   const upcomingCount = useClock((now) => comingEntries(entries, now).length);
   const unreadCount = useUnreadCount();
-  const links = [
-    { screen: 'Upcoming', icon: 'ticket', count: upcomingCount },
-    { screen: 'Season', icon: 'calendar', count: 0 },
-    { screen: 'Clips', icon: 'bookmark', count: clips.length + eventClips.length },
-    { screen: 'Following', icon: 'megaphone', count: 0 },
-    { screen: 'Records', icon: 'stopwatch', count: 0 },
-    { screen: 'Badges', icon: 'medal', count: 0 },
-    { screen: 'MyTeams', icon: 'shirt', count: 0 },
-    { screen: 'Companions', icon: 'people', count: 0 },
+  const counted = (count: number) => (count > 0 ? String(count) : undefined);
+  const unread = unreadCount > 0 ? t('notices.unreadCount', { count: unreadCount }) : undefined;
+  const ahead = [
+    { screen: 'Notices', icon: 'notifications', value: unread },
+    { screen: 'Upcoming', icon: 'ticket', value: counted(upcomingCount) },
+    { screen: 'Season', icon: 'calendar' },
+    { screen: 'Clips', icon: 'bookmark', value: counted(clips.length + eventClips.length) },
   ] as const;
-  return (
-    <RowGroup>
-      <LinkRow
-        icon="notifications"
-        label={t('screens.Notices')}
-        value={unreadCount > 0 ? t('notices.unreadCount', { count: unreadCount }) : undefined}
-        onPress={() => openScreen('Notices')}
-      />
-      {links.map(({ screen, icon, count }) => (
-        <LinkRow
-          key={screen}
-          icon={icon}
-          label={t(`screens.${screen}`)}
-          value={count > 0 ? String(count) : undefined}
-          onPress={() => openScreen(screen)}
-        />
+  return [ahead, ACHIEVEMENTS, PEOPLE].map((links, group) => (
+    <RowGroup key={group}>
+      {links.map(({ screen, ...row }) => (
+        <LinkRow key={screen} {...row} label={t(`screens.${screen}`)} onPress={() => openScreen(screen)} />
       ))}
     </RowGroup>
-  );
+  ));
 }
 
 export function MyScreen() {

@@ -71,8 +71,8 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
       <DisruptionNotice listing={race} />
       <RaceFigures race={race} />
       <LastOpeningNote race={race} />
+      {!!race.description && <AppText selectable>{race.description}</AppText>}
       <RaceHighlights race={race} />
-      <MarkRow race={race} />
       {race.alternatives.length > 0 && (
         <TitledSection title={t('race.alternatives')} icon="swap-horizontal" tone="success">
           <CardRail>
@@ -82,8 +82,8 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
           </CardRail>
         </TitledSection>
       )}
-      {!!race.description && <AppText selectable>{race.description}</AppText>}
       {!hasPlainEntry(race) && <RoundTimeline race={race} />}
+      <MarkRow race={race} />
       <TitledSection title={t('race.distances')} icon="flag">
         {race.distances.map((distance) => (
           <DistanceCard key={distance.id} race={race} distance={distance} />
@@ -94,10 +94,10 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
       <FinishCheck race={race} distanceId={distanceId} />
       <RaceFacts race={race} />
       <RaceGuidelines race={race} />
-      <RaceReviews race={race} />
       <CalendarAndShare screen="Race" id={race.id} title={format.name(race)} />
+      <RaceReviews race={race} />
       <RaceEditions race={race} />
-      <RelatedEvents title={t('race.events')} events={race.events} />
+      <RelatedEvents folded title={t('race.events')} events={race.events} />
       {race.articles.length > 0 && (
         <TitledSection title={t('race.articles')} icon="newspaper" tone="neutral">
           {race.articles.map((article) => (

@@ -22,7 +22,8 @@ function roundOnceChanged(race: Race, distance: RaceDistance, changed: ChangedEn
 /** All of them for a new entry. One that is being changed is offered only those that it may move to. */
 export const offeredDistances = (race: Race, { changed, now }: RoundChoice): RaceDistance[] =>
   race.distances.filter(
-    (distance) => !changed || distance.id === changed.distanceId || roundOnceChanged(race, distance, changed, now),
+    (distance) =>
+      !changed || distance.id === changed.distanceId || roundOnceChanged(race, distance, changed, now),
   );
 
 interface RoundChoice {

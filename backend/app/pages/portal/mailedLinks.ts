@@ -33,6 +33,7 @@ const WORDS = {
     en: 'Setting it signs you out on every device.',
   },
   set: { ja: '設定する', en: 'Set password' },
+  done: { ja: '設定が完了しました', en: 'All set' },
   passwordSet: {
     ja: 'パスワードを設定しました。アプリに戻り、新しいパスワードでログインしてください。',
     en: 'Your password is set. Go back to the app and sign in with it.',
@@ -121,7 +122,7 @@ export const mailedLinkPages: Routes = async (server, { site }) => {
   server.get('/password-set', { config: forGuests }, (request, reply) => {
     const say = sayIn(request.language);
     return sendPage(reply, {
-      title: say(WORDS.choose),
+      title: say(WORDS.done),
       body: [notice(say(WORDS.passwordSet), 'success'), linkButton('/sign-in', say(SIGN_IN_LABEL))],
     });
   });

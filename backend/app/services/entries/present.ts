@@ -7,6 +7,7 @@ import { findRound, poolOf, type Pool } from '@domain/entries/guidelines';
 import { roundNameIn } from '@domain/rounds';
 import type { Entry } from '@domain/schemas/entry';
 import { isoInstant } from '@domain/time';
+import { townInEnglish } from '../places/placing';
 
 function roundOf({ guidelines }: EntryBook, { roundId }: EntryRecord): Entry['round'] {
   const round = guidelines.race && findRound(guidelines, roundId);
@@ -52,7 +53,7 @@ export function toEntry(
     idempotencyKey: entry.idempotencyKey,
     history: entry.history,
     terms,
-    listing: pool.listing,
+    listing: { ...pool.listing, townEn: townInEnglish(pool.listing) },
     participants: entry.participants,
     answers: first?.answers ?? {},
     bibNumber: first?.bibNumber ?? null,

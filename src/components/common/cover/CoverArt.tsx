@@ -26,7 +26,8 @@ const Drawing = memo(function Drawing({
   const dice = seededDice(seed);
   const colourings = COVER_COLORS[motif];
   const ownTurn = dice(0, 59);
-  const colors = colourings[(use(PlaceInRail) ?? ownTurn) % colourings.length];
+  const turn = use(PlaceInRail) ?? ownTurn;
+  const colors = colourings[turn % colourings.length];
   const line = profile && profile.length > 1 ? profileLine(profile, 100, 24) : null;
 
   return (
@@ -36,7 +37,7 @@ const Drawing = memo(function Drawing({
       style={[StyleSheet.absoluteFill, { backgroundColor: colors?.sky }]}
     >
       <Svg width="100%" height="100%" viewBox="0 0 320 180" preserveAspectRatio="xMaxYMax slice">
-        {MOTIFS[motif](dice).map(([color, path], index) => (
+        {MOTIFS[motif](dice, turn % 2 === 1).map(([color, path], index) => (
           <Path key={index} d={path} fill={colors?.[color]} />
         ))}
       </Svg>

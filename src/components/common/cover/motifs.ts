@@ -27,6 +27,29 @@ const STOREYS = [0, 1, 2];
 const lane = (i: number) =>
   `M0 ${171 - i * 14}H190q${46 + i * 20} 0 ${58 + i * 25} ${32 + i * 14}h3q-12 -${35 + i * 14} -${61 + i * 25} -${35 + i * 14}H0z`;
 
+const LIGHTHOUSE: Layer[] = [
+  ['light', 'M258 54l2-9h12l2 9zM257 58h18l6 58h-30z'],
+  ['accent', 'M256 45l10-10 10 10zM255 74h22l1 12h-24zM253 98h26l1 10h-28z'],
+  ['ground', 'M214 150q16-34 44-36h62v50z'],
+];
+const YACHT: Layer[] = [
+  ['light', 'M262 40q32 34 40 80h-40z'],
+  ['accent', 'M256 56v64h-36q22-26 36-64z'],
+  ['ground', `${box(258, 34, 2.5, 94)}M214 125h92l-14 22h-62z`],
+];
+const FUJI: Layer[] = [
+  ['far', 'M110 126q86-26 116-74h26q26 46 96 74z'],
+  ['light', 'M226 52h26q8 14 17 23l-13-4-6 9-10-9-11 8-5-8-15 4q10-11 17-23z'],
+  ['near', level(124)],
+  ['far', 'M130 126q76 18 98 46h22q20-28 80-46z'],
+];
+
+const lakeAmongHills = (dice: Dice): Layer[] => [
+  ['light', disc(dice(232, 256), 66, 20)],
+  ['far', slope(dice, 104)],
+  ['near', level(124)],
+];
+
 function grove(dice: Dice): Layer[] {
   const trees = [tree(dice, 150, 160, 14), tree(dice, 205, 166, 20), tree(dice, 276, 174, 40)];
   return [
@@ -53,7 +76,8 @@ function towers(dice: Dice): Layer[] {
   ];
 }
 
-export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
+/** `isOther` takes turns with the colouring, for a motif that has two subjects. */
+export const MOTIFS: Record<CoverMotif, (dice: Dice, isOther: boolean) => Layer[]> = {
   city: (dice) => [['far', skyline(dice, 122, 4)], ...towers(dice)],
   night: (dice) => [
     ['light', `${specks(dice, 26, 1.2)}M282 18a22 22 0 1 0 20 32a18 18 0 0 1 -20 -32z`],
@@ -66,14 +90,10 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
     ['ground', series(4, (i) => box(139 + i * 48, 132 - i * 14, 3, 60))],
     ['accent', series(4, (i) => disc(140.5 + i * 48, 130 - i * 14, 4 + i))],
   ],
-  coast: (dice) => [
+  coast: (dice, isOther) => [
     ['far', level(112)],
-    [
-      'light',
-      `M258 54l2-9h12l2 9zM257 58h18l6 58h-30z${series(3, (i) => `M${150 + i * 24} ${dice(86, 100)}q5-5 9 1q4-6 9-1q-6-1-9 4q-3-5-9-4z`)}`,
-    ],
-    ['accent', 'M256 45l10-10 10 10zM255 74h22l1 12h-24zM253 98h26l1 10h-28z'],
-    ['ground', 'M214 150q16-34 44-36h62v50z'],
+    ['light', series(3, (i) => `M${150 + i * 24} ${dice(86, 100)}q5-5 9 1q4-6 9-1q-6-1-9 4q-3-5-9-4z`)],
+    ...(isOther ? YACHT : LIGHTHOUSE),
     ['near', waves(136, dice(0, 30))],
     ['light', waves(156, 20)],
     ['near', waves(160, 20)],
@@ -88,11 +108,8 @@ export const MOTIFS: Record<CoverMotif, (dice: Dice) => Layer[]> = {
       `M150 124Q236 36 322 124h-8Q236 48 158 124z${box(120, 122, 200, 6)}${series(7, (i) => box(181 + i * 18, 84 + (i - 3) ** 2 * 1.8, 2, 40 - (i - 3) ** 2 * 1.8))}`,
     ],
   ],
-  lake: (dice) => [
-    ['far', 'M110 126q86-26 116-74h26q26 46 96 74z'],
-    ['light', 'M226 52h26q8 14 17 23l-13-4-6 9-10-9-11 8-5-8-15 4q10-11 17-23z'],
-    ['near', level(124)],
-    ['far', 'M130 126q76 18 98 46h22q20-28 80-46z'],
+  lake: (dice, isOther) => [
+    ...(isOther ? lakeAmongHills(dice) : FUJI),
     ['accent', ripples(dice, 236, 134, 5)],
     [
       'ground',
