@@ -195,6 +195,14 @@ describe('a lottery without a result time', () => {
     const { round, statuses, numbers } = await closedLottery();
     const upload = (...winners) => preview('winners', round.id, '申込番号', ...winners);
     expect((await upload(...numbers)).text).toContain('3 winners for 2 places');
+    const unnumbered = await preview(
+      'winners',
+      round.id,
+      '申込番号,氏名',
+      `${numbers[0]},見本 一`,
+      ',見本 二',
+    );
+    expect(unnumbered.text).toContain('This winner has no application number');
     const mistyped = await upload(numbers[0], 999);
     await editor.post(mistyped.url, { skipInvalid: 'true' });
     expect(await statuses()).toEqual(['applied', 'applied', 'applied']);

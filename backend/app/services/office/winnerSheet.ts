@@ -12,6 +12,7 @@ import { drawRound } from '../entries/drawing';
 import { lockBooks } from '../entries/readBooks';
 import { refusalOf } from '../entries/refusals';
 import { wholeNumber } from '../listings/cells/numbers';
+import { line } from '../listings/cells/text';
 import { column, listColumns } from '../listings/column';
 import type { PlannedChange, UploadedSheet } from '../listings/sheet';
 import { readRaceBook } from './books';
@@ -22,12 +23,16 @@ const columns = listColumns({
     required: true,
     aliases: ['当選番号', '受付番号', '抽選番号', 'application no'],
   }),
+  // Read only so that a winner whose number is missing is not taken for a blank row.
+  name: column('氏名', 'Name', line(), { aliases: ['名前', 'お名前', '当選者', '当選者名'] }),
 });
 
 const NOT_APPLIED = {
   ja: 'この受付に、この番号の申込はありません',
   en: 'This round has no such application',
 };
+
+const NO_NUMBER = { ja: '申込番号がありません', en: 'This winner has no application number' };
 
 const tooMany = (label: string, asked: number, free: number) => ({
   ja: `「${label}」の当選者${asked}人が、残りの${free}枠を超えています`,
@@ -61,10 +66,10 @@ export const winnerSheet = (raceId: string, roundId: string, clock: Clock): Uplo
     // The entrants' export has a row for each participant, so a number may come several times.
     const winners = new Map<(typeof applied)[number], number>();
     const faults = rows.flatMap((row) => row.faults);
-    for (const { number: row, values } of rows.filter(({ values }) => 'number' in values)) {
+    for (const { number: row, values } of rows.filter((each) => each.faults.length === 0)) {
       const application = byNumber.get(values.number);
       if (application) winners.set(application, winners.get(application) ?? row);
-      else faults.push({ row, key: 'number', messages: NOT_APPLIED });
+      else faults.push({ row, key: 'number', messages: values.number ? NOT_APPLIED : NO_NUMBER });
     }
     const refuseFile = (messages: Bilingual) => faults.push({ row: 0, key: null, messages });
     const obstacle = whyNotDraw(book.guidelines, round, book.now);
