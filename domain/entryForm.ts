@@ -12,8 +12,6 @@ import {
 import { takesParty, type FormRules } from './form/rules';
 import { cleanText, hasLengthUpTo, problem, type FormProblem } from './form/typing';
 
-export { SHIRT_SIZES, type ShirtSize } from './form/answers';
-
 const MAX_TEAM_NAME_LENGTH = 40;
 
 export interface EntryFormValues extends WhoRuns {

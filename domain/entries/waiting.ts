@@ -1,5 +1,5 @@
 // Freed and released places go to those who wait, in their order.
-import { changesEndAt } from '../entryRules';
+import { changesEndAt, isEntered } from '../entryRules';
 import { epochMs, HOUR_MS, isoInstant } from '../time';
 import type { EntryBook } from './book';
 import { canPassBetween, freePlaces } from './capacity';
@@ -99,7 +99,7 @@ export function offerPlaces(
 
 /** Accepting twice is the same as once, so a retry is safe. */
 export function accept(book: EntryBook, entry: EntryRecord): EntryRecord | Rejection {
-  const isAccepted = entry.queueNumber !== null && ['pending_payment', 'paid'].includes(entry.status);
+  const isAccepted = entry.queueNumber !== null && isEntered(entry.status);
   if (isAccepted) return entry;
   const { guidelines, now } = book;
   const isOver =

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { END_REASONS } from '../entries/entryRecord';
-import { SHIRT_SIZES } from '../entryForm';
+import { SHIRT_SIZES } from '../form/answers';
 import { DISRUPTIONS, ENTRY_STATUSES, ROUND_METHODS } from '../vocabulary';
 import {
   dateSchema,

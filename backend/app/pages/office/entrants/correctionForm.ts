@@ -1,9 +1,8 @@
 // The fields in which an editor corrects an entry. They are named by the paths that the entry form's rules use.
 import type { EntryRecord, Participant } from '@domain/entries/entryRecord';
 import { findRound, type Guidelines } from '@domain/entries/guidelines';
-import { SHIRT_SIZES } from '@domain/entryForm';
 import { sixtieths } from '@domain/figures';
-import { asksFinishTime, type Answers } from '@domain/form/answers';
+import { asksFinishTime, SHIRT_SIZES, type Answers } from '@domain/form/answers';
 import { fittingDivisions } from '@domain/form/divisions';
 import { askedFields } from '@domain/form/participants';
 import { takesParty, type FormRules } from '@domain/form/rules';
