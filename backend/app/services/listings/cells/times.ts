@@ -108,13 +108,17 @@ export const minutes = withRemarks(
   (remark) => /\d時間|(?<![\d時])\d+分/.test(remark) && !/関門|km/.test(remark),
 );
 
+/** Result lists also write 3:45'12" and 3°45'12". */
+const WITH_PRIMES = /^(\d+)[:°](\d\d)['’′](\d\d)["”'’′]*$/;
+
 export const finishTime: CellType<number> = {
   control: 'text',
   hint: { ja: '時:分:秒（例: 3:45:12、0:48:30）', en: 'h:mm:ss, such as 3:45:12 or 0:48:30' },
   blankSpellings: /^(dnf|dns|dsq|dq|[-:]+)$/,
   parse(text) {
+    const spelling = withoutSpaces(text).replace(WITH_PRIMES, '$1:$2:$3');
     // Road times are rounded up to the second.
-    const seconds = Math.ceil(readDuration(withoutSpaces(text), 60));
+    const seconds = Math.ceil(readDuration(spelling, 60));
     if (seconds > 0 && seconds <= MAX_DURATION_SECONDS) return seconds;
     unreadable('時:分:秒 で書いてください（例: 3:45:12）', 'Give h:mm:ss, such as 3:45:12');
   },
