@@ -1,17 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { prepared, send } from '@backend/db/pipelined';
 import { raceDistances } from '@backend/db/tables/catalogue';
 import { entries } from '@backend/db/tables/entries';
 import { recordPayment } from '@backend/services/entries/payments';
-import {
-  distancePool,
-  eventPool,
-  fullPools,
-  heldPlaces,
-  lockForEditing,
-} from '@backend/services/entries/places';
+import { fullPools, lockForEditing, POOL_TOTALS } from '@backend/services/entries/places';
 import { sweepEntries } from '@backend/tasks/sweepEntries';
+import { takenPlaces } from '@domain/entries/capacity';
+import { distancePool, eventPool } from '@domain/entries/entryRecord';
+import { isoInstant } from '@domain/time';
 import { siteUnderTest, TEST_NOW } from '../testSite';
 import { entering, RUNNER } from './support';
 import { entrantsOf } from './asEditor';
@@ -98,7 +96,12 @@ test('places are counted alike before and after a sweep', async () => {
   await recordPayment(context.site, { entryId: paid.entry.id });
   const pools = [distancePool(race.distances[0].id), eventPool(event.id)];
   async function places() {
-    const [held, full] = [await heldPlaces(db, pools, clock.now()), await fullPools(db, clock.now())];
+    const totals = await send(db, prepared('', POOL_TOTALS), {
+      poolIds: pools,
+      now: isoInstant(clock.now()),
+    });
+    const held = new Map(totals.map((pool) => [pool.id, takenPlaces(pool)]));
+    const full = await fullPools(db, clock.now());
     return pools.map((pool) => `${held.get(pool)}${full.has(pool) ? ' full' : ''}`);
   }
 

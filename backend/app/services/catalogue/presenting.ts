@@ -1,5 +1,6 @@
 // Turns rows into the API's items. Places left are never kept in memory: they are filled in afterwards.
 import { outlineOf } from '@domain/elevation';
+import { distancePool, eventPool } from '@domain/entries/entryRecord';
 import { eventStatus } from '@domain/entryWindow';
 import { leadingRound, roundsOf, roundsServing, roundStatus } from '@domain/rounds';
 import type { Course } from '@domain/schemas/course';
@@ -11,7 +12,6 @@ import type { Team } from '@domain/schemas/team';
 import { seriesOfName } from '@domain/series';
 import { terrainOf } from '@domain/terrain';
 import { isoInstant, tokyoInstant } from '@domain/time';
-import { distancePool, eventPool } from '../entries/places';
 import { townInEnglish } from '../places/placing';
 import { targetOf } from './plans/articles';
 import type { LiveFacts } from './liveFacts';

@@ -1,15 +1,12 @@
 // Places as they stand at an instant, read without a lock.
 import { and, lt, sql } from 'drizzle-orm';
 import { takenPlaces, type PoolTotals } from '@domain/entries/capacity';
-import { distancePool, eventPool } from '@domain/entries/entryRecord';
 import { isoInstant } from '@domain/time';
 import { isAmong, type Database } from '../../db/database';
 import { prepared, send } from '../../db/pipelined';
 import { entries } from '../../db/tables/entries';
 import { catchUpBook } from './changeBook';
 import { lockBooks } from './readBooks';
-
-export { distancePool, eventPool };
 
 const NOW = sql.placeholder('now');
 
@@ -26,14 +23,6 @@ export type PoolRow = PoolTotals & { id: string };
 
 /** Selects a PoolRow for each pool in the placeholder `poolIds`, at the placeholder `now`. */
 export const POOL_TOTALS = totalsOf(sql`pool_id = any(${sql.placeholder('poolIds')}::text[])`);
-// Unnamed, since it also runs on connections that would keep a poor plan.
-const READ_TOTALS = prepared('', POOL_TOTALS);
-
-/** Places taken in each pool. A pool that never had an entry is left out. */
-export async function heldPlaces(db: Database, poolIds: readonly string[], now: number) {
-  const rows = await send<PoolRow>(db, READ_TOTALS, { poolIds, now: isoInstant(now) });
-  return new Map(rows.map((row) => [row.id, takenPlaces(row)]));
-}
 
 const READ_FILLED = prepared(
   'read_filled_pools',

@@ -1,9 +1,9 @@
 import { DAYS_OF_WEEK } from '@domain/daysOfWeek';
+import { eventPool } from '@domain/entries/entryRecord';
 import { eventStart } from '@domain/entryWindow';
 import type { EventQuery } from '@domain/schemas/event';
 import type { Followed } from '@domain/schemas/following';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
-import { eventPool } from '../../entries/places';
 import type { Filters } from '../../search/narrowing';
 import type { Order } from '../../search/ranking';
 import { firstRows, type SearchPlan } from '../../search/search';

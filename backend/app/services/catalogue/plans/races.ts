@@ -1,9 +1,9 @@
 import { DAYS_OF_WEEK } from '@domain/daysOfWeek';
+import { distancePool } from '@domain/entries/entryRecord';
 import { currentFee } from '@domain/fees';
 import type { RaceQuery } from '@domain/schemas/race';
 import { minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES, ROUND_METHODS, WINDOW_STATUSES } from '@domain/vocabulary';
-import { distancePool } from '../../entries/places';
 import type { Columns } from '../../search/columns';
 import { among, either, testsAmong, type Filters, type Test } from '../../search/narrowing';
 import { allOf, type PartTest } from '../../search/parts';
