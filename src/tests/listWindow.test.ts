@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { nextWindow } from '@/utils/listWindow';
+import { fillsView, nextWindow } from '@/utils/listWindow';
 
 const sum = (heights) => heights.reduce((total, height) => total + height, 0);
 const forAnyList = (check) =>
@@ -19,20 +19,20 @@ test('one step from anywhere draws every line in view, and keeps the height of t
     const bottom = above + sum(heights.slice(first, end));
     expect(above).toBeLessThanOrEqual(Math.max(0, view.top));
     expect(bottom).toBeGreaterThanOrEqual(Math.min(sum(heights), view.top + view.height));
+    expect(fillsView(heights, view, { first, end })).toBe(true);
     expect(bottom + below).toBe(sum(heights));
   }));
 
-test('the margins grow a line at a time, and come to rest a view above and below', () => {
+test('the margins grow in ever shorter steps, and come to rest', () => {
   const heights = Array(1000).fill(100);
   const view = { top: 50_000, height: 450 };
   let drawn = { first: 500, end: 505 };
-  const steps = Array.from({ length: 6 }, () => (drawn = nextWindow(heights, view, drawn)));
+  const steps = Array.from({ length: 5 }, () => (drawn = nextWindow(heights, view, drawn)));
   expect(steps.map(({ first, end }) => `${first}-${end}`)).toEqual([
-    '499-506',
-    '498-507',
     '497-508',
-    '496-509',
     '495-510',
-    '495-510',
+    '494-511',
+    '493-512',
+    '493-512',
   ]);
 });

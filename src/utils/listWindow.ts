@@ -7,7 +7,7 @@ export interface ListWindow {
 }
 
 /** How far beyond the view lines are drawn, in heights of the view. */
-const MARGIN = 1;
+const MARGIN = 1.5;
 
 const sum = (heights: readonly number[]) => heights.reduce((total, height) => total + height, 0);
 
@@ -17,17 +17,32 @@ function lineAt(heights: readonly number[], offset: number): number {
   return index < 0 ? heights.length - 1 : index;
 }
 
+type Lines = Pick<ListWindow, 'first' | 'end'>;
+
+/** `top` is measured from the first line. */
+interface View {
+  top: number;
+  height: number;
+}
+
+const linesAround = (heights: readonly number[], { top, height }: View, margin: number): Lines => ({
+  first: Math.max(0, lineAt(heights, top - margin * height)),
+  end: lineAt(heights, top + (1 + margin) * height) + 1,
+});
+
+export function fillsView(heights: readonly number[], view: View, drawn: Lines): boolean {
+  const { first, end } = linesAround(heights, view, 0);
+  return drawn.first <= first && drawn.end >= end;
+}
+
 /**
- * The next step from `drawn` towards the lines around the view. Those in view come at once, and the margins one line
- * at a time, so that no step holds up a frame for long. `top` is measured from the first line.
+ * The next step from `drawn` towards the lines around the view. Those in view come at once. The margins get a third
+ * of what they lack, so that steps are short, and grow only while the list falls behind.
  */
-export function nextWindow(
-  heights: readonly number[],
-  { top, height }: { top: number; height: number },
-  drawn: Pick<ListWindow, 'first' | 'end'>,
-): ListWindow {
-  const at = (views: number) => Math.max(0, lineAt(heights, top + views * height));
-  const first = Math.max(at(-MARGIN), Math.min(at(0), drawn.first - 1));
-  const end = Math.min(heights.length, 1 + Math.min(at(1 + MARGIN), Math.max(at(1), drawn.end)));
+export function nextWindow(heights: readonly number[], view: View, drawn: Lines): ListWindow {
+  const [seen, wanted] = [linesAround(heights, view, 0), linesAround(heights, view, MARGIN)];
+  const stillLacking = (lacking: number) => Math.max(0, Math.floor((lacking * 2) / 3));
+  const first = Math.min(seen.first, wanted.first + stillLacking(drawn.first - wanted.first));
+  const end = Math.max(seen.end, wanted.end - stillLacking(wanted.end - drawn.end));
   return { first, end, above: sum(heights.slice(0, first)), below: sum(heights.slice(end)) };
 }

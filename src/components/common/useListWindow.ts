@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { nextWindow, type ListWindow } from '@/utils/listWindow';
+import { fillsView, nextWindow, type ListWindow } from '@/utils/listWindow';
 
 /** Stands for a line until it has been drawn. */
 const USUAL_HEIGHT = 120;
@@ -15,8 +15,8 @@ interface ListEnd {
 }
 
 /**
- * Which lines a list in a browser draws. `body` is for the element that holds just those. Each step is a transition,
- * which React renders in slices between frames and keystrokes.
+ * Which lines a list in a browser draws. `body` is for the element that holds just those. Unless the view has a gap,
+ * a step is a transition, which React renders in slices between frames and keystrokes.
  */
 export function useListWindow(scroller: RefObject<ScrollView | null>, keys: string[], listEnd: ListEnd) {
   const body = useRef<HTMLDivElement>(null);
@@ -41,10 +41,12 @@ export function useListWindow(scroller: RefObject<ScrollView | null>, keys: stri
     );
     const lineHeights = keys.map((key) => heights.current.get(key) ?? USUAL_HEIGHT);
     const top = view.getBoundingClientRect().top - body.current.getBoundingClientRect().top + drawn.above;
-    const next = nextWindow(lineHeights, { top, height: view.clientHeight }, drawn);
+    const seen = { top, height: view.clientHeight };
+    const next = nextWindow(lineHeights, seen, drawn);
     if (!shallow(next, asked.current?.from === drawn ? asked.current.next : drawn)) {
       asked.current = { from: drawn, next };
-      startTransition(() => setDrawn(next));
+      if (fillsView(lineHeights, seen, drawn)) startTransition(() => setDrawn(next));
+      else setDrawn(next);
     }
 
     const left = lineHeights.reduce((rest, height) => rest + height, -top - view.clientHeight);
