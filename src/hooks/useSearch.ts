@@ -22,17 +22,18 @@ export function useWording(): Wording {
 /** The search lives in the screen's address, so every state of it has a link. */
 export function useSearch({ route: { params }, navigation }: ScreenProps<'Search'>) {
   const mine = usePreferences();
-  const search = useMemo(() => readSearch(params, mine), [params, mine]);
+  return useMemo(() => {
+    const search = readSearch(params, mine);
+    const show = (criteria: Criteria) => navigation.replaceParams(searchFrom(criteria));
+    const change = (changes: Criteria) => show({ ...search, ...changes });
 
-  const show = (criteria: Criteria) => navigation.replaceParams(searchFrom(criteria));
-  const change = (changes: Criteria) => show({ ...search, ...changes });
+    function switchTo(kind: SearchKind) {
+      useParkedSearches.setState({ [search.kind]: search });
+      show({ ...useParkedSearches.getState()[kind], kind, q: search.q });
+    }
 
-  function switchTo(kind: SearchKind) {
-    useParkedSearches.setState({ [search.kind]: search });
-    show({ ...useParkedSearches.getState()[kind], kind, q: search.q });
-  }
-
-  return { search, show, change, switchTo };
+    return { search, show, change, switchTo };
+  }, [params, mine, navigation]);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { searchFrom } from '@/stores/searches';
 import type { Criteria } from '@/utils/search/filter';
 import { asMonth } from '@/utils/search/months';
@@ -16,23 +17,25 @@ export function useUnderstoodSearch(
   onChange: (changes: Criteria) => void,
 ) {
   const { today } = useWording();
-  const understood = (search.q && firstPage?.understood) || {};
-  if (Object.keys(understood).length === 0) return { search, onChange };
+  return useMemo(() => {
+    const understood = (search.q && firstPage?.understood) || {};
+    if (Object.keys(understood).length === 0) return { search, onChange };
 
-  const [place] = (understood.near && firstPage?.around?.places) || [];
-  const typed = searchFrom({
-    kind: search.kind,
-    ...understood,
-    ...asMonth(understood, today),
-    ...(place && nearCriteria(place)),
-  });
-  const whole = searchFrom({ ...typed, ...search, q: typed.q });
-  const typedParams = ['q', ...filtersSetIn(typed).flatMap(({ params }) => params)];
+    const [place] = (understood.near && firstPage?.around?.places) || [];
+    const typed = searchFrom({
+      kind: search.kind,
+      ...understood,
+      ...asMonth(understood, today),
+      ...(place && nearCriteria(place)),
+    });
+    const whole = searchFrom({ ...typed, ...search, q: typed.q });
+    const typedParams = ['q', ...filtersSetIn(typed).flatMap(({ params }) => params)];
 
-  function change(changes: Criteria) {
-    const touchesTyped = changes.sort === 'near' || typedParams.some((param) => param in changes);
-    // Until the reply comes, what was understood is of the keyword before this one.
-    onChange(touchesTyped && answered.q === search.q ? { ...whole, q: whole.q, ...changes } : changes);
-  }
-  return { search: whole, onChange: change };
+    function change(changes: Criteria) {
+      const touchesTyped = changes.sort === 'near' || typedParams.some((param) => param in changes);
+      // Until the reply comes, what was understood is of the keyword before this one.
+      onChange(touchesTyped && answered.q === search.q ? { ...whole, q: whole.q, ...changes } : changes);
+    }
+    return { search: whole, onChange: change };
+  }, [search, firstPage, answered.q, today, onChange]);
 }

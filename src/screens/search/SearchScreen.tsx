@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ScreenFrame } from '@/components/common';
 import { FilterChips } from '@/components/search/FilterChips';
@@ -23,33 +23,39 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
   const results = useSearchResults(search);
   useSeeingSaved(search, useIsFocused());
   const control = useUnderstoodSearch(search, results, change);
-  const asTyped = { search, onChange: change };
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = () => setSheet(undefined);
 
-  function open(next: OpenSheet) {
+  const open = useCallback((next: OpenSheet) => {
     Keyboard.dismiss();
     setSheet(next);
-  }
+  }, []);
+
+  // Each page of results renders this screen again, in the middle of a scroll. These two stay as they are.
+  const bar = useMemo(
+    () => (
+      <SearchBar
+        search={search}
+        onChange={change}
+        filterCount={filtersSetIn(control.search).length}
+        onSwitch={switchTo}
+        onOpenFilters={() => open('all filters')}
+      />
+    ),
+    [search, change, control, switchTo, open],
+  );
+  const chips = useMemo(
+    () => <FilterChips {...control} onOpenFilter={open} onOpenSaved={() => open('saved searches')} />,
+    [control, open],
+  );
 
   return (
-    <ScreenFrame
-      headerless
-      scrolls={false}
-      top={
-        <SearchBar
-          {...asTyped}
-          filterCount={filtersSetIn(control.search).length}
-          onSwitch={switchTo}
-          onOpenFilters={() => open('all filters')}
-        />
-      }
-    >
+    <ScreenFrame headerless scrolls={false} top={bar}>
       <ResultList
         {...control}
-        asTyped={asTyped}
+        asTyped={{ search, onChange: change }}
         results={results}
-        chips={<FilterChips {...control} onOpenFilter={open} onOpenSaved={() => open('saved searches')} />}
+        chips={chips}
         onShow={show}
         onOpenFilter={open}
       />
