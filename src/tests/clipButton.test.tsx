@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { ToastHost } from '@/components/common';
 import { ClipButton } from '@/components/my/ClipButton';
 import { queryClient } from '@/services/queryCache';
 import { fetchClips, sendPendingClips } from '@/stores/clips';
@@ -19,11 +20,13 @@ test('a clip renders only its own button again, from the tap to the refreshed li
   const rendered = new Set<string>();
   render(
     <QueryClientProvider client={queryClient}>
-      {races.map((race) => (
-        <Profiler key={race.id} id={race.id} onRender={(id) => rendered.add(id)}>
-          <ClipButton race={race} />
-        </Profiler>
-      ))}
+      <ToastHost>
+        {races.map((race) => (
+          <Profiler key={race.id} id={race.id} onRender={(id) => rendered.add(id)}>
+            <ClipButton race={race} />
+          </Profiler>
+        ))}
+      </ToastHost>
     </QueryClientProvider>,
   );
   await pause(0);
