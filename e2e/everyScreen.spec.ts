@@ -63,7 +63,7 @@ const VISITS: Record<ScreenName, Visit> = {
   FeedSection: { arrange: () => 'closing', action: /Sakura Canola|菜の花/ },
   Articles: { action: /シューズの選び方/ },
   Article: { arrange: () => 'article-packing', action: /^(Share|共有)$/ },
-  Search: { action: /Kamakura|鎌倉|Edogawa|江戸川/ },
+  Search: { action: /Fukuoka|福岡/ },
   Race: { arrange: () => 'race-open', action: /^(Enter|エントリーする)$/ },
   Event: { arrange: () => 'event-beginner', action: /^(Apply|申し込む)$/ },
   Course: { arrange: () => 'course-night-loop', action: SAVE_COURSE },
@@ -168,6 +168,13 @@ for (const screen of SCREEN_NAMES) {
     expect([...origins]).toEqual([standin.origin]);
   });
 }
+
+test('the rows further down a search, which only a tall window draws, are as usable', async ({ page, standin }) => {
+  await page.setViewportSize({ width: 320, height: 6000 });
+  await expectUsable({ page, standin }, { screen: 'Search' }, () =>
+    page.getByRole('button', { name: /Kamakura|鎌倉|Edogawa|江戸川/ }).first().click({ trial: true }),
+  );
+});
 
 for (const { title, opener, ...place } of DIALOGS) {
   test(`the dialog "${title}" is accessible, fits 320 points with text at 200%, and closes on Escape`, async ({
