@@ -166,3 +166,14 @@ test('a fee that is not announced does not read as free', async () => {
   await seeText('TBA');
   expect(screen.queryByText('Free')).not.toBeOnTheScreen();
 });
+
+test('the form does not tell somebody who has only applied for a draw that they have entered', async () => {
+  const window = { opensAt: '2026-04-01T01:00:00.000Z', closesAt: '2026-05-20T14:59:59.999Z' };
+  const rounds = [{ ...window, id: 'draw', label: 'Draw', method: 'lottery' }];
+  await standin.addListings({ races: [plainRace({ rounds })] });
+  const member = await standin.newMember();
+  await enterBoth(standin, member);
+  await launchApp({ link: '/races/family/enter', signedInAs: member });
+  await seeText('Applied');
+  expect(screen.queryByText('You have entered')).not.toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTexts } from '@/i18n';
 import { copyText } from '@/services/clipboard';
-import { SPACE } from '@/theme';
+import { SPACE, useIsCramped } from '@/theme';
 import { AppText, Grow, IconButton, Inline, useToasts } from '../common';
 
 interface CopyRowProps {
@@ -15,6 +15,8 @@ interface CopyRowProps {
 export function CopyRow({ label, value, isLong }: CopyRowProps) {
   const { t } = useTexts();
   const toasts = useToasts();
+  // A number that broke across lines would be mistyped, so large text gives it the whole width.
+  const isStacked = useIsCramped() && !isLong;
 
   async function copy() {
     const isCopied = await copyText(value).catch(() => false);
@@ -22,18 +24,24 @@ export function CopyRow({ label, value, isLong }: CopyRowProps) {
     else toasts.fail(t('money.notCopied'));
   }
 
+  const shown = (
+    <AppText selectable variant={isLong ? 'body' : isStacked ? 'smallBold' : 'figure'}>
+      {value}
+    </AppText>
+  );
   return (
-    <Inline style={styles.row}>
-      <Grow>
-        <AppText variant="small" color="textSecond">
-          {label}
-        </AppText>
-        <AppText selectable variant={isLong ? 'body' : 'figure'}>
-          {value}
-        </AppText>
-      </Grow>
-      <IconButton filled icon="copy-outline" label={t('money.copy', { label })} onPress={copy} />
-    </Inline>
+    <View style={styles.row}>
+      <Inline>
+        <Grow>
+          <AppText variant="small" color="textSecond">
+            {label}
+          </AppText>
+          {!isStacked && shown}
+        </Grow>
+        <IconButton filled icon="copy-outline" label={t('money.copy', { label })} onPress={copy} />
+      </Inline>
+      {isStacked && shown}
+    </View>
   );
 }
 

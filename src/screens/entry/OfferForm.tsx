@@ -1,3 +1,4 @@
+import { isEntered } from '@domain/entryRules';
 import {
   EmptyNote,
   Inline,
@@ -43,8 +44,11 @@ export function OfferForm({ offer, roundId }: { offer: EntryOffer; roundId?: str
 
   const [next] = form.unmade;
   const [earlier] = form.others;
+  // An application or a wait is no place yet, and must not read as one.
+  const hasPlace = !!earlier && isEntered(earlier.status);
   const entered = earlier && {
-    title: t(`entry.${listing.kind}.entered`),
+    tone: hasPlace ? ('success' as const) : ('info' as const),
+    title: t(hasPlace ? `entry.${listing.kind}.entered` : `common.entryStatus.${earlier.status}`),
     action: {
       label: t(`entry.${listing.kind}.view`),
       onPress: () => openScreen('Entry', { id: earlier.id }),
@@ -53,7 +57,7 @@ export function OfferForm({ offer, roundId }: { offer: EntryOffer; roundId?: str
   if (!next || (entered && !race)) {
     return (
       <ScreenFrame>
-        {next && entered ? <EmptyNote icon="checkmark-circle" tone="success" {...entered} /> : <Spinner />}
+        {next && entered ? <EmptyNote icon="checkmark-circle" {...entered} /> : <Spinner />}
       </ScreenFrame>
     );
   }
@@ -105,7 +109,7 @@ export function OfferForm({ offer, roundId }: { offer: EntryOffer; roundId?: str
       <ListingHead listing={listing} />
       <DisruptionNotice listing={listing} />
       {isEarly && <NoticeBanner title={t('entry.draft.title')} message={t('entry.draft.lead')} />}
-      {entered && <NoticeBanner tone="success" message={t('form.alreadyIn')} {...entered} />}
+      {entered && <NoticeBanner message={t('form.alreadyIn')} {...entered} />}
       {form.lapsed && <NoticeBanner tone="warning" message={t('entry.lapsed')} />}
       <EntryWarnings planAt={(now) => planOfEntering(offer, next.round, now)} />
       {race && <RaceFields {...section} />}
