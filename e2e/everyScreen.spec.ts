@@ -169,10 +169,16 @@ for (const screen of SCREEN_NAMES) {
   });
 }
 
-test('the rows further down a search, which only a tall window draws, are as usable', async ({ page, standin }) => {
+test('the rows further down a search, which only a tall window draws, are as usable', async ({
+  page,
+  standin,
+}) => {
   await page.setViewportSize({ width: 320, height: 6000 });
   await expectUsable({ page, standin }, { screen: 'Search' }, () =>
-    page.getByRole('button', { name: /Kamakura|鎌倉|Edogawa|江戸川/ }).first().click({ trial: true }),
+    page
+      .getByRole('button', { name: /Kamakura|鎌倉|Edogawa|江戸川/ })
+      .first()
+      .click({ trial: true }),
   );
 });
 
