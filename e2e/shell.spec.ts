@@ -37,6 +37,8 @@ test("links survive a reload, and both the browser's Back and the header's work"
   await expectAccessible(page);
   await page.reload();
   await expect(page.getByRole('tab', { name: 'My', selected: true })).toBeVisible();
+  // The tabs are painted a moment before the app listens to the history.
+  await expect(page.getByRole('button', { name: /Upcoming entries/ })).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL('/search');
   await expect(page.getByRole('tab', { name: 'Search', selected: true })).toBeVisible();
