@@ -51,7 +51,7 @@ test('a backup of a running embedded site restores whole into either database, a
   expect((await (await fetch(`${url}/api/v1/courses?featured=true`)).json()).items).toEqual(before.items);
   const me = await fetch(`${url}/api/v1/me`, { headers: { authorization: `Bearer ${member.token}` } });
   expect(await me.json()).toMatchObject({ id: member.id });
-}, 300_000);
+});
 
 test.each([
   ['is not a backup', Buffer.from('大会名,開催日'), 'not a whole race-entry backup'],

@@ -61,4 +61,4 @@ test('the demo and a real site refuse each other’s database', async () => {
   await runCli(['editor', 'editor@example.com'], { DATA_DIR: real });
   cpSync(real, path.join(misplaced, 'demo'), { recursive: true });
   expect((await runCli(['demo', '--fresh'], { DATA_DIR: misplaced })).stderr).toContain('holds a real site');
-}, 300_000);
+});

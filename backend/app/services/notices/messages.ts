@@ -58,16 +58,14 @@ export const sendMessage = (
     const recipients = await recipientsOf({ db: tx, clock }, audience);
     const messageId = randomUUID();
     const now = clock.now();
-    await tx
-      .insert(entrantMessages)
-      .values({
-        id: messageId,
-        raceId,
-        eventId,
-        ...wording,
-        recipients: recipients.length,
-        sentAt: isoInstant(now),
-      });
+    await tx.insert(entrantMessages).values({
+      id: messageId,
+      raceId,
+      eventId,
+      ...wording,
+      recipients: recipients.length,
+      sentAt: isoInstant(now),
+    });
     const notice = { kind: 'message', messageId } as const;
     for (const chunk of inChunks(recipients, NOTICES_A_STATEMENT)) {
       await writeNotices(
