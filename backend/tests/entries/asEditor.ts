@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { bookIdOf, entryIdOf } from '@domain/entries/entryRecord';
 import { entries } from '@backend/db/tables/entries';
 import { toEntrant } from '@backend/services/entries/entrants';
@@ -13,5 +13,7 @@ export async function scanPass(site, code: string) {
   return checkInRunner(site, (await findEntry(site, entryIdOf(participantId)))!.raceId!, participantId);
 }
 
+const OLDEST_FIRST = { orderBy: sql`entries.created_at, entries.id`, limit: 100_000 };
+
 export const entrantsOf = async (site, raceId: string) =>
-  (await readEntryRows(site, eq(entries.bookId, bookIdOf({ raceId })))).map(toEntrant);
+  (await readEntryRows(site, eq(entries.bookId, bookIdOf({ raceId })), OLDEST_FIRST)).map(toEntrant);
