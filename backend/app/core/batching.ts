@@ -64,3 +64,13 @@ export function batched<Input, Output>(
   const enqueue = batchedByKey((_, inputs: Input[]) => work(inputs), options);
   return (input) => enqueue('', input);
 }
+
+/** Calls that ask the same while a read runs share the next, so no answer is older than its call. */
+export function sharedReads<Asked extends string[], Output>(
+  read: (...asked: Asked) => Promise<Output>,
+): (...asked: Asked) => Promise<Output> {
+  const enqueue = batchedByKey(async (key, callers: null[]) =>
+    Array<Output>(callers.length).fill(await read(...(JSON.parse(key) as Asked))),
+  );
+  return (...asked) => enqueue(JSON.stringify(asked), null);
+}

@@ -4,6 +4,8 @@ import { eventPageSchema, eventQuerySchema } from '@domain/schemas/event';
 import { racePageSchema, raceQuerySchema, raceTagsSchema } from '@domain/schemas/race';
 import { placeQuery, searchPageOf } from '@domain/schemas/search';
 import { teamSchema } from '@domain/schemas/team';
+import type { Language } from '@domain/vocabulary';
+import { sharedReads } from '../../core/batching';
 import { forGuests, type Routes } from '../../http/routes';
 import { courseDetail, eventDetail, raceDetail, teamDetail } from '../../services/catalogue/details';
 import {
@@ -16,6 +18,9 @@ import {
 import { itemRoute, listRoute } from './guestRoute';
 
 export const listingRoutes: Routes = async (server, { site }) => {
+  // At an opening thousands ask for one race.
+  const readRace = sharedReads((id: string, language: Language) => raceDetail(site, id, language));
+
   server.get('/races', listRoute('Search races', raceQuerySchema, racePageSchema), ({ query }) =>
     searchRaces(site, query),
   );
@@ -28,7 +33,7 @@ export const listingRoutes: Routes = async (server, { site }) => {
     async () => ({ items: await listRaceTags(site), nextCursor: null }),
   );
   server.get('/races/:id', itemRoute('A race and what is related to it', raceDetailSchema), (request) =>
-    raceDetail(site, request.params.id, request.language),
+    readRace(request.params.id, request.language),
   );
 
   server.get('/events', listRoute('Search events', eventQuerySchema, eventPageSchema), ({ query }) =>
