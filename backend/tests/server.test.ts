@@ -41,3 +41,11 @@ test("a guest's reply is never reused unchecked, and a member's is never stored"
     'no-store',
   );
 });
+
+test('a page of another origin can read that its token has run out', async () => {
+  const { status, headers } = await context.api('GET /me', {
+    as: { token: 'expired' },
+    headers: { origin: 'http://localhost:8081' },
+  });
+  expect([status, headers['access-control-allow-origin']]).toEqual([401, '*']);
+});

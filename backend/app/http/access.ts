@@ -1,7 +1,8 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, signInNeeded } from '../core/refusal';
 import type { Site } from '../services/site';
 import { namedLanguage } from './language';
+import type { Access } from './routes';
 
 const bearerToken = (request: FastifyRequest): string | undefined =>
   request.headers.authorization?.match(/^Bearer (\S{1,500})$/i)?.[1];
@@ -13,13 +14,7 @@ const editorsOnly = () =>
 export function guardRoutes(server: FastifyInstance, { portal: { accounts } }: Site): void {
   server.decorateRequest('userId', '');
 
-  server.addHook('onRoute', ({ method, url, config }) => {
-    if (!config?.access && method !== 'OPTIONS') throw new Error(`${method} ${url} declares no access`);
-  });
-
-  server.addHook('onRequest', async (request, reply) => {
-    const { access = 'guest' } = request.routeOptions.config;
-    if (access === 'guest') return;
+  const guardFor = (access: Access) => async (request: FastifyRequest, reply: FastifyReply) => {
     reply.header('cache-control', 'no-store');
 
     if (access === 'member') {
@@ -34,5 +29,12 @@ export function guardRoutes(server: FastifyInstance, { portal: { accounts } }: S
       if (access === 'editor' && !visitor.isEditor) throw editorsOnly();
       request.userId = visitor.id;
     }
+  };
+
+  // As the route's own hook it runs after the API's CORS hook, so a page of another origin can read its refusal.
+  server.addHook('onRoute', (route) => {
+    const { method, url, config: { access } = {}, onRequest = [] } = route;
+    if (!access && method !== 'OPTIONS') throw new Error(`${method} ${url} declares no access`);
+    if (access && access !== 'guest') route.onRequest = [guardFor(access), onRequest].flat();
   });
 }
