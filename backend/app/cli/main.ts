@@ -11,6 +11,9 @@ import { exportCommand } from './export';
 import { importCommand } from './import';
 import { SETTINGS_HELP } from './running';
 import { serveCommand } from './serve';
+import { tuneNode } from './tuneNode';
+
+tuneNode();
 
 const COMMANDS = [
   demoCommand,
