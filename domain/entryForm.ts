@@ -56,7 +56,7 @@ const TERMS = problem('agreedToTerms', '規約への同意が必要です', 'You
 export const needsTeamName = ({ partyMax }: FormRules): boolean => partyMax > 2;
 
 function raceProblems(values: EntryFormValues, rules: FormRules, now: number): FormProblem[] {
-  const teamName = cleanText(values.teamName ?? '');
+  const teamName = values.teamName ? cleanText(values.teamName) : '';
   const checksTeamName = needsTeamName(rules) || (takesParty(rules) && teamName !== '');
   const participants = participantsOf(values);
   return [

@@ -1,5 +1,7 @@
+import { remembered } from './remembered';
+
 /** What editions of one race have in common: its name without 第N回 and the year. */
-export function seriesOfName(name: string): string {
+export const seriesOfName = remembered((name): string => {
   const series = name
     .normalize('NFKC')
     .replace(
@@ -9,7 +11,7 @@ export function seriesOfName(name: string): string {
     .replace(/\s+/g, ' ')
     .trim();
   return series || name;
-}
+});
 
 export interface OfSeries {
   name: string;

@@ -29,6 +29,7 @@ export async function buildServer(site: Site, options: ServerOptions = {}): Prom
   const server = fastify({
     loggerInstance: site.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
     // Only the nearest proxy is believed: anything further left in X-Forwarded-For is the client's own word.
     trustProxy: settings.trustProxy && ((_address, hop) => hop === 0),
     bodyLimit: MAX_BODY_BYTES,

@@ -85,7 +85,7 @@ export class EntryBook {
     };
     if (before) this.counts.add(before, -1);
     this.counts.add(after);
-    this.changed.set(after.id, { before, ...this.changed.get(after.id), after });
+    this.changed.set(after.id, { before: (this.changed.get(after.id) ?? { before }).before, after });
     if (notice) this.notices.push({ entry: after, notice });
     return this.keep(after);
   }

@@ -49,7 +49,10 @@ export const newParticipant = (
   id: string,
 ): Participant => ({
   id,
-  ...filled,
+  isMember: filled.isMember,
+  runner: filled.runner,
+  divisionId: filled.divisionId,
+  answers: filled.answers,
   divisionLabel:
     pool.distance?.divisions.find((division) => division.id === filled.divisionId)?.label ?? null,
   bibNumber: null,

@@ -99,9 +99,9 @@ export function cleanAnswers(answers: Answers, rules: FormRules): Answers {
   const questions = rules.questions
     .map((question) => [question.id, chosenOption(question, answers)?.label ?? answerTo(question, answers)])
     .filter(([, answer]) => answer !== '');
-  return {
-    ...(rules.givesShirt && { tshirtSize: answers.tshirtSize }),
-    ...(asksFinishTime(rules) && { estimatedFinishMin: answers.estimatedFinishMin }),
-    ...(questions.length > 0 && { questions: Object.fromEntries(questions) }),
-  };
+  const clean: Answers = {};
+  if (rules.givesShirt) clean.tshirtSize = answers.tshirtSize;
+  if (asksFinishTime(rules)) clean.estimatedFinishMin = answers.estimatedFinishMin;
+  if (questions.length > 0) clean.questions = Object.fromEntries(questions);
+  return clean;
 }

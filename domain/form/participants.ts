@@ -118,11 +118,12 @@ export function cleanParticipant(typed: TypedParticipant, rules: FormRules): Par
   const hasReading = asked.includes('name') && typedFields(runner).includes('nameKana');
   const kept = RUNNER_FIELDS.filter((field) => asked.includes(field) || (field === 'nameKana' && hasReading));
   const divisionId = divisionFor(rules, runner, answers.divisionId)?.id;
+  const clean = cleanAnswers(answers, rules);
   const hadChoice = fittingDivisions(rules, runner).length > 1;
   return {
     isMember,
     runner: kept.length > 0 ? cleanRunnerFields(runner, kept) : null,
     divisionId: divisionId ?? null,
-    answers: { ...cleanAnswers(answers, rules), ...(hadChoice && { divisionId }) },
+    answers: hadChoice ? { ...clean, divisionId } : clean,
   };
 }

@@ -45,22 +45,24 @@ export function givenRows<Table extends PgTable>(table: Table, name: string, fie
     column.name === 'id' ? [] : `${column.name} = given.${column.name}`,
   );
 
-  function without(base: JsonRow | undefined, row: JsonRow): JsonRow {
-    const rest: JsonRow = {};
-    for (const column of columns) {
-      const value = row[column.field];
-      if (!base || !isSameValue(value, base[column.field])) rest[column.name] = value ?? null;
-    }
-    return rest;
+  function values(rows: readonly Partial<Table['$inferSelect']>[]) {
+    const shared = columns.map(({ field, name }) => ({ field, name, value: rows[0]?.[field] }));
+    const rests = rows.map((row) => {
+      const rest: JsonRow = {};
+      for (const { field, name, value } of shared) {
+        const own = row[field];
+        if (!isSameValue(own, value)) rest[name] = own ?? null;
+      }
+      return rest;
+    });
+    const firstRow = shared.map(({ name, value }) => `"${name}":${JSON.stringify(value ?? null)}`);
+    return { [`${name}First`]: `{${firstRow.join()}}`, [name]: JSON.stringify(rests) };
   }
 
   return {
     insertion: sql`insert into ${table} (${names}) select ${names} from ${source}`,
     /** By `id`, which must be among the fields. */
     update: sql`update ${table} set ${sql.raw(assignments.join())} from ${source} where ${table}.id = given.id`,
-    values: (rows: readonly Partial<Table['$inferSelect']>[]) => ({
-      [`${name}First`]: JSON.stringify(without(undefined, rows[0] ?? {})),
-      [name]: JSON.stringify(rows.map((row) => without(rows[0], row))),
-    }),
+    values,
   };
 }

@@ -16,13 +16,14 @@ export type StoredRace = typeof races.$inferSelect & RaceParts;
 
 const PART_TABLES = { distances: raceDistances, rounds: raceRounds, questions: raceQuestions };
 
-/** Adds each race's distances, rounds and questions, in the editor's order. */
+/** Adds each race's distances, rounds and questions, in the editor's order. Copies of rows are quicker to read than Drizzle's own. */
 export async function withRaceParts<Race extends { id: string }>(
   tx: Database,
   rows: readonly Race[],
 ): Promise<(Race & RaceParts)[]> {
-  const noParts = (): RaceParts => ({ distances: [], rounds: [], questions: [] });
-  const byId = new Map(rows.map((row) => [row.id, { ...row, ...noParts() }]));
+  const byId = new Map<string, Race & RaceParts>(
+    rows.map((row) => [row.id, { distances: [], rounds: [], questions: [], ...row }]),
+  );
   for (const name of Object.keys(PART_TABLES) as (keyof RaceParts)[]) {
     const table = PART_TABLES[name];
     const parts = await tx
@@ -30,7 +31,7 @@ export async function withRaceParts<Race extends { id: string }>(
       .from(table)
       .where(isAmong(table.raceId, [...byId.keys()]))
       .orderBy(table.position, table.id);
-    for (const part of parts) byId.get(part.raceId)?.[name].push(part as never);
+    for (const part of parts) byId.get(part.raceId)?.[name].push({ ...part } as never);
   }
   return [...byId.values()];
 }

@@ -7,7 +7,7 @@ import type { Runtime } from '../db/runtime';
 import { users } from '../db/tables/accounts';
 import { teams } from '../db/tables/catalogue';
 import { teamRequests } from '../db/tables/member';
-import { showTeam } from './catalogue/presenting';
+import { showTeam } from './catalogue/items';
 import type { Site } from './site';
 
 const isOpenOrAccepted = ne(teamRequests.status, 'declined');

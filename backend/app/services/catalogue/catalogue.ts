@@ -2,13 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { RunEvent } from '@domain/schemas/event';
 import type { Race } from '@domain/schemas/race';
 import type { Team } from '@domain/schemas/team';
-import { tokyoDate } from '@domain/time';
+import { dayNumber, tokyoDate } from '@domain/time';
 import { Refusal } from '../../core/refusal';
 import type { Runtime } from '../../db/runtime';
 import { followCatalogue, type Copy } from './following';
-import { dayNumber } from './indexes/listing';
-import { createFactReaders } from './liveFacts';
-import { Presenter, showTeam } from './presenting';
+import { createFactReaders, type ShownPool } from './liveFacts';
+import { showTeam } from './items';
+import { Presenter } from './presenting';
 import type { CatalogueView } from './view';
 
 type Compose<Reply> = (view: CatalogueView, show: Presenter) => Reply;
@@ -58,12 +58,12 @@ export function createCatalogue(runtime: Runtime): Catalogue {
     const now = runtime.clock.now();
 
     async function composeFrom({ indexes, revision }: Copy) {
-      const view = { ...indexes, now, today: dayNumber(tokyoDate(now)), fullPools: full };
+      const view = { now, today: dayNumber(tokyoDate(now)), fullPools: full, ...indexes };
       const show = new Presenter(runtime.settings.publicUrl, view);
       const reply = compose(view, show);
-      const facts = await readFacts(show.poolIds);
+      const facts = await readFacts(show.pools);
       show.fillInPlaces(facts);
-      return { reply, revision, facts, poolIds: show.poolIds };
+      return { reply, revision, facts, pools: show.pools };
     }
 
     // The catalogue has seldom changed, so the reply is composed first and checked while its places are read.
@@ -80,16 +80,16 @@ export function createCatalogue(runtime: Runtime): Catalogue {
 
   const readToKeep: Catalogue['readToKeep'] = async (compose, needs) => {
     const full = await readFull(needs);
-    const { reply, revision, facts, poolIds } = await composeNow(compose, full);
+    const { reply, revision, facts, pools } = await composeNow(compose, full);
     // A pool may have filled or opened between the two reads, which no later count of its places would show.
     const didReadsAgree = isDeepStrictEqual(await readFull(needs), full);
 
     async function stillHolds(): Promise<boolean> {
       if (!didReadsAgree) return false;
-      const later = await readFacts(poolIds);
-      const isAsBefore = (pool: string) =>
-        later.held[pool] === facts.held[pool] && later.afterQuotas.get(pool) === facts.afterQuotas.get(pool);
-      return later.revision === revision && poolIds.every(isAsBefore);
+      const later = await readFacts(pools);
+      const isAsBefore = ({ id }: ShownPool) =>
+        later.held.get(id) === facts.held.get(id) && later.afterQuotas.get(id) === facts.afterQuotas.get(id);
+      return later.revision === revision && pools.every(isAsBefore);
     }
     return { reply, stillHolds };
   };

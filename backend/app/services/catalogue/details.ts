@@ -6,7 +6,7 @@ import type { CourseInDetail, EventInDetail, RaceInDetail } from '@domain/schema
 import type { Article } from '@domain/schemas/feed';
 import type { Race } from '@domain/schemas/race';
 import type { Team } from '@domain/schemas/team';
-import { isoInstant, tokyoDate } from '@domain/time';
+import { dayNumber, isoInstant, tokyoDate } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
 import { orNotFound } from '../../core/refusal';
 import { courseTracks } from '../../db/tables/catalogue';
@@ -16,10 +16,9 @@ import { firstRows } from '../search/search';
 import type { Site } from '../site';
 import { articleFilters, newestFirst, publishedArticle } from './plans/articles';
 import { linkedEvents, neighbouringDates } from './plans/events';
-import { dayNumber } from './indexes/listing';
 import { withLiveEntryFigures } from './liveEntryFigures';
 import { distanceTests, isNotFull, raceFilters } from './plans/races';
-import { showCourse, showTeam } from './presenting';
+import { showCourse, showTeam } from './items';
 import { guidelinesOf, otherEditions, profilesOf } from './raceGuide';
 import type { ArticleRow, CourseRow, RaceRow } from './rows';
 import type { CatalogueView } from './view';
@@ -106,7 +105,7 @@ export async function raceDetail(site: Site, id: string, language: Language): Pr
     termsOf(site, ownTerms, language),
     isShut || race.isFull ? alternativesTo(site, race) : [],
   ]);
-  return withLiveEntryFigures(site, { ...race, ...related, profiles, terms, alternatives });
+  return withLiveEntryFigures(site, { profiles, terms, alternatives, ...race, ...related });
 }
 
 export async function eventDetail(site: Site, id: string, language: Language): Promise<EventInDetail> {

@@ -1,73 +1,21 @@
-// Turns rows into the API's items. Places left are never kept in memory: they are filled in afterwards.
-import { outlineOf } from '@domain/elevation';
-import { distancePool, eventPool } from '@domain/entries/entryRecord';
-import { eventStatus } from '@domain/entryWindow';
-import { leadingRound, roundsOf, roundsServing, roundStatus } from '@domain/rounds';
-import type { Course } from '@domain/schemas/course';
+// Turns rows into the items of one reply. Places left are never kept in memory: they are filled in afterwards.
+import { bookIdOf, distancePool, eventPool } from '@domain/entries/entryRecord';
+import { leadingRound, roundsOf, roundsServing } from '@domain/rounds';
 import type { RunEvent } from '@domain/schemas/event';
 import type { Article, EditorsPick } from '@domain/schemas/feed';
 import type { Race, RaceDistance } from '@domain/schemas/race';
-import type { RaceRound, Round } from '@domain/schemas/round';
-import type { Team } from '@domain/schemas/team';
 import { seriesOfName } from '@domain/series';
-import { terrainOf } from '@domain/terrain';
-import { isoInstant, tokyoInstant } from '@domain/time';
 import { townInEnglish } from '../places/placing';
+import { showCourse, showDistance, showEvent, showRound } from './items';
+import type { LiveFacts, ShownPool } from './liveFacts';
 import { targetOf } from './plans/articles';
-import type { LiveFacts } from './liveFacts';
-import type { ArticleRow, CourseRow, DistanceRow, EventRow, RaceRow, TeamRow } from './rows';
+import type { ArticleRow, DistanceRow, EventRow, RaceRow } from './rows';
 import type { CatalogueView } from './view';
 
 const articlePagePath = (id: string): string => `/portal/articles/${encodeURIComponent(id)}`;
 
-export const showCourse = ({ reading, aliases, withdrawn, ...course }: CourseRow): Course => ({
-  ...course,
-  profile: course.profile && outlineOf(course.profile),
-  townEn: townInEnglish(course),
-  terrain: terrainOf(course),
-});
-
-export const showTeam = ({ reading, aliases, withdrawn, ...team }: TeamRow): Team => ({
-  ...team,
-  townEn: townInEnglish(team),
-});
-
-const showDistance = (row: DistanceRow): RaceDistance => ({
-  id: row.id,
-  raceId: row.raceId,
-  label: row.label,
-  distanceKm: row.distanceKm,
-  date: row.date,
-  feeYen: row.feeYen,
-  feeUnit: row.feeUnit,
-  partyMin: row.partyMin,
-  partyMax: row.partyMax,
-  elevationGainM: row.elevationGainM,
-  timeLimitMin: row.timeLimitMin,
-  startTime: row.startTime,
-  capacity: row.capacity,
-  placesLeft: row.capacity,
-  gates: row.gates,
-  divisions: row.divisions,
-});
-
-const showRound = (round: Round, now: number): RaceRound => ({
-  id: round.id,
-  label: round.label,
-  method: round.method,
-  opensAt: round.opensAt,
-  closesAt: round.closesAt,
-  closesWhenFull: round.closesWhenFull,
-  resultAt: round.resultAt,
-  status: roundStatus(round, now),
-  eligibility: round.eligibility,
-  prefectureCodes: round.prefectureCodes,
-  distanceIds: round.distanceIds,
-  quota: round.quota,
-  feeYen: round.feeYen,
-  losersRoundId: round.losersRoundId,
-  url: round.url,
-});
+const quotaBookOf = ({ id, rounds }: RaceRow) =>
+  rounds.some(({ quota }) => quota !== null) ? bookIdOf({ raceId: id }) : undefined;
 
 interface Capped {
   capacity: number | null;
@@ -76,7 +24,7 @@ interface Capped {
 
 export class Presenter {
   /** The pools of everything with a capacity that was shown or watched. */
-  readonly poolIds: string[] = [];
+  readonly pools: ShownPool[] = [];
   private readonly capped: { pool: string; item: Capped }[] = [];
   private readonly races: { race: Race; allDistances: RaceDistance[] }[] = [];
 
@@ -89,17 +37,17 @@ export class Presenter {
     const { now } = this.view;
     const rounds = roundsOf(row).map((round) => showRound(round, now));
     const hasLottery = rounds.some(({ method }) => method === 'lottery');
-    const hasQuotas = rounds.some(({ quota }) => quota !== null);
+    const quotaBookId = quotaBookOf(row);
     const allDistances = row.distances.map((stored) => {
       const distance = showDistance(shownDistances.find(({ id }) => id === stored.id) ?? stored);
       // Applying takes no place, so a count would promise what only the draw can give.
       const isDrawn = hasLottery && leadingRound(roundsServing(rounds, [stored]), now)?.method === 'lottery';
       return isDrawn
         ? { ...distance, placesLeft: null }
-        : this.counted(distancePool(stored.id), distance, hasQuotas);
+        : this.counted(distancePool(stored.id), distance, quotaBookId);
     });
     const leading = leadingRound(roundsServing(rounds, shownDistances), now);
-    // Spelt out, since copying with a spread is a tenth of the time that a search takes.
+    const distances = allDistances.filter(({ id }) => shownDistances.some((shown) => shown.id === id));
     const race: Race = {
       id: row.id,
       name: row.name,
@@ -108,6 +56,7 @@ export class Presenter {
       prefectureCode: row.prefectureCode,
       town: row.town,
       townEn: townInEnglish(row),
+      kmAway: undefined,
       venue: row.venue,
       nearestStation: row.nearestStation,
       raceDate: row.raceDate,
@@ -130,22 +79,16 @@ export class Presenter {
       notice: row.notice,
       tags: row.tags,
       isSample: row.isSample,
-      distances: allDistances.filter(({ id }) => shownDistances.some((shown) => shown.id === id)),
+      distances,
+      allDistances: distances.length < allDistances.length ? allDistances : undefined,
     };
-    if (race.distances.length < allDistances.length) race.allDistances = allDistances;
     this.races.push({ race, allDistances });
     return race;
   }
 
-  event({ reading, aliases, withdrawn, terms, callOffRefundYen, ...event }: EventRow): RunEvent {
-    const shown = {
-      ...event,
-      townEn: townInEnglish(event),
-      date: isoInstant(tokyoInstant(event.startDate, event.startTime ?? '00:00')),
-      status: eventStatus(event, this.view.now),
-      placesLeft: event.enteredElsewhere ? null : event.capacity,
-    };
-    return event.enteredElsewhere ? shown : this.counted(eventPool(event.id), shown);
+  event(row: EventRow): RunEvent {
+    const event = showEvent(row, this.view.now);
+    return row.enteredElsewhere ? event : this.counted(eventPool(row.id), event);
   }
 
   article({
@@ -182,13 +125,14 @@ export class Presenter {
   }
 
   /** For a race that is not shown, but whose places have decided what is. */
-  watch({ distances }: RaceRow): void {
-    this.poolIds.push(...distances.map(({ id }) => distancePool(id)));
+  watch(race: RaceRow): void {
+    for (const { id } of race.distances)
+      this.pools.push({ id: distancePool(id), quotaBookId: quotaBookOf(race) });
   }
 
   fillInPlaces({ held, afterQuotas }: LiveFacts): void {
     for (const { pool, item } of this.capped) {
-      const unheld = item.capacity === null ? null : Math.max(item.capacity - (held[pool] ?? 0), 0);
+      const unheld = item.capacity === null ? null : Math.max(item.capacity - (held.get(pool) ?? 0), 0);
       item.placesLeft = afterQuotas.get(pool) ?? unheld;
     }
     for (const { race, allDistances } of this.races) {
@@ -196,10 +140,10 @@ export class Presenter {
     }
   }
 
-  private counted<Item extends Capped>(pool: string, item: Item, hasQuotas = false): Item {
-    if (item.capacity === null && !hasQuotas) return item;
+  private counted<Item extends Capped>(pool: string, item: Item, quotaBookId?: string): Item {
+    if (item.capacity === null && !quotaBookId) return item;
     this.capped.push({ pool, item });
-    this.poolIds.push(pool);
+    this.pools.push({ id: pool, quotaBookId });
     return item;
   }
 }

@@ -2,11 +2,11 @@
 import { eq } from 'drizzle-orm';
 import { fitsTrack, GUIDE_SECTIONS } from '@domain/raceGuide';
 import { seriesKeyOf } from '@domain/series';
+import { dayNumber } from '@domain/time';
 import type { Database } from '../../db/database';
 import { raceDistances } from '../../db/tables/catalogue';
 import { distanceProfiles } from '../../db/tables/raceGuide';
 import { firstRows } from '../search/search';
-import { dayNumber } from './indexes/listing';
 import { SERIES_LINK } from './indexes/races';
 import type { RaceRow } from './rows';
 import type { CatalogueView } from './view';

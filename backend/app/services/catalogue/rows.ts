@@ -41,7 +41,7 @@ async function withTrackFlags(tx: Database, rows: { id: string }[]) {
       ),
     );
   const tracked = new Set(tracks.map(({ id }) => id));
-  return rows.map((row) => ({ ...row, hasGpx: tracked.has(row.id) }));
+  return rows.map((row) => ({ hasGpx: tracked.has(row.id), ...row }));
 }
 
 const COMPLETIONS: Partial<
@@ -68,7 +68,7 @@ export function readRows<Kind extends CatalogueKind>(
         .where(condition)
         .orderBy(asc(table.id))
         .limit(ROWS_AT_A_TIME);
-      return ((await COMPLETIONS[kind]?.(tx, rows)) ?? rows) as RowOfKind[Kind][];
+      return ((await COMPLETIONS[kind]?.(tx, rows)) ?? rows.map((row) => ({ ...row }))) as RowOfKind[Kind][];
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

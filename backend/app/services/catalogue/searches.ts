@@ -17,7 +17,7 @@ import { comingHolidays, countByDay, listedDays } from './plans/eventDays';
 import { eventPlan } from './plans/events';
 import { matchingDistances, raceFilters, racePlan } from './plans/races';
 import { teamPlan } from './plans/teams';
-import { showCourse, showTeam } from './presenting';
+import { showCourse, showTeam } from './items';
 import type { CatalogueView } from './view';
 
 const RACE_TAGS_OFFERED = 40;
@@ -29,9 +29,9 @@ export function searchRaces(site: Site, asked: RaceQuery): Promise<RacePage> {
     const { withUnknown = found.count, past } = found.sideCounts;
     const distancesOf = matchingDistances(view, query);
     return {
-      ...page((race) => show.race(race, distancesOf(race))),
       hiddenAsUnknown: withUnknown - found.count || undefined,
       past: past || undefined,
+      ...page((race) => show.race(race, distancesOf(race))),
     };
   }, needs);
 }
@@ -58,7 +58,11 @@ export function searchEvents(site: Site, asked: EventQuery): Promise<EventPage> 
       Object.assign(show.event(event), lastsSeveralDays(event) && { days: listedDays(view, query, event) }),
     );
     return found.sideSlots
-      ? { ...events, dayCounts: countByDay(view, query, found.sideSlots), holidays: comingHolidays(view) }
+      ? {
+          dayCounts: countByDay(view, query, found.sideSlots),
+          holidays: comingHolidays(view.today),
+          ...events,
+        }
       : events;
   }, needs);
 }

@@ -2,8 +2,8 @@
 import type { ZodType } from 'zod';
 import type { Reading } from '@domain/conditions/readConditions';
 import type { Conditions } from '@domain/conditions/rule';
+import { remembered } from '@domain/remembered';
 import { showPlace } from '../places/gazetteer';
-import { remembered } from '../search/keywords/memo';
 import { namedFor, type Leading } from '../search/matching';
 import { countMeeting } from '../search/scanning';
 import { isSet, type Found, type SearchPlan, type SearchQuery } from '../search/search';

@@ -53,7 +53,7 @@ export function toEntry(
     idempotencyKey: entry.idempotencyKey,
     history: entry.history,
     terms,
-    listing: { ...pool.listing, townEn: townInEnglish(pool.listing) },
+    listing: { townEn: townInEnglish(pool.listing), ...pool.listing },
     participants: entry.participants,
     answers: first?.answers ?? {},
     bibNumber: first?.bibNumber ?? null,

@@ -6,13 +6,6 @@ import type { Database } from '../../db/database';
 import { prepared, send } from '../../db/pipelined';
 import { readBooks } from './readBooks';
 
-const OF_ITS_RACE = sql`from race_rounds where race_id = substr(counts.book_id, length('race:') + 1)`;
-
-/** Selects the books of the pools in the placeholder `poolIds` that have entries and quotas. */
-export const BOOKS_WITH_QUOTAS = sql`
-  select distinct book_id from place_counts counts
-  where pool_id = any(${sql.placeholder('poolIds')}::text[]) and exists (select ${OF_ITS_RACE} and quota is not null)`;
-
 /** By pool, what a newcomer can take in its leading round. It stands in place of the capacity less what is held. */
 export async function placesAfterQuotas(db: Database, bookIds: readonly string[], now: number) {
   const books = [...(await readBooks(db, bookIds, now)).values()];
@@ -31,7 +24,8 @@ const READ_NEAR_QUOTAS = prepared(
   sql`
     select distinct book_id as id from place_counts counts,
       lateral (select sum(quota) as quotas, min(quota) filter (where id = counts.round_id) as quota,
-        max(coalesce(closes_at, 'infinity')) as closes_at ${OF_ITS_RACE}) as rounds
+        max(coalesce(closes_at, 'infinity')) as closes_at
+        from race_rounds where race_id = substr(counts.book_id, length('race:') + 1)) as rounds
     where quotas is not null and closes_at >= ${sql.placeholder('now')} and (waiting > 0 or held >= quota
       or quotas + (select sum(held) from place_counts where pool_id = counts.pool_id)
         >= (select capacity from race_distances where id = counts.distance_id))`,

@@ -73,13 +73,14 @@ const read = {
 
 function guidelinesIn({ race, event, distances, rounds, questions, drawnAt }: BookRow): Guidelines {
   if (!race) return eventGuidelines(read.event(event ?? {}));
-  const parts = {
+  const listed = {
     distances: distances.map(read.distance),
     rounds: rounds.map(read.round),
     questions: questions.map(read.question),
+    ...read.race(race),
   };
   const draws = Object.entries(drawnAt ?? {}).map(([roundId, at]) => [roundId, isoInstant(at)]);
-  return raceGuidelines({ ...read.race(race), ...parts }, Object.fromEntries(draws));
+  return raceGuidelines(listed, Object.fromEntries(draws));
 }
 
 const NEW_BOOK: Omit<StoredBook, 'places'> = {
@@ -91,8 +92,8 @@ const NEW_BOOK: Omit<StoredBook, 'places'> = {
 
 export const toBook = (row: BookRow, now: number): EntryBook =>
   new EntryBook(guidelinesIn(row), now, {
-    ...(row.book ? read.book(row.book) : NEW_BOOK),
     places: row.places.map(read.places),
+    ...(row.book ? read.book(row.book) : NEW_BOOK),
   });
 
 /** By id, as they are stored, with no entry at hand. A race or event that does not exist is left out. */

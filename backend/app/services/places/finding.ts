@@ -1,9 +1,9 @@
 // The place that a runner means by what they typed: 府中, 東京都府中市, はかた, Toyosu Station.
 import { kmBetween } from '@domain/nearness';
 import { PREFECTURES } from '@domain/prefectures';
+import { remembered } from '@domain/remembered';
 import type { PlaceChoice } from '@domain/schemas/place';
 import { Refusal } from '../../core/refusal';
-import { remembered } from '../search/keywords/memo';
 import { romajiKeys, unfinishedRomajiKeys } from '../search/keywords/romaji';
 import { foldedKey, hasKanji } from '../search/keywords/spelling';
 import { ALL_SPELLINGS, showPlace, type Place, type PlaceKey } from './gazetteer';

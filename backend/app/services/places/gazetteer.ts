@@ -32,14 +32,14 @@ const IN_BRACKETS = /[〈(（](.*)[〉)）]/;
 
 /** 押上（スカイツリー前） is 押上 to all but its railway, and the tram stop 広島駅 is 広島. */
 const plainStation = (row: PlaceRow): Place => ({
-  ...row,
   kind: 'station',
+  otherName: IN_BRACKETS.exec(row.name)?.[1],
+  ...row,
   name: row.name.replace(IN_BRACKETS, '').replace(/駅$/, ''),
   kana: row.kana.replace(IN_BRACKETS, '').replace(row.name.endsWith('駅') ? /えき$/ : '', ''),
-  otherName: IN_BRACKETS.exec(row.name)?.[1],
 });
 
-const towns = once(() => townTable().map((row): Place => ({ ...row, kind: 'town' })));
+const towns = once(() => townTable().map((row): Place => ({ kind: 'town', ...row })));
 
 const stations = once(() => {
   const byName = new Map<string, Place[]>();
@@ -50,7 +50,7 @@ const stations = once(() => {
       byName.set(key, [...namesakes, station]);
   }
   return [...byName.values()].flatMap((all) =>
-    all.map((station) => ({ ...station, hasNamesake: all.length > 1 })),
+    all.map((station) => ({ hasNamesake: all.length > 1, ...station })),
   );
 });
 

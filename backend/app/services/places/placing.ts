@@ -1,8 +1,8 @@
 // Where a listing is, from what its sheet says: JR高松駅, 岩手県一関市, 前橋市〜高崎市, 札幌市南区真駒内公園3番1号.
 import { kmBetween } from '@domain/nearness';
 import { prefectureOf } from '@domain/prefectures';
+import { remembered } from '@domain/remembered';
 import type { Bilingual } from '@domain/vocabulary';
-import { remembered } from '../search/keywords/memo';
 import { foldedKey } from '../search/keywords/spelling';
 import { englishName, nearestTo, SAME_STATION_KM, STATION_NAMES, TOWN_NAMES, type Place } from './gazetteer';
 

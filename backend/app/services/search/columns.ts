@@ -39,6 +39,7 @@ export class Columns<Name extends string> {
   size = 0;
   private readonly arrays: Partial<Record<Name, Float64Array>> = {};
   private readonly keptSets = new Map<string, SlotSet>();
+  private readonly nextValues = new Map<string, { from: number; value: number }>();
 
   append(measures: Measures<Name>): void {
     this.put(this.size, measures);
@@ -55,7 +56,7 @@ export class Columns<Name extends string> {
       values[slot] = measures[name] ?? NaN;
     }
     this.size = Math.max(this.size, slot + 1);
-    if (this.keptSets.size > 0) this.keptSets.clear();
+    for (const kept of [this.keptSets, this.nextValues]) if (kept.size > 0) kept.clear();
   }
 
   values(name: Name): Float64Array {
@@ -71,7 +72,8 @@ export class Columns<Name extends string> {
   /** Both bounds are inclusive, and either may be left out. */
   between(name: Name, min: number | undefined, max?: number, passesUnknown = false): Test | undefined {
     if (min === undefined && max === undefined) return undefined;
-    return this.test(name, { low: min ?? -Infinity, high: max ?? Infinity, table: undefined, passesUnknown });
+    const bounds = { low: min ?? -Infinity, high: max ?? Infinity, table: undefined, passesUnknown };
+    return this.test(name, `${min} ${max} ${passesUnknown}`, bounds);
   }
 
   /** For a measure that is 1 or 0. */
@@ -79,39 +81,61 @@ export class Columns<Name extends string> {
     return this.between(name, 1);
   }
 
+  /** For a bound that moves with the clock: it is raised to the next value, so that its set can be kept. */
+  notBefore(name: Name, now: number): Test | undefined {
+    const next = this.nextValues.get(name);
+    if (next && next.from <= now && now <= next.value) return this.between(name, next.value);
+    const values = this.values(name).subarray(0, this.size);
+    const value = values.reduce((least, each) => (each >= now && each < least ? each : least), Infinity);
+    this.nextValues.set(name, { from: now, value });
+    return this.between(name, value);
+  }
+
   oneOf(name: Name, wanted: readonly number[] | undefined): Test | undefined {
-    return wanted && this.wholeNumbers(name, Math.max(0, ...wanted), (value) => wanted.includes(value));
+    if (!wanted) return undefined;
+    return this.wholeNumbers(name, `one ${wanted}`, Math.max(0, ...wanted), (value) =>
+      wanted.includes(value),
+    );
   }
 
   /** For a measure made by `bitsOf` from the same list. */
   anyOf<Value>(name: Name, list: readonly Value[], wanted: readonly Value[] | undefined): Test | undefined {
-    const bits = bitsOf(list, ...(wanted ?? []));
-    return wanted && this.wholeNumbers(name, 2 ** list.length, (value) => (value & bits) !== 0);
+    if (!wanted) return undefined;
+    const bits = bitsOf(list, ...wanted);
+    return this.wholeNumbers(name, `any ${bits}`, 2 ** list.length, (value) => (value & bits) !== 0);
   }
 
   allOf<Value>(name: Name, list: readonly Value[], wanted: readonly Value[] | undefined): Test | undefined {
-    const bits = bitsOf(list, ...(wanted ?? []));
-    return wanted && this.wholeNumbers(name, 2 ** list.length, (value) => (value & bits) === bits);
+    if (!wanted) return undefined;
+    const bits = bitsOf(list, ...wanted);
+    return this.wholeNumbers(name, `all ${bits}`, 2 ** list.length, (value) => (value & bits) === bits);
   }
 
-  private wholeNumbers(name: Name, high: number, isWanted: (value: number) => boolean): Test {
-    const table = new Uint8Array(Math.max(high + 1, SMALLEST_TABLE)).map((_, value) =>
-      Number(isWanted(value)),
-    );
-    return this.test(name, { low: 0, high, table, passesUnknown: false });
-  }
-
-  private test(name: Name, bounds: Bounds): Test {
+  /** Gives a test the set of all that meet it, which is kept under `key` until a listing changes. */
+  withKeptSet(key: string, test: (slot: number) => boolean, makeSet: () => SlotSet): Test {
     const { keptSets, size } = this;
-    const values = this.values(name);
     function setFor(slotCount: number): SlotSet | undefined {
-      const key = [name, bounds.low, bounds.high, bounds.passesUnknown, bounds.table].join();
       if (!keptSets.has(key) && isWorthASet(slotCount, size)) {
         if (keptSets.size >= MAX_SETS_KEPT) keptSets.clear();
-        keptSets.set(key, setWithin(bounds, values, size));
+        keptSets.set(key, makeSet());
       }
       return keptSets.get(key);
     }
-    return Object.assign((slot: number) => isWithin(bounds, values[slot]) === 1, { setFor });
+    return Object.assign(test, { setFor });
+  }
+
+  private wholeNumbers(name: Name, key: string, high: number, isWanted: (value: number) => boolean): Test {
+    const table = new Uint8Array(Math.max(high + 1, SMALLEST_TABLE));
+    for (let value = 0; value <= high; value += 1) table[value] = Number(isWanted(value));
+    return this.test(name, key, { low: 0, high, table, passesUnknown: false });
+  }
+
+  private test(name: Name, key: string, bounds: Bounds): Test {
+    const values = this.values(name);
+    return this.withKeptSet(
+      `${name} ${key}`,
+      (slot) => isWithin(bounds, values[slot]) === 1,
+      () => setWithin(bounds, values, this.size),
+    );
   }
 }

@@ -1,13 +1,11 @@
 // Distances from a place, for listings that have the measures `lat` and `lng`.
 import { KM_A_DEGREE, kmBetween, type Position } from '@domain/nearness';
+import type { Columns } from './columns';
 import type { Test } from './narrowing';
 import type { RankKey } from './ranking';
-import { addBit, emptySet, isWorthASet } from './slotSets';
+import { addBit, emptySet } from './slotSets';
 
-export interface Positions {
-  size: number;
-  values(name: 'lat' | 'lng'): Float64Array;
-}
+export type Positions = Pick<Columns<'lat' | 'lng'>, 'size' | 'values' | 'withKeptSet'>;
 
 /** To the nearest of some places; NaN for a listing that could not be placed. */
 export function kmFrom(columns: Positions, places: Position[]): RankKey {
@@ -28,8 +26,8 @@ export function within(columns: Positions, places: Position[], km: number, passe
   const south = Math.min(...places.map(({ lat }) => lat)) - km / KM_A_DEGREE;
   const north = Math.max(...places.map(({ lat }) => lat)) + km / KM_A_DEGREE;
 
-  function setFor(slotCount: number) {
-    if (!isWorthASet(slotCount, columns.size)) return undefined;
+  const key = `near ${places.map(({ lat, lng }) => `${lat} ${lng}`)} ${km} ${passesUnplaced}`;
+  return columns.withKeptSet(key, isWithin, () => {
     const set = emptySet(columns.size);
     for (let slot = 0; slot < columns.size; slot += 1) {
       const lat = lats[slot] ?? NaN;
@@ -37,6 +35,5 @@ export function within(columns: Positions, places: Position[], km: number, passe
       if (!(lat < south || lat > north) && isWithin(slot)) addBit(set, slot, 1);
     }
     return set;
-  }
-  return Object.assign(isWithin, { setFor });
+  });
 }

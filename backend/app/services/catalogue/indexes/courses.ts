@@ -22,8 +22,8 @@ export const createCourseIndex = () =>
       details: [],
     }),
     measures: (course) => ({
-      ...placeMeasures(course),
       featured: Number(course.featured),
+      ...placeMeasures(course),
       featuredOrder: course.featured ? (course.featuredOrder ?? AFTER_THE_ORDERED) : null,
       distance: course.distanceKm,
       gain: course.elevationGainM,

@@ -3,12 +3,13 @@ import { DAYS_OF_WEEK, dayOfWeekOn } from '@domain/daysOfWeek';
 import { applicationsCloseAt, eventStart } from '@domain/entryWindow';
 import { eventEnd } from '@domain/eventDays';
 import { SEARCH_LIMITS } from '@domain/searchLimits';
+import { dateOfDay, dayNumber } from '@domain/time';
 import { timeOfDayAt } from '@domain/timeOfDay';
 import { DAY_KINDS, EVENT_LEVELS, EVENT_TYPES, TIMES_OF_DAY } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
 import { ListingIndex } from '../../search/listingIndex';
 import type { EventRow } from '../rows';
-import { dateOfDay, dayNumber, ifGiven, placeMeasures, placeTexts } from './listing';
+import { ifGiven, placeMeasures, placeTexts } from './listing';
 
 export const isPublicHoliday = (date: string): boolean => date in holidayJp.holidays;
 

@@ -3,12 +3,12 @@ import { DAYS_OF_WEEK, dayOfWeekOn } from '@domain/daysOfWeek';
 import { distanceBand } from '@domain/distance';
 import { areCutoffsKnown, cutoffsOf, paceToReach } from '@domain/finishing';
 import { seriesKeyOf } from '@domain/series';
-import { minutesOfDay } from '@domain/time';
+import { dayNumber, minutesOfDay } from '@domain/time';
 import { DISTANCE_BANDS, RACE_CATEGORIES } from '@domain/vocabulary';
 import { bitsOf } from '../../search/columns';
 import { ListingIndex } from '../../search/listingIndex';
 import type { DistanceRow, RaceRow } from '../rows';
-import { dayNumber, ifGiven, placeMeasures, placeTexts } from './listing';
+import { ifGiven, placeMeasures, placeTexts } from './listing';
 
 /** The slowest pace that meets every cutoff. */
 export const slowestPace = (distance: DistanceRow, startDelayMin: number): number =>

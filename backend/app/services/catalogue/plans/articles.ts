@@ -1,9 +1,10 @@
 import type { ArticleQuery, PickQuery } from '@domain/schemas/feed';
+import { dayNumber } from '@domain/time';
 import { testsAmong, type Filters } from '../../search/narrowing';
 import { highestFirst, type Order, type RankKey } from '../../search/ranking';
 import type { SearchPlan } from '../../search/search';
 import { lastDayNumberOf } from '../indexes/events';
-import { AFTER_THE_ORDERED, dayNumber } from '../indexes/listing';
+import { AFTER_THE_ORDERED } from '../indexes/listing';
 import type { ArticleRow, CourseRow, EventRow, RaceRow } from '../rows';
 import type { CatalogueView } from '../view';
 

@@ -1,9 +1,11 @@
 // Which days an event is on, as far as a search is concerned. It matters for those that last several.
 import { dayOfWeekOn } from '@domain/daysOfWeek';
+import { remembered } from '@domain/remembered';
 import type { EventQuery } from '@domain/schemas/event';
+import { dateOfDay, dayNumber } from '@domain/time';
 import type { Test } from '../../search/narrowing';
 import { isPublicHoliday, kindOfDay, lastDayNumberOf } from '../indexes/events';
-import { dateOfDay, dayNumber, ifGiven } from '../indexes/listing';
+import { ifGiven } from '../indexes/listing';
 import type { EventRow } from '../rows';
 import type { CatalogueView } from '../view';
 
@@ -63,12 +65,13 @@ export function countByDay(
       counts[day] = (counts[day] ?? 0) + 1;
     }
   }
-  return Object.fromEntries(
-    [...counts].flatMap((count, index) =>
-      count && isOfKind(query, today + index) ? [[dateOfDay(today + index), count]] : [],
-    ),
-  );
+  const byDate: Record<string, number> = {};
+  counts.forEach((count, index) => {
+    if (count && isOfKind(query, today + index)) byDate[dateOfDay(today + index)] = count;
+  });
+  return byDate;
 }
 
-export const comingHolidays = ({ today }: CatalogueView): string[] =>
-  Array.from({ length: DAYS_COUNTED }, (_, index) => dateOfDay(today + index)).filter(isPublicHoliday);
+export const comingHolidays = remembered((today: number) =>
+  Array.from({ length: DAYS_COUNTED }, (_, index) => dateOfDay(today + index)).filter(isPublicHoliday),
+);

@@ -17,7 +17,7 @@ type EventCriteria = Omit<EventQuery, 'limit'>;
 /** A session that is over has left the list, unless the dates ask for the past. */
 const eventDates = (view: CatalogueView, query: EventCriteria): Filters => [
   ...dateFilters(view.events.columns, ['firstDay', 'lastDay'], query, view.today),
-  !asksForThePast(view, query) && view.events.columns.between('endsAt', view.now),
+  !asksForThePast(view, query) && view.events.columns.notBefore('endsAt', view.now),
 ];
 
 function eventFilters(view: CatalogueView, query: EventCriteria): Filters {
@@ -39,7 +39,7 @@ function eventFilters(view: CatalogueView, query: EventCriteria): Filters {
     columns.between('fee', undefined, query.feeMax),
     onWantedDay(view, query),
     hasPlaces && columns.between('capacity', 1),
-    hasPlaces && columns.between('closesAt', now),
+    hasPlaces && columns.notBefore('closesAt', now),
     hasPlaces && fullPools.size > 0 && ((slot) => !fullPools.has(eventPool(events.rowAt(slot).id))),
   ];
 }
@@ -94,13 +94,14 @@ export function neighbouringDates(view: CatalogueView, event: EventRow, count: n
   return others.slice(first, first + count);
 }
 
+const withoutDates = ({ dateFrom, dateTo, month, ...others }: EventQuery): EventCriteria => others;
+
 export const eventPlan = (view: CatalogueView): SearchPlan<EventRow, EventQuery> => ({
   name: 'events',
   index: view.events,
   filters: (query) => eventFilters(view, query),
   // The days are counted whatever dates are chosen.
-  sideFilters: (query) =>
-    eventFilters(view, { ...query, dateFrom: undefined, dateTo: undefined, month: undefined }),
+  sideFilters: (query) => eventFilters(view, withoutDates(query)),
   order: (query) => eventOrder(view, query),
   filterParams: [
     ['prefecture'],

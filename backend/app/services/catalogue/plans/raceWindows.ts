@@ -10,10 +10,9 @@ import {
   roundStatus,
 } from '@domain/rounds';
 import type { Round } from '@domain/schemas/round';
-import { epochMs } from '@domain/time';
+import { dayNumber, epochMs } from '@domain/time';
 import { ROUND_METHODS, WINDOW_STATUSES } from '@domain/vocabulary';
 import { bitsOf, Columns } from '../../search/columns';
-import { dayNumber } from '../indexes/listing';
 import type { RaceRow } from '../rows';
 import type { CatalogueView } from '../view';
 
@@ -81,11 +80,11 @@ function workOut(windows: RaceWindows, { races, now }: RacesAt, slot: number): v
   const changes = rounds.flatMap(lastInstantsBeforeChanges);
   const from = Math.max(...changes.filter((instant) => instant < now)) + 1;
   const until = Math.min(...changes.filter((instant) => instant >= now));
-  windows.races.put(slot, { ...measures, differsByDistance: Number(differsByDistance), from, until });
+  windows.races.put(slot, { differsByDistance: Number(differsByDistance), from, until, ...measures });
   windows.anyDiffersByDistance ||= differsByDistance;
   race.distances.forEach((distance, index) => {
     const own = differsByDistance ? measuresOf(race, roundsServing(rounds, [distance]), now) : measures;
-    windows.distances.put(races.firstPartOf(slot) + index, { ...own, fee: listedFee(race, distance, now) });
+    windows.distances.put(races.firstPartOf(slot) + index, { fee: listedFee(race, distance, now), ...own });
   });
 }
 

@@ -1,11 +1,12 @@
 // The filters that several kinds of listing have.
 import { monthSpan } from '@domain/datePresets';
 import type { NearQuery } from '@domain/schemas/search';
+import { dayNumber } from '@domain/time';
 import { placeMeant } from '../../places/finding';
 import type { Filters, Test } from '../../search/narrowing';
 import { kmFrom, within, type Positions } from '../../search/nearness';
 import type { RankKey } from '../../search/ranking';
-import { dayNumber, ifGiven } from '../indexes/listing';
+import { ifGiven } from '../indexes/listing';
 
 export const DATE_PARAMS = ['dateFrom', 'dateTo', 'month'] as const;
 export const NEAR_PARAMS = ['near', 'withinKm'] as const;

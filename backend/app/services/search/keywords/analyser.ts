@@ -1,8 +1,8 @@
 import { toKatakana } from 'wanakana';
 import { PREFECTURES } from '@domain/prefectures';
+import { remembered } from '@domain/remembered';
 import { once, stemOf, townTable } from '../../../core/placeTables';
 import { dictionaryReadings, tokensOf } from './dictionary';
-import { remembered } from './memo';
 import { hasKanji, keyOf } from './spelling';
 
 export interface Word {

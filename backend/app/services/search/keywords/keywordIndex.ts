@@ -1,5 +1,6 @@
+import { remembered } from '@domain/remembered';
 import { seriesOfName } from '@domain/series';
-import { stepsThrough } from './keywordSteps';
+import { stepsThrough, type Steps } from './keywordSteps';
 import { scoreSteps } from './scoring';
 import { runsOf } from './spelling';
 import type { Tally } from './tally';
@@ -33,6 +34,7 @@ type Role = keyof typeof ROLES;
 /** Of two names that match equally, the keyword is more of the shorter. */
 const COST_OF_A_NAME_CHARACTER = 0.0005;
 const LONGEST_NAME_COUNTED = 60;
+const KEYWORDS_REMEMBERED = 500;
 
 export class KeywordIndex {
   private readonly vocabulary = new Vocabulary<Term>();
@@ -45,10 +47,13 @@ export class KeywordIndex {
   };
   private readonly nameCosts: number[] = [];
   private lastScored: Tally | undefined;
+  /** One search tries its keyword in several ways. They are forgotten when a listing is added. */
+  private steps: Record<'exact' | 'withSlips', (keyword: string) => Steps<Term>> | undefined;
 
   /** Gives the listing the next slot. */
   add({ name, reading, englishName, otherNames, places, details }: ListingTexts): void {
     const slot = this.nameCosts.length;
+    this.steps = undefined;
     const nameLength = Math.min(seriesOfName(name).length, LONGEST_NAME_COUNTED);
     this.nameCosts.push(nameLength * COST_OF_A_NAME_CHARACTER);
     this.addTexts(slot, reading ? 'nameWithReading' : 'name', [name]);
@@ -64,14 +69,17 @@ export class KeywordIndex {
 
   /** The slots that match, empty ones included. They and their scores last until the next call. */
   score(keyword: string, { allowsSlips = false, namesOnly = false }): Tally {
+    this.steps ??= { exact: this.stepFinder(false), withSlips: this.stepFinder(true) };
     // With no listing the dictionary may not be loaded.
-    const { steps, end } = stepsThrough(
+    const { steps, end } = this.steps[allowsSlips ? 'withSlips' : 'exact'](
       this.nameCosts.length > 0 ? keyword : '',
-      this.vocabulary,
-      allowsSlips,
     );
     this.lastScored?.release();
     return (this.lastScored = scoreSteps(steps, end, { nameCosts: this.nameCosts, namesOnly }));
+  }
+
+  private stepFinder(allowsSlips: boolean) {
+    return remembered((keyword) => stepsThrough(keyword, this.vocabulary, allowsSlips), KEYWORDS_REMEMBERED);
   }
 
   private addTexts(slot: number, role: Role, texts: Text[]): void {

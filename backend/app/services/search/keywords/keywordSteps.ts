@@ -102,8 +102,17 @@ class StepFinder<Term> {
   }
 }
 
-/** The steps that lie on some way through the keyword, in order, and the point at which it ends. */
-export function stepsThrough<Term>(keyword: string, vocabulary: Vocabulary<Term>, allowsSlips: boolean) {
+/** The steps that lie on some way through a keyword, in order, and the point at which it ends. */
+export interface Steps<Term> {
+  steps: Step<Term>[];
+  end: number;
+}
+
+export function stepsThrough<Term>(
+  keyword: string,
+  vocabulary: Vocabulary<Term>,
+  allowsSlips: boolean,
+): Steps<Term> {
   const runs = runsOf(keyword);
   const length = sumOf(runs, ({ text }) => text.length);
   const finder = new StepFinder(vocabulary, allowsSlips && length <= MAX_LENGTH_WITH_SLIPS);

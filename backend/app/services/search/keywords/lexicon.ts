@@ -3,6 +3,10 @@ import { bisect } from './bisect';
 const byKey = (a: { key: string }, b: { key: string }): number =>
   a.key < b.key ? -1 : Number(a.key > b.key);
 
+/** A key's first three characters as a number that sorts as they do. Numbers compare many times faster than kana. */
+const headOf = (key: string): number =>
+  (key.charCodeAt(0) || 0) * 2 ** 32 + (key.charCodeAt(1) || 0) * 2 ** 16 + (key.charCodeAt(2) || 0);
+
 const LAST_CHARACTER = '\uffff';
 
 /** The first characters tried in place of a slip at the very start: its own script, and never every kanji. */
@@ -14,17 +18,18 @@ const SCRIPTS = [
 /** Entries in the order of their keys, searched by what the keys begin with. */
 export class Lexicon<Entry extends { key: string }> {
   private readonly entries: Entry[] = [];
-  private isSorted = true;
+  private heads = new Float64Array();
 
   add(entry: Entry): void {
     this.entries.push(entry);
-    this.isSorted = false;
   }
 
   /** Puts new entries in their place. A look-up does this itself; calling it first keeps that look-up quick. */
   settle(): void {
-    if (!this.isSorted) this.entries.sort(byKey);
-    this.isSorted = true;
+    const { entries } = this;
+    if (this.heads.length === entries.length) return;
+    entries.sort(byKey);
+    this.heads = new Float64Array(entries.length).map((_, index) => headOf(entries[index]?.key ?? ''));
   }
 
   startingWith(prefix: string): Entry[] {
@@ -72,7 +77,10 @@ export class Lexicon<Entry extends { key: string }> {
 
   private firstFrom(key: string): number {
     this.settle();
-    const { entries } = this;
-    return bisect(entries.length, (index) => (entries[index]?.key ?? key) < key);
+    const { entries, heads } = this;
+    const head = headOf(key);
+    return bisect(entries.length, (index) =>
+      heads[index] === head ? (entries[index]?.key ?? key) < key : (heads[index] ?? head) < head,
+    );
   }
 }

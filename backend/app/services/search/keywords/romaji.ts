@@ -1,5 +1,5 @@
 import { toHiragana } from 'wanakana';
-import { remembered } from './memo';
+import { remembered } from '@domain/remembered';
 import { keyOf } from './spelling';
 
 const UNFINISHED_SYLLABLE = /[^aiueo]{1,3}$/;

@@ -1,6 +1,6 @@
 // Texts and keywords pass through the same two steps: they are cut into runs of one script, and each run is folded
 // into a key that its other spellings share. Stored text is never changed.
-import { remembered } from './memo';
+import { remembered } from '@domain/remembered';
 
 export interface Run {
   /** An edition is 第N回, 14th or a year; its text is the number alone, marked with #. */
