@@ -1,5 +1,5 @@
 const { availableParallelism } = require('node:os');
-const { androidFiles } = require('./src/tests/support/androidTests.cjs');
+const { entryFiles } = require('./src/tests/support/testFiles.cjs');
 
 // Far from Tokyo, and with daylight saving, so that any use of the device's zone shows.
 process.env.TZ = 'America/Los_Angeles';
@@ -11,7 +11,8 @@ function projectFor(platform) {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/src'],
-    testMatch: platform === 'android' ? androidFiles : ['**/*.test.{ts,tsx}'],
+    testMatch: entryFiles(platform, { together: process.env.TOGETHER }),
+    clearMocks: true,
     testEnvironment: '<rootDir>/src/tests/support/environment.cjs',
     setupFilesAfterEnv: ['<rootDir>/src/tests/support/setUp.ts'],
     transformIgnorePatterns: [

@@ -6,9 +6,12 @@ import { startScratchPostgres } from '../bench/support/scratchPostgres';
 
 type Part = () => Promise<void>;
 
+/** A larger young heap spares these tools a good part of their collecting. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+
 async function run(command: string, env = {}): Promise<void> {
   const startedAt = performance.now();
-  const child = spawn(`${command} 2>&1`, { shell: true, env: { ...process.env, ...env } });
+  const child = spawn(`${command} 2>&1`, { shell: true, env: { ...process.env, NODE_OPTIONS, ...env } });
   const [output, [code]] = await Promise.all([child.stdout.toArray(), once(child, 'close')]);
   console.log(`\n$ ${command} (${Math.round((performance.now() - startedAt) / 1000)} s)`);
   process.stdout.write(Buffer.concat(output));
@@ -23,7 +26,12 @@ const SUITES: Record<string, Record<string, Part>> = {
     // Lint resolves imports, among them the generated API types.
     source: () => run('npm run -s types && npm run -s lint'),
     backend: () => run('vitest run'),
-    app: () => run('jest'),
+    // One test goes first and fills Babel's cache, or every worker would compile the same app at the same time.
+    ios: async () => {
+      await run('jest src/tests/navigation --selectProjects ios -t "every screen"');
+      await run('jest --selectProjects ios', { TOGETHER: true });
+    },
+    android: () => run('jest --selectProjects android --maxWorkers 1', { TOGETHER: true }),
   },
   full: {
     async postgres() {

@@ -3,8 +3,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { device, expectPath, goOffline, launchApp, openTab, press, standin } from './support/app';
 import { enterBehindTheApp, seeText, typeInto } from './support/entering';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
 const editRace = (columns: string, cells: string) =>
   standin.importSheet('races', 'races.csv', `大会ID,${columns}\nrace-open,${cells}\n`);
 
@@ -83,7 +81,9 @@ test('notices are counted on My, read by opening them, lead to their entry, and 
   openTab('My');
   await press(/3 unread/);
   await waitFor(() => expect(screen.getAllByText('New')).toHaveLength(3));
-  await waitFor(() => expect(screen.queryByText('3 unread', { includeHiddenElements: true })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('3 unread', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+  );
   await press(/Payment received: Minato Sea Breeze Marathon/);
   await expectPath(`/my/entries/${entry.id}`);
 

@@ -84,7 +84,7 @@ test('narrowed to my regions, Home keeps a general article that links a race els
   await launchApp();
   await screen.findByText('沖縄を走る');
   await act(async () => (setPreferences({ homeRegions: ['kanto'] }), narrowHome(true)));
-  await waitFor(() => expect(screen.queryByText('沖縄を走る')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('沖縄を走る')).not.toBeOnTheScreen());
   expect(screen.getByText('持ち物リスト')).toBeOnTheScreen();
 });
 

@@ -19,8 +19,6 @@ import { clipBehindTheApp, enterMarathon, HOUR, PAY_BY } from './support/memberD
 import { signOutInSettings, synced } from './support/myPages';
 import { fireDueBy, phone, runBackgroundTasks, tapNotification } from './support/phone';
 
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
-
 const scheduled = () => [...phone.scheduled.keys()].map((id) => id.split(':', 2).join(':')).sort();
 const expectScheduled = (...kinds: string[]) => waitFor(() => expect(scheduled()).toEqual(kinds));
 const expectPaymentsScheduled = () => expectScheduled('payment_deadline:1440', 'payment_deadline:4320');

@@ -1,7 +1,8 @@
 import type { Log } from '../core/log';
 import { OperatorError, type Settings } from '../core/settings';
 import type { Connection } from './database';
-import { connectEmbedded, connectInMemory } from './embedded';
+import { connectEmbedded } from './embedded';
+import { connectInMemory } from './inMemory';
 import { connectPostgres } from './postgres';
 import { settleSiteValue } from './siteValues';
 

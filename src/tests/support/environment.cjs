@@ -1,7 +1,7 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 const { require: requireTypeScript } = require('tsx/cjs/api');
-const { runsOnAndroid } = require('./androidTests.cjs');
 const { spawnStandin } = require('./standinProcess.cjs');
+const { filesInShare, runsOnAndroid } = require('./testFiles.cjs');
 
 const { freePort } = requireTypeScript('../../../backend/app/core/network.ts', module.filename);
 
@@ -11,16 +11,21 @@ let standin;
 
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
   #timers = [];
-  #runs;
+  #file;
+  #isAndroid;
 
   constructor(config, context) {
     super(config, context);
-    const isAndroid = config.projectConfig.displayName?.name === 'android';
-    this.#runs = (name) => !isAndroid || runsOnAndroid(context.testPath, name);
+    this.#file = context.testPath;
+    this.#isAndroid = config.projectConfig.displayName?.name === 'android';
   }
 
   handleTestEvent({ name, test }) {
-    if (name === 'test_start' && !this.#runs(test.name)) test.mode = 'skip';
+    if (name !== 'test_start' || !this.#isAndroid) return;
+    // In a share, the outermost block has the file's name.
+    let within = this.#file;
+    for (let block = test.parent; block; block = block.parent) within += ` ${block.name}`;
+    if (!runsOnAndroid(within, test.name)) test.mode = 'skip';
   }
 
   async setup() {
@@ -32,8 +37,12 @@ module.exports = class AppEnvironment extends ReactNativeEnvironment {
       this.#timers.push(new WeakRef(timer));
       return timer;
     };
-    // jest-expo replaces fetch with a silent stub.
-    this.global.host = { fetch, startStandin: () => (standin ??= spawnStandin({ PORT })) };
+    this.global.host = {
+      // jest-expo replaces fetch with a silent stub.
+      fetch,
+      startStandin: () => (standin ??= spawnStandin({ PORT })),
+      filesInShare: () => filesInShare(this.#file),
+    };
   }
 
   // A phone's timers end with the app. Here a toast's would outlast the file and hold the worker open.

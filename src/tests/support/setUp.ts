@@ -13,6 +13,8 @@ Object.defineProperty(
   { get: () => Infinity, set: () => undefined },
 );
 Error.stackTraceLimit = 6;
+// The preset makes this a mock, which records each of React's millions of calls.
+performance.now = Date.now;
 
 // A title's word joiners are not seen, so they do not count when text is looked for.
 jest.mock('@testing-library/react-native/build/matches', () => {
