@@ -78,6 +78,15 @@ export default defineConfig(
       message: 'The app takes only types from the schemas, which keeps zod out of its bundle.',
     }),
   },
+  // React's rules are the slowest, and only the app has components.
+  {
+    ignores: ['src/**', 'App.tsx'],
+    rules: Object.fromEntries(
+      expo.flatMap(({ rules = {} }) =>
+        Object.keys(rules).flatMap((rule) => (/^react/.test(rule) ? [[rule, 'off']] : [])),
+      ),
+    ),
+  },
   // Only the app's bundler inlines the environment.
   { files: ['backend/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   {

@@ -2,12 +2,13 @@
 // Further arguments choose parts. Each part's output is printed whole when it ends.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { packageFile } from '@backend/core/packageFiles';
 import { startScratchPostgres } from '../bench/support/scratchPostgres';
 
 type Part = () => Promise<void>;
 
-/** A larger young heap spares these tools a good part of their collecting. */
-const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+/** Together these spare the tools about a quarter of their processor time. */
+const NODE_OPTIONS = `--max-semi-space-size=64 --require ${JSON.stringify(packageFile('scripts/shortRun.cjs'))}`;
 
 async function run(command: string, env = {}): Promise<void> {
   const startedAt = performance.now();
@@ -26,18 +27,18 @@ const SUITES: Record<string, Record<string, Part>> = {
     // Lint resolves imports, among them the generated API types.
     source: () => run('npm run -s types && npm run -s lint'),
     backend: () => run('vitest run'),
-    // One test goes first and fills Babel's cache, or every worker would compile the same app at the same time.
+    // One file goes first and fills Babel's cache, or every worker would compile the same app at the same time.
     ios: async () => {
-      await run('jest src/tests/navigation --selectProjects ios -t "every screen"');
-      await run('jest --selectProjects ios', { TOGETHER: true });
+      await run('jest src/tests/renderCounts --selectProjects ios');
+      await run('jest --selectProjects ios --testPathIgnorePatterns renderCounts', { TOGETHER: true });
     },
-    android: () => run('jest --selectProjects android --maxWorkers 1', { TOGETHER: true }),
   },
   full: {
     async postgres() {
       const postgres = await startScratchPostgres();
       await run('vitest run', { TEST_DATABASE_URL: postgres.url }).finally(postgres.remove);
     },
+    android: () => run('jest --selectProjects android --maxWorkers 1', { TOGETHER: true }),
     browser: () => built().then(() => run('playwright test')),
     release: () => built().then(() => run('vitest run --mode release')),
   },

@@ -4,6 +4,9 @@ import pg from 'pg';
 /** Set by `npm run test:full`, which runs these tests again on PostgreSQL. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
+/** For a slow random test. PostgreSQL takes all its cases, and the embedded database the first of them. */
+export const casesOf = (all: number): number => (postgresUrl ? all : Math.ceil(all / 3));
+
 async function administer(statement: string) {
   const client = new pg.Client(postgresUrl);
   await client.connect();

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { casesOf } from './databases';
 import { aCourse, aDistance, anArticle, anEvent, aRace, aTeam, publish } from './listings';
 import { siteUnderTest } from './testSite';
 
@@ -91,7 +92,10 @@ test('no request generated from the OpenAPI document gives a 5xx', async () => {
   for (const [path, operations] of Object.entries(document.paths)) {
     for (const [method, operation] of Object.entries(operations)) {
       const { token } = await context.member();
-      for (const request of fc.sample(requestsFor(path, operation, document), { seed: 7, numRuns: 120 })) {
+      for (const request of fc.sample(requestsFor(path, operation, document), {
+        seed: 7,
+        numRuns: casesOf(120),
+      })) {
         const type = request.payload && { 'content-type': 'application/json' };
         const headers = { ...request.headers, ...type, authorization: `Bearer ${token}` };
         const { statusCode } = await context.server.inject({ ...request, method, headers });

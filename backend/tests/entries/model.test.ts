@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { draws, entries, entryBooks, placeCounts } from '@backend/db/tables/entries';
-import { postgresUrl } from '../databases';
+import { casesOf, postgresUrl } from '../databases';
 import { aDistance, aQuestion, aRound } from '../listings';
 import { siteUnderTest } from '../testSite';
 import { serveOrders } from './model/orders';
@@ -15,7 +15,7 @@ import { entering, formFor } from './support';
 import { entrantsOf } from './asEditor';
 
 const context = siteUnderTest();
-const RUNS = Number(process.env.MODEL_RUNS ?? (postgresUrl ? 8 : 4));
+const RUNS = Number(process.env.MODEL_RUNS ?? casesOf(8));
 const STOCK = 2;
 const SEED = 'c0ffee';
 const children = [];
