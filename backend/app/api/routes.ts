@@ -35,7 +35,7 @@ export const apiRoutes: Routes = async (server, { site }) => {
     transformObject: jsonSchemaTransformObject,
   });
 
-  // It is async so that a batch's replies are all serialised before the first is written, which is a third quicker.
+  // It is async so that a batch's replies are all serialised before the first is written, which is quicker.
   server.addHook('onSend', async (_request, reply, payload) => {
     // The app keeps its offset from this; the Date header has whole seconds only.
     reply.header('x-server-time', site.clock.now());

@@ -5,6 +5,7 @@ import { buildServer } from '../server';
 import type { Site } from '../services/site';
 import { startTasks } from '../tasks/schedule';
 import { offerLiveBackups } from './liveBackup';
+import { rehearseOpening } from './rehearsal';
 
 export const SETTINGS_HELP = `
 Settings come from the environment:
@@ -33,6 +34,7 @@ export async function serveUntilStopped(site: Site, announce: () => void): Promi
   const { port, host, dataDir, databaseUrl } = site.settings;
   await site.catalogue.refresh();
   const server = await buildServer(site);
+  await rehearseOpening(site, server);
   await server.listen({ port, host, backlog: 4096 }).catch((error) => {
     throw error.code === 'EADDRINUSE'
       ? new OperatorError(`Port ${port} is taken. Set PORT to another.`)

@@ -2,8 +2,8 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { isSameValue } from '@domain/sameValue';
 import { isoInstant } from '@domain/time';
+import { variesAmong } from '../core/alikeObjects';
 
 export type JsonRow = Record<string, unknown>;
 
@@ -32,7 +32,7 @@ export function rowReader<Table extends PgTable>(table: Table): (json: JsonRow) 
 }
 
 /**
- * Rows for a statement, under the placeholder `name`. What they share with the first is sent and parsed only once,
+ * Rows for a statement, under the placeholder `name`. What they all share is sent and parsed only once,
  * and in a rush or a draw that is most of each row.
  */
 export function givenRows<Table extends PgTable>(table: Table, name: string, fields?: readonly string[]) {
@@ -46,16 +46,15 @@ export function givenRows<Table extends PgTable>(table: Table, name: string, fie
   );
 
   function values(rows: readonly Partial<Table['$inferSelect']>[]) {
-    const shared = columns.map(({ field, name }) => ({ field, name, value: rows[0]?.[field] }));
+    const own = columns.filter(({ field }) => variesAmong(rows, field));
     const rests = rows.map((row) => {
       const rest: JsonRow = {};
-      for (const { field, name, value } of shared) {
-        const own = row[field];
-        if (!isSameValue(own, value)) rest[name] = own ?? null;
-      }
+      for (const { field, name } of own) rest[name] = row[field] ?? null;
       return rest;
     });
-    const firstRow = shared.map(({ name, value }) => `"${name}":${JSON.stringify(value ?? null)}`);
+    const firstRow = columns.map(
+      ({ field, name }) => `"${name}":${JSON.stringify(rows[0]?.[field] ?? null)}`,
+    );
     return { [`${name}First`]: `{${firstRow.join()}}`, [name]: JSON.stringify(rests) };
   }
 

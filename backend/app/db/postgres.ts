@@ -14,7 +14,7 @@ const BOUNDED_WAITS = {
   keepAlive: true,
 };
 
-function openPool(config: pg.PoolConfig, log: Log): pg.Pool {
+export function openPool(config: pg.PoolConfig, log: Log): pg.Pool {
   const pool = new pg.Pool({ ...config, ...BOUNDED_WAITS, pipeline: true });
   // Without listeners a dropped connection would end the process. The query that was using it fails by itself.
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));

@@ -17,7 +17,7 @@ const row = fc.record(
   { requiredKeys: [] },
 );
 
-test('rows that are sent as their differences from the first arrive as they were', async () => {
+test('rows that are sent without what they share arrive as they were', async () => {
   const { db } = context.site;
   await db.execute('create table things (id int, short_name text, tags text[], facts jsonb)');
   const given = givenRows(things, 'rows');

@@ -32,13 +32,15 @@ export const entryRoutes: Routes = async (server, { site }) => {
       },
     },
     ({ userId, body, language, headers }, reply) => {
-      reply.status(201);
-      return site.entryQueue.enter({
+      reply.status(201).type('application/json; charset=utf-8');
+      const idempotencyKey = headers['idempotency-key'];
+      // The body is sent as it was encoded, which the route's type cannot express.
+      return site.entryQueue.enterForJson({
         userId,
         request: body,
         language,
-        idempotencyKey: headers['idempotency-key'],
-      });
+        idempotencyKey,
+      }) as Promise<never>;
     },
   );
 

@@ -6,6 +6,7 @@ import { bookIdOf, type EntryRecord } from '@domain/entries/entryRecord';
 import { Rejection } from '@domain/entries/rejection';
 import type { Entry, EntryRequest } from '@domain/schemas/entry';
 import type { Language } from '@domain/vocabulary';
+import { encodeAlike } from '../../core/alikeObjects';
 import { batchedByKey } from '../../core/batching';
 import { notFound, Refusal, signInNeeded } from '../../core/refusal';
 import { isAmong } from '../../db/database';
@@ -19,7 +20,7 @@ import { toEntry } from './present';
 import { readEntryRows, type Storage } from './readEntries';
 import { newReference } from './references';
 import { keyReused, noTarget, refusalOf } from './refusals';
-import { PROFILE_MERGE, profileValues } from './runnerProfiles';
+import { profileWrites } from './runnerProfiles';
 import { bookWriter } from './writer';
 
 export interface Application {
@@ -33,6 +34,8 @@ export interface Application {
 export interface EntryQueue {
   /** Enters a race or applies for an event. It resolves once the entry is committed. */
   enter(application: Application): Promise<Entry>;
+  /** The same for a reply: a batch's JSON is made while the database is still writing. */
+  enterForJson(application: Application): Promise<Buffer>;
 }
 
 /** Without `terms`, the entry was made by an earlier request with the same key. */
@@ -72,41 +75,41 @@ function judge(batch: Application[], { book, memberIds, earlier, operatorTerms }
   });
 }
 
-const writesOfEntering = bookWriter('store_entered', [TERMS_INSERTION, PROFILE_MERGE]);
+const writesOfEntering = bookWriter('store_entered', [TERMS_INSERTION]);
 
 async function enterTogether(storage: Storage, bookId: string, batch: Application[], takeLock: TakeLock) {
   const now = storage.clock.now();
-  const { book, verdicts } = await pipelinedTransaction(storage.db, async (tx) => {
+  const { verdicts, replies } = await pipelinedTransaction(storage.db, async (tx, sendAhead) => {
     const state = await lockBatchState(tx, bookId, batch, now, takeLock);
     const locked = state.book && lockedBook(tx, state.book);
     await locked?.include(state.earlier.filter((entry) => entry.bookId === bookId));
-    const result = { book: state.book, verdicts: judge(batch, state) };
-    if (!locked) return { result, lastWrites: [] };
+    const verdicts = judge(batch, state);
+    if (!locked) return { verdicts };
 
     await serveQueues(locked);
-    const made = result.verdicts.flatMap((verdict) =>
+    const made = verdicts.flatMap((verdict) =>
       verdict instanceof Refusal || !verdict.terms ? [] : { entry: verdict.entry, terms: verdict.terms },
     );
-    const lastWrites = writesOfEntering(locked.book, {
-      ...termsValues(made.map(({ terms }) => terms)),
-      ...profileValues(made.map(({ entry }) => entry)),
-    });
-    return { result, lastWrites };
+    // The database does each step while the next is made ready: the profiles, the entries, the replies.
+    sendAhead(profileWrites(made.map(({ entry }) => entry)));
+    sendAhead(writesOfEntering(locked.book, termsValues(made.map(({ terms }) => terms))));
+    const shown = made
+      .filter(({ entry }) => entry.status !== 'waitlisted')
+      .map(({ entry, terms }) => toEntry(locked.book, entry, terms.wording));
+    return { verdicts, replies: encodeAlike(shown) };
   });
 
   // A position in a queue has to be counted, and an earlier entry may be in another book.
   const rereadIds = verdicts.flatMap((verdict) =>
-    verdict instanceof Refusal || (verdict.terms && verdict.entry.status !== 'waitlisted')
-      ? []
-      : verdict.entry.id,
+    verdict instanceof Refusal || replies?.has(verdict.entry.id) ? [] : verdict.entry.id,
   );
   const rows = rereadIds.length > 0 ? await readEntryRows(storage, isAmong(entries.id, rereadIds)) : [];
-  const reread = new Map(rows.map(({ entry }) => [entry.id, entry]));
-  return verdicts.map((verdict) => {
-    if (verdict instanceof Refusal) return verdict;
-    const { entry, terms } = verdict;
-    return reread.get(entry.id) ?? (book && terms ? toEntry(book, entry, terms.wording) : notFound());
-  });
+  const reread = encodeAlike(rows.map(({ entry }) => entry));
+  return verdicts.map((verdict) =>
+    verdict instanceof Refusal
+      ? verdict
+      : (replies?.get(verdict.entry.id) ?? reread.get(verdict.entry.id) ?? notFound()),
+  );
 }
 
 /** Of the four reserved connections, which token checks need too. */
@@ -114,16 +117,15 @@ const MOST_WAITING = 2;
 
 export function createEntryQueue(storage: Storage): EntryQueue {
   const limited = limitLockWaits(MOST_WAITING);
-  const enqueue = batchedByKey<Application, Entry>(
+  const enqueue = batchedByKey<Application, Buffer>(
     (bookId, batch) => limited((takeLock) => enterTogether(storage, bookId, batch, takeLock)),
     { answersLater: true },
   );
-  return {
-    async enter(application) {
-      const { raceId, distanceId, eventId } = application.request;
-      if (eventId && (raceId || distanceId)) throw noTarget('eventId');
-      if (!eventId && !(raceId && distanceId)) throw noTarget(raceId ? 'distanceId' : 'raceId');
-      return enqueue(bookIdOf(application.request), application);
-    },
-  };
+  async function enterForJson(application: Application) {
+    const { raceId, distanceId, eventId } = application.request;
+    if (eventId && (raceId || distanceId)) throw noTarget('eventId');
+    if (!eventId && !(raceId && distanceId)) throw noTarget(raceId ? 'distanceId' : 'raceId');
+    return enqueue(bookIdOf(application.request), application);
+  }
+  return { enterForJson, enter: async (application) => JSON.parse(String(await enterForJson(application))) };
 }

@@ -5,6 +5,7 @@ import { cleanRunnerFields, runnerProblems, typedFields } from '@domain/runnerDe
 import type { RunnerProfile } from '@domain/schemas/entry';
 import { invalidInput } from '../../core/refusal';
 import { givenRows } from '../../db/jsonRows';
+import { prepared, type Write } from '../../db/pipelined';
 import { runnerProfiles } from '../../db/tables/entries';
 import type { Storage } from './readEntries';
 
@@ -40,20 +41,22 @@ export async function saveRunnerProfile(storage: Storage, userId: string, typed:
 
 const PROFILES = givenRows(runnerProfiles, 'profiles');
 
-/** With `profileValues`, for the statement that stores the entries. */
-export const PROFILE_MERGE = sql`
+const MERGE_PROFILES = prepared(
+  'merge_profiles',
+  sql`
     ${PROFILES.insertion}
     on conflict (user_id) do update set
       tshirt_size = coalesce(excluded.tshirt_size, runner_profiles.tshirt_size),
       runner = coalesce(runner_profiles.runner || excluded.runner, excluded.runner, runner_profiles.runner),
-      address = coalesce(excluded.address, runner_profiles.address)`;
+      address = coalesce(excluded.address, runner_profiles.address)`,
+);
 
 /** Saves what members told of themselves on entering. Entering somebody else changes nothing of theirs. */
-export function profileValues(entered: readonly EntryRecord[]) {
+export function profileWrites(entered: readonly EntryRecord[]): Write[] {
   const profiles = new Map<string, Partial<typeof runnerProfiles.$inferSelect>>();
   for (const { userId, participants, address } of entered) {
     const { runner, answers: { tshirtSize } = {} } = participants.find(({ isMember }) => isMember) ?? {};
     if (userId && (runner || tshirtSize)) profiles.set(userId, { userId, tshirtSize, runner, address });
   }
-  return PROFILES.values([...profiles.values()]);
+  return profiles.size > 0 ? [[MERGE_PROFILES, PROFILES.values([...profiles.values()])]] : [];
 }
