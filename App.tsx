@@ -5,9 +5,11 @@ import { useEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { OfflineBar, ReaderSettings, ToastHost } from '@/components/common';
+import { prefetchFeed } from '@/hooks/useFeed';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { CrashBoundary } from '@/navigation/CrashBoundary';
+import { opensAtHome } from '@/navigation/linking';
 import { queryClient } from '@/services/queryCache';
 import { shutDown, startUp } from '@/stores/startup';
 import { COLUMN_WIDTH, themedStyles } from '@/theme';
@@ -15,11 +17,16 @@ import { useBundledFonts } from '@/theme/useBundledFonts';
 
 void preventAutoHideAsync();
 
+/** The feed is then on its way while the app is first drawn. */
+const askForHome = () => void opensAtHome().then((isHome) => isHome && prefetchFeed());
+
 function useIsReady(): boolean {
   const hasFonts = useBundledFonts();
   const [hasStarted, setHasStarted] = useState(false);
   useEffect(() => {
-    void startUp().finally(() => setHasStarted(true));
+    void startUp()
+      .then(askForHome)
+      .finally(() => setHasStarted(true));
     return () => void shutDown();
   }, []);
 

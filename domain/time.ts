@@ -34,7 +34,8 @@ export const dateOfDay = remembered((day: number) => isoInstant(day * DAY_MS).sl
 
 export const tokyoDate = (instant: Instant): string =>
   dateOfDay(Math.floor((epochMs(instant) + TOKYO_OFFSET_MS) / DAY_MS));
-export const tokyoTime = (instant: Instant): string => tokyoWallClock(instant).toISOString().slice(11, 16);
+export const tokyoTime = (instant: Instant): string =>
+  isoInstant(epochMs(instant) + TOKYO_OFFSET_MS).slice(11, 16);
 export const tokyoMonth = (instant: Instant): string => tokyoDate(instant).slice(0, 7);
 
 export const startOfTokyoDay = (date: string): number => parsed(date) - TOKYO_OFFSET_MS;

@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      button:active:enabled {
+        opacity: 0.6;
+      }
     </style>
   </head>
   <body>

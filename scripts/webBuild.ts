@@ -29,7 +29,7 @@ export function addServiceWorker(folder: string): void {
 }
 
 function writePage(folder: string, scripts: string[]): void {
-  const tags = scripts.map((script) => `<script src="${script}" type="module"></script>`);
+  const tags = scripts.map((script) => `<script src="${script}" defer></script>`);
   const page = readFileSync('public/index.html', 'utf8').replace('</head>', `${tags.join('')}</head>`);
   writeFileSync(path.join(folder, 'index.html'), page);
   copyFileSync('assets/favicon.png', path.join(folder, 'favicon.ico'));

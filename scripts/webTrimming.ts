@@ -1,5 +1,6 @@
 // Keeps out of the first scripts what Home does not run.
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { Plugin } from 'esbuild';
 
@@ -20,6 +21,24 @@ const leavingOut: Plugin = {
     for (const filter of UNUSED_IN_BROWSERS)
       onResolve({ filter }, ({ path }) => ({ path, namespace: 'empty' }));
     onLoad({ filter: /./, namespace: 'empty' }, () => ({ contents: 'module.exports = {}' }));
+  },
+};
+
+/** Each of these throws, and is caught, while the scripts start: rules for old Firefox and IE, and UUIDs of version 5. */
+const FAILING_PASSAGES: [file: RegExp, passage: RegExp][] = [
+  [/react-native-web.dist.exports.StyleSheet.dom.index\.js$/, /'button::-moz-focus-inner[^']+',/],
+  [/react-native-web.dist.exports.StyleSheet.compiler.index\.js$/, /selector \+ "::-moz-.+?-ms-.+?_block,/],
+  [/expo-modules-core.src.uuid.index\.web\.ts$/, /v5: v35.+/],
+];
+
+const cuttingPassages: Plugin = {
+  name: 'failing passages',
+  setup({ onLoad }) {
+    for (const [filter, passage] of FAILING_PASSAGES)
+      onLoad({ filter }, (file) => ({
+        contents: readFileSync(file.path, 'utf8').replace(passage, ''),
+        loader: 'default',
+      }));
   },
 };
 
@@ -54,4 +73,22 @@ const splittingIndexes: Plugin = {
   },
 };
 
-export const TRIMMING = [leavingOut, splittingIndexes];
+/** React is CommonJS, so each of some 300 importers would copy its exports at the start, and call a getter at each use. */
+const reactAsModule: Plugin = {
+  name: 'React as a module',
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^react(\/jsx-runtime)?$/ }, ({ path, kind }) =>
+      kind === 'import-statement' ? { path, namespace: 'module' } : undefined,
+    );
+    onLoad({ filter: /./, namespace: 'module' }, ({ path }) => {
+      const names = Object.keys(createRequire(import.meta.url)(path));
+      const parts = names.map((name) => `export const ${name} = whole.${name};`);
+      return {
+        contents: `const whole = require('${path}'); export default whole; ${parts.join('')}`,
+        resolveDir: '.',
+      };
+    });
+  },
+};
+
+export const TRIMMING = [leavingOut, cuttingPassages, splittingIndexes, reactAsModule];

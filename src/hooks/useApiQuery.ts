@@ -1,9 +1,9 @@
 import { useInfiniteQuery, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { ApiAddress } from '@/services/api';
-import { apiKey, fetchPage, keptAs, type QueryChoices } from '@/services/apiQueries';
+import { keptAs, pagedQuery, type QueryChoices } from '@/services/apiQueries';
 import { useSession } from '@/stores/session';
-import type { AddressOf, ListItem, ListPage, ListRoute } from '@/types/api';
+import type { AddressOf, ListItem, ListRoute } from '@/types/api';
 
 /** Also re-renders when the member changes, which lets go of the last one's data. */
 function useMayAsk(queryKey: readonly unknown[]): boolean {
@@ -25,14 +25,10 @@ interface PagingChoices extends QueryChoices {
 /** A list read a page at a time. `firstPage` has what only the first carries, such as `total`. */
 export function usePagedQuery<R extends ListRoute>(route: R, options: AddressOf<'GET', R> & PagingChoices) {
   const { enabled = true, holdPrevious, keep, ...call } = options as ApiAddress & PagingChoices;
-  const queryKey = [...apiKey(route, call), 'paged'];
+  const paged = pagedQuery(route, call);
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage<ListPage<R>>(route, call, pageParam),
-    // Not undefined, which a kept list would read back as null.
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: useMayAsk(queryKey) && enabled,
+    ...paged,
+    enabled: useMayAsk(paged.queryKey) && enabled,
     placeholderData: (previous, previousQuery) =>
       holdPrevious && previousQuery?.queryKey[1] === route ? previous : undefined,
     ...keptAs(keep),

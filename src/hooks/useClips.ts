@@ -1,17 +1,21 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import type { Race } from '@domain/schemas/race';
-import { clipsQuery, usePendingClips, withChange, type ClipState } from '@/stores/clips';
+import {
+  clipsQuery,
+  isClipListed,
+  onListedClips,
+  usePendingClips,
+  withChange,
+  type ClipState,
+} from '@/stores/clips';
 import { useApiQuery } from './useApiQuery';
 
 /** Renders again only when this race's clip changes. It fetches nothing: the member's sync keeps the list fresh. */
 export function useIsClipped(raceId: string): boolean {
   const pending = usePendingClips(({ changes }) => changes[raceId]?.isClipped);
-  const { data: isListed } = useApiQuery({
-    ...clipsQuery(),
-    enabled: false,
-    select: ({ items }) => items.some((clip) => clip.raceId === raceId),
-  });
-  return pending ?? isListed ?? false;
+  // Not `useApiQuery`, whose observer would be a large part of the cost of each row.
+  const isListed = useSyncExternalStore(onListedClips, () => isClipListed(raceId));
+  return pending ?? isListed;
 }
 
 export interface ShownClip extends ClipState {

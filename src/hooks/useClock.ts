@@ -1,9 +1,7 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { epochMs, type Instant } from '@domain/time';
-import { clockReading, onTick, serverNow, tick } from '@/services/serverClock';
-
-const LAST_STRETCH_MS = 2000;
+import { clockReading, onTick, tickJustAfter } from '@/services/serverClock';
 
 /** React asks for a store's value several times in each render. */
 function onceAReading<Value>(derive: (now: number) => Value): () => Value {
@@ -15,9 +13,6 @@ function onceAReading<Value>(derive: (now: number) => Value): () => Value {
   };
 }
 
-const useReading = <Value>(derive: (now: number) => Value) =>
-  useSyncExternalStore(onTick, onceAReading(derive));
-
 /**
  * A value derived from the server's time. It is derived again each second, on returning to the foreground and
  * just after each of `instants`; the component re-renders only when it differs (arrays and objects by their members).
@@ -26,17 +21,10 @@ export function useClock<Value>(
   derive: (now: number) => Value,
   instants: readonly (Instant | null | undefined)[] = [],
 ): Value {
-  const value = useReading(useShallow(derive));
-
-  const imminent = useReading((now) => {
-    const ahead = instants.map((instant) => epochMs(instant ?? 0));
-    return Math.min(...ahead.filter((instant) => instant >= now && instant - now < LAST_STRETCH_MS));
-  });
+  // As text, so that a new array of the same instants changes nothing.
+  const awaited = instants.flatMap((instant) => (instant ? epochMs(instant) : [])).join();
   useEffect(() => {
-    if (imminent === Infinity) return;
-    const timer = setTimeout(tick, imminent - serverNow() + 2);
-    return () => clearTimeout(timer);
-  }, [imminent]);
-
-  return value;
+    if (awaited) return tickJustAfter(awaited.split(',').map(Number));
+  }, [awaited]);
+  return useSyncExternalStore(onTick, onceAReading(useShallow(derive)));
 }

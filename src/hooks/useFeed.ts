@@ -39,6 +39,8 @@ async function fetchFeed(): Promise<TaggedFeed> {
 
 const feedQuery = { queryKey, queryFn: fetchFeed, ...keptAs('always') };
 
+export const prefetchFeed = (): void => void queryClient.prefetchQuery(feedQuery);
+
 export function useFeed() {
   useEffect(
     () =>

@@ -3,12 +3,14 @@ import type { SearchKind } from '@domain/vocabulary';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
+import { pagedQuery } from '@/services/apiQueries';
+import { queryClient } from '@/services/queryCache';
 import { usePreferences } from '@/stores/preferences';
 import { searchFrom, useParkedSearches } from '@/stores/searches';
 import type { ScreenProps } from '@/types/navigation';
 import type { Criteria, Wording } from '@/utils/search/filter';
 import { tidyKeyword } from '@/utils/search/keyword';
-import { readSearch } from '@/utils/search/search';
+import { apiQueryOf, firstProblem, readSearch, type Search } from '@/utils/search/search';
 import { useClock } from './useClock';
 
 /** Long enough to pass over the keystrokes of one kana, and short enough that results seem to follow the typing. */
@@ -16,15 +18,32 @@ const TYPING_PAUSE_MS = 120;
 
 export function useWording(): Wording {
   const { t, language } = useTexts();
-  return { t, language, format: useFormats(), today: useClock(tokyoDate) };
+  const format = useFormats();
+  const today = useClock(tokyoDate);
+  return useMemo(() => ({ t, language, format, today }), [t, language, format, today]);
+}
+
+/** The results are then on their way while the screen is drawn again for the new search. */
+function askAhead(search: Search, wording: Wording): void {
+  if (firstProblem(search, wording)) return;
+  void queryClient.prefetchInfiniteQuery(
+    pagedQuery(`/${search.kind}`, { query: apiQueryOf(search, wording.today) }),
+  );
 }
 
 /** The search lives in the screen's address, so every state of it has a link. */
 export function useSearch({ route: { params }, navigation }: ScreenProps<'Search'>) {
   const mine = usePreferences();
+  const wording = useWording();
   return useMemo(() => {
     const search = readSearch(params, mine);
-    const show = (criteria: Criteria) => navigation.replaceParams(searchFrom(criteria));
+
+    function show(criteria: Criteria) {
+      const next = searchFrom(criteria);
+      askAhead(readSearch(next, mine), wording);
+      navigation.replaceParams(next);
+    }
+
     const change = (changes: Criteria) => show({ ...search, ...changes });
 
     function switchTo(kind: SearchKind) {
@@ -33,7 +52,7 @@ export function useSearch({ route: { params }, navigation }: ScreenProps<'Search
     }
 
     return { search, show, change, switchTo };
-  }, [params, mine, navigation]);
+  }, [params, mine, wording, navigation]);
 }
 
 /**

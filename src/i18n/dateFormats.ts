@@ -10,6 +10,7 @@ import {
 } from '@domain/time';
 import type { Language } from '@domain/vocabulary';
 import type { TFunction } from 'i18next';
+import { remembered } from '@domain/remembered';
 
 const JAPANESE_WEEKDAYS = '日月火水木金土';
 
@@ -22,12 +23,15 @@ const PATTERNS = {
 export function dateFormats(language: Language, t: TFunction) {
   const patterns = PATTERNS[language];
 
-  function spell(date: string, pattern: string): string {
-    const day = calendarDay(date);
-    return day.format(
-      language === 'ja' ? pattern.replace('ddd', JAPANESE_WEEKDAYS.charAt(day.day())) : pattern,
-    );
-  }
+  const spellerFor = remembered((pattern: string) =>
+    remembered((date: string) => {
+      const day = calendarDay(date);
+      return day.format(
+        language === 'ja' ? pattern.replace('ddd', JAPANESE_WEEKDAYS.charAt(day.day())) : pattern,
+      );
+    }),
+  );
+  const spell = (date: string, pattern: string) => spellerFor(pattern)(date);
 
   /** Names the year only where it is not the present one. */
   const nearDate = (date: string, now: number) =>

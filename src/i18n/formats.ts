@@ -3,7 +3,7 @@ import { groupedDigits, kmFigure, sixtieths, stopwatchTime, yenText } from '@dom
 import { prefectureOf } from '@domain/prefectures';
 import type { Language } from '@domain/vocabulary';
 import { dateFormats } from './dateFormats';
-import { translator, useTexts } from './index';
+import { TEXTS_IN, useTexts } from './index';
 
 interface Located {
   prefectureCode: number;
@@ -12,7 +12,7 @@ interface Located {
 }
 
 function buildFormats(language: Language) {
-  const t = translator.getFixedT(language);
+  const { t } = TEXTS_IN[language];
   const isJapanese = language === 'ja';
   const unitGap = isJapanese ? '' : '\u00A0';
   const range = (from: string, to: string) => (from === to ? from : t('common.rangeOf', { from, to }));

@@ -1,8 +1,9 @@
 import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@domain/vocabulary';
-import { createInstance } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import { use } from 'react';
 import { initReactI18next } from 'react-i18next';
+import { remembered } from '@domain/remembered';
 import { deviceLanguageCode } from './deviceLocale';
 import { LanguageContext } from './languageContext';
 import { authTexts } from './texts/auth';
@@ -66,8 +67,20 @@ void translator.use(initReactI18next).init({
 
 export const currentLanguage = (): Language => asLanguage(translator.language);
 
-const textsFor = (language: Language) => ({ t: translator.getFixedT(language), language });
-const TEXTS_IN = { ja: textsFor('ja'), en: textsFor('en') };
+/** i18next's `t`, which here looks each text up only once: a row has ten, and the looking up is the slow part. */
+function textsFor(language: Language) {
+  const lookUp = translator.getFixedT(language) as (key: string, options: object) => string;
+  const phraseFor = (count?: number) =>
+    remembered((key: string) => lookUp(key, { count, skipInterpolation: true }));
+  const [forOne, forOthers] = [phraseFor(1), phraseFor()];
+  function t(key: string, values?: { count?: number }): string {
+    const phrase = values?.count === 1 ? forOne(key) : forOthers(key);
+    return values ? translator.services.interpolator.interpolate(phrase, values, language, {}) : phrase;
+  }
+  return { t: t as unknown as TFunction, language };
+}
+
+export const TEXTS_IN = { ja: textsFor('ja'), en: textsFor('en') };
 
 /** The texts, and the language that they are in. The caller renders again when it changes. */
 export const useTexts = () => TEXTS_IN[use(LanguageContext) ?? currentLanguage()];

@@ -40,15 +40,25 @@ export const LINKING: LinkingOptions<ParamListBase> = {
   subscribe: () => undefined,
 };
 
+function destinationOfLink(url: string): Destination | undefined {
+  const prefix = PREFIXES.find((each) => url.startsWith(each));
+  return prefix ? destinationOf(url.slice(prefix.length)) : undefined;
+}
+
+export async function opensAtHome(): Promise<boolean> {
+  const url = await Linking.getInitialURL();
+  return !url || destinationOfLink(url)?.[0] === 'Home';
+}
+
 /** Opens links on top of what is showing, and finishes a sign-in whose answer comes as a link. */
 export function followLinks(): () => void {
   void Linking.getInitialURL().then((url) => (url && isPortalReturn(url) ? finishSignIn(url) : undefined));
   if (Platform.OS === 'web') return () => undefined;
 
   const subscription = Linking.addEventListener('url', ({ url }) => {
-    const prefix = PREFIXES.find((each) => url.startsWith(each));
+    const destination = destinationOfLink(url);
     if (isPortalReturn(url)) void finishSignIn(url);
-    else if (prefix) openScreen(...destinationOf(url.slice(prefix.length)));
+    else if (destination) openScreen(...destination);
   });
   return () => subscription.remove();
 }

@@ -1,6 +1,7 @@
 // A reply says what was so when it was made. Some of that changes at an instant that the reply itself names: entry
 // opens or closes, a lottery is drawn, a deadline passes. Places that were not paid for come free at midnight.
 import { endOfTokyoDay, tokyoDate } from '@domain/time';
+import { remembered } from '@domain/remembered';
 import { serverNow, toServerTime } from './serverClock';
 
 const TURNING_POINT = /(opensAt|closesAt|resultAt|deadline|expiresAt|heldUntil)$/i;
@@ -10,14 +11,25 @@ const LAG_MS = LEAST_WAIT_MS + Math.random() * 4000;
 
 const known = new WeakMap<object, number[]>();
 
-function turningPointsIn(value: unknown): number[] {
-  if (typeof value !== 'object' || value === null) return [];
+const isTurningPoint = remembered((name: string) => TURNING_POINT.test(name));
+
+function gatherTurningPoints(value: object, instants: number[]): number[] {
+  for (const [name, part] of Object.entries(value)) {
+    if (typeof part === 'object' && part !== null) gatherTurningPoints(part, instants);
+    else if (typeof part === 'string' && isTurningPoint(name)) instants.push(Date.parse(part));
+  }
+  return instants;
+}
+
+/** A list's pages stay the same objects as more arrive, so each is read only once. */
+function turningPointsIn(reply: unknown): number[] {
+  if (typeof reply !== 'object' || reply === null) return [];
   const instants =
-    known.get(value) ??
-    Object.entries(value).flatMap(([name, part]) =>
-      typeof part === 'string' && TURNING_POINT.test(name) ? Date.parse(part) : turningPointsIn(part),
-    );
-  known.set(value, instants);
+    known.get(reply) ??
+    ('pages' in reply && Array.isArray(reply.pages)
+      ? reply.pages.flatMap(turningPointsIn)
+      : gatherTurningPoints(reply, []));
+  known.set(reply, instants);
   return instants;
 }
 

@@ -1,6 +1,15 @@
-import { queryOptions, type QueryKey } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, type QueryKey } from '@tanstack/react-query';
 import type { PageOf } from '@domain/schemas/common';
-import type { AddressOf, ApiRoute, LastArgument, ListItem, ListRoute, ReplyOf, RouteFor } from '@/types/api';
+import type {
+  AddressOf,
+  ApiRoute,
+  LastArgument,
+  ListItem,
+  ListPage,
+  ListRoute,
+  ReplyOf,
+  RouteFor,
+} from '@/types/api';
 import { callApiForText, isMemberRoute, type ApiAddress } from './api';
 import { jsonOf } from './http';
 import { queryClient } from './queryCache';
@@ -37,8 +46,18 @@ export function apiQuery<R extends RouteFor<'GET'>>(route: R, ...[options]: Quer
   });
 }
 
-export const fetchPage = <Page>(route: ApiRoute, call: ApiQuery, cursor: string | null) =>
+const fetchPage = <Page>(route: ApiRoute, call: ApiQuery, cursor: string | null) =>
   fetchJson<Page>(route, { ...call, query: { ...call.query, cursor: cursor ?? undefined } });
+
+/** A list read a page at a time. */
+export const pagedQuery = <R extends ListRoute>(route: R, call: ApiQuery) =>
+  infiniteQueryOptions({
+    queryKey: [...apiKey(route, call), 'paged'],
+    queryFn: ({ pageParam }) => fetchPage<ListPage<R>>(route, call, pageParam),
+    // Not undefined, which a kept list would read back as null.
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
 
 /** Every page of a list as one array, for a member's own lists. */
 export function wholeListQuery<R extends ListRoute>(route: R, ...[options]: QueryArgument<R>) {

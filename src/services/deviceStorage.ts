@@ -124,8 +124,10 @@ export function retryUnsavedRows(): void {
 }
 
 export function parseJson(text: string | null): unknown {
+  // Most rows are absent at launch, and an exception for each would be slow.
+  if (!text) return undefined;
   try {
-    return JSON.parse(text ?? '');
+    return JSON.parse(text);
   } catch {
     return undefined;
   }

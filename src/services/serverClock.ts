@@ -4,6 +4,7 @@ import { onForeground } from './foreground';
 
 const OFFSET_KEY = 'device/clockOffset';
 const TICK_MS = 1000;
+const LAST_STRETCH_MS = 2 * TICK_MS;
 /** More than any device's clock can be out. A date further off could not even be printed. */
 const LARGEST_OFFSET_MS = 36_500 * DAY_MS;
 
@@ -69,5 +70,23 @@ export function onTick(listener: () => void): () => void {
     if (listeners.size > 0) return;
     stopTicking?.();
     stopTicking = undefined;
+  };
+}
+
+/** Adds a tick just after each of these instants, which may fall between two seconds. Returns the way to stop. */
+export function tickJustAfter(instants: readonly number[]): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function prepare() {
+    const now = clockReading();
+    const imminent = instants.filter((instant) => instant >= now && instant - now < LAST_STRETCH_MS);
+    if (imminent.length === 0) return;
+    clearTimeout(timer);
+    timer = setTimeout(tick, Math.min(...imminent) - serverNow() + 2);
+  }
+  prepare();
+  const stopListening = onTick(prepare);
+  return () => {
+    if (timer) clearTimeout(timer);
+    stopListening();
   };
 }

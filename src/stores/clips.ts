@@ -1,6 +1,7 @@
 import { CLIP_MARKS, isStillToEnter } from '@domain/clipMarks';
 import type { Clip, ClipMarking } from '@domain/schemas/member';
 import type { Race } from '@domain/schemas/race';
+import { hashKey } from '@tanstack/react-query';
 import { callApi } from '@/services/api';
 import { apiQuery } from '@/services/apiQueries';
 import { queryClient } from '@/services/queryCache';
@@ -45,6 +46,16 @@ export const useClipSending = defineStore({
 export const clipsQuery = (quiet = true) => apiQuery('/me/clips', { keep: 'always', quiet });
 
 const CLIPS_KEY = clipsQuery().queryKey;
+const CLIPS_HASH = hashKey(CLIPS_KEY);
+
+/** Whether the backend's list, as last heard, has this race. */
+export function isClipListed(raceId: string): boolean {
+  const listed = queryClient.getQueryCache().get<{ items: Clip[] }>(CLIPS_HASH)?.state.data;
+  return !!listed?.items.some((clip) => clip.raceId === raceId);
+}
+
+export const onListedClips = (listener: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(({ query }) => query.queryHash === CLIPS_HASH && listener());
 
 const changeOf = (raceId: string) => usePendingClips.getState().changes[raceId];
 

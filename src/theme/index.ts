@@ -5,3 +5,4 @@ export * from './tokens';
 export * from './typography';
 export * from './useAppTheme';
 export * from './useIsCramped';
+export * from './useToneStyles';

@@ -1,4 +1,5 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { remembered } from '@domain/remembered';
 
 /**
  * A style for each token, to be made into a sheet. A browser then gets a class, where a style written in place would
@@ -12,3 +13,7 @@ export const stylesFor = <Name extends string, Token, Style extends TextStyle>(
     Name,
     Style
   >;
+
+/** The same for values that are not listed beforehand, such as an icon's sizes. */
+export const styleFor = <Value, Style extends TextStyle>(styleOf: (value: Value) => Style) =>
+  remembered((value: Value) => StyleSheet.create({ style: styleOf(value) }).style);

@@ -6,8 +6,8 @@ export interface ListWindow {
   below: number;
 }
 
-/** How far beyond the view lines are drawn, in heights of the view. */
-const MARGIN = 1.5;
+/** How far beyond the view lines are drawn, in heights of the view. Each drawn line adds to the cost of every frame. */
+const [AHEAD, BEHIND] = [1.5, 0.5];
 
 const sum = (heights: readonly number[]) => heights.reduce((total, height) => total + height, 0);
 
@@ -19,29 +19,29 @@ function lineAt(heights: readonly number[], offset: number): number {
 
 type Lines = Pick<ListWindow, 'first' | 'end'>;
 
-/** `top` is measured from the first line. */
 interface View {
+  /** Measured from the first line. */
   top: number;
   height: number;
+  /** It last moved towards the first line. */
+  isRising: boolean;
 }
 
-const linesAround = (heights: readonly number[], { top, height }: View, margin: number): Lines => ({
-  first: Math.max(0, lineAt(heights, top - margin * height)),
-  end: lineAt(heights, top + (1 + margin) * height) + 1,
+const linesAround = (heights: readonly number[], { top, height }: View, over = 0, under = 0): Lines => ({
+  first: Math.max(0, lineAt(heights, top - over * height)),
+  end: lineAt(heights, top + (1 + under) * height) + 1,
 });
 
-export function fillsView(heights: readonly number[], view: View, drawn: Lines): boolean {
-  const { first, end } = linesAround(heights, view, 0);
-  return drawn.first <= first && drawn.end >= end;
-}
-
 /**
- * The next step from `drawn` towards the lines around the view. Those in view come at once. The margins get a third
+ * The next step from `drawn` towards the lines around the view. Those in view come at once. The margins get a quarter
  * of what they lack, so that steps are short, and grow only while the list falls behind.
  */
 export function nextWindow(heights: readonly number[], view: View, drawn: Lines): ListWindow {
-  const [seen, wanted] = [linesAround(heights, view, 0), linesAround(heights, view, MARGIN)];
-  const stillLacking = (lacking: number) => Math.max(0, Math.floor((lacking * 2) / 3));
+  const seen = linesAround(heights, view);
+  const wanted = view.isRising
+    ? linesAround(heights, view, AHEAD, BEHIND)
+    : linesAround(heights, view, BEHIND, AHEAD);
+  const stillLacking = (lacking: number) => Math.max(0, Math.floor((lacking * 3) / 4));
   const first = Math.min(seen.first, wanted.first + stillLacking(drawn.first - wanted.first));
   const end = Math.max(seen.end, wanted.end - stillLacking(wanted.end - drawn.end));
   return { first, end, above: sum(heights.slice(0, first)), below: sum(heights.slice(end)) };

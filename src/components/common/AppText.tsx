@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   MAX_TEXT_GROWTH,
   scaledType,
@@ -8,10 +8,12 @@ import {
   type AppTheme,
   type TypeVariant,
 } from '@/theme';
+import { PlainText } from './Plain';
+import type { PlainTextProps } from './plainProps';
 
 export type ColorName = keyof AppTheme['colors'];
 
-export interface AppTextProps extends TextProps {
+export interface AppTextProps extends PlainTextProps {
   variant?: TypeVariant;
   color?: ColorName;
   centered?: boolean;
@@ -25,7 +27,7 @@ export function AppText({ variant = 'body', color = 'text', centered, style, ...
   const face = TYPE_SCALE[variant];
   const limit = rest.maxFontSizeMultiplier ?? growthLimit(face.fontSize);
   return (
-    <Text
+    <PlainText
       maxFontSizeMultiplier={limit}
       lineBreakStrategyIOS="standard"
       style={[face, scaledType(face, limit), inks[color], centered && styles.centered, style]}
@@ -34,6 +36,6 @@ export function AppText({ variant = 'body', color = 'text', centered, style, ...
   );
 }
 
-const useInks = themedStyles(({ colors }) => stylesFor(colors, (color) => ({ color })));
+export const useInks = themedStyles(({ colors }) => stylesFor(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

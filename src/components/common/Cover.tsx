@@ -26,7 +26,7 @@ export function Cover({ shape, imageUrl, children, ...art }: PropsWithChildren<C
         </View>
       )}
       {!!children && (!!imageUrl || isCramped) && <View style={[StyleSheet.absoluteFill, styles.shade]} />}
-      {children}
+      {!!children && <View>{children}</View>}
     </View>
   );
 }

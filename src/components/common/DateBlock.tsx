@@ -1,9 +1,9 @@
 import { calendarDay, tokyoDate } from '@domain/time';
-import { View } from 'react-native';
 import { useClock } from '@/hooks/useClock';
 import { useFormats } from '@/i18n/formats';
 import { CORNER, SPACE, themedStyles, useIsCramped } from '@/theme';
 import { AppText, type ColorName } from './AppText';
+import { PlainView } from './Plain';
 
 /** As on a Japanese calendar: Sunday in red and Saturday in blue. */
 export const WEEKDAY_COLORS: Record<number, ColorName> = { 0: 'error', 6: 'info' };
@@ -16,7 +16,7 @@ export function DateBlock({ date }: { date: string }) {
   const day = calendarDay(date);
   const isThisYear = useClock((now) => tokyoDate(now).startsWith(String(day.year())));
   return (
-    <View role="img" aria-label={format.date(date)} style={[styles.leaf, isCramped && styles.inOneLine]}>
+    <PlainView role="img" aria-label={format.date(date)} style={[styles.leaf, isCramped && styles.inOneLine]}>
       {!isThisYear && (
         <AppText variant="caption" color="textSecond">
           {day.year()}
@@ -29,7 +29,7 @@ export function DateBlock({ date }: { date: string }) {
       <AppText variant="captionBold" color={WEEKDAY_COLORS[day.day()] ?? 'textSecond'}>
         {format.weekday(date)}
       </AppText>
-    </View>
+    </PlainView>
   );
 }
 

@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text, View } from 'react-native';
-import { useAppTheme, type Tone } from '@/theme';
-import type { ColorName } from './AppText';
+import { StyleSheet } from 'react-native';
+import { CORNER, styleFor, useToneStyles, type Tone } from '@/theme';
+import { useInks, type ColorName } from './AppText';
+import { PlainText, PlainView } from './Plain';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,30 +19,38 @@ interface IconProps {
  * a plain text; the library's component would look the font up again for each icon.
  */
 export function Icon({ name, size = 20, color = 'text', tone }: IconProps) {
-  const { colors, tones } = useAppTheme();
+  const inks = useInks();
+  const tones = useToneStyles();
   return (
-    <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.glyph, { fontSize: size, color: tone ? tones[tone].text : colors[color] }]}
-      >
-        {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-      </Text>
-    </View>
+    <PlainText
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, glyphOfSize(size), tone ? tones.text[tone] : inks[color]]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </PlainText>
   );
 }
 
 export function IconDisc({ name, size = 36, tone = 'brand' }: Omit<IconProps, 'color'>) {
-  const { tones } = useAppTheme();
-  const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: tones[tone].tint };
+  const { tint } = useToneStyles();
   return (
-    <View style={[styles.centre, disc]}>
+    <PlainView style={[styles.disc, square(size), tint[tone]]}>
       <Icon name={name} size={Math.round(size * 0.52)} tone={tone} />
-    </View>
+    </PlainView>
   );
 }
 
+export const square = styleFor((size: number) => ({ width: size, height: size }));
+const glyphOfSize = styleFor((size: number) => ({ ...square(size), fontSize: size, lineHeight: size }));
+
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', justifyContent: 'center' },
-  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.pill },
+  glyph: {
+    fontFamily: Ionicons.getFontFamily(),
+    flexShrink: 0,
+    textAlign: 'center',
+    includeFontPadding: false,
+    userSelect: 'none',
+  },
 });

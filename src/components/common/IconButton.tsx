@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { CORNER, themedStyles } from '@/theme';
 import type { ColorName } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, square, type IconName } from './Icon';
 import type { LabelledAction } from './PillButton';
+import { PlainView } from './Plain';
 import { Tappable } from './Tappable';
 
 const DISCS = { small: 34, medium: 44, large: 56 };
@@ -22,7 +22,13 @@ interface IconButtonProps extends LabelledAction {
 export function IconButton(props: IconButtonProps) {
   const { icon, label, onPress, filled, size = 'medium', color = 'text', checked, disabled, repeats } = props;
   const styles = useStyles();
-  const disc = { width: DISCS[size], height: DISCS[size] };
+  const glyph = (
+    <Icon
+      name={icon}
+      size={size === 'small' ? 18 : 22}
+      color={disabled ? 'outline' : checked ? 'brandText' : color}
+    />
+  );
   return (
     <Tappable
       role={checked === undefined ? 'button' : 'switch'}
@@ -33,13 +39,13 @@ export function IconButton(props: IconButtonProps) {
       onPress={onPress}
       style={styles.round}
     >
-      <View style={[styles.round, disc, filled && (checked ? styles.on : styles.off)]}>
-        <Icon
-          name={icon}
-          size={size === 'small' ? 18 : 22}
-          color={disabled ? 'outline' : checked ? 'brandText' : color}
-        />
-      </View>
+      {filled ? (
+        <PlainView style={[styles.round, square(DISCS[size]), checked ? styles.on : styles.off]}>
+          {glyph}
+        </PlainView>
+      ) : (
+        glyph
+      )}
     </Tappable>
   );
 }

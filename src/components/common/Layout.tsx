@@ -1,12 +1,14 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CORNER, SPACE, stylesFor, themedStyles, type AppTheme } from '@/theme';
+import { PlainView } from './Plain';
+import type { PlainViewProps } from './plainProps';
 
-interface GapProps extends ViewProps {
+interface GapProps extends PlainViewProps {
   gap?: keyof typeof SPACE;
 }
 
 export function Column({ gap = 'md', style, ...rest }: GapProps) {
-  return <View style={[columnGaps[gap], style]} {...rest} />;
+  return <PlainView style={[columnGaps[gap], style]} {...rest} />;
 }
 
 interface InlineProps extends GapProps {
@@ -16,12 +18,14 @@ interface InlineProps extends GapProps {
 }
 
 export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: InlineProps) {
-  return <View style={[inlineGaps[gap], wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
+  return (
+    <PlainView style={[inlineGaps[gap], wrap && styles.wrap, spread && styles.spread, style]} {...rest} />
+  );
 }
 
 /** Takes the room that is left in an `Inline`, and lets its text wrap. */
-export function Grow({ style, ...rest }: ViewProps) {
-  return <View style={[styles.grow, style]} {...rest} />;
+export function Grow({ style, ...rest }: PlainViewProps) {
+  return <PlainView style={[styles.grow, style]} {...rest} />;
 }
 
 export const cardSurface = ({ colors, shadow }: AppTheme) => ({
@@ -39,7 +43,7 @@ export function Panel({ ink, gap = 'md', style, ...rest }: GapProps & { ink?: bo
 }
 
 export function Rule() {
-  return <View style={useStyles().rule} />;
+  return <PlainView style={useStyles().rule} />;
 }
 
 const columnGaps = StyleSheet.create(stylesFor(SPACE, (gap) => ({ gap })));

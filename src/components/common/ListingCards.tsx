@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { RAIL_CARD_WIDTH, SPACE, TAP_TARGET, themedStyles, useFontScale, useIsCramped } from '@/theme';
 import { AppText } from './AppText';
 import { cardSurface, Inline } from './Layout';
 import { ListingTitle } from './ListingTitle';
+import { PlainView } from './Plain';
 import { Tappable } from './Tappable';
 
 export interface ListingCardProps {
@@ -35,10 +35,12 @@ export function ListingRow({
   const isCramped = useIsCramped();
   const clearOfTrailing = !!trailing && !isCramped && !dense && styles.besideTrailing;
   return (
-    <View>
+    <PlainView style={styles.underTrailing}>
       <Tappable onPress={onPress} style={[styles.row, dense && styles.denseRow, isCramped && styles.stacked]}>
         {leading}
-        <View style={[dense ? styles.denseLines : styles.lines, isCramped ? styles.below : styles.beside]}>
+        <PlainView
+          style={[dense ? styles.denseLines : styles.lines, isCramped ? styles.below : styles.beside]}
+        >
           {!!tags && (
             <Inline gap="xs" wrap style={clearOfTrailing}>
               {tags}
@@ -48,12 +50,12 @@ export function ListingRow({
             {title}
           </ListingTitle>
           {children}
-        </View>
+        </PlainView>
       </Tappable>
       {!!trailing && (
-        <View style={dense && !isCramped ? styles.denseTrailing : styles.trailing}>{trailing}</View>
+        <PlainView style={dense && !isCramped ? styles.denseTrailing : styles.trailing}>{trailing}</PlainView>
       )}
-    </View>
+    </PlainView>
   );
 }
 
@@ -83,10 +85,10 @@ export function RailCard({
   const fontScale = useFontScale();
   const width = RAIL_CARD_WIDTH * Math.min(Math.max(fontScale, 1), MAX_CARD_GROWTH);
   return (
-    <View>
+    <PlainView style={styles.underTrailing}>
       <Tappable onPress={onPress} style={[styles.card, { width }]}>
         {cover}
-        <View style={[styles.lines, styles.cardBody]}>
+        <PlainView style={[styles.lines, styles.cardBody]}>
           {!!lead && (
             <AppText variant="smallBold" color="brandText">
               {lead}
@@ -99,14 +101,15 @@ export function RailCard({
           <Inline gap="xs" wrap style={[styles.foot, !!trailing && styles.footBesideTrailing]}>
             {tags}
           </Inline>
-        </View>
+        </PlainView>
       </Tappable>
-      {!!trailing && <View style={styles.cardTrailing}>{trailing}</View>}
-    </View>
+      {!!trailing && <PlainView style={styles.cardTrailing}>{trailing}</PlainView>}
+    </PlainView>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
+  underTrailing: { position: 'relative' },
   row: { ...cardSurface(theme), flexDirection: 'row', alignItems: 'flex-start', gap: 14, padding: 14 },
   denseRow: { gap: 10, paddingVertical: SPACE.sm, paddingHorizontal: 10, alignItems: 'center' },
   denseLines: { gap: 1 },

@@ -1,19 +1,17 @@
-import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { titleWords } from '@/utils/titleWords';
 import { AppText, type AppTextProps } from './AppText';
-
-const BETWEEN_WORDS = { wordBreak: 'keep-all', overflowWrap: 'anywhere' } as AppTextProps['style'];
+import { css } from './domStyle';
 
 export function ListingTitle({ children, style, ...text }: AppTextProps & { children: string }) {
   const words = /[ぁ-ヿ一-鿿]/.test(children) ? titleWords(children) : [children];
   return (
-    <AppText {...text} style={[style, BETWEEN_WORDS]}>
-      {words.map((word, index) => (
-        <Fragment key={index}>
-          {index > 0 && <wbr />}
-          {word}
-        </Fragment>
-      ))}
+    <AppText {...text} style={[style, styles.betweenWords]}>
+      {words.flatMap((word, index) => (index > 0 ? [<wbr key={index} />, word] : word))}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  betweenWords: css({ wordBreak: 'keep-all', overflowWrap: 'anywhere' }),
+});

@@ -1,5 +1,5 @@
-import { memo, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTexts } from '@/i18n';
 import { GUTTER, SPACE } from '@/theme';
 import { RowsSkeleton } from '../skeleton/Skeletons';
@@ -9,6 +9,7 @@ import { LongList } from './LongList';
 import type { ListHandle } from './longListProps';
 import { NoticeBanner } from './NoticeBanner';
 import { PillButton } from './PillButton';
+import { PlainView } from './Plain';
 import { AwaitedData, StaleNote, type QueryLike } from './QueryView';
 import { Spinner } from './Spinner';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -80,6 +81,21 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const refreshControl = usePullToRefresh(query.refetch);
   const lines = useMemo(() => linesOf(items, keyOf, groupOf), [items, keyOf, groupOf]);
 
+  const renderLine = useCallback(
+    ({ item: line }: { item: ListLine<Item> }) => (
+      <PlainView style={styles.line}>
+        {'item' in line ? (
+          <Row item={line.item} renderItem={renderItem} />
+        ) : (
+          <AppText role="heading" aria-level={2} variant="heading" style={styles.heading}>
+            {line.heading}
+          </AppText>
+        )}
+      </PlainView>
+    ),
+    [renderItem],
+  );
+
   function loadMore() {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage?.();
   }
@@ -90,31 +106,23 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={lines}
       keyExtractor={keyOfLine}
       getItemType={(line) => ('item' in line ? 'item' : 'heading')}
-      renderItem={({ item: line }) => (
-        <View style={styles.line}>
-          {'item' in line ? (
-            <Row item={line.item} renderItem={renderItem} />
-          ) : (
-            <AppText role="heading" aria-level={2} variant="heading" style={styles.heading}>
-              {line.heading}
-            </AppText>
-          )}
-        </View>
-      )}
+      renderItem={renderLine}
       ListHeaderComponent={
-        <Column style={styles.line}>
+        <Column style={[styles.line, styles.header]}>
           {header}
           <StaleNote query={query} />
         </Column>
       }
       ListEmptyComponent={
-        <View style={styles.line}>
+        <PlainView style={styles.line}>
           {query.data === undefined ? <AwaitedData query={query} skeleton={skeleton} /> : empty}
-        </View>
+        </PlainView>
       }
-      ListFooterComponent={<View style={styles.line}>{query.hasNextPage && <NextPage query={query} />}</View>}
+      ListFooterComponent={
+        <PlainView style={styles.line}>{query.hasNextPage && <NextPage query={query} />}</PlainView>
+      }
       onEndReached={loadMore}
-      onEndReachedThreshold={1.5}
+      onEndReachedThreshold={2}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
     />
@@ -137,6 +145,8 @@ function NextPage({ query }: { query: PagedQuery }) {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: GUTTER, paddingBottom: SPACE.md },
+  // Half of the gap on either side, which leaves room for a card's shadow and its focus ring.
+  line: { paddingHorizontal: GUTTER, paddingVertical: SPACE.md / 2 },
+  header: { paddingTop: 0 },
   heading: { paddingTop: SPACE.sm },
 });

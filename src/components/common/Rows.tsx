@@ -42,7 +42,7 @@ export function FactRow({ label, value, icon, muted }: FactRowProps) {
           </AppText>
         </Grow>
       </Inline>
-      <AppText selectable color={muted ? 'textSecond' : 'text'} style={!isCramped && styles.factValue}>
+      <AppText selectable color={muted ? 'textSecond' : 'text'} style={!isCramped && styles.grows}>
         {value}
       </AppText>
     </View>
@@ -81,11 +81,9 @@ export function IconLine({ icon, urgent, children }: { icon: IconName; urgent?: 
   return (
     <Inline gap="xs">
       <Icon name={icon} size={13} color={color} />
-      <Grow>
-        <AppText variant={urgent ? 'smallBold' : 'small'} color={color}>
-          {children}
-        </AppText>
-      </Grow>
+      <AppText variant={urgent ? 'smallBold' : 'small'} color={color} style={styles.grows}>
+        {children}
+      </AppText>
     </Inline>
   );
 }
@@ -95,7 +93,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
   fact: { alignItems: 'flex-start' },
   factLabel: { width: '36%', paddingTop: 2 },
-  factValue: { flex: 1, minWidth: 0 },
+  grows: { flex: 1, minWidth: 0 },
   stackedFact: { paddingVertical: SPACE.md },
   linkValue: { maxWidth: '40%' },
 });

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTexts } from '@/i18n';
-import { CORNER, SPACE, useAppTheme, type Tone } from '@/theme';
+import { CORNER, themedStyles, useToneStyles, type Tone } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Inline } from './Layout';
 
 export function StatusTag({
   label,
@@ -13,41 +14,44 @@ export function StatusTag({
   tone?: Tone;
   icon?: IconName;
 }) {
-  const { text, tint } = useAppTheme().tones[tone];
+  const { text, tint } = useToneStyles();
+  const words = (
+    <AppText variant="captionBold" style={[icon ? styles.besideIcon : [styles.tag, tint[tone]], text[tone]]}>
+      {label}
+    </AppText>
+  );
+  if (!icon) return words;
   return (
-    <View style={[styles.tag, { backgroundColor: tint }]}>
-      {icon && <Icon name={icon} size={11} tone={tone} />}
-      <AppText variant="captionBold" style={[styles.label, { color: text }]}>
-        {label}
-      </AppText>
-    </View>
+    <Inline gap="xs" style={[styles.tag, tint[tone]]}>
+      <Icon name={icon} size={11} tone={tone} />
+      {words}
+    </Inline>
   );
 }
 
 /** Marks an invented listing. */
 export function SampleTag() {
   const { t } = useTexts();
-  const { colors } = useAppTheme();
+  const { sample } = useStyles();
   return (
-    <View style={[styles.tag, styles.sample, { borderColor: colors.border }]}>
-      <AppText variant="caption" color="textSecond">
-        {t('common.sample')}
-      </AppText>
-    </View>
+    <AppText variant="caption" color="textSecond" style={[styles.tag, sample]}>
+      {t('common.sample')}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    flexShrink: 0,
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    gap: SPACE.xs,
     paddingHorizontal: 7,
     paddingVertical: 3,
     borderRadius: CORNER.tag,
   },
-  label: { flexShrink: 1 },
-  sample: { borderWidth: 1, paddingHorizontal: 5, paddingVertical: 2 },
+  besideIcon: { flexShrink: 1 },
 });
+
+const useStyles = themedStyles(({ colors }) => ({
+  sample: { borderWidth: 1, borderColor: colors.border, paddingHorizontal: 5, paddingVertical: 2 },
+}));

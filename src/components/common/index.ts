@@ -17,6 +17,7 @@ export * from './NoticeBanner';
 export * from './OfflineBar';
 export * from './PickerFields';
 export * from './PillButton';
+export * from './Plain';
 export * from './QueryView';
 export * from './RadioChips';
 export * from './Rail';

@@ -1,7 +1,7 @@
-import { startTransition, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import { fillsView, nextWindow, type ListWindow } from '@/utils/listWindow';
+import { nextWindow, type ListWindow } from '@/utils/listWindow';
 
 /** Stands for a line until it has been drawn. */
 const USUAL_HEIGHT = 120;
@@ -14,15 +14,29 @@ interface ListEnd {
   onEndReachedThreshold: number;
 }
 
+/** Measures a line after the browser's layout, when that costs nothing: as it comes, and whenever it changes. */
+function lineMeasurer() {
+  const heights = new Map<string | undefined, number>();
+  const observer = new ResizeObserver((resized) => {
+    for (const { target, contentRect } of resized)
+      if (contentRect.width > 0) heights.set((target as HTMLElement).dataset.key, contentRect.height);
+  });
+  function measure(line: HTMLDivElement) {
+    observer.observe(line);
+    return () => observer.unobserve(line);
+  }
+  return { measure, heightOf: (key: string) => heights.get(key) ?? USUAL_HEIGHT };
+}
+
 /**
- * Which lines a list in a browser draws. `body` is for the element that holds just those. Unless the view has a gap,
- * a step is a transition, which React renders in slices between frames and keystrokes.
+ * Which lines a list in a browser draws, a step each frame. `body` is the ref for the element that holds just those,
+ * and `measure` for each of them, with its key in `data-key`.
  */
 export function useListWindow(scroller: RefObject<ScrollView | null>, keys: string[], listEnd: ListEnd) {
   const body = useRef<HTMLDivElement>(null);
   const [drawn, setDrawn] = useState<ListWindow>({ first: 0, end: FIRST_LINES, above: 0, below: 0 });
-  const heights = useRef(new Map<string, number>());
-  const asked = useRef<{ from: ListWindow; next: ListWindow }>(undefined);
+  const [{ measure, heightOf }] = useState(lineMeasurer);
+  const scrolled = useRef({ to: 0, isRising: false });
   const endedAt = useRef<string[]>(undefined);
 
   const [earlierKeys, setEarlierKeys] = useState(keys);
@@ -32,43 +46,39 @@ export function useListWindow(scroller: RefObject<ScrollView | null>, keys: stri
     if (isNewList && drawn.first === 0) setDrawn({ ...drawn, end: FIRST_LINES });
   }
 
-  const step = useEffectEvent(() => {
-    const view: HTMLElement | undefined = scroller.current?.getScrollableNode();
+  const step = useEffectEvent((view: HTMLElement) => {
+    const { top: viewTop, height } = view.getBoundingClientRect();
     // A screen that another covers has no size.
-    if (!body.current || !view?.clientHeight) return;
-    [...body.current.children].forEach((line, index) =>
-      heights.current.set(keys[drawn.first + index] ?? '', line.getBoundingClientRect().height),
-    );
-    const lineHeights = keys.map((key) => heights.current.get(key) ?? USUAL_HEIGHT);
-    const top = view.getBoundingClientRect().top - body.current.getBoundingClientRect().top + drawn.above;
-    const seen = { top, height: view.clientHeight };
-    const next = nextWindow(lineHeights, seen, drawn);
-    if (!shallow(next, asked.current?.from === drawn ? asked.current.next : drawn)) {
-      asked.current = { from: drawn, next };
-      if (fillsView(lineHeights, seen, drawn)) startTransition(() => setDrawn(next));
-      else setDrawn(next);
-    }
+    if (!body.current || !height) return;
+    const to = view.scrollTop;
+    if (to !== scrolled.current.to) scrolled.current = { to, isRising: to < scrolled.current.to };
+    const heights = keys.map(heightOf);
+    const top = viewTop - body.current.getBoundingClientRect().top + drawn.above;
+    const next = nextWindow(heights, { top, height, isRising: scrolled.current.isRising }, drawn);
+    if (!shallow(next, drawn)) setDrawn(next);
 
-    const left = lineHeights.reduce((rest, height) => rest + height, -top - view.clientHeight);
-    const isNearEnd = keys.length > 0 && left < listEnd.onEndReachedThreshold * view.clientHeight;
+    const left = heights.reduce((rest, line) => rest + line, -top - height);
+    const isNearEnd = keys.length > 0 && left < listEnd.onEndReachedThreshold * height;
     if (isNearEnd && endedAt.current !== keys) listEnd.onEndReached();
     endedAt.current = isNearEnd ? keys : undefined;
   });
 
+  // An observer also reports when it starts. That gives one step a frame, after the lines have been measured.
   useEffect(() => {
     const view: HTMLElement = scroller.current?.getScrollableNode();
-    const onScroll = () => step();
-    view.addEventListener('scroll', onScroll, { passive: true });
-    return () => view.removeEventListener('scroll', onScroll);
-  }, [scroller]);
-
-  // An observer also reports when it starts, and does so after the browser's layout, when measuring costs nothing.
-  useEffect(() => {
-    const observer = new ResizeObserver(() => step());
-    observer.observe(scroller.current?.getScrollableNode());
+    const observer = new ResizeObserver(() => step(view));
+    const askForStep = () => {
+      observer.unobserve(view);
+      observer.observe(view);
+    };
+    askForStep();
     if (body.current) observer.observe(body.current);
-    return () => observer.disconnect();
+    view.addEventListener('scroll', askForStep, { passive: true });
+    return () => {
+      view.removeEventListener('scroll', askForStep);
+      observer.disconnect();
+    };
   }, [scroller, keys, drawn]);
 
-  return { body, drawn };
+  return { body, measure, drawn };
 }

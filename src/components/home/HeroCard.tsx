@@ -106,8 +106,8 @@ function TrackBend({ scale }: { scale: number }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   target: { borderRadius: CORNER.hero },
-  card: { overflow: 'hidden', borderWidth: 0 },
-  bend: { position: 'absolute', top: 0, right: 0 },
+  card: { position: 'relative', zIndex: 0, overflow: 'hidden', borderWidth: 0 },
+  bend: { position: 'absolute', zIndex: -1, top: 0, right: 0 },
   lead: { paddingRight: SPACE.page },
   shrinks: { flexShrink: 1 },
   action: {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTexts } from '@/i18n';
 import { useFormats } from '@/i18n/formats';
 import { SPACE, TAP_TARGET } from '@/theme';
-import { AppText, DateBlock, Grow, Inline, ListingRow, type ListingCardProps } from '../common';
+import { AppText, DateBlock, Inline, ListingRow, type ListingCardProps } from '../common';
 import { RaceRating } from './RaceRating';
 import { RaceTags } from './RaceTags';
 import { useDistanceLines, type DistanceLineParts } from './useDistanceLines';
@@ -26,11 +26,9 @@ export function RaceRow({
   return (
     <ListingRow {...card} dense leading={<DateBlock date={race.raceDate} />} title={format.name(race)}>
       <Inline gap="xs">
-        <Grow>
-          <AppText variant="small" color="textSecond" numberOfLines={1}>
-            {format.joined(format.away(race.kmAway), format.place(race))}
-          </AppText>
-        </Grow>
+        <AppText variant="small" color="textSecond" numberOfLines={1} style={styles.grows}>
+          {format.joined(format.away(race.kmAway), format.place(race))}
+        </AppText>
         <RaceRating race={race} compact />
       </Inline>
       <Inline gap="xs" wrap style={styles.tight}>
@@ -101,6 +99,7 @@ function DistanceAndFee({
 
 const styles = StyleSheet.create({
   tight: { rowGap: 0 },
+  grows: { flex: 1 },
   shrinks: { flexShrink: 1 },
   besideTrailing: { paddingRight: TAP_TARGET - SPACE.xl },
 });

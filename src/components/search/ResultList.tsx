@@ -27,7 +27,7 @@ interface ResultListProps extends SearchControl {
 export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...control }: ResultListProps) {
   const wording = useWording();
   const { search } = control;
-  const { query, items, firstPage, answered, problem } = results;
+  const { query, items, firstPage, answered, problem, isCatchingUp } = results;
   const view = RESULT_VIEWS[search.kind];
 
   const { hasNextPage } = query;
@@ -51,6 +51,11 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
     [view, answered],
   );
 
+  const groupOf = useCallback(
+    (item: Listing) => view.headingOf?.(item, answered, wording) ?? '',
+    [view, answered, wording],
+  );
+
   const refusal = problem && (
     <NoticeBanner
       tone="error"
@@ -67,12 +72,21 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
       items={problem ? [] : rows}
       keyOf={view.keyOf}
       renderItem={renderItem}
-      groupOf={(item) => view.headingOf?.(item, answered, wording) ?? ''}
+      groupOf={groupOf}
       header={
         <>
           {chips}
           {view.lead?.({ ...control, page: firstPage })}
-          {!problem && <ResultsHead results={results} typed={asTyped.search} {...control} />}
+          {!problem && (
+            <ResultsHead
+              {...control}
+              typed={asTyped.search}
+              firstPage={firstPage}
+              answered={answered}
+              isCatchingUp={isCatchingUp}
+              hasSamples={items.some(({ isSample }) => isSample)}
+            />
+          )}
           {!problem && firstPage && <AroundNote page={firstPage} {...asTyped} />}
           {!problem && firstPage && <UnknownNote page={firstPage} onChange={control.onChange} />}
         </>
@@ -81,7 +95,7 @@ export function ResultList({ asTyped, results, chips, onShow, onOpenFilter, ...c
       empty={
         refusal ?? (
           <NoMatches
-            search={results.isCatchingUp ? answered : search}
+            search={isCatchingUp ? answered : search}
             typed={answered.q}
             page={firstPage}
             onChange={control.onChange}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useWording } from '@/hooks/useSearch';
 import type { SearchResults } from '@/hooks/useSearchResults';
@@ -10,18 +11,19 @@ import { useSharing } from '../web/useSharing';
 import type { SearchControl } from './OptionChips';
 import { SortButton } from './SortButton';
 
-interface ResultsHeadProps extends SearchControl {
-  results: SearchResults;
+interface ResultsHeadProps
+  extends SearchControl, Pick<SearchResults, 'firstPage' | 'isCatchingUp' | 'answered'> {
+  hasSamples: boolean;
   /** The search with its typed conditions still in the keyword, which is how it is saved and shared. */
   typed: Search;
 }
 
 /** The count, with what can be done to the search as a whole and what should be known about its results. */
-export function ResultsHead({ results, typed: search, ...control }: ResultsHeadProps) {
+export const ResultsHead = memo(function ResultsHead(props: ResultsHeadProps) {
+  const { firstPage, isCatchingUp, answered, hasSamples, typed: search, ...control } = props;
   const wording = useWording();
   const { t } = wording;
   const { colors } = useAppTheme();
-  const { firstPage, items, isCatchingUp, answered } = results;
   return (
     <Column gap="sm">
       <Inline wrap spread style={styles.head}>
@@ -34,7 +36,7 @@ export function ResultsHead({ results, typed: search, ...control }: ResultsHeadP
             )}
             {isCatchingUp && <ActivityIndicator aria-hidden color={colors.textSecond} />}
           </Inline>
-          {items.some(({ isSample }) => isSample) && (
+          {hasSamples && (
             <AppText variant="caption" color="textSecond">
               {t('search.sampleNotice')}
             </AppText>
@@ -42,7 +44,7 @@ export function ResultsHead({ results, typed: search, ...control }: ResultsHeadP
         </View>
         {firstPage && (
           <View style={styles.actions}>
-            {items.length > 1 && (
+            {firstPage.items.length > 1 && (
               <SortButton {...control} search={{ ...search, near: control.search.near }} />
             )}
             {isNarrowed(search) && <SaveButton search={search} />}
@@ -57,7 +59,7 @@ export function ResultsHead({ results, typed: search, ...control }: ResultsHeadP
       )}
     </Column>
   );
-}
+});
 
 function SaveButton({ search }: { search: Search }) {
   const { t } = useWording();

@@ -73,6 +73,7 @@ function FilterButton({ count, onPress }: { count: number; onPress: () => void }
 
 const useStyles = themedStyles(({ colors, tones }) => ({
   button: {
+    position: 'relative',
     width: 48,
     height: 48,
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { addDays, calendarDay, daysBetween } from '@domain/time';
 import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useWording } from '@/hooks/useSearch';
 import type { ResultsPage } from '@/hooks/useSearchResults';
 import { CORNER, SPACE, themedStyles } from '@/theme';
@@ -37,19 +37,21 @@ export function WeekStrip({ page, search, onChange }: SearchControl & { page: Re
 
   return (
     <Rail ref={rail}>
-      <Inline gap="xs" onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}>
-        {Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(today, index)).map((date) => (
-          <Day
-            key={date}
-            date={date}
-            wording={wording}
-            count={page && (page.dayCounts?.[date] ?? 0)}
-            isHoliday={!!page?.holidays?.includes(date)}
-            isChosen={isChosen(date)}
-            onPress={() => toggle(date)}
-          />
-        ))}
-      </Inline>
+      <View onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}>
+        <Inline gap="xs">
+          {Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(today, index)).map((date) => (
+            <Day
+              key={date}
+              date={date}
+              wording={wording}
+              count={page && (page.dayCounts?.[date] ?? 0)}
+              isHoliday={!!page?.holidays?.includes(date)}
+              isChosen={isChosen(date)}
+              onPress={() => toggle(date)}
+            />
+          ))}
+        </Inline>
+      </View>
     </Rail>
   );
 }

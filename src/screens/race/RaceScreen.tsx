@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+import { Platform } from 'react-native';
 import type { RaceInDetail } from '@domain/schemas/details';
 import { ArticleRow } from '@/components/article/ArticleRow';
 import { AppText, QueryView, CardRail, SampleNotice, ScreenFrame, TitledSection } from '@/components/common';
@@ -62,9 +64,15 @@ function RaceBar({ race }: { race: RaceInDetail }) {
   return <EnterBar offer={offer} leading={<ClipButton race={race} filled size="large" />} />;
 }
 
-function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: string }) {
+interface SectionsProps {
+  race: RaceInDetail;
+  distanceId?: string;
+}
+
+function RaceSections({ race, distanceId }: SectionsProps) {
   const { t } = useTexts();
-  const format = useFormats();
+  // In a browser, what starts below the screen waits until the rest has been painted.
+  const isPainted = useDeferredValue(true, Platform.OS !== 'web');
   return (
     <>
       <RaceHero race={race} />
@@ -90,6 +98,16 @@ function RaceSections({ race, distanceId }: { race: RaceInDetail; distanceId?: s
         ))}
         {race.distances.length === 0 && <AppText color="textSecond">{t('race.noDistances')}</AppText>}
       </TitledSection>
+      {isPainted && <LowerSections race={race} distanceId={distanceId} />}
+    </>
+  );
+}
+
+function LowerSections({ race, distanceId }: SectionsProps) {
+  const { t } = useTexts();
+  const format = useFormats();
+  return (
+    <>
       <RaceProfiles race={race} distanceId={distanceId} />
       <FinishCheck race={race} distanceId={distanceId} />
       <RaceFacts race={race} />

@@ -31,18 +31,19 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
     setSheet(next);
   }, []);
 
+  const filterCount = filtersSetIn(control.search).length;
   // Each page of results renders this screen again, in the middle of a scroll. These two stay as they are.
   const bar = useMemo(
     () => (
       <SearchBar
         search={search}
         onChange={change}
-        filterCount={filtersSetIn(control.search).length}
+        filterCount={filterCount}
         onSwitch={switchTo}
         onOpenFilters={() => open('all filters')}
       />
     ),
-    [search, change, control, switchTo, open],
+    [search, change, filterCount, switchTo, open],
   );
   const chips = useMemo(
     () => <FilterChips {...control} onOpenFilter={open} onOpenSaved={() => open('saved searches')} />,
