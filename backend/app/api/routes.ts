@@ -12,12 +12,16 @@ import { portalCallRoutes } from './portalCalls/routes';
 
 export const API_PREFIX = '/api/v1';
 
+// Bearer tokens are the only credential here, so any origin may call, such as Expo's web dev server.
+const FOR_ANY_ORIGIN = {
+  'access-control-allow-origin': '*',
+  'access-control-expose-headers': 'x-server-time, retry-after, etag',
+};
+
 export const apiRoutes: Routes = async (server, { site }) => {
-  // Bearer tokens are the only credential here, so any origin may call, such as Expo's web dev server.
-  await server.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['x-server-time', 'retry-after', 'etag'],
-    maxAge: 3600,
+  // In a scope of its own the plugin answers preflights, and does not work the same headers out for each request.
+  await server.register(async (preflights) => {
+    await preflights.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 3600 });
   });
 
   await server.register(swagger, {
@@ -37,6 +41,7 @@ export const apiRoutes: Routes = async (server, { site }) => {
 
   // It is async so that a batch's replies are all serialised before the first is written, which is quicker.
   server.addHook('onSend', async (_request, reply, payload) => {
+    reply.headers(FOR_ANY_ORIGIN);
     // The app keeps its offset from this; the Date header has whole seconds only.
     reply.header('x-server-time', site.clock.now());
     // Told nothing, iOS guesses how long a reply keeps, and would show old places and an old time.

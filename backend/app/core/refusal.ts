@@ -8,7 +8,11 @@ export class Refusal extends Error {
     readonly messages: Bilingual,
     readonly details: { field?: string; retryAfterSec?: number } = {},
   ) {
+    // Nobody reads its stack, and taking one would be the dearest part of telling a crowd "Full".
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(messages.en);
+    Error.stackTraceLimit = stackTraceLimit;
   }
 }
 

@@ -31,7 +31,6 @@ export function guardRoutes(server: FastifyInstance, { portal: { accounts } }: S
     }
   };
 
-  // As the route's own hook it runs after the API's CORS hook, so a page of another origin can read its refusal.
   server.addHook('onRoute', (route) => {
     const { method, url, config: { access } = {}, onRequest = [] } = route;
     if (!access && method !== 'OPTIONS') throw new Error(`${method} ${url} declares no access`);

@@ -5,7 +5,7 @@ import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { Language } from '@domain/vocabulary';
 import { batched } from '../../core/batching';
 import type { Database } from '../../db/database';
-import { prepared, send } from '../../db/pipelined';
+import { prepared, sendForRow } from '../../db/pipelined';
 import { accessTokens, portalSessions, refreshTokens } from '../../db/tables/accounts';
 
 export const randomToken = () => randomBytes(24).toString('base64url');
@@ -16,8 +16,11 @@ export const digest = (token: string) => hash('sha256', token, 'base64url');
 const READ_HOLDERS = prepared(
   'read_token_holders',
   sql`
-    select token, user_id as "userId", (select language from users where id = user_id) from access_tokens
-    where token = any(${sql.placeholder('digests')}::text[]) and expires_at > now() and revoked is null`,
+    select json_agg((
+      select json_build_object('userId', user_id, 'language', (select language from users where id = user_id))
+      from access_tokens where token = digest and expires_at > now() and revoked is null
+    ) order by turn) as holders
+    from json_array_elements_text(${sql.placeholder('digests')}::text::json) with ordinality as given (digest, turn)`,
 );
 
 export interface Caller {
@@ -27,7 +30,6 @@ export interface Caller {
 }
 
 interface Holder {
-  token: string;
   userId: string;
   language: Language | null;
 }
@@ -42,10 +44,8 @@ const rememberLanguages = (db: Database, languages: Map<string, Language>) =>
 /** One query for all the requests that arrive together. Nothing is cached, so a revocation holds at once. */
 export const createTokenLookup = (db: Database): ((caller: Caller) => Promise<string | null>) =>
   batched(async (callers: Caller[]) => {
-    const digests = callers.map(({ token }) => digest(token));
-    const rows = await send<Holder>(db, READ_HOLDERS, { digests });
-    const byToken = new Map(rows.map((holder) => [holder.token, holder]));
-    const holders = digests.map((token) => byToken.get(token));
+    const digests = JSON.stringify(callers.map(({ token }) => digest(token)));
+    const { holders } = await sendForRow<{ holders: (Holder | null)[] }>(db, READ_HOLDERS, { digests });
 
     const changed = new Map<string, Language>();
     callers.forEach(({ language }, index) => {
