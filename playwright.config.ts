@@ -12,6 +12,12 @@ function chromiumPath(): string {
   return found;
 }
 
+export const CHROMIUM = {
+  executablePath: chromiumPath(),
+  // Nothing leaves this machine. Refusing requests with `route` would turn the browser's cache off.
+  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+};
+
 export default defineConfig({
   testDir: 'e2e',
   timeout: 240_000,
@@ -24,10 +30,10 @@ export default defineConfig({
     // Otherwise each test would download the whole build a second time. offline.spec.ts allows them.
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',
+    // A test's page is gone before compiling its scripts ahead, or optimising them, could repay the time.
     launchOptions: {
-      executablePath: chromiumPath(),
-      // Nothing leaves this machine. Refusing requests with `route` would turn the browser's cache off.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+      ...CHROMIUM,
+      args: [...CHROMIUM.args, '--js-flags=--max-lazy --no-turbofan', '--disable-gpu'],
     },
   },
 });

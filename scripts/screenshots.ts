@@ -7,7 +7,7 @@ import { readSettings } from '@backend/core/settings';
 import { seedDemo } from '@backend/demo/seedDemo';
 import { buildServer } from '@backend/server';
 import { openSite } from '@backend/services/site';
-import browserTests from '../playwright.config';
+import browserTests, { CHROMIUM } from '../playwright.config';
 
 /** `shows` is on screen only once the screen has its data. */
 const SHOTS = [
@@ -26,7 +26,7 @@ const server = await buildServer(site, {
 });
 await server.listen({ port, host: '127.0.0.1' });
 
-const browser = await chromium.launch(browserTests.use?.launchOptions);
+const browser = await chromium.launch(CHROMIUM);
 try {
   for (const { name, route, shows } of SHOTS) {
     const page = await browser.newPage({

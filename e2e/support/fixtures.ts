@@ -1,10 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { standinControls, type TestMember } from '../../src/tests/support/standinControls';
 import { spawnStandin } from '../../src/tests/support/standinProcess.cjs';
 import { storedSession } from '../../src/tests/support/storedSession';
 
 export { expect };
+export { expectAccessible } from './accessibility';
 
 /** Playwright clicks faster than a person, so the app would take two clicks in one place for a double tap. */
 function tapAtLeisure() {
@@ -90,17 +90,4 @@ export async function storeSession(page: Page, member: TestMember): Promise<void
 export async function openAs(page: Page, member: TestMember, path: string): Promise<void> {
   await storeSession(page, member);
   await page.goto(path);
-}
-
-/** Checks what is on screen with axe, in both themes. */
-export async function expectAccessible(page: Page): Promise<void> {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      .analyze();
-    expect(
-      violations.map(({ id, nodes }) => ({ colorScheme, id, at: nodes.map(({ html }) => html) })),
-    ).toEqual([]);
-  }
 }
