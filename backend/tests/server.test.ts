@@ -42,6 +42,24 @@ test("a guest's reply is never reused unchecked, and a member's is never stored"
   );
 });
 
+test('a page of another origin is allowed to send a token', async () => {
+  const { statusCode, headers } = await context.server.inject({
+    method: 'OPTIONS',
+    url: '/api/v1/me/clips/any',
+    headers: {
+      origin: 'http://localhost:8081',
+      'access-control-request-method': 'PUT',
+      'access-control-request-headers': 'authorization',
+    },
+  });
+  expect(statusCode).toBe(204);
+  expect(headers).toMatchObject({
+    'access-control-allow-origin': '*',
+    'access-control-allow-methods': expect.stringContaining('PUT'),
+    'access-control-allow-headers': 'authorization',
+  });
+});
+
 test('a page of another origin can read that its token has run out', async () => {
   const { status, headers } = await context.api('GET /me', {
     as: { token: 'expired' },

@@ -15,6 +15,8 @@ import { useClock } from './useClock';
 
 /** Long enough to pass over the keystrokes of one kana, and short enough that results seem to follow the typing. */
 const TYPING_PAUSE_MS = 120;
+/** The results are asked for this far into the pause. Where they come in time, the screen is drawn once and not twice. */
+const ASK_AHEAD_MS = 40;
 
 export function useWording(): Wording {
   const { t, language } = useTexts();
@@ -38,10 +40,11 @@ export function useSearch({ route: { params }, navigation }: ScreenProps<'Search
   return useMemo(() => {
     const search = readSearch(params, mine);
 
+    const foresee = (criteria: Criteria) => askAhead(readSearch(searchFrom(criteria), mine), wording);
+
     function show(criteria: Criteria) {
-      const next = searchFrom(criteria);
-      askAhead(readSearch(next, mine), wording);
-      navigation.replaceParams(next);
+      foresee(criteria);
+      navigation.replaceParams(searchFrom(criteria));
     }
 
     const change = (changes: Criteria) => show({ ...search, ...changes });
@@ -51,7 +54,7 @@ export function useSearch({ route: { params }, navigation }: ScreenProps<'Search
       show({ ...useParkedSearches.getState()[kind], kind, q: search.q });
     }
 
-    return { search, show, change, switchTo };
+    return { search, foresee, show, change, switchTo };
   }, [params, mine, wording, navigation]);
 }
 
@@ -59,7 +62,11 @@ export function useSearch({ route: { params }, navigation }: ScreenProps<'Search
  * The text of the keyword field. It reaches the search after a pause in the typing, and the search replaces it only
  * with a keyword that came from elsewhere: a late echo must not undo the next keystroke.
  */
-export function useTypedKeyword(keyword: string, onKeyword: (keyword: string) => void) {
+export function useTypedKeyword(
+  keyword: string,
+  onKeyword: (keyword: string) => void,
+  onLikely?: (keyword: string) => void,
+) {
   const [{ text, seen, sent }, setField] = useState({ text: keyword, seen: keyword, sent: keyword });
   if (keyword !== seen) setField({ text: keyword === sent ? text : keyword, seen: keyword, sent: keyword });
 
@@ -73,9 +80,13 @@ export function useTypedKeyword(keyword: string, onKeyword: (keyword: string) =>
   }
 
   const sendAfterPause = useEffectEvent(send);
+  const foresee = useEffectEvent(() => tidyKeyword(text) !== sent && onLikely?.(tidyKeyword(text)));
   useEffect(() => {
-    const timer = setTimeout(() => sendAfterPause(), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => foresee(), ASK_AHEAD_MS),
+      setTimeout(() => sendAfterPause(), TYPING_PAUSE_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [text]);
 
   return { text, type: (typed: string) => setField((field) => ({ ...field, text: typed })), send };

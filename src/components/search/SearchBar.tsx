@@ -10,14 +10,27 @@ import type { SearchControl } from './OptionChips';
 import { RecentKeywords } from './RecentKeywords';
 
 interface SearchBarProps extends SearchControl {
+  /** The search that the typing is about to lead to. */
+  onLikely: SearchControl['onChange'];
   filterCount: number;
   onSwitch: (kind: SearchKind) => void;
   onOpenFilters: () => void;
 }
 
-export function SearchBar({ search, onChange, filterCount, onSwitch, onOpenFilters }: SearchBarProps) {
+export function SearchBar({
+  search,
+  onChange,
+  onLikely,
+  filterCount,
+  onSwitch,
+  onOpenFilters,
+}: SearchBarProps) {
   const { t } = useTexts();
-  const keyword = useTypedKeyword(search.q ?? '', (q) => onChange({ q }));
+  const keyword = useTypedKeyword(
+    search.q ?? '',
+    (q) => onChange({ q }),
+    (q) => onLikely({ ...search, q }),
+  );
   // Not tied to the focus itself: in a browser the field loses that just before a chip is pressed.
   const [focusedOn, setFocusedOn] = useState<string>();
   const filtersKey = JSON.stringify({ ...search, q: undefined });

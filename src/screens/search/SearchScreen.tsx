@@ -19,7 +19,7 @@ import { SEARCH_FORMS } from '@/utils/search/searchForms';
 type OpenSheet = 'all filters' | 'saved searches' | Filter;
 
 export function SearchScreen(props: ScreenProps<'Search'>) {
-  const { search, show, change, switchTo } = useSearch(props);
+  const { search, foresee, show, change, switchTo } = useSearch(props);
   const results = useSearchResults(search);
   useSeeingSaved(search, useIsFocused());
   const control = useUnderstoodSearch(search, results, change);
@@ -38,12 +38,13 @@ export function SearchScreen(props: ScreenProps<'Search'>) {
       <SearchBar
         search={search}
         onChange={change}
+        onLikely={foresee}
         filterCount={filterCount}
         onSwitch={switchTo}
         onOpenFilters={() => open('all filters')}
       />
     ),
-    [search, change, filterCount, switchTo, open],
+    [search, change, foresee, filterCount, switchTo, open],
   );
   const chips = useMemo(
     () => <FilterChips {...control} onOpenFilter={open} onOpenSaved={() => open('saved searches')} />,
