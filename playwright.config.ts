@@ -22,6 +22,7 @@ export default defineConfig({
   testDir: 'e2e',
   timeout: 240_000,
   expect: { timeout: 30_000 },
+  workers: '75%',
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

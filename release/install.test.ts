@@ -1,19 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { scratchFolder } from '../backend/tests/operations/scratch';
-import { run, shellEnvironment } from './shell';
+import { CHECKOUT, run, shellEnvironment } from './shell';
 
-export async function install(source: string) {
+async function install(source: string) {
   const project = scratchFolder();
   writeFileSync(path.join(project, 'package.json'), '{}');
   await run(project, 'npm', 'install', '--no-audit', '--no-fund', source);
   return project;
 }
 
-export async function expectDemoToRun(project: string) {
+async function expectDemoToRun(project: string) {
   const demo = spawn('node_modules/.bin/race-entry', ['demo'], {
     cwd: project,
     env: { ...shellEnvironment, PORT: '0', DATABASE_URL: '' },
@@ -32,3 +32,12 @@ export async function expectDemoToRun(project: string) {
   expect(races.total).toBeGreaterThan(0);
   expect((await fetch(`${url}/portal/sign-in`)).status).toBe(200);
 }
+
+// npm builds a git URL's checkout, packs it as `npm pack` does, and installs that tarball. So this shows both ways.
+test('the package installs without the phone toolchain and runs the demo', async () => {
+  const project = await install(`git+file://${CHECKOUT}`);
+
+  const toolchain = ['expo', 'react-native', 'metro', 'typescript'];
+  expect(toolchain.filter((name) => existsSync(path.join(project, 'node_modules', name)))).toEqual([]);
+  await expectDemoToRun(project);
+});
